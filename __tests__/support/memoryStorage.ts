@@ -1,0 +1,26 @@
+import { createSerial } from '@/core/serial';
+
+/** A phone's storage. `beforeWrite` may throw, to fail or to kill the app between two writes. */
+export function memoryStorage(values = new Map()) {
+  const storage = {
+    values,
+    beforeWrite: (_key, _value) => {},
+    keys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)),
+    read: async (keys) => keys.map((key) => values.get(key) ?? null),
+    async write(entries) {
+      for (const [key, value] of entries) {
+        storage.beforeWrite(key, value);
+        values.set(key, value);
+      }
+    },
+    async remove(keys) {
+      for (const key of keys) {
+        storage.beforeWrite(key, null);
+        values.delete(key);
+      }
+    },
+    exclusively: createSerial(),
+    onOutsideChange: () => () => {},
+  };
+  return storage;
+}

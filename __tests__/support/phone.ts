@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import { Notebook } from '@/db/notebook';
+import { createRepository } from '@/db/repository';
+import { createApi } from '@/services/api';
+import { createSyncer } from '@/sync/syncer';
+
+import { memoryStorage } from './memoryStorage';
+
+/** The app's real data and sync code, on a fake storage, clock and network switch. */
+export async function openPhone(server, farm, member, options = {}) {
+  const { storage = memoryStorage(), clockErrorMs = 0, timeoutMs = 60_000 } = options;
+  const device = { storage, now: () => Date.now() + clockErrorMs, newId: randomUUID };
+  const notebook = await Notebook.open(device, member.user.id);
+  const view = notebook.openFarm(farm.id, farm.timeZone);
+  await view.refresh();
+  const { baseUrl, fetch } = server;
+
+  const phone = {
+    storage,
+    notebook,
+    view,
+    queue: notebook.queue,
+    online: options.online ?? true,
+    write: (table) => createRepository(notebook, view, table),
+    rows: (table) => view.table(table).live(),
+    row: (table, id) => view.table(table).get(id),
+    sync: createSyncer({
+      notebook,
+      api: createApi({ baseUrl, fetch, timeoutMs, token: member.token }),
+      isOnline: () => phone.online,
+      farmIds: () => [farm.id],
+    }),
+    /** Kills the app and opens it again, perhaps as someone else. */
+    restart: (as = member) =>
+      openPhone(server, farm, as, { ...options, storage, online: phone.online }),
+  };
+  return phone;
+}

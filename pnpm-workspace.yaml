@@ -1,0 +1,6 @@
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+onlyBuiltDependencies:
+  - esbuild
+ignoredBuiltDependencies:
+  - unrs-resolver

@@ -1,0 +1,56 @@
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { compress } from 'hono/compress';
+
+import { LIMITS } from '@/domain/limits';
+
+import { requireSession } from './auth/sessions';
+import type { Services } from './http/context';
+import { Refusal } from './http/refusal';
+import { securityHeaders, webApp } from './http/web';
+import { changeRoutes } from './routes/changes';
+import { configRoutes } from './routes/config';
+import { farmRoutes } from './routes/farms';
+import { inviteRoutes } from './routes/invites';
+import { meRoutes } from './routes/me';
+import { memberRoutes } from './routes/members';
+import { signInRoutes } from './routes/signIn';
+
+const SIGNED_IN_PATHS = ['/me', '/farms/*', '/invites/*'];
+
+const ROUTES = [
+  configRoutes,
+  signInRoutes,
+  meRoutes,
+  farmRoutes,
+  memberRoutes,
+  inviteRoutes,
+  changeRoutes,
+];
+
+export function createApp(services: Services, webRoot?: string): Hono {
+  const app = new Hono();
+  app.use(securityHeaders(services.settings), compress(), async (c, next) => {
+    await next();
+    if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
+  });
+  app.use(
+    bodyLimit({
+      maxSize: LIMITS.bodyBytes,
+      onError: (c) => c.json(new Refusal(413, 'tooLarge').body, 413),
+    }),
+  );
+  for (const path of SIGNED_IN_PATHS) app.use(path, requireSession(services.database));
+  for (const routes of ROUTES) app.route('/', routes(services) as Hono);
+  if (webRoot) app.route('/', webApp(webRoot));
+
+  app.notFound((c) => c.json(new Refusal(404, 'notFound').body, 404));
+  app.onError((error, c) => {
+    if (error instanceof Refusal) return c.json(error.body, error.status);
+    // A failed query's own message quotes its parameters, positions among them.
+    const { name, message } = error.cause instanceof Error ? error.cause : error;
+    services.log.error({ method: c.req.method, name, message }, 'A request failed');
+    return c.json(new Refusal(500, 'serverError').body, 500);
+  });
+  return app;
+}

@@ -1,0 +1,43 @@
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 });
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  displayName: text('display_name').notNull(),
+  createdAt: instant('created_at').notNull().defaultNow(),
+});
+
+export const userId = () =>
+  uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const identities = pgTable(
+  'identities',
+  { issuer: text('issuer').notNull(), subject: text('subject').notNull(), userId: userId() },
+  (table) => [primaryKey({ columns: [table.issuer, table.subject] }), index().on(table.userId)],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    userId: userId(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text('email_hash').primaryKey(),
+  codeHash: text('code_hash').notNull(),
+  tries: integer('tries').notNull(),
+  expiresAt: instant('expires_at').notNull(),
+});
+
+export const rateLimits = pgTable('rate_limits', {
+  keyHash: text('key_hash').primaryKey(),
+  count: integer('count').notNull(),
+  expiresAt: instant('expires_at').notNull(),
+});

@@ -1,0 +1,25 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Pool } from 'pg';
+
+import { MIGRATIONS_DIR } from '../paths';
+import { guard, type Database } from './database';
+
+const MIGRATION_LOCK = 7_878_787;
+
+export async function openPostgres(connectionString: string): Promise<Database> {
+  const pool = new Pool({ connectionString, connectionTimeoutMillis: 30_000 });
+  // Unheard, a dropped connection would end the process. The query it breaks reports it.
+  const ignore = () => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const client = await pool.connect();
+  try {
+    // Several servers may start at once.
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    client.release(true);
+  }
+  return guard(drizzle(pool), () => pool.end());
+}

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { getRequestListener } from '@hono/node-server';
+
+import { StartupError, type Settings } from './settings';
+
+const GRACE_MS = 5000;
+
+export async function listen(
+  handle: Parameters<typeof getRequestListener>[0],
+  { HOST, PORT }: Pick<Settings, 'HOST' | 'PORT'>,
+) {
+  const listener = getRequestListener(handle);
+  const server = createServer((request, response) => void listener(request, response));
+  await once(server.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Set PORT to a free one.`
+        : `Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.code}.`,
+    );
+  });
+  const { port } = server.address() as AddressInfo;
+  return {
+    url: `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`,
+    /** Lets requests in flight finish, for a while. */
+    async close() {
+      const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      await once(server.close(), 'close');
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { Hono } from 'hono';
+import * as v from 'valibot';
+
+import { unpackRows } from '@/domain/columns';
+import { TABLES } from '@/domain/rows';
+import { toWire } from '@/domain/wire';
+
+import { readFarm, writeFarm } from '../http/access';
+import type { Services, SignedIn } from '../http/context';
+import { readBody, validated } from '../http/input';
+import { pull } from '../sync/pull';
+import { push, pushBody } from '../sync/push';
+
+const pullQuery = v.object({
+  since: v.optional(v.string(), ''),
+  receipt: v.optional(v.string(), ''),
+  table: v.optional(v.picklist(TABLES)),
+  format: v.optional(v.picklist(['rows', 'columns']), 'rows'),
+});
+
+export const changeRoutes = ({ database }: Services) =>
+  new Hono<SignedIn>()
+    .get('/farms/:farmId/changes', async (c) => {
+      const { format, ...query } = validated(pullQuery, c.req.query());
+      const page = await readFarm(database, c, 'viewer', (access) => pull(access, query));
+      if (format === 'columns') return c.json(page);
+      const farmId = c.req.param('farmId');
+      const changes = Object.entries(page.changes).map(
+        ([table, columns]) =>
+          [table, unpackRows(columns).map((row) => ({ ...toWire(row), farmId }))] as const,
+      );
+      return c.json({ ...page, changes: Object.fromEntries(changes) });
+    })
+    .post('/farms/:farmId/changes', async (c) => {
+      // Taken before the wait for the farm's lock, which is no part of the device's clock error.
+      const receivedAt = Date.now();
+      const body = await readBody(c, pushBody);
+      return c.json(
+        await writeFarm(database, c, 'viewer', (access) => push(access, body, receivedAt)),
+      );
+    });

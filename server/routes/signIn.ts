@@ -1,0 +1,40 @@
+import { Hono } from 'hono';
+
+import { codeAnswer, codeRequest } from '@/domain/account';
+
+import { issueCode, redeemCode } from '../auth/codes';
+import { emailIdentity, nameFromEmail, userFor } from '../auth/identities';
+import { closeSession, openSession } from '../auth/sessions';
+import type { Services } from '../http/context';
+import { readBody } from '../http/input';
+import { spendTry } from '../http/rateLimit';
+import { Refusal } from '../http/refusal';
+
+export function signInRoutes(services: Services) {
+  const { database, mailer, log } = services;
+  return new Hono()
+    .post('/auth/code', async (c) => {
+      const { email, language } = await readBody(c, codeRequest);
+      await spendTry(services, c, 'sendCode', email);
+      const code = await database.asGate((tx) => issueCode(tx, email));
+      await mailer(email, code, language).catch((error: NodeJS.ErrnoException) => {
+        log.error({ code: error.code }, 'Sending a sign-in code failed');
+        throw new Refusal(503, 'mailFailed');
+      });
+      return c.body(null, 204);
+    })
+    .post('/auth/verify', async (c) => {
+      const { email, code } = await readBody(c, codeAnswer);
+      await spendTry(services, c, 'tryCode', email);
+      const session = await database.asGate(async (tx) => {
+        if (!(await redeemCode(tx, email, code))) return null;
+        return openSession(tx, await userFor(tx, [emailIdentity(email)], nameFromEmail(email)));
+      });
+      if (!session) throw new Refusal(401, 'wrongCode');
+      return c.json(session);
+    })
+    .post('/auth/sign-out', async (c) => {
+      await database.asGate((tx) => closeSession(tx, c));
+      return c.body(null, 204);
+    });
+}

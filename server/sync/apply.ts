@@ -1,0 +1,89 @@
+import * as v from 'valibot';
+
+import type { Fields } from '@/domain/edits';
+import { PROBLEMS } from '@/domain/problems';
+import { canChange, canCreate } from '@/domain/roles';
+import { SCHEMAS, type AnyRow } from '@/domain/rows';
+import { instant, orNull } from '@/domain/values';
+import { toWire, type Change } from '@/domain/wire';
+
+import type { RememberedOutcome } from '../database/farmSchema';
+import { validated } from '../http/input';
+import { Refusal } from '../http/refusal';
+import { mergeDelete, mergeUpdate, withWrites, type Edit, type Merged } from './merge';
+import { checkReferences, keepEveryField, measurements, protectUsed, referencesOf } from './rules';
+import type { ServerRow } from './tables';
+import type { WorkingSet } from './workingSet';
+
+type Request = Pick<Change, 'table' | 'op' | 'payload'>;
+
+const deletion = v.object({ deletedAt: orNull(instant) });
+const isEmpty = (fields: Fields) => Object.keys(fields).length === 0;
+
+async function store(set: WorkingSet, { table }: Request, row: AnyRow & Pick<ServerRow, 'stamps'>) {
+  await set.load(referencesOf(row));
+  checkReferences(set, table, row);
+  set.put(table, Object.assign(row, measurements(table, row)));
+}
+
+function newRow(set: WorkingSet, { table, payload }: Request, { at, writer }: Edit) {
+  return {
+    ...validated(SCHEMAS[table], payload),
+    // A row recovered after a restore may be one that was already deleted.
+    ...validated(deletion, payload),
+    id: payload.id,
+    createdBy: set.access.userId,
+    updatedAt: at,
+    stamps: { created: [at, writer, at] } as ServerRow['stamps'],
+  };
+}
+
+async function merge(set: WorkingSet, request: Request, row: ServerRow, edit: Edit) {
+  const { table, op, payload } = request;
+  if (op === 'delete') {
+    const merged = mergeDelete(row, edit);
+    await protectUsed(set, table, row.id, merged);
+    return merged;
+  }
+  const wanted: Fields = validated(SCHEMAS[table], { ...row, ...payload });
+  if (op === 'update' && payload.deletedAt === null) wanted.deletedAt = null;
+  // A second insert of a row knows nothing of what happened to it since the first.
+  const merged = mergeUpdate(
+    table,
+    row,
+    wanted,
+    op === 'insert' ? { ...edit, ordered: false } : edit,
+  );
+  if (table === 'activityTypes') keepEveryField(row, wanted, merged);
+  return merged;
+}
+
+function conflictOutcome(
+  { table }: Request,
+  { lost, displaced }: Merged,
+): RememberedOutcome | null {
+  if (isEmpty(lost) && isEmpty(displaced)) return null;
+  const [status, losing] = isEmpty(lost) ? ([200, displaced] as const) : ([409, lost] as const);
+  return { status, code: 'conflict', message: PROBLEMS.conflict, losing: toWire(losing), table };
+}
+
+/** Applies one change, or throws its refusal having changed nothing. Null is a plain success. */
+export async function applyChange(
+  set: WorkingSet,
+  request: Request,
+  edit: Edit,
+): Promise<RememberedOutcome | null> {
+  const { table, op, payload } = request;
+  if (!canCreate(set.access.role, table)) throw new Refusal(403, 'forbidden');
+  const row = set.get(table, payload.id);
+  if (!row) {
+    if (op !== 'insert') throw new Refusal(409, 'missingRow');
+    await store(set, request, newRow(set, request, edit));
+    return null;
+  }
+  if (!canChange(set.access, table, row)) throw new Refusal(403, 'notYourEntry');
+  if (op === 'insert' && row.createdBy !== set.access.userId) throw new Refusal(409, 'idTaken');
+  const merged = await merge(set, request, row, edit);
+  if (merged.writes.length > 0) await store(set, request, withWrites(row, merged.writes, edit));
+  return conflictOutcome(request, merged);
+}

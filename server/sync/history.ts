@@ -1,0 +1,56 @@
+import { randomBytes } from 'node:crypto';
+
+import { and, desc, eq } from 'drizzle-orm';
+
+import { manages, type Role } from '@/domain/roles';
+
+import { commits } from '../database/farmSchema';
+import type { FarmAccess } from '../http/access';
+import { Refusal } from '../http/refusal';
+
+export type Commit = Omit<typeof commits.$inferSelect, 'farmId'>;
+
+const EMPTY: Commit = { version: 0, token: '0', rowCounts: {} };
+
+/** `<commit version>.<commit token>.<version read up to>.<what the role may read>` */
+const CURSOR = /^(\d{1,9})\.([\da-f]{1,32})\.(\d{1,9})\.([a-z]+)$/;
+
+export const scopeOf = (role: Role): string => (manages(role) ? 'all' : 'field');
+
+export const writeCursor = (head: Commit, position: number, role: Role): string =>
+  `${head.version}.${head.token}.${position}.${scopeOf(role)}`;
+
+export function readCursor(cursor: string) {
+  const [, version, token, position, scope] = CURSOR.exec(cursor) ?? [];
+  if (!token) throw new Refusal(422, { code: 'invalid', field: 'cursor' });
+  return { version: Number(version), token, position: Number(position), scope };
+}
+
+export async function latestCommit({ tx, farmId }: FarmAccess): Promise<Commit> {
+  const [latest] = await tx
+    .select()
+    .from(commits)
+    .where(eq(commits.farmId, farmId))
+    .orderBy(desc(commits.version))
+    .limit(1);
+  return latest ?? EMPTY;
+}
+
+export async function addCommit({ tx, farmId }: FarmAccess, counters: Omit<Commit, 'token'>) {
+  const commit = { ...counters, token: randomBytes(8).toString('hex') };
+  await tx.insert(commits).values({ ...commit, farmId });
+  return commit;
+}
+
+/** Whether any of these cursors names a commit that this database does not have. */
+export async function wasRestored({ tx, farmId }: FarmAccess, head: Commit, cursors: string[]) {
+  for (const { version, token } of cursors.filter(Boolean).map(readCursor)) {
+    if (version === 0 || token === head.token) continue;
+    const [commit] = await tx
+      .select({ token: commits.token })
+      .from(commits)
+      .where(and(eq(commits.farmId, farmId), eq(commits.version, version)));
+    if (commit?.token !== token) return true;
+  }
+  return false;
+}

@@ -1,0 +1,2 @@
+/** The app's only reading of the time. */
+export const now = (): number => Date.now();

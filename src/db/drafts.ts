@@ -1,0 +1,21 @@
+/**
+ * What stays on this device: a half-filled form, a bag to weigh, a photo to upload.
+ * A draft of an entry is keyed by the id that the entry will have.
+ */
+export interface Draft<Value = unknown> {
+  key: string;
+  farmId: string;
+  kind: string;
+  value: Value;
+}
+
+/** Ties the name under which drafts are stored to the shape of their values. */
+export interface DraftKind<Value> {
+  name: string;
+  owns(draft: Draft): draft is Draft<Value>;
+}
+
+export const draftKind = <Value>(name: string): DraftKind<Value> => ({
+  name,
+  owns: (draft): draft is Draft<Value> => draft.kind === name,
+});

@@ -1,0 +1,91 @@
+import type { StoredRow } from '@/domain/columns';
+import type { AnyRow, Row, Table } from '@/domain/rows';
+
+import { Observable } from './observable';
+import { Timeline, type DayRows } from './timeline';
+
+type DatedRow = AnyRow & { occurredAt: number };
+
+/** One table in memory: the cached rows with the queue laid over them. */
+export class TableView<T extends Table> extends Observable {
+  private readonly chunks = new Map<string, StoredRow[]>();
+  private readonly cached = new Map<string, StoredRow>();
+  private readonly shown = new Map<string, AnyRow>();
+  private readonly timeline: Timeline<DatedRow> | null;
+  private lists: { live?: AnyRow[]; all?: AnyRow[]; byId?: Map<string, AnyRow> } = {};
+  private changed = false;
+
+  constructor(
+    table: T,
+    timeZone: string,
+    private readonly withQueued: (id: string, cached: AnyRow | undefined) => AnyRow | undefined,
+  ) {
+    super();
+    this.timeline = table === 'harvests' || table === 'activities' ? new Timeline(timeZone) : null;
+  }
+
+  /** Deleted rows too. */
+  get(id: string): Row<T> | undefined {
+    return this.shown.get(id) as Row<T> | undefined;
+  }
+
+  /** As the server last gave it. */
+  getCached(id: string): StoredRow | undefined {
+    return this.cached.get(id);
+  }
+
+  readonly all = () =>
+    (this.lists.all ??= [...this.shown.values()]) as unknown as readonly Row<T>[];
+
+  readonly live = () =>
+    (this.lists.live ??= [...this.shown.values()].filter(
+      (row) => row.deletedAt === null,
+    )) as unknown as readonly Row<T>[];
+
+  readonly byId = () =>
+    (this.lists.byId ??= new Map(this.shown)) as unknown as ReadonlyMap<string, Row<T>>;
+
+  /** Harvests and activities only: the live rows by farm day. */
+  readonly days = () => this.timeline?.days() as unknown as readonly DayRows<Row<T>>[];
+
+  setChunk(name: string, incoming: StoredRow[]): void {
+    const rows = incoming.map((row) => {
+      const known = this.cached.get(row.id);
+      // The same object for an unchanged row spares its day from being drawn again.
+      return known?.updatedAt === row.updatedAt && known.ordinal === row.ordinal ? known : row;
+    });
+    for (const row of rows) {
+      if (this.cached.get(row.id) === row) continue;
+      this.cached.set(row.id, row);
+      this.recompute(row.id);
+    }
+    const earlier = this.chunks.get(name);
+    this.chunks.set(name, rows);
+    if (!earlier) return;
+    const kept = new Set(rows);
+    for (const row of earlier) {
+      if (kept.has(row) || this.cached.get(row.id) !== row) continue;
+      this.cached.delete(row.id);
+      this.recompute(row.id);
+    }
+  }
+
+  recompute(id: string): void {
+    const before = this.shown.get(id);
+    const after = this.withQueued(id, this.cached.get(id));
+    if (before === after) return;
+    if (after) this.shown.set(id, after);
+    else this.shown.delete(id);
+    if (before?.deletedAt === null) this.timeline?.remove(before as DatedRow);
+    if (after?.deletedAt === null) this.timeline?.add(after as DatedRow);
+    this.lists = {};
+    this.changed = true;
+  }
+
+  /** Tells listeners once, after any number of changes. */
+  publish(): void {
+    if (!this.changed) return;
+    this.changed = false;
+    this.notify();
+  }
+}

@@ -1,0 +1,64 @@
+import type { FieldDefinition, FieldSet } from './fields';
+import { LIMITS } from './limits';
+
+/** Built-in types belong to no farm; the database knows them by this prefix. */
+export const BUILT_IN_ID_PREFIX = '00000000-0000-4000-8000-0000000000';
+
+export interface BuiltInType extends FieldSet {
+  id: string;
+  key: string;
+  icon: string;
+}
+
+type Extras = Omit<FieldDefinition, 'key' | 'label' | 'kind'>;
+
+// A built-in label is a message key, which the app translates.
+const number = <Key extends string>(key: Key, max: number, extras: Extras) =>
+  ({ key, label: key, kind: 'number', min: 0, max, ...extras }) as const;
+const words = <Key extends string>(key: Key, extras: Extras = {}) =>
+  ({ key, label: key, kind: 'text', ...extras }) as const;
+const count = <Key extends string>(key: Key) =>
+  number(key, LIMITS.trees, { min: 1, whole: true, required: true });
+
+export const BUILT_IN_TYPES = [
+  {
+    id: `${BUILT_IN_ID_PREFIX}01`,
+    key: 'irrigation',
+    icon: 'droplets',
+    fields: [
+      number('litres', 1_000_000, { unit: 'L' }),
+      number('minutes', 44_640, { unit: 'min' }),
+    ],
+    anyOf: { keys: ['litres', 'minutes'], code: 'litresOrMinutes' },
+  },
+  {
+    id: `${BUILT_IN_ID_PREFIX}02`,
+    key: 'rainfall',
+    icon: 'cloud-rain',
+    fields: [number('mm', 500, { unit: 'mm', required: true })],
+  },
+  {
+    id: `${BUILT_IN_ID_PREFIX}03`,
+    key: 'planting',
+    icon: 'sprout',
+    fields: [count('treeCount'), words('species')],
+  },
+  { id: `${BUILT_IN_ID_PREFIX}04`, key: 'substrateNest', icon: 'shovel', fields: [count('count')] },
+  { id: `${BUILT_IN_ID_PREFIX}05`, key: 'pruning', icon: 'scissors', fields: [count('treeCount')] },
+  {
+    id: `${BUILT_IN_ID_PREFIX}06`,
+    key: 'treatment',
+    icon: 'spray-can',
+    fields: [
+      words('product', { required: true }),
+      number('dose', 1_000_000, {}),
+      words('unit'),
+      words('target'),
+      words('authorisationNumber'),
+      number('areaHa', 100_000, { unit: 'ha' }),
+    ],
+  },
+] as const satisfies readonly BuiltInType[];
+
+export const builtInType = (id: string): BuiltInType | undefined =>
+  BUILT_IN_TYPES.find((type) => type.id === id);

@@ -1,0 +1,131 @@
+/** A calendar date, `YYYY-MM-DD`. It belongs to no time zone and sorts as text. */
+export type Day = `${number}-${number}-${number}`;
+
+/** A season is named by the year in which it starts. */
+export type Season = number;
+
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+const dayAtUtc = (instant: number) => new Date(instant).toISOString().slice(0, 10) as Day;
+
+export const utcMidnightOf = (day: Day): number => Date.parse(`${day}T00:00:00Z`);
+
+/** `month` runs from 1; months and dates out of range roll over. */
+export const makeDay = (year: number, month: number, date: number): Day =>
+  dayAtUtc(Date.UTC(year, month - 1, date));
+
+export function isDay(text: unknown): text is Day {
+  if (typeof text !== 'string' || !/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return false;
+  const midnight = utcMidnightOf(text as Day);
+  return !Number.isNaN(midnight) && dayAtUtc(midnight) === text;
+}
+
+export const yearOf = (day: Day): number => Number(day.slice(0, 4));
+export const monthOf = (day: Day): number => Number(day.slice(5, 7));
+export const addDays = (day: Day, days: number): Day =>
+  dayAtUtc(utcMidnightOf(day) + days * DAY_MS);
+export const daysBetween = (from: Day, to: Day): number =>
+  (utcMidnightOf(to) - utcMidnightOf(from)) / DAY_MS;
+export const isWithin = (day: Day, { from, to }: DayRange): boolean => day >= from && day <= to;
+
+export const seasonOf = (day: Day, startMonth: number): Season =>
+  yearOf(day) - (monthOf(day) < startMonth ? 1 : 0);
+
+export const seasonLabel = (season: Season, startMonth: number): string =>
+  startMonth === 1 ? String(season) : `${season}/${String(season + 1).slice(-2)}`;
+
+export const seasonRange = (season: Season, startMonth: number): DayRange => ({
+  from: makeDay(season, startMonth, 1),
+  to: makeDay(season + 1, startMonth, 0),
+});
+
+interface ZoneMemo {
+  format: Intl.DateTimeFormat;
+  offsetAtUtcMidnight: Map<number, number>;
+}
+
+const zones = new Map<string, ZoneMemo>();
+const dayNames = new Map<number, Day>();
+
+function zoneMemo(timeZone: string): ZoneMemo {
+  let zone = zones.get(timeZone);
+  if (!zone) {
+    // Only plain numeric fields: Hermes has no offset time zone names.
+    const format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    zone = { format, offsetAtUtcMidnight: new Map() };
+    zones.set(timeZone, zone);
+  }
+  return zone;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function exactOffset(zone: ZoneMemo, instant: number): number {
+  const [month = 1, date = 1, year = 0, hour = 0, minute = 0] = zone.format
+    .format(instant)
+    .split(/\D+/)
+    .map(Number);
+  const wallClock = Date.UTC(year, month - 1, date, hour % 24, minute);
+  return wallClock - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+function midnightOffset(zone: ZoneMemo, utcDay: number): number {
+  let offset = zone.offsetAtUtcMidnight.get(utcDay);
+  if (offset === undefined) {
+    offset = exactOffset(zone, utcDay * DAY_MS);
+    zone.offsetAtUtcMidnight.set(utcDay, offset);
+  }
+  return offset;
+}
+
+/** Intl is too slow to ask for every row, so it is asked once a day, unless the clocks change. */
+function offsetAt(instant: number, timeZone: string): number {
+  const zone = zoneMemo(timeZone);
+  const utcDay = Math.floor(instant / DAY_MS);
+  const offset = midnightOffset(zone, utcDay);
+  return offset === midnightOffset(zone, utcDay + 1) ? offset : exactOffset(zone, instant);
+}
+
+/** The instant whose UTC fields read as the zone's wall clock does. */
+export const wallClockOf = (instant: number, timeZone: string): number =>
+  instant + offsetAt(instant, timeZone);
+
+export function dayOf(instant: number, timeZone: string): Day {
+  const number = Math.floor(wallClockOf(instant, timeZone) / DAY_MS);
+  let day = dayNames.get(number);
+  if (!day) {
+    day = dayAtUtc(number * DAY_MS);
+    dayNames.set(number, day);
+  }
+  return day;
+}
+
+/** `HH:MM` on the zone's wall clock. */
+export const timeOf = (instant: number, timeZone: string): string =>
+  new Date(wallClockOf(instant, timeZone)).toISOString().slice(11, 16);
+
+export function instantAt(day: Day, time: string, timeZone: string): number {
+  const wallClock = Date.parse(`${day}T${time}:00Z`);
+  return wallClock - offsetAt(wallClock - offsetAt(wallClock, timeZone), timeZone);
+}

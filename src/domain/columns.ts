@@ -1,0 +1,61 @@
+import type { AnyRow } from './rows';
+
+/** Each value, or the distinct values and the position of each row's value among them. */
+type Column = unknown[] | { values: unknown[]; at: number[] };
+
+/** Rows turned on their side: the compact form of a pull, and of the device's cache. */
+export type Columns = Record<string, Column>;
+
+/** A row as pulled. `ordinal` counts a table's rows in the order they were created. */
+export type StoredRow = AnyRow & { ordinal: number };
+
+const REPETITIVE = new Set([
+  'createdBy',
+  'plotId',
+  'dogId',
+  'typeId',
+  'grade',
+  'species',
+  'tree',
+  'notes',
+  'deletedAt',
+]);
+
+export function packColumn(name: string, cells: unknown[]): Column {
+  if (!REPETITIVE.has(name)) return cells;
+  const positions = new Map<unknown, number>();
+  const at = cells.map((cell) => {
+    let position = positions.get(cell);
+    if (position === undefined) positions.set(cell, (position = positions.size));
+    return position;
+  });
+  return { values: [...positions.keys()], at };
+}
+
+export function packRows(rows: readonly StoredRow[]): Columns {
+  const columns: Columns = {};
+  // Rows cached before the server gained a column lack it.
+  for (const name of Object.keys(Object.assign({}, ...rows) as object)) {
+    columns[name] = packColumn(
+      name,
+      rows.map((row) => row[name] ?? null),
+    );
+  }
+  return columns;
+}
+
+export function unpackRows(columns: Columns): StoredRow[] {
+  const names = Object.keys(columns);
+  const cells = Object.values(columns).map((column) =>
+    Array.isArray(column) ? column : column.at.map((position) => column.values[position]),
+  );
+  // Copies of one template share a shape, which keeps them small and quick to read.
+  const template = Object.fromEntries(names.map((name) => [name, null]));
+  return (cells[0] ?? []).map((_, index) => {
+    const row: Record<string, unknown> = { ...template };
+    for (let column = 0; column < names.length; column++) {
+      row[names[column] as string] = cells[column]?.[index];
+    }
+    return row as StoredRow;
+  });
+}

@@ -1,0 +1,27 @@
+export const LIMITS = {
+  farmName: 60,
+  name: 60,
+  shortText: 200,
+  notes: 2000,
+  weightG: 2000,
+  /** Heavier finds are rare enough to be a slip of the thumb. */
+  confirmWeightG: 500,
+  warnAccuracyM: 25,
+  /** A vaguer fix could lie in any plot. */
+  plotAccuracyM: 100,
+  vertices: 200,
+  trees: 1_000_000,
+  amountCents: 1_000_000_000,
+  linkedHarvests: 1000,
+  fieldsPerType: 6,
+  /** Retired fields and options stay for good, so they have a ceiling of their own. */
+  fieldsEver: 60,
+  options: 20,
+  optionsEver: 100,
+  dueSoonDays: 14,
+  inviteDays: 7,
+  batch: 500,
+  bodyBytes: 4 * 1024 * 1024,
+  nesting: 12,
+  photoBytes: 2 * 1024 * 1024,
+} as const;

@@ -1,0 +1,102 @@
+import * as v from 'valibot';
+
+/** Everything that can be refused. The API sends this English; the app translates the code. */
+export const PROBLEMS = {
+  invalid: 'This value is not valid.',
+  required: 'Fill this in.',
+  tooLong: 'This text is too long.',
+  tooMany: 'There are too many of these.',
+  notANumber: 'Type a number.',
+  ambiguousNumber: 'This number can be read in two ways.',
+  wholeNumber: 'Type a whole number.',
+  wholeGrams: 'Weight is in whole grams.',
+  wholeCents: 'An amount has at most two decimals.',
+  outOfRange: 'This number is out of range.',
+  weightRange: 'Weight must be from 1 to 2,000 g.',
+  amountRange: 'The amount must be above 0 and at most 10,000,000.',
+  invalidDate: 'This is not a valid date.',
+  invalidEmail: 'This is not an email address.',
+  invalidCurrency: 'A currency is three letters, such as EUR.',
+  invalidTimeZone: 'This time zone is not known.',
+  halfPosition: 'A position needs both latitude and longitude.',
+  tooFewVertices: 'A plot needs at least 3 different corners.',
+  tooManyVertices: 'A shape has at most 200 points.',
+  flatPolygon: 'The corners lie in a line, so the plot has no area.',
+  crossedPolygon: 'The boundary crosses itself.',
+  tooFewPoints: 'A hose needs at least 2 different points.',
+  tooManyFields: 'A type has at most 6 fields.',
+  repeatedField: 'Two fields have the same key.',
+  optionsNeeded: 'A choice needs at least one option.',
+  unknownField: 'This type has no such field.',
+  unknownOption: 'Choose one of the options.',
+  litresOrMinutes: 'Give litres, minutes or both.',
+  fieldInUse: 'A saved field keeps its kind and unit.',
+  dogHasHarvests: 'This dog has harvests. Set it inactive instead.',
+  missingRow: 'The server does not have this entry.',
+  missingReference: 'This names a plot, dog, type or find that the farm does not have.',
+  idTaken: 'This id is already in use.',
+  conflict: 'Someone else changed this too. The later change was kept.',
+  forbidden: 'Your role does not allow this.',
+  notYourEntry: 'Workers can change only their own entries.',
+  notMember: 'You are not a member of this farm.',
+  memberRemoved: 'You are no longer a member of this farm.',
+  farmDeleted: 'This farm was deleted.',
+  lastOwner: 'A farm needs an Owner. Make someone else Owner first.',
+  soleOwner: 'You are the only Owner of a farm. Delete it or hand it over first.',
+  inviteNotValid: 'Invite not valid',
+  wrongCode: 'This code is wrong or has expired.',
+  signInFailed: 'The provider did not confirm the sign-in.',
+  signedOut: 'Sign in again.',
+  mailFailed: 'The email could not be sent. Try again shortly.',
+  restored: 'The server was restored from a backup. Pull before pushing.',
+  tooManyRequests: 'Too many tries. Wait a few minutes.',
+  tooLarge: 'This request is too large.',
+  tooDeep: 'This request is nested too deeply.',
+  notJson: 'The body must be JSON.',
+  notAnImage: 'A photo must be a JPEG, PNG or WebP image.',
+  notFound: 'There is nothing here.',
+  serverError: 'The server had a problem. Try again shortly.',
+  unreachable: 'The server cannot be reached. Try again when you have signal.',
+  storageFailed: 'Not saved: this device could not store it. Free some space and try again.',
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+export interface Problem {
+  code: ProblemCode;
+  /** Dotted path of the value at fault. */
+  field?: string;
+}
+
+export const isProblemCode = (code: unknown): code is ProblemCode =>
+  typeof code === 'string' && Object.hasOwn(PROBLEMS, code);
+
+/** Schemas give a problem code as their message; valibot's own wording is never shown. */
+export function problemOf(issue: v.BaseIssue<unknown>): Problem {
+  const absent = issue.input === undefined || issue.input === null;
+  const fallback = absent ? 'required' : 'invalid';
+  const code = isProblemCode(issue.message) ? issue.message : fallback;
+  const field = v.getDotPath(issue);
+  return field ? { code, field } : { code };
+}
+
+export const describeProblem = ({ code, field }: Problem): string =>
+  field ? `${field}: ${PROBLEMS[code]}` : PROBLEMS[code];
+
+export type FieldProblems = Partial<Record<string, ProblemCode>>;
+
+/** Validates form values, giving the first problem of each top-level field. */
+export function checkForm<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+):
+  | { values: v.InferOutput<Schema>; problems?: never }
+  | { values?: never; problems: FieldProblems } {
+  const result = v.safeParse(schema, input);
+  if (result.success) return { values: result.output };
+  const problems: FieldProblems = {};
+  for (const { code, field = '' } of result.issues.map(problemOf)) {
+    problems[field.replace(/\..*/, '')] ??= code;
+  }
+  return { problems };
+}

@@ -1,0 +1,15 @@
+/** The cultivated truffles. A harvest stores the Latin name, or the grower's own words. */
+export const SPECIES = {
+  melanosporum: 'Tuber melanosporum',
+  aestivum: 'Tuber aestivum',
+  uncinatum: 'Tuber uncinatum',
+  borchii: 'Tuber borchii',
+  brumale: 'Tuber brumale',
+  magnatum: 'Tuber magnatum',
+  macrosporum: 'Tuber macrosporum',
+} as const;
+
+export type SpeciesKey = keyof typeof SPECIES;
+
+export const speciesKeyOf = (species: string): SpeciesKey | undefined =>
+  (Object.keys(SPECIES) as SpeciesKey[]).find((key) => SPECIES[key] === species);

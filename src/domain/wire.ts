@@ -1,0 +1,66 @@
+import { isDay } from './calendar';
+import type { Columns } from './columns';
+import type { Fields } from './edits';
+import type { ProblemCode } from './problems';
+import type { Role } from './roles';
+import type { Table } from './rows';
+
+export const OPS = ['insert', 'update', 'delete'] as const;
+
+export interface Change {
+  id: string;
+  table: Table;
+  op: (typeof OPS)[number];
+  payload: Fields & { id: string };
+  /** The earlier values of the changed fields; for a delete, the `updatedAt` last seen. */
+  base?: Fields;
+  updatedAt: number;
+}
+
+export interface ChangeResult {
+  id: string;
+  status: 200 | 403 | 409 | 422;
+  code?: ProblemCode;
+  message?: string;
+  /** After a conflict, the values that did not hold: ours with 409, the other side's with 200. */
+  losing?: Fields;
+}
+
+export interface PushReply {
+  results: ChangeResult[];
+  /** Names the commit that holds these changes, so that a pull can tell if it was rolled back. */
+  receipt: string;
+}
+
+export interface PullPage {
+  cursor: string;
+  more: boolean;
+  reset?: 'role' | 'restore';
+  role: Role;
+  now: string;
+  changes: Partial<Record<Table, Columns>>;
+}
+
+/** Milliseconds in the app and the server, ISO 8601 on the wire. */
+export const INSTANT_COLUMNS = ['occurredAt', 'updatedAt', 'deletedAt'];
+
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+/** NaN, which no schema accepts, for anything but an ISO instant with its offset. */
+export const readInstant = (value: unknown): number =>
+  typeof value === 'string' && ISO_INSTANT.test(value) && isDay(value.slice(0, 10))
+    ? Date.parse(value)
+    : NaN;
+
+function mapInstants<Source extends object>(source: Source, convert: (value: never) => unknown) {
+  const mapped = { ...source } as Fields;
+  for (const column of INSTANT_COLUMNS) {
+    if (mapped[column] != null) mapped[column] = convert(mapped[column] as never);
+  }
+  return mapped;
+}
+
+export const toWire = (fields: object): Fields =>
+  mapInstants(fields, (instant: number) => new Date(instant).toISOString());
+
+export const fromWire = (fields: object): Fields => mapInstants(fields, readInstant);

@@ -1,0 +1,105 @@
+import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
+import { LIMITS } from '@/domain/limits';
+import { isProblemCode, type ProblemCode } from '@/domain/problems';
+import { toWire, type ChangeResult, type PushReply } from '@/domain/wire';
+import { ApiError } from '@/services/api';
+
+import { unanswered, type Link } from './link';
+
+/** So many changes failing alone means that the server is at fault, not they. */
+const MAX_LONE_FAILURES = 10;
+
+const refusedWith = (change: PendingChange, code: ProblemCode): PendingChange => ({
+  ...change,
+  state: 'refused',
+  lastError: { code },
+});
+
+export const refuse = ({ notebook }: Link, changes: PendingChange[], code: ProblemCode) =>
+  notebook.queue.replace(changes.map((change) => refusedWith(change, code)));
+
+const countAttempt = ({ notebook }: Link, changes: PendingChange[], { code }: ApiError) =>
+  notebook.queue.replace(
+    changes
+      .filter(({ attempts }) => attempts < FLAG_AFTER_ATTEMPTS)
+      .map((change) => ({ ...change, attempts: change.attempts + 1, lastError: { code } })),
+  );
+
+async function send(link: Link, batch: PendingChange[], cursor: string) {
+  const { notebook, api, farmId } = link;
+  const reply = await api<Partial<PushReply>>('POST', `/farms/${farmId}/changes`, {
+    sentAt: new Date(notebook.device.now()).toISOString(),
+    deviceId: notebook.deviceId,
+    seen: [cursor, link.receipt],
+    changes: batch.map(({ id, table, op, payload, base, updatedAt }) =>
+      toWire({ id, table, op, updatedAt, payload: toWire(payload), base: base && toWire(base) }),
+    ),
+  });
+  const taken: [PendingChange, ChangeResult][] = [];
+  const refused: PendingChange[] = [];
+  batch.forEach((change, index) => {
+    const result = reply.results?.[index];
+    if (result?.id !== change.id) throw new ApiError(0, 'unreachable');
+    if (result.status === 200 || result.losing) taken.push([change, result]);
+    else refused.push(refusedWith(change, isProblemCode(result.code) ? result.code : 'invalid'));
+  });
+  link.receipt = reply.receipt ?? link.receipt;
+  notebook.queue.setAnswers(taken);
+  await notebook.queue.replace(refused);
+}
+
+const mentions = (change: PendingChange, rowIds: Set<unknown>) =>
+  Object.values(change.payload)
+    .flat()
+    .some((value) => rowIds.has(value));
+
+/** Sends what waits, oldest first. False when a change that the server chokes on is left over. */
+export async function pushChanges(link: Link, cursor: string): Promise<boolean> {
+  const { queue } = link.notebook;
+  const waiting = unanswered(link);
+  const stuckRows = new Set<unknown>();
+  const failedAlone = new Set<string>();
+
+  async function sendOrSplit(candidates: PendingChange[]): Promise<void> {
+    const batch = candidates.filter((change) => {
+      // What builds on a stuck change waits with it, or it would be refused for good.
+      const held = stuckRows.size > 0 && mentions(change, stuckRows);
+      if (held) stuckRows.add(change.payload.id);
+      return !held && queue.get(change.key);
+    });
+    const [first] = batch;
+    if (!first) return;
+    try {
+      await send(link, batch, cursor);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.code === 'restored') throw error;
+      const { status, code } = error;
+      if (status === 409 || code === 'forbidden') return refuse(link, batch, code);
+      if (![400, 413, 422, 500].includes(status)) throw error;
+      if (batch.length > 1) {
+        const half = Math.ceil(batch.length / 2);
+        await sendOrSplit(batch.slice(0, half));
+        return sendOrSplit(batch.slice(half));
+      }
+      if (status !== 500) return refuse(link, batch, code);
+      if (failedAlone.size >= MAX_LONE_FAILURES) throw error;
+      failedAlone.add(first.key);
+      stuckRows.add(first.payload.id);
+      await countAttempt(link, batch, error);
+    }
+  }
+
+  try {
+    for (let start = 0; start < waiting.length; start += LIMITS.batch) {
+      await sendOrSplit(waiting.slice(start, start + LIMITS.batch));
+    }
+  } catch (error) {
+    if (error instanceof ApiError && (error.status === 0 || error.status >= 500)) {
+      const tried = new Set(waiting.map(({ key }) => key).filter((key) => !failedAlone.has(key)));
+      const failed = unanswered(link).filter(({ key }) => tried.has(key));
+      await countAttempt(link, failed, error);
+    }
+    throw error;
+  }
+  return stuckRows.size === 0;
+}
