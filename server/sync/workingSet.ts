@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { AnyRow } from '@/domain/rows';
-import { TABLES, type Table } from '@/domain/rows';
+import { TABLES, type AnyRow, type Table } from '@/domain/rows';
 
 import type { FarmAccess } from '../http/access';
 import { addCommit, type Commit } from './history';

@@ -23,12 +23,16 @@ export interface Connection {
   fetch?: typeof fetch;
   timeoutMs?: number;
   onSignedOut?: () => void;
+  /** Ends every request in flight, and all later ones. */
+  signal?: AbortSignal;
 }
 
 async function exchange(connection: Connection, method: Method, path: string, body: unknown) {
-  const { baseUrl, token, fetch: send = fetch, timeoutMs = TIMEOUT_MS } = connection;
+  const { baseUrl, token, signal, fetch: send = fetch, timeoutMs = TIMEOUT_MS } = connection;
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), timeoutMs);
+  const giveUp = () => abort.abort();
+  const timer = setTimeout(giveUp, signal?.aborted ? 0 : timeoutMs);
+  signal?.addEventListener('abort', giveUp);
   const isBytes = body instanceof Uint8Array;
   try {
     const response = await send(baseUrl + path, {
@@ -48,6 +52,7 @@ async function exchange(connection: Connection, method: Method, path: string, bo
     throw new ApiError(0, 'unreachable');
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', giveUp);
   }
 }
 

@@ -7,8 +7,8 @@ import { syncFarm } from './syncFarm';
 interface Setup {
   notebook: Notebook;
   api: Api;
-  isOnline(): boolean;
-  farmIds(): string[];
+  isOnline: () => boolean;
+  farmIds: () => string[];
 }
 
 /** Syncs all the user's farms once. Resolves to whether all went well, and never rejects. */

@@ -1,0 +1,58 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- mock factories cannot use imports */
+
+// Only the phone is faked: its storage, keychain, radio, GPS and random numbers.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+jest.mock('expo-location', () => require('./fakeGps').expoLocation);
+jest.mock('expo-localization', () => {
+  const locales = [{ languageTag: 'en-GB', languageCode: 'en', decimalSeparator: '.' }];
+  const calendars = [{ timeZone: 'Europe/Madrid', firstWeekday: 2 }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+  };
+});
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// Without a layout, a list measures itself as empty.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(640),
+    measureFirstChildLayout: box(640),
+    measureItemLayout: box(64),
+  };
+});
+
+// The presets replace fetch with one that needs a native module.
+global.fetch = (url, { method, headers, body, signal } = {}) =>
+  new Promise((resolve, reject) => {
+    const request = require('node:http').request(url, { method, headers }, async (response) => {
+      const text = await require('node:stream/consumers').text(response);
+      resolve({ status: response.statusCode, json: async () => JSON.parse(text) });
+    });
+    signal?.addEventListener('abort', () => request.destroy(new Error('Aborted')));
+    request.on('error', reject).end(body);
+  });

@@ -1,0 +1,1 @@
+export { FarmPickerScreen as default } from '@/features/farms/FarmPickerScreen';

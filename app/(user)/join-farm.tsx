@@ -1,0 +1,1 @@
+export { JoinFarmScreen as default } from '@/features/farms/JoinFarmScreen';

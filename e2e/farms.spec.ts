@@ -1,0 +1,43 @@
+import { aHarvest } from '../__tests__/support/farm';
+import { button, expect, field, openTab, signIn, test, text } from './support/fixtures';
+
+test('Acceptance 1: Create a farm', async ({ page, server }) => {
+  await signIn(page, server, 'new.grower@example.com');
+  await expect(text(page, /Start a notebook/)).toBeVisible();
+  await button(page, 'Create farm').click();
+  await field(page, 'Farm name').fill('North Oaks');
+  await expect(button(page, 'Season starts in: November')).toBeVisible();
+  await button(page, 'Create farm').click();
+  await expect(page.getByRole('heading', { name: 'North Oaks' })).toBeVisible();
+  await expect(text(page, '0.00 kg')).toBeVisible();
+  await expect(text(page, /Nothing logged yet/)).toBeVisible();
+});
+
+test('the app reopens in the last farm with no network', async ({ farm, openApp }) => {
+  await farm.add('harvests', [aHarvest({ weightG: 1005 })]);
+  const page = await openApp(farm);
+  await expect(text(page, '1.01 kg')).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(text(page, '1.01 kg')).toBeVisible();
+});
+
+test('a changed form asks before the browser’s Back leaves it', async ({ farm, openApp }) => {
+  const page = await openApp(farm);
+  await openTab(page, 'More');
+  await button(page, /^Switch farm/).click();
+  await button(page, 'Create farm').click();
+  await field(page, 'Farm name').fill('South Hazels');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Farm name')).toHaveValue('South Hazels');
+  await button(page, 'Create farm').click();
+  await expect(page.getByRole('heading', { name: 'South Hazels' })).toBeVisible();
+  await expect(text(page, '0.00 kg')).toBeVisible();
+
+  await openTab(page, 'More');
+  await button(page, /^Switch farm/).click();
+  await button(page, /North Oaks/).click();
+  await expect(page.getByRole('heading', { name: 'North Oaks' })).toBeVisible();
+});

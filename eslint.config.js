@@ -1,0 +1,108 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const boundaries = require('eslint-plugin-boundaries');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+const APP = ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
+const SOURCE = [...APP, 'server/**/*.ts', 'scripts/**/*.ts'];
+
+/** Each layer, and the layers that it may import. */
+const LAYERS = {
+  domain: [],
+  core: ['domain'],
+  services: ['core', 'domain'],
+  db: ['core', 'domain'],
+  sync: ['db', 'services', 'core', 'domain'],
+  stores: ['sync', 'db', 'services', 'core', 'domain'],
+  components: ['core', 'domain'],
+  features: ['components', 'stores', 'sync', 'db', 'services', 'core', 'domain'],
+  app: ['features', 'components', 'stores', 'core'],
+  server: ['domain'],
+};
+
+const notOnHermes = (object, property) => ({
+  ...(object && { object }),
+  property,
+  message: 'Hermes lacks this, though Jest and Chromium have it.',
+});
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/node_modules', '.expo', 'data', 'data-demo', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    // TypeScript checks these, and ESLint would parse every dependency to do it again.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['__tests__/phone/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: SOURCE,
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { boundaries },
+    settings: {
+      'boundaries/elements': Object.keys(LAYERS).map((type) => ({
+        type,
+        mode: 'full',
+        pattern: ['app', 'server'].includes(type) ? `${type}/**/*` : `src/${type}/**/*`,
+      })),
+    },
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'boundaries/dependencies': [
+        'error',
+        {
+          default: 'disallow',
+          rules: Object.entries(LAYERS).map(([type, below]) => ({
+            from: { type },
+            allow: { to: { type: [type, ...below] } },
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/features/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['@/features/*/*', '../*'],
+              message: 'Use another feature through its index.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: APP,
+    ignores: ['src/core/clock.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Use now() from @/core/clock.' },
+        ...['toSorted', 'formatToParts'].map((method) => notOnHermes(null, method)),
+        ...['RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((name) =>
+          notOnHermes('Intl', name),
+        ),
+        ...['Object', 'Map'].map((type) => notOnHermes(type, 'groupBy')),
+        notOnHermes('Array', 'fromAsync'),
+      ],
+      'no-restricted-globals': ['error', { name: 'crypto', message: 'Use expo-crypto.' }],
+    },
+  },
+]);

@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+import { ROOT, runExpo } from './run';
+
+const WEB_DIR = 'dist/web';
+const STAMP = 'dist/web.stamp';
+const WEB_SOURCES = [
+  ...['app', 'src', 'public', 'assets', 'scripts/build.ts'],
+  ...['app.json', 'pnpm-lock.yaml', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
+];
+
+const filesUnder = (entry: string): string[] =>
+  statSync(entry).isDirectory()
+    ? readdirSync(entry).flatMap((name) => filesUnder(path.join(entry, name)))
+    : [entry];
+
+function fingerprint(): string {
+  const hash = createHash('sha256');
+  for (const file of WEB_SOURCES.filter(existsSync).flatMap(filesUnder)) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+async function buildWeb() {
+  const sources = fingerprint();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
+  rmSync(STAMP, { force: true });
+  runExpo('export', '--platform', 'web', '--output-dir', WEB_DIR);
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    swDest: `${WEB_DIR}/service-worker.js`,
+    globDirectory: WEB_DIR,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    // Fonts are exported under a node_modules path, which is skipped by default.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    // An open page keeps the code it has loaded, so a new version shows at the next start.
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  writeFileSync(STAMP, sources);
+}
+
+const buildServer = () =>
+  build({
+    entryPoints: ['server/main.ts'],
+    outfile: 'dist/server.js',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    packages: 'external',
+  });
+
+process.chdir(ROOT);
+void buildWeb().then(buildServer);

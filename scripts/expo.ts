@@ -1,0 +1,3 @@
+import { runExpo } from './run';
+
+runExpo(...process.argv.slice(2));

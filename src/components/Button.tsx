@@ -1,0 +1,66 @@
+import { Pressable } from 'react-native';
+
+import type { Colour } from '@/core/theme';
+
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Text } from './Text';
+
+const KINDS = {
+  primary: { box: 'min-h-14 bg-brand', tone: 'onbrand' },
+  secondary: { box: 'min-h-14 border border-line bg-soft', tone: 'brand' },
+  outline: { box: 'min-h-12 border border-edge bg-card', tone: 'brand' },
+  quiet: { box: 'min-h-12', tone: 'brand' },
+  danger: { box: 'min-h-12 border border-danger', tone: 'danger' },
+} as const;
+
+export type ButtonKind = keyof typeof KINDS;
+
+interface Props {
+  label: string;
+  onPress: () => unknown;
+  kind?: ButtonKind;
+  icon?: IconName;
+  disabled?: boolean;
+  /** For its place in a row, such as `flex-1`. */
+  className?: string;
+}
+
+export function Button({ label, onPress, kind = 'primary', icon, disabled, className }: Props) {
+  const { box, tone } = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-1 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className ?? ''}`}
+    >
+      {icon && <Icon name={icon} size={20} colour={tone} />}
+      <Text variant="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => unknown;
+  colour?: Colour;
+  disabled?: boolean;
+}
+
+export function IconButton({ label, icon, onPress, colour = 'ink', disabled }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`size-12 items-center justify-center rounded-control active:bg-soft ${disabled ? 'opacity-30' : ''}`}
+    >
+      <Icon name={icon} colour={colour} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/core/navigation';
+
+import { DialogHost } from './Dialog';
+import { Header } from './Header';
+import { ToastHost } from './Toast';
+
+const FILL = { flex: 1 };
+
+export interface ScreenProps {
+  title: string;
+  /** `tab` and `root` screens have no way back; a tab leaves the bottom inset to the tab bar. */
+  kind?: 'pushed' | 'modal' | 'tab' | 'root';
+  actions?: ReactNode;
+  /** The main action, docked under the content. */
+  dock?: ReactNode;
+  /** Fills a wide window instead of keeping a readable width. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+const EXITS = {
+  pushed: { icon: 'back', onPress: goBack },
+  modal: { icon: 'close', onPress: goBack },
+  tab: undefined,
+  root: undefined,
+} as const;
+
+export function Screen({ title, kind = 'pushed', actions, dock, wide, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
+      <View role="main" className="flex-1 bg-page" style={safeArea}>
+        <Header title={title} exit={EXITS[kind]} actions={actions} />
+        <View className={`w-full flex-1 self-center ${wide ? '' : 'max-w-page'}`}>
+          {children}
+          {focused && <ToastHost />}
+        </View>
+        {dock ? (
+          <View className="w-full max-w-page gap-2 self-center px-4 pb-3 pt-2">{dock}</View>
+        ) : null}
+      </View>
+      {focused && <DialogHost />}
+    </KeyboardAvoidingView>
+  );
+}

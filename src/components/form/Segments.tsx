@@ -1,0 +1,40 @@
+import { Pressable, View } from 'react-native';
+
+import { Text } from '../Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string | undefined;
+}
+
+interface Props<Value> {
+  /** Read out for the group; wrap it in a `Field` to show a label too. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border px-2 active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-edge bg-card'}`}
+          >
+            <Text variant="label" tone={chosen ? 'onbrand' : 'ink'}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

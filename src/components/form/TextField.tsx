@@ -1,0 +1,53 @@
+import { use, useState } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette } from '@/core/theme';
+
+import { Text } from '../Text';
+import { Field, inputBox, type FieldProps } from './Field';
+import { SubmitContext } from './FormScreen';
+
+type InputOptions = Pick<
+  TextInputProps,
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'inputMode'
+  | 'multiline'
+  | 'placeholder'
+>;
+
+interface Props extends FieldProps, InputOptions {
+  value: string;
+  onChange: (text: string) => void;
+  unit?: string | undefined;
+  /** Enter saves the form; for a form of one field. */
+  submits?: boolean;
+}
+
+export function TextField(props: Props) {
+  const { label, optional, hint, error, value, onChange, unit, submits, ...options } = props;
+  const { muted } = usePalette();
+  const submit = use(SubmitContext);
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} optional={optional} hint={hint} error={error}>
+      <View className={`${inputBox(error)} ${focused ? 'web:ring-2 web:ring-brand' : ''}`}>
+        <TextInput
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onSubmitEditing={submits ? submit : undefined}
+          placeholderTextColor={muted}
+          textAlignVertical={options.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none ${options.multiline ? 'min-h-24' : ''}`}
+          {...options}
+        />
+        {unit ? <Text tone="muted">{unit}</Text> : null}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,11 @@
+export const farms = {
+  title: 'Your farms',
+  empty: 'Start a notebook for your plantation, or join one with an invite code.',
+  create: 'Create farm',
+  accept: 'Accept invite',
+  name: 'Farm name',
+  seasonStart: 'Season starts in',
+  currency: 'Currency',
+  inviteCode: 'Invite code',
+  inviteHint: 'The 8 characters that the farm’s Owner gave you.',
+} as const;

@@ -1,0 +1,4 @@
+export const more = {
+  switchFarm: 'Switch farm',
+  signOut: 'Sign out',
+} as const;

@@ -1,0 +1,10 @@
+export const signIn = {
+  tagline: 'Every find and every job on the plantation, with or without signal.',
+  email: 'Email',
+  sendCode: 'Send code',
+  code: 'Code',
+  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  signIn: 'Sign in',
+  otherEmail: 'Change email or send a new code',
+  expired: 'Sign in again to go on. Entries that were not sent are safe on this device.',
+} as const;

@@ -1,0 +1,2 @@
+export { ActivityRow } from './ActivityRow';
+export { useActivityTypes, type TypeInfo } from './useActivityTypes';

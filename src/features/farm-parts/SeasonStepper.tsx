@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { useT } from '@/core/i18n';
+import { seasonLabel, seasonOf, seasonRange, type Day, type Season } from '@/domain/calendar';
+import { useFarm, useToday } from '@/stores/farm';
+
+/** A chosen season, this one at first. It steps between the seasons of `entries`, and this one. */
+export function useSeason(entries: readonly { day: Day }[]) {
+  const { seasonStartMonth } = useFarm();
+  const current = seasonOf(useToday(), seasonStartMonth);
+  const [chosen, choose] = useState<Season>();
+  const season = chosen ?? current;
+  const withEntries = entries.map(({ day }) => seasonOf(day, seasonStartMonth));
+  return {
+    season,
+    choose,
+    /** Oldest first. */
+    seasons: [...new Set([current, season, ...withEntries])].sort((a, b) => a - b),
+    label: seasonLabel(season, seasonStartMonth),
+    range: seasonRange(season, seasonStartMonth),
+  };
+}
+
+export function SeasonStepper({ season, seasons, label, choose }: ReturnType<typeof useSeason>) {
+  const t = useT();
+  const index = seasons.indexOf(season);
+  const [earlier, later] = [seasons[index - 1], seasons[index + 1]];
+  return (
+    <View
+      role="group"
+      aria-label={t('common.season')}
+      className="flex-row items-center justify-between"
+    >
+      <IconButton
+        icon="chevron-left"
+        label={t('common.earlierSeason')}
+        disabled={!earlier}
+        onPress={() => choose(earlier)}
+      />
+      <Text variant="title" aria-live="polite">
+        {label}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={t('common.laterSeason')}
+        disabled={!later}
+        onPress={() => choose(later)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { Button } from '@/components/Button';
+import { EmptyState, Loading } from '@/components/EmptyState';
+import { EntryRow } from '@/components/EntryRow';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { useT } from '@/core/i18n';
+import { SyncIndicator } from '@/features/sync-status';
+import { farmsQuery } from '@/stores/queries';
+import { useWorkspace } from '@/stores/workspace';
+
+import { useEnterFarm } from './useEnterFarm';
+
+export function FarmPickerScreen() {
+  const t = useT();
+  const { data: farms, isLoading, refetch } = useQuery(farmsQuery(useWorkspace().api));
+  const { select, openHome } = useEnterFarm();
+  return (
+    <Screen
+      kind={router.canGoBack() ? 'pushed' : 'root'}
+      title={t('farms.title')}
+      actions={<SyncIndicator />}
+      dock={
+        <>
+          <Button
+            kind="secondary"
+            label={t('farms.accept')}
+            onPress={() => router.push('/join-farm')}
+          />
+          <Button label={t('farms.create')} onPress={() => router.push('/new-farm')} />
+        </>
+      }
+    >
+      <Page>
+        {isLoading && <Loading />}
+        {!farms && !isLoading && (
+          <EmptyState icon="cloud-upload" message={t('problems.unreachable')}>
+            <Button kind="outline" label={t('common.retry')} onPress={refetch} />
+          </EmptyState>
+        )}
+        {farms?.length === 0 && <EmptyState icon="tree-deciduous" message={t('farms.empty')} />}
+        {farms?.map((farm) => (
+          <EntryRow
+            key={farm.id}
+            icon="tree-deciduous"
+            title={farm.name}
+            aside={t(`common.roles.${farm.role}`)}
+            onPress={() => {
+              select(farm);
+              openHome();
+            }}
+          />
+        ))}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/Button';
+import { useT } from '@/core/i18n';
+
+export function AddHarvestButton({ className = '' }: { className?: string }) {
+  const t = useT();
+  return (
+    <Button
+      label={t('home.addHarvest')}
+      className={className}
+      onPress={() => router.push('/finds/new')}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { AddHarvestButton } from './AddHarvestButton';
+export { FindRow, FindsSummaryRow } from './FindRow';

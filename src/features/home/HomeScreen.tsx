@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Page } from '@/components/Page';
+import { useT } from '@/core/i18n';
+import { canCreate } from '@/domain/roles';
+import { TabScreen } from '@/features/farm-parts';
+import { AddHarvestButton } from '@/features/harvest';
+import { useSyncRefresh } from '@/features/sync-status';
+import { useFarm } from '@/stores/farm';
+
+import { LatestEntries } from './LatestEntries';
+import { SeasonCard } from './SeasonCard';
+
+export function HomeScreen() {
+  const t = useT();
+  const { name, role } = useFarm();
+  return (
+    <TabScreen
+      title={name}
+      dock={
+        canCreate(role, 'harvests') && (
+          <View className="flex-row gap-2">
+            <Button
+              kind="secondary"
+              className="flex-1"
+              label={t('home.addActivity')}
+              onPress={() => router.push('/activities/choose')}
+            />
+            <AddHarvestButton className="flex-1" />
+          </View>
+        )
+      }
+    >
+      <Page refreshControl={useSyncRefresh()}>
+        <SeasonCard />
+        <LatestEntries />
+      </Page>
+    </TabScreen>
+  );
+}

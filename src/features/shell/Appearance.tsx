@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { Themed } from '@/components/Themed';
+import palettes from '@/core/palettes.json';
+import { SchemeContext } from '@/core/theme';
+import { useSettings } from '@/stores/settings';
+
+export function Appearance({ children }: { children: ReactNode }) {
+  const chosen = useSettings(({ theme }) => theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = palettes[scheme];
+  return (
+    <SchemeContext value={scheme}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page, card: page } }}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <Themed className="flex-1">
+          <View className="flex-1 bg-page">{children}</View>
+        </Themed>
+      </ThemeProvider>
+    </SchemeContext>
+  );
+}

@@ -1,0 +1,57 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useT } from '@/core/i18n';
+
+const TABS = [
+  { route: 'index', label: 'home', icon: 'house' },
+  { route: 'log', label: 'log', icon: 'notebook-text' },
+  { route: 'map', label: 'map', icon: 'map' },
+  { route: 'harvest', label: 'harvest', icon: 'truffle' },
+  { route: 'dogs', label: 'dogs', icon: 'paw-print' },
+  { route: 'more', label: 'more', icon: 'ellipsis' },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const t = useT();
+  return (
+    <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-page flex-row self-center">
+        {TABS.map(({ route, label, icon }) => {
+          const selected = state.routes[state.index]?.name === route;
+          const tone = selected ? 'brand' : 'muted';
+          return (
+            <Pressable
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route)}
+              className="min-h-14 min-w-12 grow items-center justify-center gap-0.5 py-1 active:opacity-70"
+            >
+              <View
+                className={`rounded-chip px-3 py-0.5 ${selected ? 'bg-soft' : 'bg-transparent'}`}
+              >
+                <Icon name={icon} colour={tone} />
+              </View>
+              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.15}>
+                {t(`common.tabs.${label}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SubmitContext } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useT } from '@/core/i18n';
+import { useSession } from '@/stores/session';
+
+import { useEmailSignIn } from './useEmailSignIn';
+
+export function SignInScreen() {
+  const t = useT();
+  const expired = useSession((session) => session.status === 'signedOut' && session.expired);
+  const { form, sentTo, submit, startOver, busy, failure } = useEmailSignIn();
+  return (
+    <Screen
+      kind="root"
+      title={t('common.appName')}
+      dock={
+        <>
+          <Notice tone="danger" message={failure} />
+          <Button
+            label={t(sentTo ? 'signIn.signIn' : 'signIn.sendCode')}
+            disabled={busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <SubmitContext value={submit}>
+        <Page>
+          <View className="items-center gap-3 px-4 py-6">
+            <Icon name="truffle" size={88} />
+            <Text tone="muted" className="text-center">
+              {t('signIn.tagline')}
+            </Text>
+          </View>
+          <Notice message={expired && t('signIn.expired')} />
+          {sentTo ? (
+            <>
+              <TextField
+                key="code"
+                label={t('signIn.code')}
+                hint={t('signIn.codeSent', { email: sentTo })}
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                autoFocus
+                submits
+                {...form.field('code')}
+              />
+              <Button kind="quiet" label={t('signIn.otherEmail')} onPress={startOver} />
+            </>
+          ) : (
+            <TextField
+              label={t('signIn.email')}
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              submits
+              {...form.field('email')}
+            />
+          )}
+        </Page>
+      </SubmitContext>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { useFormValues } from '@/components/form/useFormValues';
+import { useAction } from '@/components/useAction';
+import { i18n, useT } from '@/core/i18n';
+import { problemTexts } from '@/core/problemText';
+import { codeRequest, type Session } from '@/domain/account';
+import { checkForm } from '@/domain/problems';
+import { createApi } from '@/services/api';
+import { serverUrl } from '@/services/serverUrl';
+import { signIn } from '@/stores/session';
+
+export function useEmailSignIn() {
+  const t = useT();
+  const api = createApi({ baseUrl: serverUrl() });
+  const form = useFormValues({ email: '', code: '' });
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const { run, busy, failure } = useAction();
+
+  async function sendCode() {
+    const { values, problems } = checkForm(codeRequest, {
+      ...form.values,
+      language: i18n.language,
+    });
+    if (problems) return form.setErrors(problemTexts(t, problems));
+    await api('POST', '/auth/code', values);
+    form.change({ code: '' });
+    setSentTo(values.email);
+  }
+
+  async function verify() {
+    const { code } = form.values;
+    if (!code.trim()) return form.setErrors({ code: t('problems.required') });
+    await signIn(await api<Session>('POST', '/auth/verify', { email: sentTo, code }));
+  }
+
+  return {
+    form,
+    sentTo,
+    busy,
+    failure,
+    submit: () => void run(sentTo ? verify : sendCode),
+    startOver: () => setSentTo(null),
+  };
+}

@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Heading } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { toastFailure } from '@/components/Toast';
+import { useAction } from '@/components/useAction';
+import { useT } from '@/core/i18n';
+import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
+import { toWire } from '@/domain/wire';
+import { offerFile } from '@/services/files';
+import { usePresence } from '@/stores/presence';
+import { useLive } from '@/stores/useLive';
+import { useWorkspace } from '@/stores/workspace';
+
+import { ChangeRow } from './ChangeRow';
+
+const isTroubled = ({ state, attempts }: PendingChange) =>
+  state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
+
+const section = (heading: string, changes: PendingChange[]) =>
+  changes.length > 0 ? [heading, ...changes] : [];
+
+export function SyncScreen() {
+  const t = useT();
+  const { notebook, syncNow } = useWorkspace();
+  const changes = useLive(notebook.queue, notebook.queue.list);
+  const online = usePresence((presence) => presence.online);
+  const { run, busy } = useAction();
+  const troubled = changes.filter(isTroubled);
+  const items = [
+    ...section(t('sync.attentionHeading'), troubled),
+    ...section(t('sync.waitingHeading'), changes.filter((change) => !isTroubled(change)).reverse()),
+  ];
+
+  function saveFile() {
+    const unsent = changes.map(({ farmId, table, op, payload }) => ({
+      farmId,
+      table,
+      op,
+      ...toWire(payload),
+    }));
+    const text = JSON.stringify({ unsent, drafts: notebook.drafts.list() }, null, 2);
+    offerFile({ name: 'unsent-entries.json', mimeType: 'application/json', text }).catch(
+      toastFailure,
+    );
+  }
+
+  return (
+    <Screen
+      title={t('sync.title')}
+      dock={
+        <>
+          <Notice message={!online && t('sync.offline')} />
+          {troubled.length > 0 && (
+            <Button kind="quiet" icon="download" label={t('sync.saveFile')} onPress={saveFile} />
+          )}
+          <Button
+            label={t('sync.syncNow')}
+            disabled={busy || !online}
+            onPress={() => run(syncNow)}
+          />
+        </>
+      }
+    >
+      {items.length === 0 ? (
+        <EmptyState icon="cloud-check" message={t('sync.nothingWaiting')} />
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <View className="px-4 pb-2 pt-4">
+                <Heading>{item}</Heading>
+              </View>
+            ) : (
+              <View className="px-4 pb-2">
+                <ChangeRow change={item} troubled={isTroubled(item)} />
+              </View>
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}

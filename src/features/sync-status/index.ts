@@ -1,0 +1,3 @@
+export { SyncCompanion } from './SyncCompanion';
+export { SyncIndicator } from './SyncIndicator';
+export { useSyncRefresh } from './useSyncRefresh';

@@ -1,0 +1,6 @@
+/** Keeps the app itself for offline starts, and asks the browser never to evict its data. */
+export function prepareForOffline(): void {
+  // Either may be refused, as in a private window; the app still works while it is open.
+  if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+  navigator.storage?.persist().catch(() => undefined);
+}

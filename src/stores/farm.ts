@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use, useSyncExternalStore } from 'react';
+
+import { now } from '@/core/clock';
+import { useT } from '@/core/i18n';
+import type { FarmView } from '@/db/farmView';
+import { dayOf, type Day } from '@/domain/calendar';
+import type { Farm } from '@/domain/farm';
+
+import { membersQuery } from './queries';
+import { useWorkspace } from './workspace';
+
+/** The open farm, and the member who has it open. */
+export interface OpenFarm extends Farm {
+  userId: string;
+  view: FarmView;
+}
+
+export const FarmContext = createContext<OpenFarm | null>(null);
+
+export function useFarm(): OpenFarm {
+  const farm = use(FarmContext);
+  if (!farm) throw new Error('This screen belongs under app/(user)/(farm)');
+  return farm;
+}
+
+function everyHalfMinute(tick: () => void) {
+  const timer = setInterval(tick, 30_000);
+  return () => clearInterval(timer);
+}
+
+/** Today at the farm, wherever the phone is. */
+export function useToday(): Day {
+  const { timeZone } = useFarm();
+  return useSyncExternalStore(everyHalfMinute, () => dayOf(now(), timeZone));
+}
+
+export function useAuthorName(): (userId: string) => string {
+  const t = useT();
+  const { data: members } = useQuery(membersQuery(useWorkspace().api, useFarm().id));
+  return (userId) => {
+    if (!members) return '…';
+    const member = members.find((candidate) => candidate.userId === userId);
+    return member?.displayName ?? t('common.formerMember');
+  };
+}

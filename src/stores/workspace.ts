@@ -1,0 +1,87 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+import { now } from '@/core/clock';
+import { Notebook } from '@/db/notebook';
+import { storage } from '@/db/storage';
+import type { Session } from '@/domain/account';
+import { createApi, type Api } from '@/services/api';
+import { newId } from '@/services/ids';
+import { serverUrl } from '@/services/serverUrl';
+import { SyncSchedule } from '@/sync/schedule';
+import { createSyncer } from '@/sync/syncer';
+
+import { usePresence } from './presence';
+import { farmsQuery } from './queries';
+import { openQueryCache } from './queryCache';
+
+/** A signed-in user's data, line to the server and sync. */
+export interface Workspace {
+  userId: string;
+  token: string;
+  api: Api;
+  notebook: Notebook;
+  queryClient: QueryClient;
+  syncNow: () => Promise<void>;
+  close(): Promise<void>;
+  /** After `close`: removes all that the server also has. */
+  clearCaches(): Promise<void>;
+}
+
+export async function openWorkspace(
+  { token, user }: Session,
+  onSignedOut: () => void,
+): Promise<Workspace> {
+  const notebook = await Notebook.open({ storage, now, newId }, user.id);
+  const { queryClient, stopSaving, forget } = await openQueryCache(notebook.storage);
+  const closing = new AbortController();
+  const api = createApi({ baseUrl: serverUrl(), token, onSignedOut, signal: closing.signal });
+  const schedule = new SyncSchedule(
+    createSyncer({
+      notebook,
+      api,
+      isOnline: () => usePresence.getState().online,
+      farmIds: () => queryClient.getQueryData(farmsQuery(api).queryKey)?.map(({ id }) => id) ?? [],
+    }),
+  );
+  const { queue } = notebook;
+  const subscriptions = [
+    stopSaving,
+    queue.subscribe((touched) => {
+      if (touched.some((change) => queue.get(change.key) && queue.statusOf(change) === 'waiting')) {
+        schedule.afterSave();
+      }
+    }),
+    usePresence.subscribe((presence, before) => {
+      if (presence.inFront !== before.inFront) schedule.setActive(presence.inFront);
+      else if (presence.online && !before.online) void schedule.now();
+    }),
+  ];
+
+  return {
+    userId: user.id,
+    token,
+    api,
+    notebook,
+    queryClient,
+    syncNow: schedule.now,
+    async close() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      closing.abort();
+      await schedule.stop();
+      notebook.close();
+    },
+    async clearCaches() {
+      await notebook.clearCaches();
+      await forget();
+    },
+  };
+}
+
+export const WorkspaceContext = createContext<Workspace | null>(null);
+
+export function useWorkspace(): Workspace {
+  const workspace = use(WorkspaceContext);
+  if (!workspace) throw new Error('This screen belongs under app/(user)');
+  return workspace;
+}
