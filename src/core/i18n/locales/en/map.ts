@@ -1,1 +1,16 @@
-export const map = {};
+export const map = {
+  canvas: 'Farm map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  myPosition: 'My position',
+  searching: 'Looking for your position…',
+  denied: 'Location is off. Allow it in your settings to see where you are.',
+  dropPin: 'Drop a pin',
+  tapSpot: 'Tap the map where it was found.',
+  useSpot: 'Use this spot',
+  spot: 'Where it was found',
+  layers: { plots: 'Plots', hoses: 'Hoses', harvests: 'Harvests', heat: 'Density' },
+  allPlots: 'All plots',
+  pins_one: '{{count, number}} find on the map',
+  pins_other: '{{count, number}} finds on the map',
+} as const;

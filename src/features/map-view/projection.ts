@@ -1,0 +1,95 @@
+import type { LatLng } from '@/domain/geometry';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Looks at a point of the Web Mercator unit square, which is `scale` pixels wide. */
+export interface Camera extends Point {
+  scale: number;
+}
+
+export type Frame = Camera & Size;
+
+export const TILE_SIZE = 256;
+export const MIN_SCALE = TILE_SIZE * 2 ** 3;
+export const MAX_SCALE = TILE_SIZE * 2 ** 22;
+/** A few hectares fill a phone's screen. */
+export const FIELD_SCALE = TILE_SIZE * 2 ** 17;
+
+const CLOSEST_FIT = TILE_SIZE * 2 ** 19;
+const FIT_SHARE = 0.68;
+const EQUATOR_M = 40_075_017;
+const MAX_LATITUDE = 85;
+const RADIANS = Math.PI / 180;
+
+export const clamp = (value: number, min: number, max: number) =>
+  Math.min(max, Math.max(min, value));
+
+export const project = ({ lat, lng }: LatLng): Point => ({
+  x: lng / 360 + 0.5,
+  y: 0.5 - Math.asinh(Math.tan(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS)) / (2 * Math.PI),
+});
+
+const unproject = ({ x, y }: Point): LatLng => ({
+  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS,
+  lng: clamp((x - 0.5) * 360, -180, 180),
+});
+
+export function toScreen(frame: Frame, place: LatLng): Point {
+  const { x, y } = project(place);
+  return {
+    x: (x - frame.x) * frame.scale + frame.width / 2,
+    y: (y - frame.y) * frame.scale + frame.height / 2,
+  };
+}
+
+export const toPlace = (frame: Frame, { x, y }: Point): LatLng =>
+  unproject({
+    x: frame.x + (x - frame.width / 2) / frame.scale,
+    y: frame.y + (y - frame.height / 2) / frame.scale,
+  });
+
+export const isInside = ({ width, height }: Size, { x, y }: Point) =>
+  x >= 0 && y >= 0 && x <= width && y <= height;
+
+export const metresPerPixel = (camera: Camera) =>
+  (EQUATOR_M * Math.cos(unproject(camera).lat * RADIANS)) / camera.scale;
+
+export function fitCamera(places: readonly LatLng[], size: Size): Camera | undefined {
+  if (places.length === 0) return undefined;
+  let [left, top, right, bottom] = [1, 1, 0, 0];
+  for (const { x, y } of places.map(project)) {
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+  }
+  const scale = FIT_SHARE * Math.min(size.width / (right - left), size.height / (bottom - top));
+  return {
+    x: (left + right) / 2,
+    y: (top + bottom) / 2,
+    scale: Number.isFinite(scale) ? clamp(scale, MIN_SCALE, CLOSEST_FIT) : FIELD_SCALE,
+  };
+}
+
+/** The item closest to a touch, if any lies within `reach` pixels. */
+export function nearest<Item extends LatLng>(
+  frame: Frame,
+  items: readonly Item[],
+  place: LatLng,
+  reach: number,
+): Item | undefined {
+  const touch = toScreen(frame, place);
+  let best: { item?: Item; gap: number } = { gap: reach };
+  for (const item of items) {
+    const { x, y } = toScreen(frame, item);
+    const gap = Math.hypot(x - touch.x, y - touch.y);
+    if (gap < best.gap) best = { item, gap };
+  }
+  return best.item;
+}

@@ -1,0 +1,36 @@
+import type { ServerConfig } from '@/domain/account';
+
+import { clamp, TILE_SIZE, type Frame } from './projection';
+
+export interface Tile {
+  url: string;
+  left: number;
+  top: number;
+  size: number;
+}
+
+export function tilesFor(frame: Frame, source: NonNullable<ServerConfig['tiles']>): Tile[] {
+  const zoom = clamp(Math.round(Math.log2(frame.scale / TILE_SIZE)), 0, source.maxZoom);
+  const count = 2 ** zoom;
+  const size = frame.scale / count;
+  const covering = (centre: number, length: number) => {
+    const edge = centre * frame.scale - length / 2;
+    const first = Math.max(0, Math.floor(edge / size));
+    const last = Math.min(count - 1, Math.floor((edge + length) / size));
+    return Array.from({ length: last - first + 1 }, (_, step) => ({
+      index: String(first + step),
+      offset: (first + step) * size - edge,
+    }));
+  };
+  return covering(frame.y, frame.height).flatMap((row) =>
+    covering(frame.x, frame.width).map((column) => ({
+      url: source.url
+        .replace('{z}', String(zoom))
+        .replace('{x}', column.index)
+        .replace('{y}', row.index),
+      left: column.offset,
+      top: row.offset,
+      size,
+    })),
+  );
+}
