@@ -12,25 +12,31 @@ export interface DraftShelf<Value> {
   remove(...keys: string[]): Promise<void>;
 }
 
-/** The open farm's drafts of one kind. Using it causes no render. */
-export function useDraftShelf<Value>(kind: DraftKind<Value>): DraftShelf<Value> {
-  const { drafts, queue } = useWorkspace().notebook;
+function useUnsaved<Value>(kind: DraftKind<Value>) {
+  const { queue } = useWorkspace().notebook;
   const { id: farmId, view } = useFarm();
   const isSaved = (id: string) =>
     queue.hasInsertOf(id) || TABLES.some((table) => view.table(table).get(id));
+  return (drafts: readonly Draft[]) =>
+    drafts
+      .filter((draft) => kind.owns(draft))
+      .filter((draft) => draft.farmId === farmId && !isSaved(draft.key));
+}
+
+/** The open farm's drafts of one kind. Using it causes no render. */
+export function useDraftShelf<Value>(kind: DraftKind<Value>): DraftShelf<Value> {
+  const { drafts } = useWorkspace().notebook;
+  const farmId = useFarm().id;
+  const unsaved = useUnsaved(kind);
   return {
-    read: () =>
-      drafts
-        .list()
-        .filter((draft) => kind.owns(draft))
-        .filter((draft) => draft.farmId === farmId && !isSaved(draft.key)),
+    read: () => unsaved(drafts.list()),
     put: (key, value) => drafts.put([{ key, farmId, kind: kind.name, value }]),
     remove: (...keys) => drafts.remove(keys),
   };
 }
 
-/** How many drafts of a kind there are, kept up to date. */
-export function useDraftCount<Value>(kind: DraftKind<Value>): number {
-  const shelf = useDraftShelf(kind);
-  return useLive(useWorkspace().notebook.drafts, () => shelf.read().length);
+/** The same drafts, kept up to date. */
+export function useDrafts<Value>(kind: DraftKind<Value>): Draft<Value>[] {
+  const { drafts } = useWorkspace().notebook;
+  return useUnsaved(kind)(useLive(drafts, drafts.list));
 }

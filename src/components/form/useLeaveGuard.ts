@@ -1,16 +1,25 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useT } from '@/core/i18n';
+import { goBack } from '@/core/navigation';
 
 import { confirm } from '../Dialog';
+import { interceptBrowserBack } from './browserBack';
 
 /** Asks before a changed form is left, by any way back. Call the result to leave after a save. */
 export function useLeaveGuard(changed: boolean, onDiscard?: () => unknown): () => void {
   const t = useT();
   const navigation = useNavigation();
   const released = useRef(false);
+
+  const stopIntercepting = useRef<() => void>(undefined);
+
+  function release() {
+    released.current = true;
+    stopIntercepting.current?.();
+  }
 
   async function mayLeave() {
     const discard = await confirm({
@@ -19,8 +28,10 @@ export function useLeaveGuard(changed: boolean, onDiscard?: () => unknown): () =
       cancel: t('common.keepEditing'),
       destructive: true,
     });
-    if (discard) onDiscard?.();
-    return discard;
+    if (!discard) return false;
+    release();
+    onDiscard?.();
+    return true;
   }
 
   usePreventRemove(changed, ({ data: { action } }) => {
@@ -28,7 +39,11 @@ export function useLeaveGuard(changed: boolean, onDiscard?: () => unknown): () =
     void mayLeave().then((leave) => leave && navigation.dispatch(action));
   });
 
-  return () => {
-    released.current = true;
-  };
+  const guarding = useIsFocused() && changed;
+  useEffect(() => {
+    if (guarding) return (stopIntercepting.current = interceptBrowserBack(goBack));
+    return undefined;
+  }, [guarding]);
+
+  return release;
 }

@@ -1,2 +1,3 @@
 export { AddHarvestButton } from './AddHarvestButton';
 export { FindRow, FindsSummaryRow } from './FindRow';
+export { BagsToWeigh } from './BagsToWeigh';

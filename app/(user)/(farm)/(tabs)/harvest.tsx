@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { HarvestTabScreen as default } from '@/features/harvest/HarvestTabScreen';

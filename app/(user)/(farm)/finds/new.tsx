@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { NewFindScreen as default } from '@/features/harvest/NewFindScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditFindScreen as default } from '@/features/harvest/EditFindScreen';

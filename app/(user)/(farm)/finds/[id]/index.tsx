@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { FindDetailScreen as default } from '@/features/harvest/FindDetailScreen';

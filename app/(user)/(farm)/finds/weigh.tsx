@@ -1,0 +1,1 @@
+export { WeighBagsScreen as default } from '@/features/harvest/WeighBagsScreen';

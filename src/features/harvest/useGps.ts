@@ -1,0 +1,50 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { now } from '@/core/clock';
+import { watchLocation } from '@/services/location';
+import type { LocationEvent, Position } from '@/services/locationTypes';
+import { usePresence } from '@/stores/presence';
+
+const SEARCHING: LocationEvent = { problem: 'searching' };
+
+function freshPosition(event: LocationEvent): Position | null {
+  if (!('fix' in event) || event.fix.goodUntil <= now()) return null;
+  const { lat, lng, accuracyM } = event.fix;
+  return { lat, lng, accuracyM };
+}
+
+/** Runs the GPS while the form is in front. No fix outlives the watch that brought it. */
+export function useGps(wanted: boolean, onFix: (fix: Position) => void) {
+  const inFront = usePresence((presence) => presence.inFront);
+  const running = useIsFocused() && inFront && wanted;
+  const [latest, setLatest] = useState<LocationEvent>(SEARCHING);
+  const [round, setRound] = useState(0);
+  const heard = useEffectEvent((event: LocationEvent) => {
+    const position = freshPosition(event);
+    if (position || 'problem' in event) setLatest(event);
+    if (position) onFix(position);
+  });
+
+  useEffect(() => {
+    if (!running) return undefined;
+    const stop = watchLocation((event) => heard(event));
+    return () => {
+      stop();
+      setLatest(SEARCHING);
+    };
+  }, [running, round]);
+
+  useEffect(() => {
+    if (!('fix' in latest) || latest.fix.goodUntil === Infinity) return undefined;
+    const expiry = setTimeout(() => setLatest(SEARCHING), latest.fix.goodUntil - now());
+    return () => clearTimeout(expiry);
+  }, [latest]);
+
+  return {
+    shown: 'fix' in latest ? latest.fix : null,
+    denied: 'problem' in latest && latest.problem === 'denied',
+    here: () => freshPosition(latest),
+    restart: () => setRound(round + 1),
+  };
+}
