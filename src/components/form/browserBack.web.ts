@@ -1,12 +1,20 @@
+let guard: (() => void) | null = null;
+let returning = false;
+
+// Added as the app loads, because listeners on the window run in the order they were added.
+window.addEventListener('popstate', (event) => {
+  if (!guard) return;
+  event.stopImmediatePropagation();
+  returning = !returning;
+  if (returning) history.forward();
+  else guard();
+});
+
 /** The router answers the browser's Back by resetting its state, without asking any screen. */
 export function interceptBrowserBack(onBack: () => void): () => void {
-  let returning = false;
-  function intercept(event: PopStateEvent) {
-    event.stopImmediatePropagation();
-    returning = !returning;
-    if (returning) history.forward();
-    else onBack();
-  }
-  window.addEventListener('popstate', intercept, { capture: true });
-  return () => window.removeEventListener('popstate', intercept, { capture: true });
+  guard = onBack;
+  returning = false;
+  return () => {
+    guard = null;
+  };
 }

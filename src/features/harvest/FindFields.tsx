@@ -56,7 +56,7 @@ export function FindFields({ form, onEnter, status, failure, corner }: Props) {
           autoFocus
           // The keypad below stands in for the phone's keyboard.
           inputMode="none"
-          className="h-[52px] min-w-0 flex-1 p-0 text-right font-strong text-[36px] text-ink web:outline-none"
+          className="h-12 min-w-0 flex-1 p-0 text-right font-strong text-[36px] text-ink web:outline-none"
         />
         <Text tone="muted">g</Text>
       </View>
@@ -72,7 +72,7 @@ export function FindFields({ form, onEnter, status, failure, corner }: Props) {
           role="button"
           aria-label={t('common.labelled', { label: t('harvest.details'), value: summary })}
           onPress={() => openDetails(now())}
-          className="min-h-11 flex-row items-center gap-2 border-t border-line active:opacity-70"
+          className="min-h-12 flex-row items-center gap-2 border-t border-line active:opacity-70"
         >
           <Icon name="pencil" size={20} colour="ink" />
           <Text variant="secondary" tone="ink" numberOfLines={1} className="flex-1">

@@ -42,7 +42,7 @@ export function PositionLine({ form }: { form: FindForm }) {
     <View className="flex-row items-center">
       <Pressable
         role="button"
-        onPress={choose}
+        onPress={() => void choose()}
         className="min-h-12 flex-1 flex-row items-center gap-2 active:opacity-70"
       >
         <Icon name={position ? 'map-pin' : 'map-pin-off'} size={20} colour={tone} />

@@ -55,7 +55,7 @@ export function useFindForm(initial: () => Find) {
     if (problems) {
       const [[name, code] = []] = Object.entries(problems);
       const label = Object.entries(FIELD_LABELS).find(([field]) => field === name)?.[1];
-      const value = problemText(t, code);
+      const value = t(`problems.${code ?? 'invalid'}`);
       return void setError(label ? t('common.labelled', { label: t(label), value }) : value);
     }
     if (values.weightG <= LIMITS.confirmWeightG || values.weightG === confirmedWeightG)

@@ -1,3 +1,4 @@
+import '@/components/form/browserBack';
 import '@/core/global.css';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
