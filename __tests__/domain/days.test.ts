@@ -1,0 +1,45 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
+import { dayOf, instantAt, seasonLabel, seasonOf, seasonRange, timeOf } from '@/domain/calendar';
+import { rainOfDay } from '@/domain/totals';
+import { fromWire, toWire } from '@/domain/wire';
+
+afterEach(() => vi.unstubAllEnvs());
+
+test.each(['UTC', 'America/Santiago', 'Pacific/Auckland'])(
+  'a Perth find at 07:00 on 1 June opens the season, on a phone in %s',
+  (phoneZone) => {
+    vi.stubEnv('TZ', phoneZone);
+    const instant = instantAt('2026-06-01', '07:00', 'Australia/Perth');
+    expect(instant).toBe(Date.parse('2026-05-31T23:00:00Z'));
+    const day = dayOf(instant, 'Australia/Perth');
+    expect([day, seasonLabel(seasonOf(day, 6), 6)]).toEqual(['2026-06-01', '2026/27']);
+  },
+);
+
+test('a transaction dated 15 January is on 15 January in Santiago', () => {
+  vi.stubEnv('TZ', 'America/Santiago');
+  expect(new Date('2026-01-15').getDate()).toBe(14);
+  const { date } = fromWire(toWire({ date: '2026-01-15' }));
+  expect(date).toBe('2026-01-15');
+  expect(dayOf(instantAt(date, '00:00', 'America/Santiago'), 'America/Santiago')).toBe(date);
+});
+
+test('times hold on both sides of a clock change', () => {
+  expect(timeOf(Date.parse('2026-03-29T00:59:00Z'), 'Europe/Madrid')).toBe('01:59');
+  expect(timeOf(Date.parse('2026-03-29T01:00:00Z'), 'Europe/Madrid')).toBe('03:00');
+});
+
+test('a season ends on the day before the next begins', () => {
+  expect(seasonRange(2027, 3)).toEqual({ from: '2027-03-01', to: '2028-02-29' });
+  expect(seasonLabel(seasonOf('2026-12-31', 1), 1)).toBe('2026');
+});
+
+test('rain is averaged across plots and added up within one', () => {
+  const typeId = BUILT_IN_TYPES.find(({ key }) => key === 'rainfall').id;
+  const rain = (plotId, mm) => ({ typeId, plotId, values: { mm } });
+  expect(rainOfDay([rain('a', 20), rain('b', 20), rain('c', 20)])).toBe(20);
+  expect(rainOfDay([rain('a', 5), rain('a', 7)])).toBe(12);
+  expect(rainOfDay([])).toBe(0);
+});
