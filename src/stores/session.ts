@@ -64,3 +64,19 @@ export const signOut = (): Promise<void> =>
     // Signing out works offline too; the device no longer holds the token either way.
     await api('POST', '/auth/sign-out').catch(() => undefined);
   });
+
+export function rememberUser(user: User): Promise<void> {
+  const state = useSession.getState();
+  if (state.status !== 'signedIn') return Promise.resolve();
+  become({ ...state, user });
+  return keychain.write(JSON.stringify({ token: state.workspace.token, user } satisfies Session));
+}
+
+/** The device is cleared only once the server has agreed. */
+export async function deleteAccount({ api, userId }: Workspace): Promise<void> {
+  await api('DELETE', '/me');
+  await leave({ expired: false }, async ({ notebook }) => {
+    selectFarm(userId, undefined);
+    await notebook.erase();
+  });
+}

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { ChartsScreen as default } from '@/features/charts/ChartsScreen';

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
+import { CareDue } from '@/features/dogs';
 import { TabScreen } from '@/features/farm-parts';
 import { AddHarvestButton } from '@/features/harvest';
 import { useSyncRefresh } from '@/features/sync-status';
@@ -35,6 +36,7 @@ export function HomeScreen() {
     >
       <Page refreshControl={useSyncRefresh()}>
         <SeasonCard />
+        <CareDue />
         <LatestEntries />
       </Page>
     </TabScreen>

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { DogsScreen as default } from '@/features/dogs/DogsScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { AccountingScreen as default } from '@/features/accounting/AccountingScreen';

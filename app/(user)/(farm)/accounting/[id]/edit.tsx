@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditTransactionScreen as default } from '@/features/accounting/TransactionForm';

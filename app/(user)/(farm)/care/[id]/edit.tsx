@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditCareScreen as default } from '@/features/dogs/CareForm';

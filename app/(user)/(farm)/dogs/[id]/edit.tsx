@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditDogScreen as default } from '@/features/dogs/DogForm';

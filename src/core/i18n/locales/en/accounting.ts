@@ -1,1 +1,17 @@
-export const accounting = {};
+export const accounting = {
+  title: 'Accounting',
+  empty: 'No income or expenses this season.',
+  add: 'Add transaction',
+  edit: 'Edit transaction',
+  deleteTitle: 'Delete this transaction?',
+  income: 'Income',
+  expenses: 'Expenses',
+  balance: 'Balance',
+  kind: 'Kind',
+  kinds: { income: 'Income', expense: 'Expense' },
+  category: 'Category',
+  amount: 'Amount',
+  description: 'Description',
+  linked: 'Linked harvests',
+  wholeDay: '{{day}}: all finds',
+} as const;

@@ -1,1 +1,22 @@
-export const members = {};
+export const members = {
+  title: 'Members',
+  you: '{{name}} (you)',
+  invite: 'Invite',
+  inviteAs: 'Invite as',
+  openInvites: 'Open invites',
+  inviteValid: 'Admits one {{role}} until {{date}}.',
+  inviteText: 'Join {{farm}} in Truffle Notebook with the invite code {{code}}',
+  copy: 'Copy code',
+  copied: 'Code copied',
+  share: 'Share',
+  revoke: 'Revoke',
+  rolesExplained:
+    'Managers edit everything and see the accounts. Workers log finds and activities. Viewers only read.',
+  makeRole: 'Make {{role}}',
+  remove: 'Remove from farm',
+  removeTitle: 'Remove {{name}}?',
+  leave: 'Leave farm',
+  leaveTitle: 'Leave {{name}}?',
+  entriesStay: 'Entries already sent stay with the farm. Coming back takes a new invite.',
+  notChanged: 'Nothing was changed',
+} as const;

@@ -1,4 +1,15 @@
 export const more = {
+  farm: 'Farm',
+  types: 'Custom activity types',
+  recentlyDeleted: 'Recently deleted',
   switchFarm: 'Switch farm',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
   signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  allSent: 'No changes are waiting to be sent.',
+  unsent_one:
+    '{{count, number}} change has not been sent. It stays on this device until you sign in here again.',
+  unsent_other:
+    '{{count, number}} changes have not been sent. They stay on this device until you sign in here again.',
 } as const;

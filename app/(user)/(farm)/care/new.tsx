@@ -1,0 +1,1 @@
+export { NewCareScreen as default } from '@/features/dogs/CareForm';

@@ -1,0 +1,1 @@
+export { DogScreen as default } from '@/features/dogs/DogScreen';

@@ -1,0 +1,1 @@
+export { NewDogScreen as default } from '@/features/dogs/DogForm';

@@ -1,0 +1,1 @@
+export { DeleteFarmScreen as default } from '@/features/account/DeleteFarmScreen';

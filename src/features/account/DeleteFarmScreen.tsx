@@ -1,0 +1,45 @@
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { useFormValues } from '@/components/form/useFormValues';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { useAction } from '@/components/useAction';
+import { useT } from '@/core/i18n';
+import { Allowed } from '@/features/farm-parts';
+import { useFarm } from '@/stores/farm';
+import { farmsQuery } from '@/stores/queries';
+import { useWorkspace } from '@/stores/workspace';
+
+export function DeleteFarmScreen() {
+  const t = useT();
+  const { api, queryClient, syncNow } = useWorkspace();
+  const { id, name, role } = useFarm();
+  const form = useFormValues({ name: '' });
+  const { run, failure } = useAction();
+  const title = t('account.deleteFarm');
+
+  async function remove() {
+    if (form.values.name.trim() !== name) return form.setErrors({ name: t('account.nameDiffers') });
+    await api('DELETE', `/farms/${id}`);
+    queryClient.setQueryData(farmsQuery(api).queryKey, (farms) =>
+      farms?.filter((farm) => farm.id !== id),
+    );
+    void syncNow();
+  }
+
+  return (
+    <Allowed when={role === 'owner'} title={title}>
+      <Screen
+        title={title}
+        dock={<Button kind="danger" label={title} onPress={() => run(remove)} />}
+      >
+        <Page>
+          <Notice tone="warning" message={t('account.deleteFarmWarning', { name })} />
+          <TextField label={t('account.typeName')} autoCorrect={false} {...form.field('name')} />
+          <Notice tone="danger" message={failure} />
+        </Page>
+      </Screen>
+    </Allowed>
+  );
+}

@@ -1,0 +1,1 @@
+export { AccountGroup } from './AccountGroup';

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { FlatList, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState, Loading } from '@/components/EmptyState';
+import { EntryRow } from '@/components/EntryRow';
+import { Group, GroupRow } from '@/components/Group';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { isWithin } from '@/domain/calendar';
+import { manages } from '@/domain/roles';
+import type { Transaction } from '@/domain/rows';
+import {
+  Allowed,
+  IncompleteNotice,
+  SeasonStepper,
+  useDayLabel,
+  useSeason,
+} from '@/features/farm-parts';
+import { useFarm } from '@/stores/farm';
+import { useFarmStatus, useIsUnsent, useRow, useRows } from '@/stores/rows';
+
+const centsOf = (rows: readonly Transaction[], kind: Transaction['kind']) =>
+  rows.reduce((sum, row) => sum + (row.kind === kind ? row.amountCents : 0), 0);
+
+function TransactionRow({ row }: { row: Transaction }) {
+  const t = useT();
+  const format = useFormat();
+  const dayLabel = useDayLabel();
+  const { currency } = useFarm();
+  const income = row.kind === 'income';
+  const count = row.harvestIds?.length;
+  return (
+    <EntryRow
+      icon={income ? 'trending-up' : 'trending-down'}
+      iconColour={income ? 'brand' : 'danger'}
+      title={row.category}
+      aside={dayLabel(row.date, 'short')}
+      chips={[
+        format.money(income ? row.amountCents : -row.amountCents, currency),
+        useRow('plots', row.plotId)?.name,
+        count ? t('common.finds', { count }) : null,
+      ]}
+      notes={row.description}
+      unsent={useIsUnsent(row.id)}
+      onPress={() => router.push(`/accounting/${row.id}/edit`)}
+    />
+  );
+}
+
+export function AccountingScreen() {
+  const t = useT();
+  const format = useFormat();
+  const { role, currency } = useFarm();
+  const loading = useFarmStatus() === 'loading';
+  const all = useRows('transactions');
+  const season = useSeason(all.map(({ date }) => ({ day: date })));
+  const rows = all
+    .filter(({ date }) => isWithin(date, season.range))
+    .sort((a, b) => b.date.localeCompare(a.date) || b.updatedAt - a.updatedAt);
+  const [income, expenses] = [centsOf(rows, 'income'), centsOf(rows, 'expense')];
+  return (
+    <Allowed when={manages(role)} title={t('accounting.title')}>
+      <Screen
+        title={t('accounting.title')}
+        dock={
+          <Button
+            icon="plus"
+            label={t('accounting.add')}
+            onPress={() => router.push('/accounting/new')}
+          />
+        }
+      >
+        <FlatList
+          data={rows}
+          keyExtractor={({ id }) => id}
+          contentContainerClassName="grow gap-2 px-4 pb-4"
+          renderItem={({ item }) => <TransactionRow row={item} />}
+          ListEmptyComponent={
+            loading ? <Loading /> : <EmptyState icon="wallet" message={t('accounting.empty')} />
+          }
+          ListHeaderComponent={
+            <View className="gap-2 pb-2">
+              <SeasonStepper {...season} />
+              <Group>
+                <View className="px-4 py-3">
+                  <Text variant="label" tone="muted">
+                    {t('accounting.balance')}
+                  </Text>
+                  <Text variant="large" tone={income < expenses ? 'danger' : 'ink'}>
+                    {format.money(income - expenses, currency)}
+                  </Text>
+                </View>
+                <GroupRow label={t('accounting.income')} value={format.money(income, currency)} />
+                <GroupRow
+                  label={t('accounting.expenses')}
+                  value={format.money(expenses, currency)}
+                />
+              </Group>
+              <IncompleteNotice />
+            </View>
+          }
+        />
+      </Screen>
+    </Allowed>
+  );
+}

@@ -1,0 +1,132 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { IconButton } from '@/components/Button';
+import { DayField } from '@/components/form/DateFields';
+import { Segments } from '@/components/form/Segments';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useFormValues } from '@/components/form/useFormValues';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { goBack } from '@/core/navigation';
+import { problemTexts, typedNumberText } from '@/core/problemText';
+import { numberToText, parseNumber } from '@/domain/numbers';
+import { checkForm } from '@/domain/problems';
+import { manages } from '@/domain/roles';
+import { SCHEMAS, TRANSACTION_KINDS, type Transaction, type Values } from '@/domain/rows';
+import { Absent, Allowed, PlotField, useDeleteWithUndo } from '@/features/farm-parts';
+import { newId } from '@/services/ids';
+import { useFarm, useToday } from '@/stores/farm';
+import { useEditing, useRepository } from '@/stores/rows';
+
+import { HarvestLinksField } from './HarvestLinksField';
+
+interface Props {
+  title: string;
+  row?: Transaction;
+  store: (values: Values<'transactions'>) => Promise<void>;
+}
+
+function TransactionForm({ title, row, store }: Props) {
+  const t = useT();
+  const { decimalMark } = useFormat();
+  const { role, currency } = useFarm();
+  const today = useToday();
+  const deleteWithUndo = useDeleteWithUndo('transactions');
+  const form = useFormValues({
+    kind: row?.kind ?? 'income',
+    date: row?.date ?? today,
+    category: row?.category ?? '',
+    amount: row ? numberToText(row.amountCents / 100, decimalMark) : '',
+    description: row?.description ?? '',
+    plotId: row?.plotId ?? null,
+    harvestIds: row?.harvestIds ?? [],
+  });
+  const { kind, date, amount, harvestIds } = form.values;
+
+  async function save() {
+    const typed = parseNumber(amount, 'cents', decimalMark);
+    const { values, problems } = checkForm(SCHEMAS.transactions, {
+      ...form.values,
+      amountCents: typed.problem ? null : typed.value,
+      harvestIds: kind === 'income' && harvestIds.length > 0 ? harvestIds : null,
+    });
+    if (!problems) return store(values);
+    const errors = problemTexts(t, problems);
+    form.setErrors({ ...errors, amount: typedNumberText(t, typed) ?? errors.amountCents });
+    return false;
+  }
+
+  async function remove(id: string) {
+    if (await deleteWithUndo(id, { title: t('accounting.deleteTitle') })) goBack();
+  }
+
+  return (
+    <Allowed when={manages(role)} title={title}>
+      <FormScreen
+        title={title}
+        changed={form.changed}
+        onSave={save}
+        actions={
+          row &&
+          !form.changed && (
+            <IconButton icon="trash" label={t('common.delete')} onPress={() => remove(row.id)} />
+          )
+        }
+      >
+        <Segments
+          label={t('accounting.kind')}
+          options={TRANSACTION_KINDS.map((value) => ({
+            value,
+            label: t(`accounting.kinds.${value}`),
+          }))}
+          {...form.field('kind')}
+        />
+        <TextField
+          label={t('accounting.amount')}
+          unit={currency}
+          inputMode="decimal"
+          {...form.field('amount')}
+        />
+        <TextField label={t('accounting.category')} {...form.field('category')} />
+        <DayField
+          label={t('common.date')}
+          value={date}
+          onChange={(day) => day && form.change({ date: day })}
+        />
+        <PlotField {...form.field('plotId')} />
+        {kind === 'income' && <HarvestLinksField soldOn={date} {...form.field('harvestIds')} />}
+        <TextField
+          label={t('accounting.description')}
+          optional
+          multiline
+          {...form.field('description')}
+        />
+      </FormScreen>
+    </Allowed>
+  );
+}
+
+export function NewTransactionScreen() {
+  const t = useT();
+  const transactions = useRepository('transactions');
+  return (
+    <TransactionForm
+      title={t('accounting.add')}
+      store={(values) => transactions.create({ ...values, id: newId() })}
+    />
+  );
+}
+
+export function EditTransactionScreen() {
+  const t = useT();
+  const editing = useEditing('transactions', useLocalSearchParams<{ id: string }>().id);
+  if (!editing) return <Absent title={t('accounting.edit')} />;
+  return (
+    <TransactionForm
+      title={t('accounting.edit')}
+      row={editing.row}
+      store={(values) => editing.save(values)}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { IconButton } from '@/components/Button';
+import { DayField } from '@/components/form/DateFields';
+import { Segments } from '@/components/form/Segments';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useFormValues } from '@/components/form/useFormValues';
+import { useT } from '@/core/i18n';
+import { goBack } from '@/core/navigation';
+import { problemTexts } from '@/core/problemText';
+import { checkForm } from '@/domain/problems';
+import { manages } from '@/domain/roles';
+import { CARE_KINDS, SCHEMAS, type CareEvent, type Values } from '@/domain/rows';
+import { Absent, Allowed, useDeleteWithUndo } from '@/features/farm-parts';
+import { newId } from '@/services/ids';
+import { useFarm, useToday } from '@/stores/farm';
+import { useEditing, useRepository, useRow } from '@/stores/rows';
+
+interface Props {
+  title: string;
+  dogId: string;
+  event?: CareEvent;
+  store: (values: Values<'careEvents'>) => Promise<void>;
+}
+
+function CareForm({ title, dogId, event, store }: Props) {
+  const t = useT();
+  const { role } = useFarm();
+  const today = useToday();
+  const deleteWithUndo = useDeleteWithUndo('careEvents');
+  const form = useFormValues({
+    kind: event?.kind ?? 'vaccination',
+    date: event?.date ?? today,
+    product: event?.product ?? '',
+    notes: event?.notes ?? '',
+    nextDueDate: event?.nextDueDate ?? null,
+  });
+
+  async function save() {
+    const { values, problems } = checkForm(SCHEMAS.careEvents, { ...form.values, dogId });
+    if (problems) form.setErrors(problemTexts(t, problems));
+    else if (values.nextDueDate && values.nextDueDate < values.date)
+      form.setErrors({ nextDueDate: t('dogs.dueBeforeDate') });
+    else return store(values);
+    return false;
+  }
+
+  async function remove(id: string) {
+    if (await deleteWithUndo(id, { title: t('dogs.deleteCareTitle') })) goBack();
+  }
+
+  return (
+    <Allowed when={manages(role)} title={title}>
+      <FormScreen
+        title={title}
+        changed={form.changed}
+        onSave={save}
+        actions={
+          event &&
+          !form.changed && (
+            <IconButton icon="trash" label={t('common.delete')} onPress={() => remove(event.id)} />
+          )
+        }
+      >
+        <Segments
+          label={t('dogs.kind')}
+          options={CARE_KINDS.map((value) => ({ value, label: t(`dogs.kinds.${value}`) }))}
+          {...form.field('kind')}
+        />
+        <DayField
+          label={t('common.date')}
+          value={form.values.date}
+          onChange={(date) => date && form.change({ date })}
+        />
+        <TextField label={t('dogs.product')} optional {...form.field('product')} />
+        <DayField label={t('dogs.nextDue')} optional {...form.field('nextDueDate')} />
+        <TextField label={t('common.notes')} optional multiline {...form.field('notes')} />
+      </FormScreen>
+    </Allowed>
+  );
+}
+
+export function NewCareScreen() {
+  const t = useT();
+  const dog = useRow('dogs', useLocalSearchParams<{ dogId: string }>().dogId);
+  const events = useRepository('careEvents');
+  if (!dog) return <Absent title={t('dogs.addCare')} />;
+  return (
+    <CareForm
+      title={t('dogs.addCare')}
+      dogId={dog.id}
+      store={(values) => events.create({ ...values, id: newId() })}
+    />
+  );
+}
+
+export function EditCareScreen() {
+  const t = useT();
+  const editing = useEditing('careEvents', useLocalSearchParams<{ id: string }>().id);
+  if (!editing) return <Absent title={t('dogs.editCare')} />;
+  return (
+    <CareForm
+      title={t('dogs.editCare')}
+      dogId={editing.row.dogId}
+      event={editing.row}
+      store={(values) => editing.save(values)}
+    />
+  );
+}

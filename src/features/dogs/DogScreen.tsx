@@ -1,0 +1,114 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/Button';
+import { confirm } from '@/components/Dialog';
+import { EmptyState } from '@/components/EmptyState';
+import { EntryRow } from '@/components/EntryRow';
+import { Group, GroupRow, Heading } from '@/components/Group';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { toastFailure } from '@/components/Toast';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { goBack } from '@/core/navigation';
+import { manages } from '@/domain/roles';
+import type { Dog } from '@/domain/rows';
+import { Absent, useDayLabel, useDeleteWithUndo } from '@/features/farm-parts';
+import { useFarm } from '@/stores/farm';
+import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
+
+import { CARE_ICONS, dueItems, oldestFirst } from './care';
+import { DueText } from './DueText';
+
+function DeleteDogButton({ dog }: { dog: Dog }) {
+  const t = useT();
+  const days = useDays('harvests');
+  const repository = useRepository('dogs');
+  const deleteWithUndo = useDeleteWithUndo('dogs');
+
+  async function remove() {
+    const title = t('dogs.deleteTitle', { name: dog.name });
+    if (days.some(({ rows }) => rows.some(({ dogId }) => dogId === dog.id))) {
+      const retire = await confirm({
+        title,
+        message: t('problems.dogHasHarvests'),
+        action: t('dogs.setInactive'),
+      });
+      if (retire) await repository.update(dog, { active: false }).catch(toastFailure);
+    } else if (await deleteWithUndo(dog.id, { title })) goBack();
+  }
+
+  return <IconButton icon="trash" label={t('common.delete')} onPress={remove} />;
+}
+
+export function DogScreen() {
+  const t = useT();
+  const format = useFormat();
+  const dayLabel = useDayLabel();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const editable = manages(useFarm().role);
+  const dog = useRow('dogs', id);
+  const events = useRows('careEvents')
+    .filter(({ dogId }) => dogId === id)
+    .sort((a, b) => oldestFirst(b, a));
+  const due = new Set(dueItems(events).map((item) => item.id));
+  if (!dog || dog.deletedAt !== null) return <Absent title={t('common.dog')} />;
+  return (
+    <Screen
+      title={dog.name}
+      actions={
+        editable && (
+          <>
+            <IconButton
+              icon="pencil"
+              label={t('dogs.edit')}
+              onPress={() => router.push(`/dogs/${id}/edit`)}
+            />
+            <DeleteDogButton dog={dog} />
+          </>
+        )
+      }
+      dock={
+        editable && (
+          <Button
+            icon="plus"
+            label={t('dogs.addCare')}
+            onPress={() => router.push({ pathname: '/care/new', params: { dogId: id } })}
+          />
+        )
+      }
+    >
+      <Page>
+        <Group>
+          <GroupRow
+            label={t('dogs.status')}
+            value={t(dog.active ? 'dogs.active' : 'dogs.inactive')}
+          />
+          {dog.breed && <GroupRow label={t('dogs.breed')} value={dog.breed} />}
+          {dog.birthDate && (
+            <GroupRow label={t('dogs.birthDate')} value={format.day(dog.birthDate)} />
+          )}
+          {dog.chipId && <GroupRow label={t('dogs.chipId')} value={dog.chipId} />}
+        </Group>
+        <View className="grow gap-2">
+          <Heading>{t('dogs.care')}</Heading>
+          {events.length === 0 && <EmptyState icon="heart-pulse" message={t('dogs.noCare')} />}
+          {events.map((event) => (
+            <EntryRow
+              key={event.id}
+              icon={CARE_ICONS[event.kind]}
+              title={t(`dogs.kinds.${event.kind}`)}
+              aside={dayLabel(event.date, 'short')}
+              chips={[event.product]}
+              notes={event.notes}
+              onPress={editable ? () => router.push(`/care/${event.id}/edit`) : undefined}
+            >
+              {event.nextDueDate && due.has(event.id) && <DueText day={event.nextDueDate} />}
+            </EntryRow>
+          ))}
+        </View>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState, Loading } from '@/components/EmptyState';
+import { EntryRow } from '@/components/EntryRow';
+import { Page } from '@/components/Page';
+import { Text } from '@/components/Text';
+import { useT } from '@/core/i18n';
+import { byName } from '@/domain/geometry';
+import { manages } from '@/domain/roles';
+import { TabScreen } from '@/features/farm-parts';
+import { useSyncRefresh } from '@/features/sync-status';
+import { useFarm } from '@/stores/farm';
+import { useFarmStatus, useRows } from '@/stores/rows';
+
+import { dueItems } from './care';
+import { DueText } from './DueText';
+
+function Initials({ name }: { name: string }) {
+  const letters = name.split(/\s+/, 2).map((word) => [...word][0]);
+  return (
+    <View aria-hidden className="size-10 items-center justify-center rounded-full bg-soft">
+      <Text variant="strong" tone="brand">
+        {letters.join('').toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+export function DogsScreen() {
+  const t = useT();
+  const { role } = useFarm();
+  const loading = useFarmStatus() === 'loading';
+  const dogs = [...useRows('dogs')].sort(
+    (a, b) => Number(b.active) - Number(a.active) || byName(a, b),
+  );
+  const due = dueItems(useRows('careEvents'));
+  return (
+    <TabScreen
+      title={t('common.tabs.dogs')}
+      dock={
+        manages(role) && (
+          <Button icon="plus" label={t('dogs.add')} onPress={() => router.push('/dogs/new')} />
+        )
+      }
+    >
+      <Page refreshControl={useSyncRefresh()}>
+        {dogs.length === 0 &&
+          (loading ? <Loading /> : <EmptyState icon="paw-print" message={t('dogs.empty')} />)}
+        <View className="gap-2">
+          {dogs.map(({ id, name, breed, active }) => {
+            const next = active && due.find(({ dogId }) => dogId === id);
+            return (
+              <EntryRow
+                key={id}
+                icon={<Initials name={name} />}
+                title={name}
+                chips={[breed, active ? null : t('dogs.inactive')]}
+                onPress={() => router.push(`/dogs/${id}`)}
+              >
+                {next && <DueText day={next.nextDueDate} what={t(`dogs.kinds.${next.kind}`)} />}
+              </EntryRow>
+            );
+          })}
+        </View>
+      </Page>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { CareDue } from './CareDue';

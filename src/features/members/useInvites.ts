@@ -1,0 +1,61 @@
+import { useQuery } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { Platform, Share } from 'react-native';
+
+import { ask } from '@/components/Dialog';
+import { showToast } from '@/components/Toast';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { dayOf } from '@/domain/calendar';
+import type { Invite } from '@/domain/farm';
+import { ROLES } from '@/domain/roles';
+import { useFarm } from '@/stores/farm';
+import { useWorkspace } from '@/stores/workspace';
+
+import { useTeamRequest } from './useTeamRequest';
+
+export function useInvites() {
+  const t = useT();
+  const format = useFormat();
+  const farm = useFarm();
+  const { api } = useWorkspace();
+  const request = useTeamRequest();
+  const { data } = useQuery({
+    queryKey: ['invites', farm.id],
+    queryFn: () => api<{ invites: Invite[] }>('GET', `/farms/${farm.id}/invites`),
+    enabled: farm.role === 'owner',
+  });
+
+  async function show({ code, role, expiresAt }: Invite) {
+    const date = format.day(dayOf(Date.parse(expiresAt), farm.timeZone));
+    const answer = await ask<string>({
+      title: code,
+      message: t('members.inviteValid', { role: t(`common.roles.${role}`), date }),
+      answers: [
+        { label: t('members.copy'), value: 'copy', kind: 'primary' },
+        ...(Platform.OS === 'web' ? [] : [{ label: t('members.share'), value: 'share' }]),
+        { label: t('members.revoke'), value: 'revoke', kind: 'danger' },
+        { label: t('common.close'), value: 'close', kind: 'quiet' },
+      ],
+    });
+    if (answer === 'copy' && (await setStringAsync(code))) showToast(t('members.copied'));
+    if (answer === 'share')
+      await Share.share({ message: t('members.inviteText', { farm: farm.name, code }) });
+    if (answer === 'revoke') await request('DELETE', `/invites/${code}`);
+  }
+
+  async function create() {
+    const role = await ask<string>({
+      title: t('members.inviteAs'),
+      message: t('members.rolesExplained'),
+      answers: [
+        ...ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) })),
+        { label: t('common.cancel'), value: '', kind: 'quiet' },
+      ],
+    });
+    const invite = role && (await request<Invite>('POST', '/invites', { role }));
+    if (invite) await show(invite);
+  }
+
+  return { open: farm.role === 'owner' ? (data?.invites ?? []) : [], show, create };
+}
