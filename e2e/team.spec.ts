@@ -89,3 +89,17 @@ test('the Owner deletes a farm by typing its name', async ({ farm, openApp }) =>
   await button(page, 'Delete farm').click();
   await expect(text(page, /Start a notebook/)).toBeVisible();
 });
+
+test('signing out first says how many changes are unsent', async ({ farm, openApp }) => {
+  const page = await openApp(farm);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await openTab(page, 'Dogs');
+  await button(page, 'Add dog').click();
+  await field(page, 'Name').fill('Luna');
+  await button(page, 'Save').click();
+  await openFromMore(page, 'Sign out');
+  await expect(text(page, /^1 change has not been sent/)).toBeVisible();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(field(page, 'Email')).toBeVisible();
+});

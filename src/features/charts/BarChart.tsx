@@ -26,32 +26,37 @@ export function BarChart({ title, rows }: Props) {
     Math.max(1, ...rows.map(({ bars }) => bars[index]?.value ?? 0));
   return (
     <Group caption={title}>
-      <View className="gap-3 p-4">
+      <View className="gap-2 p-4">
         {rows.map(({ label, bars }, row) => (
           <View
             key={row}
             accessible
             role="img"
+            className="flex-row items-center gap-2"
             aria-label={[label, ...bars.map(({ text }) => text)].join(', ')}
           >
-            <Text variant="secondary">{label}</Text>
-            {bars.map(({ value, text, colour = 'brand' }, index) => (
-              <View key={index} className="flex-row items-center gap-2">
-                <View className="flex-1 border-l border-edge">
-                  <Svg width="100%" height={BAR_HEIGHT}>
-                    <Rect
-                      width={`${(100 * value) / longest(index)}%`}
-                      height={BAR_HEIGHT}
-                      rx={2}
-                      fill={palette[colour]}
-                    />
-                  </Svg>
+            <Text variant="secondary" className="w-20">
+              {label}
+            </Text>
+            <View className="flex-1">
+              {bars.map(({ value, text, colour = 'brand' }, index) => (
+                <View key={index} className="flex-row items-center gap-2">
+                  <View className="flex-1 border-l border-edge">
+                    <Svg width="100%" height={BAR_HEIGHT}>
+                      <Rect
+                        width={`${(100 * value) / longest(index)}%`}
+                        height={BAR_HEIGHT}
+                        rx={2}
+                        fill={palette[colour]}
+                      />
+                    </Svg>
+                  </View>
+                  <Text variant="label" className="w-20 text-right">
+                    {text}
+                  </Text>
                 </View>
-                <Text variant="label" className="w-24 text-right">
-                  {text}
-                </Text>
-              </View>
-            ))}
+              ))}
+            </View>
           </View>
         ))}
       </View>

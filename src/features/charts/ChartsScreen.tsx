@@ -72,7 +72,7 @@ export function ChartsScreen() {
             <BarChart
               title={t('charts.perWeek')}
               rows={gramsPerWeek(days, season.range).map(({ start, grams }) => ({
-                label: t('charts.weekOf', { day: format.day(start, 'short') }),
+                label: format.day(start, 'short'),
                 bars: [weightBar(grams)],
               }))}
             />

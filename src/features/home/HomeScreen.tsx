@@ -7,7 +7,7 @@ import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
 import { CareDue } from '@/features/dogs';
 import { TabScreen } from '@/features/farm-parts';
-import { AddHarvestButton } from '@/features/harvest';
+import { AddHarvestButton, BagsToWeigh } from '@/features/harvest';
 import { useSyncRefresh } from '@/features/sync-status';
 import { useFarm } from '@/stores/farm';
 
@@ -36,6 +36,7 @@ export function HomeScreen() {
     >
       <Page refreshControl={useSyncRefresh()}>
         <SeasonCard />
+        <BagsToWeigh />
         <CareDue />
         <LatestEntries />
       </Page>

@@ -6,6 +6,5 @@ export const charts = {
   byPlot: 'By plot',
   byGrade: 'By grade',
   rain: 'Rainfall and harvest by month',
-  weekOf: 'Week of {{day}}',
   millimetres: '{{value}} mm',
 } as const;
