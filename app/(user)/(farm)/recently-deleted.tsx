@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { RecentlyDeletedScreen as default } from '@/features/notebook/RecentlyDeletedScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { NotebookScreen as default } from '@/features/notebook/NotebookScreen';

@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list';
+
+import { EmptyState, Loading } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useT } from '@/core/i18n';
+import { useFarm } from '@/stores/farm';
+import { useFarmStatus } from '@/stores/rows';
+import { useLive } from '@/stores/useLive';
+
+import { DeletedRow } from './DeletedRow';
+
+const CONTENT = { paddingTop: 16, paddingBottom: 8 };
+
+function useDeleted<T extends 'harvests' | 'activities'>(table: T) {
+  const rows = useFarm().view.table(table);
+  return useLive(rows, rows.all).filter(({ deletedAt }) => deletedAt !== null);
+}
+
+export function RecentlyDeletedScreen() {
+  const t = useT();
+  const loading = useFarmStatus() === 'loading';
+  const entries = [...useDeleted('harvests'), ...useDeleted('activities')].sort(
+    (a, b) => Number(b.deletedAt) - Number(a.deletedAt),
+  );
+  return (
+    <Screen title={t('notebook.deleted.title')}>
+      <FlashList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        // The key keeps one row's failure from showing in a recycled cell.
+        renderItem={({ item }) => <DeletedRow key={item.id} entry={item} />}
+        contentContainerStyle={CONTENT}
+        ListEmptyComponent={
+          loading ? <Loading /> : <EmptyState icon="trash" message={t('notebook.deleted.empty')} />
+        }
+      />
+    </Screen>
+  );
+}
