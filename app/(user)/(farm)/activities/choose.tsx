@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { ChooseTypeScreen as default } from '@/features/activities/ChooseTypeScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { NewActivityScreen as default } from '@/features/activities/NewActivityScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { TypesScreen as default } from '@/features/activity-types/TypesScreen';

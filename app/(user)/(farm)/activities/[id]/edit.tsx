@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditActivityScreen as default } from '@/features/activities/EditActivityScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { ActivityScreen as default } from '@/features/activities/ActivityScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditTypeScreen as default } from '@/features/activity-types/EditTypeScreen';

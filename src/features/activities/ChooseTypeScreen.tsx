@@ -1,0 +1,89 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Heading } from '@/components/Group';
+import { Icon } from '@/components/Icon';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { isDay } from '@/domain/calendar';
+import { canCreate, manages } from '@/domain/roles';
+import { Allowed } from '@/features/farm-parts';
+import { useDraftShelf } from '@/stores/drafts';
+import { useFarm } from '@/stores/farm';
+
+import { ACTIVITY_DRAFT } from './formValues';
+import { useActivityTypes, type TypeInfo } from './useActivityTypes';
+
+const COLUMNS = [0, 1, 2];
+
+function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
+  const t = useT();
+  const unfinished = useDraftShelf(ACTIVITY_DRAFT)
+    .read()
+    .some(({ value }) => value.typeId === type.id);
+  const params = { type: type.id, ...(day && { day }) };
+  return (
+    <Pressable
+      role="button"
+      // The form takes the grid's place, so that saving returns to the list.
+      onPress={() => router.replace({ pathname: '/activities/new', params })}
+      className="min-h-[104px] grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
+    >
+      <Icon name={type.icon} size={32} />
+      <Text variant="label" className="max-w-full text-center">
+        {type.name}
+      </Text>
+      {unfinished && (
+        <Text variant="caption" tone="warning">
+          {t('activities.unfinished')}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+export function ChooseTypeScreen() {
+  const t = useT();
+  const format = useFormat();
+  const { role } = useFarm();
+  const { day } = useLocalSearchParams<{ day?: string }>();
+  const types = [...useActivityTypes().values()].filter(({ offered }) => offered);
+  const rowStarts = [...types.keys()].filter((index) => index % COLUMNS.length === 0);
+  return (
+    <Allowed when={canCreate(role, 'activities')} title={t('activities.choose')}>
+      <Screen title={t('activities.choose')}>
+        <Page>
+          {isDay(day) && (
+            <Heading>{t('activities.forDay', { day: format.day(day, 'long') })}</Heading>
+          )}
+          <View className="gap-2">
+            {rowStarts.map((start) => (
+              <View key={start} className="flex-row gap-2">
+                {COLUMNS.map((column) => {
+                  const type = types[start + column];
+                  return (
+                    <View key={column} className="flex-1">
+                      {type && <Tile type={type} day={day} />}
+                    </View>
+                  );
+                })}
+              </View>
+            ))}
+          </View>
+          {manages(role) && (
+            <Button
+              kind="quiet"
+              icon="shapes"
+              label={t('activities.ownTypes')}
+              onPress={() => router.push('/types')}
+            />
+          )}
+        </Page>
+      </Screen>
+    </Allowed>
+  );
+}

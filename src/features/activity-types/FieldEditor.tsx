@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/Button';
+import { Segments } from '@/components/form/Segments';
+import { TextField } from '@/components/form/TextField';
+import { Heading } from '@/components/Group';
+import { useT } from '@/core/i18n';
+import { FIELD_KINDS } from '@/domain/fields';
+
+import type { FieldInput } from './fieldInputs';
+
+interface Props {
+  title: string;
+  field: FieldInput;
+  errorOf: (name: keyof FieldInput) => string | undefined;
+  onChange: (field: FieldInput) => void;
+  onRemove: () => void;
+}
+
+export function FieldEditor({ title, field, errorOf, onChange, onRemove }: Props) {
+  const t = useT();
+  const input = (name: 'label' | 'unit' | 'options') => ({
+    label: t(`types.${name}`),
+    value: field[name],
+    error: errorOf(name),
+    onChange: (text: string) => onChange({ ...field, [name]: text }),
+  });
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      className="gap-3 rounded-card border border-line p-3 pt-0"
+    >
+      <View className="-mb-3 -mr-3 flex-row items-center justify-between">
+        <Heading>{title}</Heading>
+        <IconButton icon="x" label={t('types.removeField')} onPress={onRemove} />
+      </View>
+      <TextField {...input('label')} />
+      <Segments
+        label={t('types.kind')}
+        options={FIELD_KINDS.map((value) => ({ value, label: t(`types.kinds.${value}`) }))}
+        value={field.kind}
+        onChange={(kind) => onChange({ ...field, kind })}
+      />
+      {field.kind === 'number' && <TextField optional autoCapitalize="none" {...input('unit')} />}
+      {field.kind === 'choice' && (
+        <TextField multiline hint={t('types.optionsHint')} {...input('options')} />
+      )}
+    </View>
+  );
+}

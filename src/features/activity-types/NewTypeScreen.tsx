@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { useT } from '@/core/i18n';
+import { manages } from '@/domain/roles';
+import { Allowed } from '@/features/farm-parts';
+import { newId } from '@/services/ids';
+import { useFarm } from '@/stores/farm';
+import { useRepository } from '@/stores/rows';
+
+import { TypeForm } from './TypeForm';
+
+export function NewTypeScreen() {
+  const t = useT();
+  const { role } = useFarm();
+  const repository = useRepository('activityTypes');
+  const [id] = useState(newId);
+  return (
+    <Allowed when={manages(role)} title={t('types.add')}>
+      <TypeForm title={t('types.add')} onSave={(values) => repository.create({ ...values, id })} />
+    </Allowed>
+  );
+}

@@ -1,0 +1,97 @@
+import * as v from 'valibot';
+
+import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useFormValues, type FieldErrors } from '@/components/form/useFormValues';
+import { Notice } from '@/components/Notice';
+import { showToast } from '@/components/Toast';
+import { useT } from '@/core/i18n';
+import { problemText } from '@/core/problemText';
+import { LIMITS } from '@/domain/limits';
+import { problemOf, type Problem } from '@/domain/problems';
+import { SCHEMAS, type ActivityType, type Values } from '@/domain/rows';
+import { newId } from '@/services/ids';
+
+import { FieldEditor } from './FieldEditor';
+import { fieldInputsOf, fieldsToSave, type FieldInput } from './fieldInputs';
+import { IconField } from './IconField';
+
+interface Props {
+  title: string;
+  saved?: ActivityType;
+  onSave: (values: Pick<Values<'activityTypes'>, 'name' | 'icon' | 'fields'>) => Promise<void>;
+}
+
+/** The input under which a problem is shown, such as `fields.0.label`. */
+const inputAtFault = ({ code, field = '' }: Problem) =>
+  code === 'optionsNeeded' ? `${field}.options` : field.split('.').slice(0, 3).join('.');
+
+export function TypeForm({ title, saved, onSave }: Props) {
+  const t = useT();
+  const form = useFormValues(() => ({
+    name: saved?.name ?? '',
+    icon: saved?.icon ?? 'shapes',
+    fields: fieldInputsOf(saved?.fields ?? []),
+  }));
+  const { fields } = form.values;
+
+  function setFields(next: FieldInput[]) {
+    form.change({ fields: next });
+    form.setErrors({ name: form.errors.name });
+  }
+
+  async function save() {
+    const result = v.safeParse(SCHEMAS.activityTypes, {
+      ...form.values,
+      fields: fieldsToSave(fields, saved?.fields ?? [], newId),
+    });
+    if (result.success)
+      return onSave({
+        name: result.output.name,
+        icon: result.output.icon,
+        fields: result.output.fields,
+      });
+    const errors: FieldErrors = {};
+    for (const problem of result.issues.map(problemOf)) {
+      errors[inputAtFault(problem)] ??= problemText(t, problem.code);
+    }
+    form.setErrors(errors);
+    showToast(t('types.notSaved'));
+    return false;
+  }
+
+  return (
+    <FormScreen title={title} changed={form.changed} onSave={save}>
+      <TextField label={t('types.name')} autoFocus={!saved} {...form.field('name')} />
+      <IconField {...form.field('icon')} />
+      {fields.map((field, index) => (
+        <FieldEditor
+          key={field.key}
+          title={t('types.field', { number: index + 1 })}
+          field={field}
+          errorOf={(name) => form.errors[`fields.${index}.${name}`]}
+          onChange={(next) => setFields(fields.map((one) => (one === field ? next : one)))}
+          onRemove={() => setFields(fields.filter((one) => one !== field))}
+        />
+      ))}
+      <Notice tone="danger" message={form.errors.fields} />
+      {fields.length < LIMITS.fieldsPerType ? (
+        <Button
+          kind="outline"
+          icon="plus"
+          label={t('types.addField')}
+          onPress={() =>
+            setFields([
+              ...fields,
+              { key: newId(), label: '', kind: 'number', unit: '', options: '' },
+            ])
+          }
+        />
+      ) : (
+        <Notice message={t('problems.tooManyFields')} />
+      )}
+      <Notice message={saved && t('types.keepsOld')} />
+    </FormScreen>
+  );
+}
