@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { MapScreen as default } from '@/features/map/MapScreen';

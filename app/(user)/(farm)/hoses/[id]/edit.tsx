@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditHoseScreen as default } from '@/features/plots/HoseForm';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Trouble';
+export { EditPlotScreen as default } from '@/features/plots/PlotForm';

@@ -1,0 +1,1 @@
+export { NewHoseScreen as default } from '@/features/plots/HoseForm';

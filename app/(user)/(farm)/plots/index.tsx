@@ -1,0 +1,1 @@
+export { PlotListScreen as default } from '@/features/plots/PlotListScreen';

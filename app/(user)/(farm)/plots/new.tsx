@@ -1,0 +1,1 @@
+export { NewPlotScreen as default } from '@/features/plots/PlotForm';
