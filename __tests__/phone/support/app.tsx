@@ -51,6 +51,11 @@ export async function launchInFarm({ role = 'owner', rows = {}, settings = {} } 
   };
 }
 
+// Real storage and a real server answer in their own time, which act() cannot wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   await useSession.getState().workspace?.close();
   useSession.setState({ status: 'starting' }, true);

@@ -20,6 +20,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-location', () => require('./fakeGps').expoLocation);
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-GB', languageCode: 'en', decimalSeparator: '.' }];

@@ -1,2 +1,2 @@
 export { ActivityRow } from './ActivityRow';
-export { useActivityTypes, type TypeInfo } from './useActivityTypes';
+export { useActivityTypes } from './useActivityTypes';
