@@ -50,7 +50,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The presets replace fetch with one that needs a native module.
 global.fetch = (url, { method, headers, body, signal } = {}) =>
   new Promise((resolve, reject) => {
-    const request = require('node:http').request(url, { method, headers }, async (response) => {
+    // No kept connections: the server may close one while Jest is busy compiling a screen.
+    const options = { method, headers, agent: false };
+    const request = require('node:http').request(url, options, async (response) => {
       const text = await require('node:stream/consumers').text(response);
       resolve({ status: response.statusCode, json: async () => JSON.parse(text) });
     });
