@@ -1,0 +1,58 @@
+import { aHarvest, PLOT_A } from '../__tests__/support/farm';
+import { openPhone } from '../__tests__/support/phone';
+import { isPush } from '../__tests__/support/standIn';
+import { button, expect, field, openTab, test, text } from './support/fixtures';
+
+test('a refused find with a dropped pin stays readable, and can be sent again', async ({
+  server,
+  farm,
+  openApp,
+}) => {
+  const [plotId] = await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+  const page = await openApp(farm);
+  server.misbehave({ status: 403, when: isPush, times: 1 });
+  await button(page, '+ Harvest').click();
+  await button(page, /Searching for GPS|Location is not allowed/).click();
+  await button(page, 'Drop a pin').click();
+  await button(page, /zoom in/i).waitFor();
+  await page.mouse.click(180, 300);
+  await button(page, 'Use this spot').click();
+  await field(page, 'Weight').fill('620');
+  await button(page, 'Save').click();
+  await button(page.getByRole('dialog'), 'Save').click();
+  await button(page, '1 needs attention').click();
+  await expect(text(page, /Harvest · 620 g/)).toBeVisible();
+  await expect(text(page, 'Your role does not allow this.')).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(text(page, /has reached the server/)).toBeVisible();
+  expect(await farm.rows('harvests')).toMatchObject([{ weightG: 620, plotId, accuracyM: null }]);
+});
+
+test('a lost conflict is shown once, and its value can be used instead', async ({
+  server,
+  farm,
+  openApp,
+}) => {
+  const [id] = await farm.add('harvests', [aHarvest({ weightG: 40 })]);
+  const page = await openApp(farm);
+  await openTab(page, 'Harvest');
+  await button(page, /^40 g/).click();
+  await page.context().setOffline(true);
+  await button(page, 'Edit').click();
+  await field(page, 'Weight').fill('45');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+
+  // Clock correction is only as exact as a request is quick, so the edits lie well apart.
+  await page.waitForTimeout(3000);
+  const other = await openPhone(server, farm, await farm.join('manager'));
+  await other.sync();
+  await other.write('harvests').update(other.row('harvests', id), { weightG: 50 });
+  await other.sync();
+  await page.context().setOffline(false);
+  await expect(text(page, 'Changed in two places')).toBeVisible();
+  await button(page, 'Use that instead').click();
+  const weights = async () => (await farm.rows('harvests')).map(({ weightG }) => weightG);
+  await expect(button(page, 'All sent').last()).toBeVisible();
+  await expect.poll(weights).toEqual([45]);
+});
