@@ -41,3 +41,19 @@ test('a changed form asks before the browser’s Back leaves it', async ({ farm,
   await button(page, /North Oaks/).click();
   await expect(page.getByRole('heading', { name: 'North Oaks' })).toBeVisible();
 });
+
+test('an invite is accepted as typed, and a wrong one is refused', async ({
+  page,
+  server,
+  farm,
+}) => {
+  const { code } = await farm.owner.api('POST', `${farm.path}/invites`, { role: 'worker' });
+  await signIn(page, server, 'new.worker@example.com');
+  await button(page, 'Accept invite').click();
+  await field(page, 'Invite code').fill('NOSUCH22');
+  await field(page, 'Invite code').press('Enter');
+  await expect(text(page, 'Invite not valid')).toBeVisible();
+  await field(page, 'Invite code').fill(` ${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase());
+  await field(page, 'Invite code').press('Enter');
+  await expect(page.getByRole('heading', { name: 'North Oaks' })).toBeVisible();
+});

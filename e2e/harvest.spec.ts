@@ -106,3 +106,21 @@ test('December and February fall in one season', async ({ farm, openApp }) => {
   await expect(text(page, '2025/26')).toBeVisible();
   await expect(text(page, '2 finds · 0.17 kg')).toBeVisible();
 });
+
+test('a double tap saves once, Broken does not carry over, and Undo takes a find back', async ({
+  farm,
+  openApp,
+}) => {
+  const page = await openApp(farm);
+  await button(page, '+ Harvest').click();
+  await page.getByRole('radio', { name: 'Extra' }).click();
+  await tapDigits(page, 50);
+  await button(page, 'Save and next').dblclick();
+  await page.getByRole('radio', { name: 'Broken' }).click();
+  await tapDigits(page, 7);
+  await button(page, 'Save and next').click();
+  await expect(text(page, 'Today: 2 finds · 57 g')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Extra' })).toBeChecked();
+  await button(page, 'Undo').click();
+  await expect(text(page, 'Today: 1 find · 50 g')).toBeVisible();
+});

@@ -56,3 +56,27 @@ test('a lost conflict is shown once, and its value can be used instead', async (
   await expect(button(page, 'All sent').last()).toBeVisible();
   await expect.poll(weights).toEqual([45]);
 });
+
+test('of two refused finds, one is corrected and one discarded', async ({
+  server,
+  farm,
+  openApp,
+}) => {
+  const page = await openApp(farm);
+  server.misbehave({ status: 409, when: isPush });
+  for (const grams of ['11', '22']) {
+    await button(page, '+ Harvest').click();
+    await field(page, 'Weight').fill(grams);
+    await button(page, 'Save').click();
+  }
+  await button(page, '2 need attention').click();
+  server.behave();
+  await button(page, 'Discard').first().click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expect(button(page, 'Correct')).toHaveCount(1);
+  await button(page, 'Correct').click();
+  await field(page, 'Weight').fill('23');
+  await button(page, 'Save').click();
+  await expect(text(page, /has reached the server/)).toBeVisible();
+  expect(await farm.rows('harvests')).toMatchObject([{ weightG: 23 }]);
+});
