@@ -4,23 +4,19 @@ import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
-import { SelectField } from '@/components/form/SelectField';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { problemTexts } from '@/core/problemText';
 import { farmSettings, type Farm } from '@/domain/farm';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { Allowed } from '@/features/farm-parts';
+import { SeasonAndCurrencyFields } from '@/features/farms';
 import { useFarm } from '@/stores/farm';
 import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 
-const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
-
 export function FarmSettingsScreen() {
   const t = useT();
-  const format = useFormat();
   const { api, queryClient } = useWorkspace();
   const { id, role, name, seasonStartMonth, currency, timeZone } = useFarm();
   const form = useFormValues({ name, seasonStartMonth, currency, timeZone });
@@ -42,15 +38,9 @@ export function FarmSettingsScreen() {
     <Allowed when={manages(role)} title={t('account.farmSettings')}>
       <FormScreen title={t('account.farmSettings')} changed={form.changed} onSave={save}>
         <TextField label={t('farms.name')} {...form.field('name')} />
-        <SelectField
-          label={t('farms.seasonStart')}
-          options={MONTHS.map((value) => ({ value, label: format.monthName(value) }))}
-          {...form.field('seasonStartMonth')}
-        />
-        <TextField
-          label={t('farms.currency')}
-          autoCapitalize="characters"
-          {...form.field('currency')}
+        <SeasonAndCurrencyFields
+          month={form.field('seasonStartMonth')}
+          currency={form.field('currency')}
         />
         <TextField
           label={t('account.timeZone')}

@@ -1,10 +1,8 @@
 import { getCalendars } from 'expo-localization';
 
 import { FormScreen } from '@/components/form/FormScreen';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { problemTexts } from '@/core/problemText';
 import { DEFAULT_CURRENCY, DEFAULT_SEASON_START_MONTH, newFarm, type Farm } from '@/domain/farm';
@@ -12,13 +10,11 @@ import { checkForm } from '@/domain/problems';
 import { newId } from '@/services/ids';
 import { useWorkspace } from '@/stores/workspace';
 
+import { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
 import { useEnterFarm } from './useEnterFarm';
-
-const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function NewFarmScreen() {
   const t = useT();
-  const format = useFormat();
   const { api } = useWorkspace();
   const { adopt, openHome } = useEnterFarm();
   const form = useFormValues(() => ({
@@ -48,15 +44,9 @@ export function NewFarmScreen() {
       afterSave={openHome}
     >
       <TextField label={t('farms.name')} autoFocus submits {...form.field('name')} />
-      <SelectField
-        label={t('farms.seasonStart')}
-        options={MONTHS.map((value) => ({ value, label: format.monthName(value) }))}
-        {...form.field('seasonStartMonth')}
-      />
-      <TextField
-        label={t('farms.currency')}
-        autoCapitalize="characters"
-        {...form.field('currency')}
+      <SeasonAndCurrencyFields
+        month={form.field('seasonStartMonth')}
+        currency={form.field('currency')}
       />
     </FormScreen>
   );
