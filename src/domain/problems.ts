@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 /** Everything that can be refused. The API sends this English; the app translates the code. */
 export const PROBLEMS = {
+  providerDown: 'The sign-in provider cannot be reached. Try again shortly, or use your email.',
+  wrongReturn: 'This provider works only from the installed app or the server’s own address.',
   invalid: 'This value is not valid.',
   required: 'Fill this in.',
   tooLong: 'This text is too long.',
