@@ -4,7 +4,7 @@ import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 import { Screen } from '../Screen';
@@ -21,6 +21,8 @@ interface Props {
   /** Where to go once saved; back by default. */
   afterSave?: () => unknown;
   onDiscard?: () => unknown;
+  /** Puts Delete in the header. Asks and deletes; resolve to true to close the form. */
+  onDelete?: (() => Promise<boolean>) | undefined;
   saveLabel?: string;
   actions?: ReactNode;
   children: ReactNode;
@@ -28,26 +30,43 @@ interface Props {
 
 /** The frame of every form: header, one scroll view, docked save button and the leave guard. */
 export function FormScreen(props: Props) {
-  const { title, changed, onSave, afterSave = goBack, onDiscard, saveLabel, actions } = props;
+  const { title, changed, onSave, afterSave = goBack, onDiscard, onDelete, saveLabel } = props;
   const t = useT();
   const { run, failure } = useAction();
   const release = useLeaveGuard(changed, onDiscard);
 
-  const submit = () =>
+  const finish = (work: () => Promise<boolean>, leave: () => unknown) =>
     void run(async () => {
-      if ((await onSave()) === false) return;
-      buzzSaved();
+      if (!(await work())) return;
       release();
-      afterSave();
-      // The button stays dead while the screen slides away, or a second tap would save again.
+      leave();
+      // The buttons stay dead while the screen slides away, or a second tap would act again.
       await new Promise(() => undefined);
     });
+
+  async function save() {
+    const saved = (await onSave()) !== false;
+    if (saved) buzzSaved();
+    return saved;
+  }
+  const submit = () => finish(save, afterSave);
 
   return (
     <Screen
       kind="modal"
       title={title}
-      actions={actions}
+      actions={
+        <>
+          {props.actions}
+          {onDelete && (
+            <IconButton
+              icon="trash"
+              label={t('common.delete')}
+              onPress={() => finish(onDelete, goBack)}
+            />
+          )}
+        </>
+      }
       dock={
         <>
           <Notice tone="danger" message={failure} />
