@@ -10,6 +10,7 @@ export const securityHeaders = ({ TILE_URL, PUBLIC_URL }: Settings) =>
       defaultSrc: ["'self'"],
       // react-native-web writes its styles inline.
       styleSrc: ["'self'", "'unsafe-inline'"],
+      // A dog's photo is fetched with the token, or not yet uploaded, so it shows from memory.
       imgSrc: ["'self'", 'data:', 'blob:', ...(TILE_URL ? [new URL(TILE_URL).origin] : [])],
       connectSrc: ["'self'", 'data:', 'blob:'],
       objectSrc: ["'none'"],
@@ -19,6 +20,7 @@ export const securityHeaders = ({ TILE_URL, PUBLIC_URL }: Settings) =>
     },
     // A provider's sign-in window has to report back to the page that opened it.
     crossOriginOpenerPolicy: false,
+    permissionsPolicy: { geolocation: ['self'], camera: ['self'], microphone: [], payment: [] },
     strictTransportSecurity: PUBLIC_URL ? 'max-age=31536000' : false,
     xFrameOptions: 'DENY',
   });
