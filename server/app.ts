@@ -13,6 +13,7 @@ import { configRoutes } from './routes/config';
 import { farmRoutes } from './routes/farms';
 import { inviteRoutes } from './routes/invites';
 import { meRoutes } from './routes/me';
+import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
 import { signInRoutes } from './routes/signIn';
 
@@ -26,6 +27,7 @@ const ROUTES = [
   memberRoutes,
   inviteRoutes,
   changeRoutes,
+  mediaRoutes,
 ];
 
 export function createApp(services: Services, webRoot?: string): Hono {

@@ -3,18 +3,21 @@ import { isStorageFull, within, type Device, type Storage } from './device';
 import type { Draft } from './drafts';
 import { FarmView } from './farmView';
 import { ensureFormat } from './format';
+import { PhotoCache } from './photos';
 import { Queue } from './queue';
 import { Records } from './records';
 
 const CACHES = 'cache/';
 const QUEUE = 'queue/';
 const DRAFTS = 'drafts/';
+const PHOTOS = 'photos/';
 const DEVICE_ID = 'device';
 
 /** Everything that one user keeps on this device. */
 export class Notebook {
   readonly queue: Queue;
   readonly drafts: Records<Draft>;
+  readonly photos: PhotoCache;
   readonly storage: Storage;
   private view: FarmView | null = null;
   private readonly stopFollowingTabs: () => void;
@@ -30,6 +33,7 @@ export class Notebook {
     const precious = { ...storage, write: this.writeMakingRoom };
     this.queue = new Queue({ ...device, storage: within(precious, QUEUE) });
     this.drafts = new Records(within(precious, DRAFTS));
+    this.photos = new PhotoCache(within(storage, PHOTOS));
     // What is missed here is read again before the next sync.
     this.stopFollowingTabs = storage.onOutsideChange(
       (keys) => void this.catchUp(keys).catch(() => undefined),
@@ -81,6 +85,7 @@ export class Notebook {
   /** Leaves the queue and the drafts. */
   async clearCaches(which?: (chunk: string) => boolean): Promise<void> {
     for (const farmId of await this.cachedFarmIds()) await this.cache(farmId).clear(which);
+    await this.photos.clear();
   }
 
   async erase(): Promise<void> {

@@ -23,5 +23,6 @@ export const LIMITS = {
   batch: 500,
   bodyBytes: 4 * 1024 * 1024,
   nesting: 12,
-  photoBytes: 2 * 1024 * 1024,
+  /** As text, a photo has to fit Android's 2 MB for a stored value. */
+  photoBytes: 1024 * 1024,
 } as const;

@@ -15,6 +15,7 @@ export class ApiError extends Error {
 
 type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
+/** Bodies and replies are JSON, but an image travels as a `Uint8Array`. */
 export type Api = <Reply = void>(method: Method, path: string, body?: unknown) => Promise<Reply>;
 
 export interface Connection {
@@ -47,6 +48,9 @@ async function exchange(connection: Connection, method: Method, path: string, bo
     const { status } = response;
     // A proxy's own "too large" page is not JSON, but means the same as ours.
     if (status === 413) return { status, reply: { error: { code: 'tooLarge' } } };
+    if (response.headers.get('Content-Type')?.startsWith('image/')) {
+      return { status, reply: new Uint8Array(await response.arrayBuffer()) };
+    }
     return { status, reply: status === 204 ? undefined : ((await response.json()) as unknown) };
   } catch {
     throw new ApiError(0, 'unreachable');

@@ -49,6 +49,7 @@ export async function syncFarm(link: Link): Promise<boolean> {
     await refuse(link, unanswered(link), error.code);
     // A server that merely does not know us may be an old backup, so the cache stays.
     if (error.code === 'memberRemoved' || error.code === 'farmDeleted') {
+      await notebook.photos.clear(farmId);
       await notebook.cache(farmId).clear();
       await notebook.viewOf(farmId)?.refresh();
       await settle(link, answered(link));

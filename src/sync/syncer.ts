@@ -2,6 +2,7 @@ import type { Notebook } from '@/db/notebook';
 import { ApiError, type Api } from '@/services/api';
 
 import type { Link } from './link';
+import { uploadPhotos } from './photos';
 import { syncFarm } from './syncFarm';
 
 interface Setup {
@@ -34,7 +35,7 @@ export function createSyncer({ notebook, api, isOnline, farmIds }: Setup): Synce
         allWell = false;
       }
     }
-    return allWell;
+    return (await uploadPhotos(notebook, api)) && allWell;
   }
 
   // Without a network nothing is attempted, so nothing counts as a failure.

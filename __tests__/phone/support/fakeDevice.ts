@@ -53,8 +53,13 @@ global.fetch = (url, { method, headers, body, signal } = {}) =>
     // No kept connections: the server may close one while Jest is busy compiling a screen.
     const options = { method, headers, agent: false };
     const request = require('node:http').request(url, options, async (response) => {
-      const text = await require('node:stream/consumers').text(response);
-      resolve({ status: response.statusCode, json: async () => JSON.parse(text) });
+      const bytes = await require('node:stream/consumers').buffer(response);
+      resolve({
+        status: response.statusCode,
+        headers: { get: (name) => response.headers[name.toLowerCase()] ?? null },
+        json: async () => JSON.parse(bytes.toString()),
+        arrayBuffer: async () => Uint8Array.from(bytes).buffer,
+      });
     });
     signal?.addEventListener('abort', () => request.destroy(new Error('Aborted')));
     request.on('error', reject).end(body);

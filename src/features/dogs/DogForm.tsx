@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { DayField } from '@/components/form/DateFields';
 import { Segments } from '@/components/form/Segments';
@@ -7,35 +8,56 @@ import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
 import { problemTexts } from '@/core/problemText';
+import { UNSENT_PHOTO } from '@/db/photos';
+import { photoPath } from '@/domain/photos';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Dog, type Values } from '@/domain/rows';
 import { Absent, Allowed } from '@/features/farm-parts';
 import { newId } from '@/services/ids';
-import { useFarm } from '@/stores/farm';
+import { useDraftShelf } from '@/stores/drafts';
+import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository } from '@/stores/rows';
+
+import { PhotoField, type PhotoChoice } from './PhotoField';
 
 interface Props {
   title: string;
   dog?: Dog;
-  store: (values: Values<'dogs'>) => Promise<void>;
+  store: (values: Values<'dogs'>, id: string) => Promise<void>;
 }
 
 function DogForm({ title, dog, store }: Props) {
   const t = useT();
-  const { role } = useFarm();
+  const { id: farmId, role } = useFarm();
+  const today = useToday();
+  const unsentPhotos = useDraftShelf(UNSENT_PHOTO);
+  const [dogId] = useState(() => dog?.id ?? newId());
   const form = useFormValues({
     name: dog?.name ?? '',
+    photo: undefined as PhotoChoice,
     breed: dog?.breed ?? '',
     chipId: dog?.chipId ?? '',
     birthDate: dog?.birthDate ?? null,
     active: dog?.active ?? true,
   });
 
+  /** The photo is stored first, so that a dog never names one that is nowhere. */
+  async function storeWithPhoto(values: Values<'dogs'>, dataUri: string | null) {
+    const replaced = unsentPhotos.read().filter(({ value }) => value.dogId === dogId);
+    const photoId = newId();
+    if (dataUri) await unsentPhotos.put(photoId, { dogId, dataUri });
+    await store({ ...values, photoUrl: dataUri && photoPath(farmId, photoId) }, dogId);
+    unsentPhotos.remove(...replaced.map(({ key }) => key)).catch(() => undefined);
+  }
+
   async function save() {
+    const { photo } = form.values;
     const { values, problems } = checkForm(SCHEMAS.dogs, { ...dog, ...form.values });
-    if (!problems) return store(values);
-    form.setErrors(problemTexts(t, problems));
+    if (problems) form.setErrors(problemTexts(t, problems));
+    else if (values.birthDate && values.birthDate > today)
+      form.setErrors({ birthDate: t('dogs.bornInFuture') });
+    else return photo === undefined ? store(values, dogId) : storeWithPhoto(values, photo);
     return false;
   }
 
@@ -43,6 +65,7 @@ function DogForm({ title, dog, store }: Props) {
     <Allowed when={manages(role)} title={title}>
       <FormScreen title={title} changed={form.changed} onSave={save}>
         <TextField label={t('dogs.name')} autoFocus={!dog} {...form.field('name')} />
+        <PhotoField dog={dog} name={form.values.name} {...form.field('photo')} />
         <TextField label={t('dogs.breed')} optional {...form.field('breed')} />
         <DayField label={t('dogs.birthDate')} optional {...form.field('birthDate')} />
         <TextField
@@ -69,9 +92,7 @@ function DogForm({ title, dog, store }: Props) {
 export function NewDogScreen() {
   const t = useT();
   const dogs = useRepository('dogs');
-  return (
-    <DogForm title={t('dogs.add')} store={(values) => dogs.create({ ...values, id: newId() })} />
-  );
+  return <DogForm title={t('dogs.add')} store={(values, id) => dogs.create({ ...values, id })} />;
 }
 
 export function EditDogScreen() {

@@ -6,6 +6,7 @@ import { confirm } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
 import { Group, GroupRow, Heading } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { toastFailure } from '@/components/Toast';
@@ -20,6 +21,8 @@ import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
 
 import { CARE_ICONS, dueItems, oldestFirst } from './care';
 import { DueText } from './DueText';
+import { Portrait } from './Portrait';
+import { useDogPhoto } from './useDogPhoto';
 
 function DeleteDogButton({ dog }: { dog: Dog }) {
   const t = useT();
@@ -49,6 +52,7 @@ export function DogScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const editable = manages(useFarm().role);
   const dog = useRow('dogs', id);
+  const photo = useDogPhoto(dog);
   const events = useRows('careEvents')
     .filter(({ dogId }) => dogId === id)
     .sort((a, b) => oldestFirst(b, a));
@@ -80,6 +84,14 @@ export function DogScreen() {
       }
     >
       <Page>
+        <View className="items-center">
+          <Portrait
+            name={dog.name}
+            dataUri={photo.uploadFailed ? null : photo.dataUri}
+            size="page"
+          />
+        </View>
+        <Notice message={photo.unsent && t('dogs.photoWaiting')} />
         <Group>
           <GroupRow
             label={t('dogs.status')}

@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
 import { Page } from '@/components/Page';
-import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { byName } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
@@ -16,17 +15,7 @@ import { useFarmStatus, useRows } from '@/stores/rows';
 
 import { dueItems } from './care';
 import { DueText } from './DueText';
-
-function Initials({ name }: { name: string }) {
-  const letters = name.split(/\s+/, 2).map((word) => [...word][0]);
-  return (
-    <View aria-hidden className="size-10 items-center justify-center rounded-full bg-soft">
-      <Text variant="strong" tone="brand">
-        {letters.join('').toUpperCase()}
-      </Text>
-    </View>
-  );
-}
+import { DogPortrait } from './Portrait';
 
 export function DogsScreen() {
   const t = useT();
@@ -49,12 +38,13 @@ export function DogsScreen() {
         {dogs.length === 0 &&
           (loading ? <Loading /> : <EmptyState icon="paw-print" message={t('dogs.empty')} />)}
         <View className="gap-2">
-          {dogs.map(({ id, name, breed, active }) => {
+          {dogs.map((dog) => {
+            const { id, name, breed, active } = dog;
             const next = active && due.find(({ dogId }) => dogId === id);
             return (
               <EntryRow
                 key={id}
-                icon={<Initials name={name} />}
+                icon={<DogPortrait dog={dog} size="row" />}
                 title={name}
                 chips={[breed, active ? null : t('dogs.inactive')]}
                 onPress={() => router.push(`/dogs/${id}`)}

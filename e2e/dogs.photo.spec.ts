@@ -1,0 +1,94 @@
+import { button, expect, field, openTab, test, text } from './support/fixtures';
+
+const words = (...values) => values.flatMap((value) => [value >> 8, value & 255]);
+const [SHORT, LONG, RATIONAL] = [3, 4, 5];
+
+/** An APP1 segment that says "turn a quarter clockwise" and "latitude 40° 8′ 25″". */
+const EXIF = [
+  ...Buffer.from('Exif\0\0MM'),
+  ...words(42, 0, 8),
+  ...words(2, 0x0112, SHORT, 0, 1, 6, 0, 0x8825, LONG, 0, 1, 0, 38, 0, 0),
+  ...words(1, 0x0002, RATIONAL, 0, 3, 0, 56, 0, 0),
+  ...words(0, 40, 0, 1, 0, 8, 0, 1, 0, 25, 0, 1),
+];
+const LATITUDE = Buffer.from(EXIF.slice(-24));
+
+/** As a phone held upright stores it: lying on its side, with its red top at the left. */
+async function cameraJpeg(page) {
+  const dataUri = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 2000, height: 1500 });
+    const pen = canvas.getContext('2d');
+    pen.fillStyle = 'red';
+    pen.fillRect(0, 0, 500, 1500);
+    return canvas.toDataURL('image/jpeg');
+  });
+  const plain = Buffer.from(dataUri.split(',')[1], 'base64');
+  const header = Buffer.from([...words(0xffd8, 0xffe1, EXIF.length + 2), ...EXIF]);
+  return Buffer.concat([header, plain.subarray(2)]);
+}
+
+async function choosePhoto(page, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photo').click();
+  await (await chooser).setFiles({ name: 'dog.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+const photoOfLuna = (page) => page.getByRole('img', { name: 'Photo of Luna' });
+
+async function reloadOffline(page) {
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await page.reload();
+}
+
+test('a photo taken offline reaches the team upright, small and without its position', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const page = await openApp(farm);
+  await openTab(page, 'Dogs');
+  await reloadOffline(page);
+  await button(page, 'Add dog').click();
+  await field(page, 'Name').fill('Luna');
+  await choosePhoto(page, Buffer.from('not a picture'));
+  await expect(text(page, /could not be read as a photo/)).toBeVisible();
+  const original = await cameraJpeg(page);
+  expect(original.includes(LATITUDE)).toBe(true);
+  await choosePhoto(page, original);
+  await expect(photoOfLuna(page)).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, /Luna/).click();
+  await page.reload();
+  await expect(photoOfLuna(page)).toBeVisible();
+
+  server.misbehave({ status: 503, when: ({ url }) => url.includes('/media?') });
+  await page.context().setOffline(false);
+  await expect(text(page, 'L')).toBeVisible();
+  await expect(text(page, /photo is kept on this device/)).toBeVisible();
+  const viewer = await openApp(farm, await farm.join('viewer'));
+  await openTab(viewer, 'Dogs');
+  await expect(text(viewer, 'L')).toBeVisible();
+  server.behave();
+  await page.reload();
+  await expect(photoOfLuna(viewer)).toBeVisible();
+
+  const [{ photoUrl }] = await farm.rows('dogs');
+  const stored = Buffer.from(await farm.owner.api('GET', photoUrl));
+  expect([stored.includes('Exif'), stored.includes(LATITUDE)]).toEqual([false, false]);
+
+  await reloadOffline(viewer);
+  const shown = await photoOfLuna(viewer).evaluate(async (image) => {
+    await image.decode();
+    const pen = new OffscreenCanvas(image.naturalWidth, image.naturalHeight).getContext('2d');
+    pen.drawImage(image, 0, 0);
+    const isRed = (x, y) => pen.getImageData(x, y, 1, 1).data[0] > 200;
+    return { size: [image.naturalWidth, image.naturalHeight], red: [isRed(530, 9), isRed(9, 710)] };
+  });
+  expect(shown).toEqual({ size: [540, 720], red: [true, false] });
+
+  await button(page, 'Edit dog').click();
+  await button(page, 'Remove photo').click();
+  await button(page, 'Save').click();
+  await expect.poll(() => farm.rows('dogs')).toMatchObject([{ name: 'Luna', photoUrl: null }]);
+});

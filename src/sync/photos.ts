@@ -1,0 +1,51 @@
+import type { Notebook } from '@/db/notebook';
+import { UNSENT_PHOTO } from '@/db/photos';
+import { imageTypeOf, photoPath } from '@/domain/photos';
+import type { ProblemCode } from '@/domain/problems';
+import { ApiError, type Api } from '@/services/api';
+
+const FINAL_REFUSALS: ProblemCode[] = ['forbidden', 'memberRemoved', 'farmDeleted', 'notAnImage'];
+
+const toBytes = (dataUri: string) =>
+  Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (char) => char.charCodeAt(0));
+
+function toDataUri(bytes: Uint8Array) {
+  const latin1 = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+  return `data:${imageTypeOf(bytes)};base64,${btoa(latin1)}`;
+}
+
+/** Sends the photos that wait. False when one has to be tried again. */
+export async function uploadPhotos({ drafts, queue, photos }: Notebook, api: Api) {
+  let allSent = true;
+  for (const draft of drafts.list().filter((one) => UNSENT_PHOTO.owns(one))) {
+    const { key, farmId, value } = draft;
+    // The dog goes first, its conflicts settled: an upload clears out photos that no dog names.
+    if (queue.forRow(value.dogId).length > 0) continue;
+    try {
+      await api('POST', `/farms/${farmId}/media?id=${key}`, toBytes(value.dataUri));
+      await photos.keep(farmId, value.dogId, photoPath(farmId, key), value.dataUri);
+    } catch (error) {
+      if (!(error instanceof ApiError && FINAL_REFUSALS.includes(error.code))) {
+        allSent = false;
+        if (!value.failed) await drafts.replace([{ ...draft, value: { ...value, failed: true } }]);
+        continue;
+      }
+    }
+    await drafts.remove([key]);
+  }
+  return allSent;
+}
+
+/** A dog's photo as a data URI, from this device or else from the server. */
+export async function loadPhoto(
+  { notebook: { photos }, api }: { notebook: Notebook; api: Api },
+  { farmId, dogId, photoUrl }: { farmId: string; dogId: string; photoUrl: string },
+): Promise<string> {
+  const kept = await photos.read(farmId, dogId, photoUrl);
+  if (kept) return kept;
+  const bytes = await api<unknown>('GET', photoUrl);
+  if (!(bytes instanceof Uint8Array)) throw new ApiError(0, 'unreachable');
+  const dataUri = toDataUri(bytes);
+  await photos.keep(farmId, dogId, photoUrl, dataUri);
+  return dataUri;
+}
