@@ -40,6 +40,8 @@ async function buildWeb() {
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: '/index.html',
+    // A sign-in provider sends the browser to the server itself, not to the app.
+    navigateFallbackDenylist: [/^\/auth\//, /^\/health$/],
     // An open page keeps the code it has loaded, so a new version shows at the next start.
     skipWaiting: true,
     clientsClaim: true,
@@ -53,6 +55,7 @@ const buildServer = () =>
   build({
     entryPoints: ['server/main.ts'],
     outfile: 'dist/server.js',
+    banner: { js: '#!/usr/bin/env node' },
     bundle: true,
     platform: 'node',
     target: 'node20',
