@@ -50,14 +50,54 @@ const schema = v.pipe(
   ),
 );
 
-export type Settings = v.InferOutput<typeof schema>;
+/** Plain http would expose the client secret, unless it never leaves this machine. */
+const isSafeIssuer = (text: string) =>
+  isUrl('https:')(text) ||
+  (isUrl('http:')(text) && ['localhost', '127.0.0.1', '[::1]'].includes(new URL(text).hostname));
 
-export function readSettings(env: Record<string, string | undefined>): Settings {
-  const given = Object.entries(env).flatMap(([name, value]) =>
-    value?.trim() ? [[name, value.trim()]] : [],
-  );
-  const result = v.safeParse(schema, Object.fromEntries(given));
+const providerSchema = v.object(
+  {
+    ISSUER: v.pipe(v.string(), v.check(isSafeIssuer, 'must start with https://')),
+    CLIENT_ID: v.string(),
+    CLIENT_SECRET: v.optional(v.string()),
+    NAME: v.string(),
+    RESPONSE_MODE: v.optional(v.picklist(['query', 'form_post'], 'must be query or form_post')),
+  },
+  'is missing',
+);
+
+const PROVIDER_SETTING = new RegExp(
+  `^OIDC_([A-Z\\d_]+?)_(${Object.keys(providerSchema.entries).join('|')})$`,
+);
+
+export type ProviderSettings = v.InferOutput<typeof providerSchema> & { id: string };
+
+export type Settings = v.InferOutput<typeof schema> & { providers: ProviderSettings[] };
+
+function parse<Schema extends v.GenericSchema>(rules: Schema, input: unknown, prefix = '') {
+  const result = v.safeParse(rules, input);
   if (result.success) return result.output;
   const [issue] = result.issues;
-  throw new StartupError(`${[v.getDotPath(issue), issue.message].filter(Boolean).join(' ')}.`);
+  const name = v.getDotPath(issue);
+  throw new StartupError(`${name ? `${prefix}${name} ` : ''}${issue.message}.`);
+}
+
+function readProviders(given: Record<string, string>): ProviderSettings[] {
+  const groups = new Map<string, Record<string, string>>();
+  for (const [name, value] of Object.entries(given)) {
+    const [, id, key] = PROVIDER_SETTING.exec(name) ?? [];
+    if (id && key) groups.set(id, { ...groups.get(id), [key]: value });
+  }
+  return [...groups.keys()].sort().map((id) => {
+    const NAME = id.charAt(0) + id.slice(1).toLowerCase().replaceAll('_', ' ');
+    const provider = parse(providerSchema, { NAME, ...groups.get(id) }, `OIDC_${id}_`);
+    return { ...provider, id: id.toLowerCase() };
+  });
+}
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(
+    Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
+  );
+  return { ...parse(schema, given), providers: readProviders(given) };
 }

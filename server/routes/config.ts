@@ -10,7 +10,7 @@ export function configRoutes({ settings }: Services) {
     tiles: TILE_URL
       ? { url: TILE_URL, attribution: TILE_ATTRIBUTION, maxZoom: TILE_MAX_ZOOM }
       : null,
-    providers: [],
+    providers: settings.providers.map(({ id, NAME }) => ({ id, name: NAME })),
   };
   return new Hono()
     .get('/health', (c) => c.json({ status: 'ok' }))

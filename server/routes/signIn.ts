@@ -9,10 +9,12 @@ import type { Services } from '../http/context';
 import { readBody } from '../http/input';
 import { spendTry } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
+import { socialRoutes } from './social';
 
 export function signInRoutes(services: Services) {
   const { database, mailer, log } = services;
   return new Hono()
+    .route('/auth/social', socialRoutes(services))
     .post('/auth/code', async (c) => {
       const { email, language } = await readBody(c, codeRequest);
       await spendTry(services, c, 'sendCode', email);

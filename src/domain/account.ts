@@ -29,6 +29,28 @@ export const codeAnswer = v.object({
   ),
 });
 
+/** Where the server sends a phone once the provider has answered. */
+export const PHONE_RETURN = 'truffle-notebook://sign-in';
+/** The same for the web app, on the server's own address. */
+export const WEB_RETURN = '/sign-in';
+
+const opaque = (max: number) => v.pipe(v.string(), v.nonEmpty('required'), v.maxLength(max));
+
+export const socialRequest = v.object({
+  provider: opaque(100),
+  redirectUri: opaque(500),
+  state: v.pipe(v.string(), v.regex(/^[\w-]{10,128}$/)),
+  codeChallenge: v.pipe(v.string(), v.regex(/^[\w-]{43}$/)),
+});
+
+export const socialAnswer = v.object({
+  provider: opaque(100),
+  code: opaque(8000),
+  codeVerifier: v.pipe(v.string(), v.regex(/^[\w.~-]{43,128}$/)),
+  /** Passed on from providers that name themselves in their answer (RFC 9207). */
+  iss: v.optional(opaque(500)),
+});
+
 export const profile = v.object({ displayName: text(LIMITS.name) });
 
 export interface User {
@@ -45,5 +67,5 @@ export interface Session {
 /** What the operator has set up, from `GET /config`. */
 export interface ServerConfig {
   tiles: { url: string; attribution: string; maxZoom: number } | null;
-  providers: { id: string; name: string; clientId: string; authorizationEndpoint: string }[];
+  providers: { id: string; name: string }[];
 }

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { useSession } from '@/stores/session';
 
+import { ProviderButtons } from './ProviderButtons';
 import { useEmailSignIn } from './useEmailSignIn';
 
 export function SignInScreen() {
@@ -56,15 +57,18 @@ export function SignInScreen() {
               <Button kind="quiet" label={t('signIn.otherEmail')} onPress={startOver} />
             </>
           ) : (
-            <TextField
-              label={t('signIn.email')}
-              inputMode="email"
-              autoComplete="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              submits
-              {...form.field('email')}
-            />
+            <>
+              <TextField
+                label={t('signIn.email')}
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                submits
+                {...form.field('email')}
+              />
+              <ProviderButtons />
+            </>
           )}
         </Page>
       </SubmitContext>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { useFormValues } from '@/components/form/useFormValues';
 import { useAction } from '@/components/useAction';
@@ -16,6 +17,16 @@ export function useEmailSignIn() {
   const form = useFormValues({ email: '', code: '' });
   const [sentTo, setSentTo] = useState<string | null>(null);
   const { run, busy, failure } = useAction();
+
+  // The code step is not a screen of its own, so Android's Back would leave the app.
+  useEffect(() => {
+    if (!sentTo || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setSentTo(null);
+      return true;
+    });
+    return () => listener.remove();
+  }, [sentTo]);
 
   async function sendCode() {
     const { values, problems } = checkForm(codeRequest, {

@@ -6,5 +6,7 @@ export const signIn = {
   codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
   signIn: 'Sign in',
   otherEmail: 'Change email or send a new code',
+  or: 'or',
+  continueWith: 'Continue with {{provider}}',
   expired: 'Sign in again to go on. Entries that were not sent are safe on this device.',
 } as const;
