@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+import { dependencies } from '../package.json';
 import { ROOT, runExpo } from './run';
 
 const WEB_DIR = 'dist/web';
@@ -59,7 +60,8 @@ const buildServer = () =>
     bundle: true,
     platform: 'node',
     target: 'node20',
-    packages: 'external',
+    // An install has only these, so anything else that the server imports is bundled.
+    external: Object.keys(dependencies),
   });
 
 process.chdir(ROOT);
