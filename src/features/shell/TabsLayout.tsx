@@ -16,8 +16,13 @@ const TABS = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useT();
+  const safeArea = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-t border-line bg-card" style={safeArea}>
       <View role="tablist" className="w-full max-w-page flex-row self-center">
         {TABS.map(({ route, label, icon }) => {
           const selected = state.routes[state.index]?.name === route;
