@@ -5,7 +5,7 @@ const globals = require('globals');
 const typescript = require('typescript-eslint');
 
 const APP = ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
-const SOURCE = [...APP, 'server/**/*.ts', '{scripts,demo}/**/*.ts'];
+const SOURCE = [...APP, 'server/**/*.ts', '{scripts,demo,bench}/**/*.ts'];
 
 /** Each layer, and the layers that it may import. */
 const LAYERS = {
