@@ -17,8 +17,8 @@ const number = <Key extends string>(key: Key, max: number, extras: Extras) =>
   ({ key, label: key, kind: 'number', min: 0, max, ...extras }) as const;
 const words = <Key extends string>(key: Key, extras: Extras = {}) =>
   ({ key, label: key, kind: 'text', ...extras }) as const;
-const count = <Key extends string>(key: Key) =>
-  number(key, LIMITS.trees, { min: 1, whole: true, required: true });
+const count = <Key extends string>(key: Key, counts: NonNullable<Extras['counts']>) =>
+  number(key, LIMITS.trees, { min: 1, whole: true, required: true, counts });
 
 export const BUILT_IN_TYPES = [
   {
@@ -41,18 +41,28 @@ export const BUILT_IN_TYPES = [
     id: `${BUILT_IN_ID_PREFIX}03`,
     key: 'planting',
     icon: 'sprout',
-    fields: [count('treeCount'), words('species')],
+    fields: [count('treeCount', 'trees'), words('species', { usual: 'hostTrees' })],
   },
-  { id: `${BUILT_IN_ID_PREFIX}04`, key: 'substrateNest', icon: 'shovel', fields: [count('count')] },
-  { id: `${BUILT_IN_ID_PREFIX}05`, key: 'pruning', icon: 'scissors', fields: [count('treeCount')] },
+  {
+    id: `${BUILT_IN_ID_PREFIX}04`,
+    key: 'substrateNest',
+    icon: 'shovel',
+    fields: [count('count', 'nests')],
+  },
+  {
+    id: `${BUILT_IN_ID_PREFIX}05`,
+    key: 'pruning',
+    icon: 'scissors',
+    fields: [count('treeCount', 'trees')],
+  },
   {
     id: `${BUILT_IN_ID_PREFIX}06`,
     key: 'treatment',
     icon: 'spray-can',
     fields: [
       words('product', { required: true }),
-      number('dose', 1_000_000, {}),
-      words('unit'),
+      number('dose', 1_000_000, { unitField: 'unit' }),
+      words('unit', { usual: 'doseUnits' }),
       words('target'),
       words('authorisationNumber'),
       number('areaHa', 100_000, { unit: 'ha' }),

@@ -42,6 +42,12 @@ export interface FieldDefinition extends CustomField {
   whole?: boolean;
   min?: number;
   max?: number;
+  /** What a whole number counts, so that it can read "40 trees". */
+  counts?: 'trees' | 'nests';
+  /** The text field in which this number's unit is typed. */
+  unitField?: string;
+  /** A list of values to offer besides the farm's earlier ones. */
+  usual?: 'hostTrees' | 'doseUnits';
 }
 
 export interface FieldSet {

@@ -48,7 +48,8 @@ export function parseNumber(text: string, kind: NumberKind, decimalMark: string)
 }
 
 /** A stored number as text that `parseNumber` reads back unchanged. */
-export const numberToText = (value: number, decimalMark: string): string =>
-  value
-    .toLocaleString('en-US', { useGrouping: false, maximumFractionDigits: 15 })
-    .replace('.', decimalMark);
+export function numberToText(value: number, decimalMark: string): string {
+  const shortest = String(value);
+  const plain = shortest.includes('e') ? value.toFixed(20).replace(/\.?0+$/, '') : shortest;
+  return plain.replace('.', decimalMark);
+}

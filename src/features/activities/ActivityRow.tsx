@@ -4,9 +4,9 @@ import { EntryRow } from '@/components/EntryRow';
 import { useFormat } from '@/core/format';
 import type { Activity } from '@/domain/rows';
 import { useFarm } from '@/stores/farm';
-import { useIsUnsent, useRow } from '@/stores/rows';
+import { useIsUnsent } from '@/stores/rows';
 
-import { useActivityTypes } from './useActivityTypes';
+import { useActivityLook } from './useActivityLook';
 
 interface Props {
   activity: Activity;
@@ -17,20 +17,10 @@ interface Props {
 export function ActivityRow({ activity, when }: Props) {
   const format = useFormat();
   const { timeZone } = useFarm();
-  const type = useActivityTypes().get(activity.typeId);
-  const plot = useRow('plots', activity.plotId);
-  const values = (type?.fields ?? []).flatMap(({ key, label, unit }) => {
-    const value = activity.values[key];
-    if (typeof value !== 'number') return value ?? [];
-    return unit ? `${format.number(value)} ${unit}` : `${label} ${format.number(value)}`;
-  });
   return (
     <EntryRow
-      icon={type?.icon ?? 'shapes'}
-      title={type?.name ?? ''}
+      {...useActivityLook(activity)}
       aside={when ?? format.time(activity.occurredAt, timeZone)}
-      chips={[...values.slice(0, 3), plot?.name]}
-      notes={activity.notes}
       unsent={useIsUnsent(activity.id)}
       onPress={() => router.push({ pathname: '/activities/[id]', params: { id: activity.id } })}
     />

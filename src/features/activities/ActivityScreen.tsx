@@ -15,6 +15,7 @@ import { Absent, useDeleteWithUndo } from '@/features/farm-parts';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
+import { describeValues } from './describeValues';
 import { useActivityTypes } from './useActivityTypes';
 
 export function ActivityScreen() {
@@ -31,15 +32,10 @@ export function ActivityScreen() {
   if (activity?.deletedAt !== null || !type) return <Absent title={t('activities.title')} />;
 
   const mayChange = canChange(farm, 'activities', activity);
-  const values = type.fields.flatMap(({ key, label, unit = '' }) => {
-    const value = activity.values[key];
-    if (value === undefined) return [];
-    const shown = typeof value === 'number' ? `${format.number(value)} ${unit}`.trim() : value;
-    return <GroupRow key={key} label={label} value={shown} />;
-  });
+  const values = describeValues(type, activity.values, t, format);
   const edit = () => router.push({ pathname: '/activities/[id]/edit', params: { id } });
   const logAgain = () =>
-    router.replace({ pathname: '/activities/new', params: { type: type.id, copy: id } });
+    router.push({ pathname: '/activities/new', params: { type: type.id, copy: id } });
   const remove = async () => {
     if (await deleteWithUndo(id, { title: t('activities.deleteTitle') })) goBack();
   };
@@ -63,7 +59,13 @@ export function ActivityScreen() {
       }
     >
       <Page>
-        {values.length > 0 && <Group>{values}</Group>}
+        {values.length > 0 && (
+          <Group>
+            {values.map(({ key, label, text }) => (
+              <GroupRow key={key} label={label} value={text} />
+            ))}
+          </Group>
+        )}
         <Group>
           <GroupRow
             label={t('common.date')}

@@ -12,7 +12,7 @@ import { useT } from '@/core/i18n';
 import { isDay } from '@/domain/calendar';
 import { canCreate, manages } from '@/domain/roles';
 import { Allowed } from '@/features/farm-parts';
-import { useDraftShelf } from '@/stores/drafts';
+import { useDrafts } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 
 import { ACTIVITY_DRAFT } from './formValues';
@@ -22,14 +22,12 @@ const COLUMNS = [0, 1, 2];
 
 function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
   const t = useT();
-  const unfinished = useDraftShelf(ACTIVITY_DRAFT)
-    .read()
-    .some(({ value }) => value.typeId === type.id);
+  const unfinished = useDrafts(ACTIVITY_DRAFT).some(({ value }) => value.typeId === type.id);
   const params = { type: type.id, ...(day && { day }) };
   return (
     <Pressable
       role="button"
-      // The form takes the grid's place, so that saving returns to the list.
+      // The form takes the grid's place, so that closing it returns to the list.
       onPress={() => router.replace({ pathname: '/activities/new', params })}
       className="min-h-[104px] grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
     >

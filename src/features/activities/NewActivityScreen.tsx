@@ -1,32 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 
-import { IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useFormValues } from '@/components/form/useFormValues';
 import { Notice } from '@/components/Notice';
 import { showToast, toastFailure } from '@/components/Toast';
 import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { instantAt, isDay, timeOf } from '@/domain/calendar';
+import { dayOf, instantAt, isDay, timeOf } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
 import type { Activity } from '@/domain/rows';
 import { Absent, Allowed } from '@/features/farm-parts';
 import { newId } from '@/services/ids';
-import { useDraftShelf } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow } from '@/stores/rows';
 
 import { ActivityFields } from './ActivityFields';
+import { ChangeTypeButton } from './ChangeTypeButton';
 import { ChooseTypeScreen } from './ChooseTypeScreen';
-import {
-  ACTIVITY_DRAFT,
-  inputsOf,
-  readForm,
-  stillOffered,
-  type ActivityFormValues,
-} from './formValues';
+import { inputsOf, readForm, stillOffered } from './formValues';
+import { useActivityDraft } from './useActivityDraft';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 
 interface Props {
@@ -34,72 +29,73 @@ interface Props {
   day: string | undefined;
   /** The entry that "Log again" copies. */
   source: Activity | undefined;
+  onStartOver: () => void;
 }
 
-function NewActivityForm({ type, day, source }: Props) {
+function NewActivityForm({ type, day, source, onStartOver }: Props) {
   const t = useT();
   const format = useFormat();
   const { timeZone } = useFarm();
   const repository = useRepository('activities');
-  const shelf = useDraftShelf(ACTIVITY_DRAFT);
   const sourcePlot = useRow('plots', source?.plotId);
-  // A copy gives way only to its own draft, as when the page is reloaded.
-  const [draft] = useState(() =>
-    shelf
-      .read()
-      .find(({ value }) => value.typeId === type.id && (!source || value.sourceId === source.id)),
-  );
-  const [id] = useState(() => draft?.key ?? newId());
-  const form = useFormValues<ActivityFormValues>(
-    () =>
-      draft?.value.form ?? {
-        ...inputsOf(stillOffered(type, source?.values ?? {}), format.decimalMark),
-        occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
-        plotIds: sourcePlot?.deletedAt === null ? [sourcePlot.id] : [],
-        notes: source?.notes ?? '',
-      },
-  );
-  const changed = form.changed || draft !== undefined;
-
-  const keepDraft = useEffectEvent((values: ActivityFormValues) => {
-    const kept = { typeId: type.id, sourceId: source?.id ?? null, form: values };
-    // A full device is reported by the save, which the user waits for.
-    (changed ? shelf.put(id, kept) : shelf.remove(id)).catch(() => undefined);
-  });
-  useEffect(() => keepDraft(form.values), [form.values]);
+  const savedIds = useRef<string[]>([]);
+  const draft = useActivityDraft(type.id, source?.id ?? null, () => ({
+    ...inputsOf(stillOffered(type, source?.values ?? {}), format.decimalMark),
+    occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
+    plotIds: sourcePlot?.deletedAt === null ? [sourcePlot.id] : [],
+    notes: source?.notes ?? '',
+  }));
+  const { form } = draft;
+  const { plotIds, occurredAt, notes } = form.values;
 
   async function save() {
     const { values, errors, valid } = readForm(type, form.values, t, format);
     form.setErrors(errors);
     if (!valid) return false;
-    const { plotIds, occurredAt, notes } = form.values;
-    const entry = { typeId: type.id, occurredAt, values, notes };
-    const [first = null, ...others] = plotIds;
-    await repository.create(
-      { ...entry, id, plotId: first },
-      ...others.map((plotId) => ({ ...entry, id: newId(), plotId })),
-    );
-    showToast(t('common.saved'));
+    const entries = (plotIds.length > 0 ? plotIds : [null]).map((plotId, index) => ({
+      id: index === 0 ? draft.id : newId(),
+      typeId: type.id,
+      plotId,
+      occurredAt,
+      values,
+      notes,
+    }));
+    await repository.create(...entries);
+    savedIds.current = entries.map(({ id }) => id);
+    showToast(t('activities.saved', { count: entries.length }));
     return true;
+  }
+
+  // Home lists only the latest few entries, so the Log is where any entry can be shown.
+  const showInLog = () =>
+    router.dismissTo({ pathname: '/log', params: { saved: savedIds.current.join('_') } });
+
+  function changeType(typeId: string) {
+    form.setErrors({});
+    router.setParams({ type: typeId });
   }
 
   return (
     <FormScreen
       title={type.name}
-      changed={changed}
+      changed={draft.changed}
       onSave={save}
-      onDiscard={() => shelf.remove(id).catch(toastFailure)}
-      actions={
-        <IconButton
-          icon="arrow-left-right"
-          label={t('activities.changeType')}
-          onPress={() =>
-            router.replace({ pathname: '/activities/choose', params: day ? { day } : {} })
-          }
-        />
-      }
+      afterSave={showInLog}
+      onDiscard={() => draft.discard().catch(toastFailure)}
+      actions={<ChangeTypeButton typeId={type.id} onChange={changeType} />}
     >
-      <Notice message={draft && t('activities.restored')} />
+      {draft.resumed && (
+        <View className="gap-2 rounded-control bg-soft p-3">
+          <Notice
+            message={t('activities.resumed', { day: format.day(dayOf(occurredAt, timeZone)) })}
+          />
+          <Button
+            kind="outline"
+            label={t('activities.startOver')}
+            onPress={() => draft.discard().then(onStartOver, toastFailure)}
+          />
+        </View>
+      )}
       <ActivityFields type={type} form={form} isNew />
     </FormScreen>
   );
@@ -111,11 +107,18 @@ export function NewActivityScreen() {
   const params = useLocalSearchParams<{ type?: string; day?: string; copy?: string }>();
   const type = useActivityTypes().get(params.type ?? '');
   const source = useRow('activities', params.copy);
+  const [attempt, setAttempt] = useState(0);
   if (!params.type) return <ChooseTypeScreen />;
   if (!type || (params.copy && !source)) return <Absent title={t('activities.title')} />;
   return (
     <Allowed when={canCreate(role, 'activities')} title={type.name}>
-      <NewActivityForm type={type} day={params.day} source={source} />
+      <NewActivityForm
+        key={attempt}
+        type={type}
+        day={params.day}
+        source={source}
+        onStartOver={() => setAttempt(attempt + 1)}
+      />
     </Allowed>
   );
 }

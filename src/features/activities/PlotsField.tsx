@@ -27,7 +27,7 @@ export function PlotsField({ value, onChange }: Props) {
 
   const label = t('activities.plots');
   const chosen = plots.filter(({ id }) => value.includes(id)).map(({ name }) => name);
-  const hint = value.length > 1 ? t('activities.perPlot', { plots: value.length }) : undefined;
+  const hint = value.length > 1 ? t('activities.perPlot', { count: value.length }) : undefined;
   const close = () => setOpen(false);
   const toggle = (id: string) =>
     onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);

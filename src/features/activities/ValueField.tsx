@@ -24,11 +24,13 @@ function NumberValue({ field, label, optional, error, value, onChange, autoFocus
   const t = useT();
   const input = { label, optional, error, value, onChange, autoFocus };
   return (
-    <View>
-      <TextField {...input} unit={field.unit} inputMode={field.whole ? 'numeric' : 'decimal'} />
-      {/* The iPhone's decimal keypad has no minus. */}
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <TextField {...input} unit={field.unit} inputMode={field.whole ? 'numeric' : 'decimal'} />
+      </View>
+      {/* A phone's decimal keypad has no minus. The padding is the height of the label. */}
       {rangeOf(field).min < 0 && (
-        <View className="self-end">
+        <View className="pt-[26px]">
           <Chip
             label="±"
             accessibleName={t('activities.flipSign', { label })}
@@ -41,14 +43,19 @@ function NumberValue({ field, label, optional, error, value, onChange, autoFocus
 }
 
 function TextValue({ typeId, field, ...input }: Props) {
-  const suggestions = useSuggestions(typeId, field.key, input.value);
+  const suggestions = useSuggestions(typeId, field, input.value);
   return (
     <View>
       <TextField {...input} />
       <View className="-mx-4">
         <ChipRow>
           {suggestions.map((value) => (
-            <Chip key={value} label={value} onPress={() => input.onChange(value)} />
+            <Chip
+              key={value}
+              label={value}
+              selected={value === input.value}
+              onPress={() => input.onChange(value)}
+            />
           ))}
         </ChipRow>
       </View>
@@ -59,7 +66,7 @@ function TextValue({ typeId, field, ...input }: Props) {
 function ChoiceValue({ field, label, optional, error, value, onChange }: Props) {
   const t = useT();
   // An old entry may hold an option that the type no longer offers.
-  const options = [...new Set(['', ...(field.options ?? []), value])].map((option) => ({
+  const options = [...new Set([...(field.options ?? []), value, ''])].map((option) => ({
     value: option,
     label: option || t('common.none'),
   }));

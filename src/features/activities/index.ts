@@ -1,2 +1,3 @@
 export { ActivityRow } from './ActivityRow';
+export { useActivityLook } from './useActivityLook';
 export { useActivityTypes } from './useActivityTypes';

@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { ICONS, type IconName } from '@/components/icons';
-import { useT } from '@/core/i18n';
+import type { Translate } from '@/core/i18n';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import type { FieldSet } from '@/domain/fields';
 import { byName } from '@/domain/geometry';
+import type { ActivityType } from '@/domain/rows';
 import { useRowsById } from '@/stores/rows';
 
 /** A built-in or custom type, in the user's language. */
@@ -12,13 +15,15 @@ export interface TypeInfo extends FieldSet {
   icon: IconName;
   /** False once archived or deleted; old entries still show it. */
   offered: boolean;
+  deleted: boolean;
 }
+
+type Types = ReadonlyMap<string, TypeInfo>;
+type OwnTypes = ReadonlyMap<string, ActivityType>;
 
 const iconNamed = (name: string) => (Object.hasOwn(ICONS, name) ? (name as IconName) : 'shapes');
 
-/** Built-in types first, then the farm's own by name. */
-export function useActivityTypes(): ReadonlyMap<string, TypeInfo> {
-  const t = useT();
+function listTypes(own: OwnTypes, t: Translate): Types {
   const builtIn = BUILT_IN_TYPES.map((type) => ({
     ...type,
     name: t(`activities.builtIn.${type.key}`),
@@ -27,11 +32,31 @@ export function useActivityTypes(): ReadonlyMap<string, TypeInfo> {
       label: t(`activities.fields.${field.label}`),
     })),
     offered: true,
+    deleted: false,
   }));
-  const custom = [...useRowsById('activityTypes').values()].sort(byName).map((type) => ({
+  const custom = [...own.values()].sort(byName).map((type) => ({
     ...type,
     icon: iconNamed(type.icon),
     offered: !type.archived && type.deletedAt === null,
+    deleted: type.deletedAt !== null,
   }));
   return new Map([...builtIn, ...custom].map((type) => [type.id, type]));
+}
+
+// Every row of a list asks for the types, so they are translated once and shared.
+const listed = new WeakMap<OwnTypes, { language: string; types: Types }>();
+
+function sharedTypes(own: OwnTypes, language: string, t: Translate): Types {
+  let known = listed.get(own);
+  if (known?.language !== language) {
+    known = { language, types: listTypes(own, t) };
+    listed.set(own, known);
+  }
+  return known.types;
+}
+
+/** Built-in types first, then the farm's own by name. */
+export function useActivityTypes(): Types {
+  const { t, i18n } = useTranslation();
+  return sharedTypes(useRowsById('activityTypes'), i18n.language, t);
 }

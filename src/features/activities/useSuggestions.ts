@@ -1,33 +1,44 @@
-import { useT } from '@/core/i18n';
+import { useT, type Translate } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
-import { builtInType } from '@/domain/builtInTypes';
+import type { DayRows } from '@/db/timeline';
+import type { FieldDefinition } from '@/domain/fields';
+import type { Activity } from '@/domain/rows';
 import { useDays } from '@/stores/rows';
 
-const SHOWN = 8;
-const HOST_TREES = [
-  'holmOak',
-  'downyOak',
-  'hazel',
-  'portugueseOak',
-  'kermesOak',
-  'englishOak',
-  'hornbeam',
-  'lime',
-] as const;
+const SHOWN = 10;
+
+/** Each value once under its search text, as it was last spelt, and then the usual ones. */
+function knownValues(
+  days: readonly DayRows<Activity>[],
+  typeId: string,
+  { key, usual }: FieldDefinition,
+  t: Translate,
+) {
+  const spellings = new Set<string>();
+  for (const { rows } of days) {
+    for (const row of rows) {
+      const value = row.typeId === typeId && row.values[key];
+      if (typeof value === 'string') spellings.add(value);
+    }
+  }
+  const offered = usual ? Object.values(t(`activities.${usual}`, { returnObjects: true })) : [];
+  const known = new Map<string, string>();
+  for (const value of [...spellings, ...offered]) {
+    const text = searchText(value);
+    if (!known.has(text)) known.set(text, value);
+  }
+  return [...known];
+}
+
+function useKnownValues(typeId: string, field: FieldDefinition) {
+  return knownValues(useDays('activities'), typeId, field, useT());
+}
 
 /** The farm's earlier values of a text field that match what is typed, latest first. */
-export function useSuggestions(typeId: string, key: string, typed: string): string[] {
-  const t = useT();
-  const earlier = useDays('activities')
-    .flatMap(({ rows }) => rows)
-    .flatMap((row) => (row.typeId === typeId ? (row.values[key] ?? []) : []))
-    .map(String);
-  const usual =
-    builtInType(typeId)?.key === 'planting' && key === 'species'
-      ? HOST_TREES.map((tree) => t(`activities.hostTrees.${tree}`))
-      : [];
+export function useSuggestions(typeId: string, field: FieldDefinition, typed: string): string[] {
   const wanted = searchText(typed.trim());
-  return [...new Set([...earlier, ...usual])]
-    .filter((value) => value !== typed && searchText(value).includes(wanted))
-    .slice(0, SHOWN);
+  return useKnownValues(typeId, field)
+    .filter(([text]) => text.includes(wanted))
+    .slice(0, SHOWN)
+    .map(([, value]) => value);
 }

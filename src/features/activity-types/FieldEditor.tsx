@@ -12,12 +12,13 @@ import type { FieldInput } from './fieldInputs';
 interface Props {
   title: string;
   field: FieldInput;
+  autoFocus: boolean;
   errorOf: (name: keyof FieldInput) => string | undefined;
   onChange: (field: FieldInput) => void;
   onRemove: () => void;
 }
 
-export function FieldEditor({ title, field, errorOf, onChange, onRemove }: Props) {
+export function FieldEditor({ title, field, autoFocus, errorOf, onChange, onRemove }: Props) {
   const t = useT();
   const input = (name: 'label' | 'unit' | 'options') => ({
     label: t(`types.${name}`),
@@ -35,7 +36,7 @@ export function FieldEditor({ title, field, errorOf, onChange, onRemove }: Props
         <Heading>{title}</Heading>
         <IconButton icon="x" label={t('types.removeField')} onPress={onRemove} />
       </View>
-      <TextField {...input('label')} />
+      <TextField autoFocus={autoFocus} {...input('label')} />
       <Segments
         label={t('types.kind')}
         options={FIELD_KINDS.map((value) => ({ value, label: t(`types.kinds.${value}`) }))}

@@ -40,7 +40,7 @@ export function IconField({
             aria-label={t(`types.icons.${icon}`)}
             aria-checked={icon === value}
             onPress={() => onChange(icon)}
-            className={`h-12 w-14 items-center justify-center rounded-control border active:opacity-70 ${icon === value ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+            className={`h-12 min-w-12 grow basis-1/6 items-center justify-center rounded-control border active:opacity-70 ${icon === value ? 'border-brand bg-brand' : 'border-line bg-card'}`}
           >
             <Icon name={icon} colour={icon === value ? 'onbrand' : 'brand'} />
           </Pressable>

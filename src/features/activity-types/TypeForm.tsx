@@ -11,6 +11,7 @@ import { problemText } from '@/core/problemText';
 import { LIMITS } from '@/domain/limits';
 import { problemOf, type Problem } from '@/domain/problems';
 import { SCHEMAS, type ActivityType, type Values } from '@/domain/rows';
+import { useActivityTypes } from '@/features/activities';
 import { newId } from '@/services/ids';
 
 import { FieldEditor } from './FieldEditor';
@@ -27,8 +28,11 @@ interface Props {
 const inputAtFault = ({ code, field = '' }: Problem) =>
   code === 'optionsNeeded' ? `${field}.options` : field.split('.').slice(0, 3).join('.');
 
+const sameName = (a: string, b: string) => a.trim().toLowerCase() === b.trim().toLowerCase();
+
 export function TypeForm({ title, saved, onSave }: Props) {
   const t = useT();
+  const types = useActivityTypes();
   const form = useFormValues(() => ({
     name: saved?.name ?? '',
     icon: saved?.icon ?? 'shapes',
@@ -41,19 +45,33 @@ export function TypeForm({ title, saved, onSave }: Props) {
     form.setErrors({ name: form.errors.name });
   }
 
+  /** Two tiles, or two inputs of a form, with one name could not be told apart. */
+  function repeatedNames() {
+    const errors: FieldErrors = {};
+    const { name } = form.values;
+    const twin = [...types.values()].find(
+      (type) => type.id !== saved?.id && !type.deleted && sameName(type.name, name),
+    );
+    if (twin && name !== saved?.name)
+      errors.name = t(twin.offered ? 'types.nameTaken' : 'types.nameArchived');
+    fields.forEach(({ label }, index) => {
+      if (label.trim() && fields.slice(0, index).some((other) => sameName(other.label, label)))
+        errors[`fields.${index}.label`] = t('types.labelTaken');
+    });
+    return errors;
+  }
+
   async function save() {
     const result = v.safeParse(SCHEMAS.activityTypes, {
       ...form.values,
       fields: fieldsToSave(fields, saved?.fields ?? [], newId),
     });
-    if (result.success)
-      return onSave({
-        name: result.output.name,
-        icon: result.output.icon,
-        fields: result.output.fields,
-      });
-    const errors: FieldErrors = {};
-    for (const problem of result.issues.map(problemOf)) {
+    const errors = repeatedNames();
+    if (result.success && Object.keys(errors).length === 0) {
+      const { name, icon } = result.output;
+      return onSave({ name, icon, fields: result.output.fields });
+    }
+    for (const problem of result.issues?.map(problemOf) ?? []) {
       errors[inputAtFault(problem)] ??= problemText(t, problem.code);
     }
     form.setErrors(errors);
@@ -70,6 +88,7 @@ export function TypeForm({ title, saved, onSave }: Props) {
           key={field.key}
           title={t('types.field', { number: index + 1 })}
           field={field}
+          autoFocus={!field.label}
           errorOf={(name) => form.errors[`fields.${index}.${name}`]}
           onChange={(next) => setFields(fields.map((one) => (one === field ? next : one)))}
           onRemove={() => setFields(fields.filter((one) => one !== field))}
