@@ -1,11 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import Papa from 'papaparse';
+
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
-import { BUILT_IN_TYPES } from '../src/domain/builtInTypes';
+import { dayOf } from '../src/domain/calendar';
+import {
+  addPlots,
+  choose,
+  daysAgo,
+  deleteOpenEntry,
+  IRRIGATION,
+  pick,
+  PRUNING,
+  RAINFALL,
+  startEntry,
+} from './support/activities';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 
-const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES;
+const dayBefore = (days) => dayOf(daysAgo(days), 'Europe/Madrid');
+const setDate = (page, label, day) => page.getByLabel(label, { exact: true }).fill(day);
 
 async function downloaded(page, label) {
   const [download] = await Promise.all([
@@ -15,62 +29,197 @@ async function downloaded(page, label) {
   return readFile(await download.path(), 'utf8');
 }
 
-test('a grower filters, searches, exports and restores entries', async ({
+test('filters combine, stay while an entry is open, and clear in one tap', async ({
   farm,
   openApp,
   server,
 }) => {
-  const occurredAt = Date.now();
-  const [plotId] = await farm.add('plots', [{ name: 'Peña', polygon: PLOT_A }]);
-  const [, , slip] = await farm.add('harvests', [
-    aHarvest({ occurredAt, plotId, ...PLOT_A[0] }),
-    aHarvest({ occurredAt, weightG: 115 }),
-    aHarvest({ occurredAt, weightG: 300 }),
-  ]);
-  await farm.add('activities', [
-    { typeId: IRRIGATION.id, plotId, occurredAt, values: { litres: 400 }, notes: 'Dry north edge' },
-    { typeId: RAINFALL.id, occurredAt: occurredAt - 40 * 86_400_000, values: { mm: 12 } },
-  ]);
-  await farm.owner.api('POST', `${farm.path}/changes`, {
-    changes: [{ id: randomUUID(), table: 'harvests', op: 'delete', payload: { id: slip } }],
+  const worker = await farm.join('worker');
+  const [plotId] = await addPlots(farm, 'Peña');
+  const watering = (litres, age) => ({
+    typeId: IRRIGATION,
+    plotId,
+    occurredAt: daysAgo(age),
+    values: { litres },
   });
+  await farm.add('harvests', [aHarvest({ plotId }), aHarvest({ weightG: 115 })]);
+  await farm.add('activities', [
+    watering(400, 0),
+    { typeId: RAINFALL, occurredAt: daysAgo(40), values: { mm: 12 } },
+  ]);
+  await farm.add('activities', [watering(30, 2), watering(5, 50)], worker);
   const page = await openApp(farm);
+  const expectSums = (sums) => expect(text(page, sums)).toBeVisible();
 
   await openTab(page, 'Log');
-  await expect(text(page, '4 entries · 0.20 kg · 400 L · 12 mm')).toBeVisible();
+  await expectSums('6 entries · 0.20 kg · 435 L · 12 mm');
   await page.getByRole('button', { name: /2 finds · 0.20 kg/, expanded: false }).click();
   await expect(text(page, '115 g')).toBeVisible();
 
-  await button(page, 'Dates: All dates').click();
-  await page.getByRole('radio', { name: /Last 30 days/ }).click();
-  await expect(text(page, '3 entries · 0.20 kg · 400 L')).toBeVisible();
+  await choose(page, 'Plot:', 'No plot');
+  await expectSums('2 entries · 0.12 kg · 12 mm');
+  await choose(page, 'Plot:', 'Peña');
+  await choose(page, 'Type:', 'Irrigation');
+  await expectSums('3 entries · 435 L');
+  await choose(page, 'Logged by:', worker.user.displayName);
+  await expectSums('2 entries · 35 L');
+  await choose(page, 'Dates:', /Last 30 days/);
+  await button(page, /Irrigation.*30 L/).click();
+  await button(page, 'Back').click();
+  await expectSums('1 entry · 30 L');
+  await choose(page, 'Dates:', 'Choose dates');
+  await setDate(page, 'From', dayBefore(55));
+  await setDate(page, 'To', dayBefore(45));
+  await button(page, 'Done').click();
+  await expectSums('1 entry · 5 L');
+
+  await button(page, 'Clear').click();
   await button(page, 'Search').click();
   await field(page, 'Search').fill('PENA');
-  await expect(text(page, '2 entries · 0.09 kg · 400 L')).toBeVisible();
+  await expectSums('4 entries · 0.09 kg · 435 L');
+  await field(page, 'Search').fill('boar');
+  await button(page, 'Clear filters').click();
+  await expectSums('6 entries · 0.20 kg · 435 L · 12 mm');
 
-  await button(page, 'Export and restore').click();
-  expect((await downloaded(page, /CSV/)).split('\r\n')).toHaveLength(3);
-  await button(page, 'Export and restore').click();
-  await button(page, /GeoJSON/).click();
-  const { features } = JSON.parse(await downloaded(page, 'Export'));
-  expect(features.map(({ geometry }) => geometry.coordinates)).toEqual([[-0.82, 40.14]]);
+  await page.goto(`${server.url}/log?plot=${plotId}`);
+  await expectSums('4 entries · 0.09 kg · 435 L');
+});
 
-  await button(page, 'Close search').click();
-  await button(page, 'Clear').click();
+test('a long notebook mounts few rows, and shows a saved entry wherever it falls', async ({
+  farm,
+  openApp,
+}) => {
+  const ages = [...Array(300).keys()];
+  await farm.add(
+    'activities',
+    ages.map((age) => ({
+      typeId: PRUNING,
+      occurredAt: daysAgo(age),
+      values: { treeCount: age + 1 },
+    })),
+  );
+  await farm.add(
+    'harvests',
+    ages.map(() => aHarvest()),
+  );
+  const page = await openApp(farm);
+  const expectFewRows = async () =>
+    expect(await button(page, /Pruning|85 g/).count()).toBeLessThan(25);
+  async function logRain(mm, day) {
+    await startEntry(page, 'Rainfall');
+    await field(page, 'Rain').fill(mm);
+    if (day) await setDate(page, 'Date', day);
+    await button(page, 'Save').click();
+    await expect(button(page, new RegExp(`Rainfall.* ${mm} mm`))).toBeInViewport({ ratio: 0.9 });
+  }
+
+  await logRain('11', dayBefore(200));
+  await expectFewRows();
+  await logRain('22');
+  await button(page, /300 finds/).click();
+  await button(page, /85 g/).first().waitFor();
+  await expectFewRows();
+
+  await choose(page, 'Type:', 'Rainfall');
+  await logRain('33', dayBefore(100));
+  await expect(button(page, 'Type: Rainfall')).toBeVisible();
+  await choose(page, 'Type:', 'Pruning');
+  await logRain('44', dayBefore(150));
+  await expect(button(page, 'Type: All types')).toBeVisible();
+
+  await choose(page, 'Type:', 'Pruning');
+  await expect(async () => {
+    await page.mouse.move(180, 300);
+    await page.mouse.wheel(0, 50_000);
+    expect(await button(page, /300 trees/).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await button(page, /300 trees/).click();
+  await button(page, 'Back').click();
+  await expect(button(page, /300 trees/)).toBeInViewport();
+  await expectFewRows();
+});
+
+test('the calendar marks days, jumps to a month and logs for a day', async ({ farm, openApp }) => {
+  const occurredAt = Date.UTC(2024, 1, 10, 12);
+  await farm.add('harvests', [aHarvest({ occurredAt })]);
+  const page = await openApp(farm);
+  await openTab(page, 'Log');
   await button(page, 'Calendar').click();
-  await expect(page.getByRole('radio', { name: /Finds, Activities/ })).toBeChecked();
-  await button(page, 'Earlier month').click();
+  await choose(page, 'Month:', 'February 2024');
+  await expect(page.getByRole('radio', { name: /10 February 2024, Finds$/ })).toBeChecked();
+  await expect(button(page, /85 g/)).toBeVisible();
+
+  await button(page, 'Later month').click();
+  await pick(page, / 5 March 2024/);
   await expect(text(page, 'Nothing logged on this day.')).toBeVisible();
-  await expect(button(page, /\+ Activity on/)).toBeVisible();
+  await startEntry(page, 'Irrigation');
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2024-03-05');
+  await field(page, 'Minutes').fill('90');
+  await button(page, 'Save').click();
+  await expect(button(page, /Irrigation.*90 min/)).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('radio', { name: / 5 March 2024, Activities$/ })).toBeChecked();
+});
+
+test('Recently deleted restores finds and activities', async ({ farm, openApp }) => {
+  const [id] = await farm.add('harvests', [aHarvest()]);
+  await farm.owner.api('POST', `${farm.path}/changes`, {
+    changes: [{ id: randomUUID(), table: 'harvests', op: 'delete', payload: { id } }],
+  });
+  await farm.add('activities', [
+    { typeId: PRUNING, occurredAt: Date.now(), values: { treeCount: 9 } },
+  ]);
+  const page = await openApp(farm);
+  await openTab(page, 'Log');
+  await button(page, /Pruning/).click();
+  await deleteOpenEntry(page);
 
   await button(page, 'Export and restore').click();
   await button(page, 'Recently deleted').click();
-  await button(page, 'Restore').waitFor();
+  await expect(text(page, '9 trees')).toBeVisible();
+  await button(page, 'Restore').first().click();
+  await expect(button(page, 'Restore')).toHaveCount(1);
   await button(page, 'Restore').click();
-  await expect.poll(async () => (await farm.rows('harvests'))[2].deletedAt).toBeNull();
-
-  await page.goto(`${server.url}/log?plot=${plotId}`);
-  await expect(text(page, '2 entries · 0.09 kg · 400 L')).toBeVisible();
-  await button(page, 'Clear').click();
-  await expect(text(page, '5 entries · 0.50 kg · 400 L · 12 mm')).toBeVisible();
+  await expect(text(page, /wait here/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, '2 entries · 0.09 kg · 9 trees pruned')).toBeVisible();
 });
+
+for (const [locale, delimiter, rain] of [
+  ['en-GB', ',', '7.8'],
+  ['es-ES', ';', '7,8'],
+]) {
+  test(`what is filtered exports offline for a spreadsheet in ${locale}`, async ({
+    farm,
+    openApp,
+  }) => {
+    const plot = 'Peña; Chênes';
+    const notes = 'Said "wet",\nthen left';
+    const [plotId] = await addPlots(farm, plot);
+    await farm.add('harvests', [
+      aHarvest({ plotId, notes: '=1+1', ...PLOT_A[0] }),
+      aHarvest({ ...PLOT_A[1] }),
+    ]);
+    await farm.add('activities', [
+      { typeId: RAINFALL, plotId, occurredAt: daysAgo(2), values: { mm: 7.8 }, notes },
+    ]);
+    const page = await openApp(farm, farm.owner, { locale });
+    await openTab(page, 'Log');
+    await text(page, /^3 entries/).waitFor();
+    await page.context().setOffline(true);
+    await choose(page, 'Plot:', plot);
+
+    await button(page, 'Export and restore').click();
+    const csv = Papa.parse(await downloaded(page, /CSV/), { delimiter, header: true });
+    expect(csv.errors).toEqual([]);
+    expect(csv.data).toMatchObject([
+      { Type: 'Harvest', Plot: plot, 'Weight (g)': '85', Grade: 'First', Notes: "'=1+1" },
+      { Date: dayBefore(2), Plot: plot, 'Rainfall: Rain (mm)': rain, Notes: notes },
+    ]);
+
+    await button(page, 'Export and restore').click();
+    await button(page, /GeoJSON/).click();
+    await expect(text(page, 'This file holds exact positions')).toBeVisible();
+    const { features } = JSON.parse(await downloaded(page, 'Export'));
+    expect(features.map(({ geometry }) => geometry.coordinates)).toEqual([[-0.82, 40.14]]);
+  });
+}

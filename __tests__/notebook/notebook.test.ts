@@ -47,6 +47,11 @@ test('one shower logged for three plots counts once', () => {
   expect(sumsOf(oneDay(readings)).rainMm).toBe(20);
 });
 
+test('readings add up within a plot, and no plot counts as one', () => {
+  const readings = [rain(4), rain(6), rain(20, { plotId: null })];
+  expect(sumsOf(oneDay(readings)).rainMm).toBe(15);
+});
+
 test('the calendar steps into a shorter month and starts its weeks on the given day', () => {
   expect(addMonths('2026-01-31', 1)).toBe('2026-02-28');
   expect(weeksAround('2026-02-10', 0)).toHaveLength(4);

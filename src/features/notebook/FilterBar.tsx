@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/Chip';
 import { useT } from '@/core/i18n';
 import { byName } from '@/domain/geometry';
@@ -11,47 +13,64 @@ import { useWorkspace } from '@/stores/workspace';
 
 import { DatesFilter } from './DatesFilter';
 import { FilterChip } from './FilterChip';
-import { HARVEST_TYPE, NO_PLOT, type Filters } from './filters';
+import { NO_PLOT, type Filters } from './filters';
+import { HARVEST_TYPE } from './search';
 
 interface Props {
   filters: Filters;
   withDates: boolean;
   onChange: (change: Partial<Filters>) => void;
+  /** Given while a filter is on. */
+  onClear: (() => void) | undefined;
 }
 
 const toOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
-export function FilterBar({ filters, withDates, onChange }: Props) {
+export function FilterBar({ filters, withDates, onChange, onClear }: Props) {
   const t = useT();
-  const types = [...useActivityTypes().values()];
+  const types = [...useActivityTypes().values()].filter(({ deleted }) => !deleted);
   const plots = [...useRowsById('plots').values()]
     .filter(({ id, deletedAt }) => deletedAt === null || id === filters.plotId)
     .sort(byName);
   const { data: members } = useQuery(membersQuery(useWorkspace().api, useFarm().id));
   return (
-    <ChipRow>
-      <FilterChip
-        label={t('notebook.type')}
-        anyLabel={t('notebook.allTypes')}
-        options={[{ value: HARVEST_TYPE, label: t('notebook.harvest') }, ...types.map(toOption)]}
-        value={filters.typeId}
-        onChange={(typeId) => onChange({ typeId })}
-      />
-      <FilterChip
-        label={t('common.plot')}
-        anyLabel={t('notebook.allPlots')}
-        options={[...plots.map(toOption), { value: NO_PLOT, label: t('common.noPlot') }]}
-        value={filters.plotId}
-        onChange={(plotId) => onChange({ plotId })}
-      />
-      {withDates && <DatesFilter range={filters.range} onChange={(range) => onChange({ range })} />}
-      <FilterChip
-        label={t('common.author')}
-        anyLabel={t('notebook.anyone')}
-        options={(members ?? []).map((one) => ({ value: one.userId, label: one.displayName }))}
-        value={filters.authorId}
-        onChange={(authorId) => onChange({ authorId })}
-      />
-    </ChipRow>
+    <View className="flex-row border-b border-line">
+      <View className="flex-1">
+        <ChipRow>
+          <FilterChip
+            label={t('notebook.type')}
+            anyLabel={t('notebook.allTypes')}
+            options={[
+              { value: HARVEST_TYPE, label: t('notebook.harvest') },
+              ...types.map(toOption),
+            ]}
+            value={filters.typeId}
+            onChange={(typeId) => onChange({ typeId })}
+          />
+          <FilterChip
+            label={t('common.plot')}
+            anyLabel={t('notebook.allPlots')}
+            options={[...plots.map(toOption), { value: NO_PLOT, label: t('common.noPlot') }]}
+            value={filters.plotId}
+            onChange={(plotId) => onChange({ plotId })}
+          />
+          {withDates && (
+            <DatesFilter range={filters.range} onChange={(range) => onChange({ range })} />
+          )}
+          <FilterChip
+            label={t('common.author')}
+            anyLabel={t('notebook.anyone')}
+            options={(members ?? []).map((one) => ({ value: one.userId, label: one.displayName }))}
+            value={filters.authorId}
+            onChange={(authorId) => onChange({ authorId })}
+          />
+        </ChipRow>
+      </View>
+      {onClear && (
+        <View className="border-l border-line">
+          <Button kind="quiet" label={t('common.clear')} onPress={onClear} />
+        </View>
+      )}
+    </View>
   );
 }

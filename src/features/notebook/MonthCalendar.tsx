@@ -1,15 +1,15 @@
 import { useCalendars } from 'expo-localization';
 import { Pressable, View } from 'react-native';
 
-import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { monthOf, type Day } from '@/domain/calendar';
+import type { Day } from '@/domain/calendar';
 import { useToday } from '@/stores/farm';
 
 import type { NotebookDay } from './days';
-import { addMonths, weeksAround } from './monthGrid';
+import { sameMonth, weeksAround } from './monthGrid';
+import { MonthTitle } from './MonthTitle';
 
 /** As expo-localization counts, from 1 for Sunday. */
 const MONDAY = 2;
@@ -50,36 +50,23 @@ function DayCell({ day, entries, chosen, isToday, onPress }: CellProps) {
 }
 
 interface Props {
-  days: readonly NotebookDay[];
+  marked: readonly NotebookDay[];
+  everyDay: readonly NotebookDay[];
   chosen: Day;
   onChoose: (day: Day) => void;
 }
 
-export function MonthCalendar({ days, chosen, onChoose }: Props) {
+export function MonthCalendar({ marked, everyDay, chosen, onChoose }: Props) {
   const t = useT();
   const format = useFormat();
   const today = useToday();
   const [{ firstWeekday }] = useCalendars();
   const weeks = weeksAround(chosen, (firstWeekday ?? MONDAY) - 1);
   const month = format.day(chosen, 'monthAndYear');
-  const byDay = new Map(days.map((entries) => [entries.day, entries]));
+  const byDay = new Map(marked.map((entries) => [entries.day, entries]));
   return (
     <View className="px-3">
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          icon="chevron-left"
-          label={t('notebook.calendar.earlier')}
-          onPress={() => onChoose(addMonths(chosen, -1))}
-        />
-        <Text variant="strong" aria-live="polite">
-          {month}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('notebook.calendar.later')}
-          onPress={() => onChoose(addMonths(chosen, 1))}
-        />
-      </View>
+      <MonthTitle everyDay={everyDay} chosen={chosen} onChoose={onChoose} />
       <View aria-hidden className="flex-row">
         {weeks[0]?.map((day) => (
           <Text key={day} variant="caption" numberOfLines={1} className="flex-1 text-center">
@@ -92,7 +79,7 @@ export function MonthCalendar({ days, chosen, onChoose }: Props) {
           <View key={week[0]} className="flex-row">
             {week.map((day) => (
               <View key={day} className="flex-1">
-                {monthOf(day) === monthOf(chosen) && (
+                {sameMonth(day, chosen) && (
                   <DayCell
                     day={day}
                     entries={byDay.get(day)}

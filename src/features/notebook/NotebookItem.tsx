@@ -8,19 +8,27 @@ import { FindRow, FindsSummaryRow } from '@/features/harvest';
 
 import type { ListItem } from './listItems';
 
-function DayHeading({ day }: { day: Day }) {
+export function DayHeading({ day }: { day: Day }) {
   const dayLabel = useDayLabel();
-  return (
-    <View className="pt-2">
-      <Heading>{dayLabel(day)}</Heading>
-    </View>
-  );
+  return <Heading>{dayLabel(day)}</Heading>;
 }
 
-export function NotebookItem({ item, onToggle }: { item: ListItem; onToggle: (day: Day) => void }) {
+interface Props {
+  item: ListItem;
+  justSaved: boolean;
+  onToggle: (day: Day) => void;
+}
+
+export function NotebookItem({ item, justSaved, onToggle }: Props) {
+  if (item.kind === 'heading') {
+    return (
+      <View className="px-4 pt-4">
+        <DayHeading day={item.day} />
+      </View>
+    );
+  }
   return (
     <View className={`pr-4 pt-2 ${item.kind === 'find' && item.folded ? 'pl-8' : 'pl-4'}`}>
-      {item.kind === 'heading' && <DayHeading day={item.day} />}
       {item.kind === 'activity' && <ActivityRow activity={item.activity} />}
       {item.kind === 'find' && <FindRow find={item.find} />}
       {item.kind === 'fold' && (
@@ -28,6 +36,12 @@ export function NotebookItem({ item, onToggle }: { item: ListItem; onToggle: (da
           finds={item.finds}
           expanded={item.open}
           onPress={() => onToggle(item.day)}
+        />
+      )}
+      {justSaved && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-4 bottom-0 top-2 rounded-control border-2 border-brand"
         />
       )}
     </View>

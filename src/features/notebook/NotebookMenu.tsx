@@ -5,19 +5,21 @@ import { ask, confirm } from '@/components/Dialog';
 import { showToast } from '@/components/Toast';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { canCreate } from '@/domain/roles';
 import { useActivityTypes } from '@/features/activities';
 import { offerFile } from '@/services/files';
 import { useAuthorName, useFarm, useToday } from '@/stores/farm';
 
 import { toCsv } from './csv';
 import type { NotebookDay } from './days';
-import type { Names } from './filters';
 import { locatedFinds, toGeoJson } from './geoJson';
+import type { Names } from './search';
+import { countOf } from './sums';
 
 export function NotebookMenu({ days, names }: { days: readonly NotebookDay[]; names: Names }) {
   const t = useT();
   const { decimalMark } = useFormat();
-  const { timeZone } = useFarm();
+  const { timeZone, role, view } = useFarm();
   const today = useToday();
   const types = [...useActivityTypes().values()];
   const authorName = useAuthorName();
@@ -44,13 +46,18 @@ export function NotebookMenu({ days, names }: { days: readonly NotebookDay[]; na
   }
 
   async function open() {
+    const count = countOf(days);
+    const restoring = [{ label: t('notebook.deleted.title'), value: 'deleted' }] as const;
     const choice = await ask({
       title: t('notebook.menu'),
-      message: t('notebook.export.scope'),
+      message: t(
+        view.status() === 'complete' ? 'notebook.export.scope' : 'notebook.export.partial',
+        { count },
+      ),
       answers: [
-        { label: t('notebook.export.csv'), value: 'csv', kind: 'outline' },
-        { label: t('notebook.export.geoJson'), value: 'geoJson', kind: 'outline' },
-        { label: t('notebook.deleted.title'), value: 'deleted', kind: 'outline' },
+        { label: t('notebook.export.csv'), value: 'csv' },
+        { label: t('notebook.export.geoJson'), value: 'geoJson' },
+        ...(canCreate(role, 'activities') ? restoring : []),
         { label: t('common.cancel'), value: 'cancel', kind: 'quiet' },
       ],
     });

@@ -7,9 +7,9 @@ import { useFarm } from '@/stores/farm';
 import { useFarmStatus } from '@/stores/rows';
 import { useLive } from '@/stores/useLive';
 
-import { DeletedRow } from './DeletedRow';
+import { DeletedActivityRow, DeletedFindRow } from './DeletedRow';
 
-const CONTENT = { paddingTop: 16, paddingBottom: 8 };
+const CONTENT = { paddingTop: 16, paddingBottom: 64 };
 
 function useDeleted<T extends 'harvests' | 'activities'>(table: T) {
   const rows = useFarm().view.table(table);
@@ -27,8 +27,9 @@ export function RecentlyDeletedScreen() {
       <FlashList
         data={entries}
         keyExtractor={({ id }) => id}
-        // The key keeps one row's failure from showing in a recycled cell.
-        renderItem={({ item }) => <DeletedRow key={item.id} entry={item} />}
+        renderItem={({ item }) =>
+          'typeId' in item ? <DeletedActivityRow activity={item} /> : <DeletedFindRow find={item} />
+        }
         contentContainerStyle={CONTENT}
         ListEmptyComponent={
           loading ? <Loading /> : <EmptyState icon="trash" message={t('notebook.deleted.empty')} />

@@ -7,7 +7,7 @@ import { numberToText } from '@/domain/numbers';
 import type { Activity, Harvest } from '@/domain/rows';
 
 import type { NotebookDay } from './days';
-import { HARVEST_TYPE, type Names } from './filters';
+import { HARVEST_TYPE, type Names } from './search';
 
 /** Without it, Excel reads the file in a legacy encoding and breaks the accents. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -47,14 +47,19 @@ function findColumns({ t, names }: CsvContext): Column[] {
 }
 
 function fieldColumns(days: readonly NotebookDay[], { t, types }: CsvContext): Column[] {
-  const used = new Set(days.flatMap(({ activities }) => activities.map(({ typeId }) => typeId)));
+  const entries = days.flatMap(({ activities }) => activities);
+  const used = new Set(entries.map(({ typeId }) => typeId));
+  const isHeld = (id: string, key: string) =>
+    entries.some(({ typeId, values }) => typeId === id && key in values);
   return types
     .filter(({ id }) => used.has(id))
     .flatMap(({ id, name, fields }) =>
-      fields.map(({ key, label, unit }): Column => ({
-        title: t('common.labelled', { label: name, value: unit ? `${label} (${unit})` : label }),
-        cell: (entry) => ('typeId' in entry && entry.typeId === id ? entry.values[key] : null),
-      })),
+      fields
+        .filter(({ key, retired }) => !retired || isHeld(id, key))
+        .map(({ key, label, unit }): Column => ({
+          title: t('common.labelled', { label: name, value: unit ? `${label} (${unit})` : label }),
+          cell: (entry) => ('typeId' in entry && entry.typeId === id ? entry.values[key] : null),
+        })),
     );
 }
 

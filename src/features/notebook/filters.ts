@@ -1,11 +1,9 @@
-import { searchText } from '@/core/searchText';
 import { isWithin, type DayRange } from '@/domain/calendar';
 import type { Activity, Harvest } from '@/domain/rows';
 
 import type { NotebookDay } from './days';
+import { createSearch, HARVEST_TYPE, type Names } from './search';
 
-/** Stands among the activity types' ids in the type filter. */
-export const HARVEST_TYPE = 'harvest';
 /** Stands among the plots' ids for entries without one. */
 export const NO_PLOT = 'none';
 
@@ -25,55 +23,44 @@ export const NO_FILTERS: Filters = {
   query: '',
 };
 
-export const isFiltered = (filters: Filters): boolean => Object.values(filters).some(Boolean);
+export const isFiltered = ({ query, ...choices }: Filters): boolean =>
+  query.trim() !== '' || Object.values(choices).some(Boolean);
 
-/** The names of types, plots and dogs by id, and of harvests under `HARVEST_TYPE`. */
-export type Names = ReadonlyMap<string, string>;
-
-function createSearch(query: string, names: Names) {
-  const wanted = searchText(query.trim());
-  // Entries repeat a few texts many times over, so each is compared once.
-  const verdicts = new Map<string, boolean>();
-  function says(text: unknown): boolean {
-    if (typeof text !== 'string') return false;
-    let verdict = verdicts.get(text);
-    if (verdict === undefined) verdicts.set(text, (verdict = searchText(text).includes(wanted)));
-    return verdict;
-  }
-  const named = new Set<string | null>();
-  for (const [id, name] of names) if (says(name)) named.add(id);
-  const common = (entry: Harvest | Activity) =>
-    !wanted || named.has(entry.plotId) || says(entry.notes);
-  return {
-    find: (find: Harvest) =>
-      common(find) ||
-      named.has(HARVEST_TYPE) ||
-      named.has(find.dogId) ||
-      says(find.tree) ||
-      says(find.species),
-    activity: (activity: Activity) =>
-      common(activity) || named.has(activity.typeId) || Object.values(activity.values).some(says),
+/** A day's list is replaced only when it changes, so a save or a sync costs just that day. */
+function onceForEachList<Row>(narrow: (rows: readonly Row[]) => readonly Row[]) {
+  const results = new WeakMap<readonly Row[], readonly Row[]>();
+  return (rows: readonly Row[]) => {
+    if (rows.length === 0) return rows;
+    let result = results.get(rows);
+    if (!result) results.set(rows, (result = narrow(rows)));
+    return result;
   };
 }
 
-export function applyFilters(
-  days: readonly NotebookDay[],
-  { typeId, plotId, authorId, range, query }: Filters,
-  names: Names,
-): readonly NotebookDay[] {
-  const within = range ? days.filter(({ day }) => isWithin(day, range)) : days;
-  if (!typeId && !plotId && !authorId && !query) return within;
-
+/** Gives the days that hold a matching entry, each with only those entries. */
+export function createFilter(filters: Filters, names: Names) {
+  const { typeId, plotId, authorId, range, query } = filters;
   const search = createSearch(query, names);
-  const fits = (entry: Harvest | Activity, type: string) =>
-    (!typeId || type === typeId) &&
+  const fits = (entry: Harvest | Activity) =>
     (!plotId || (entry.plotId ?? NO_PLOT) === plotId) &&
     (!authorId || entry.createdBy === authorId);
-  return within
-    .map(({ day, finds, activities }) => ({
-      day,
-      finds: finds.filter((find) => fits(find, HARVEST_TYPE) && search.find(find)),
-      activities: activities.filter((one) => fits(one, one.typeId) && search.activity(one)),
-    }))
-    .filter(({ finds, activities }) => finds.length + activities.length > 0);
+
+  const narrowFinds = onceForEachList<Harvest>((finds) => {
+    if (typeId && typeId !== HARVEST_TYPE) return [];
+    return plotId || authorId ? search(finds).filter(fits) : search(finds);
+  });
+  const narrowActivities = onceForEachList<Activity>((activities) =>
+    search(activities).filter((one) => (!typeId || one.typeId === typeId) && fits(one)),
+  );
+
+  return (days: readonly NotebookDay[]): readonly NotebookDay[] => {
+    if (!isFiltered(filters)) return days;
+    return (range ? days.filter(({ day }) => isWithin(day, range)) : days)
+      .map(({ day, finds, activities }) => ({
+        day,
+        finds: narrowFinds(finds),
+        activities: narrowActivities(activities),
+      }))
+      .filter(({ finds, activities }) => finds.length + activities.length > 0);
+  };
 }

@@ -1,7 +1,7 @@
 import type { Harvest } from '@/domain/rows';
 
 import type { NotebookDay } from './days';
-import type { Names } from './filters';
+import type { Names } from './search';
 
 export const locatedFinds = (days: readonly NotebookDay[]): Harvest[] =>
   days.flatMap(({ finds }) => finds.filter(({ lat }) => lat !== null));

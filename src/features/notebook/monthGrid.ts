@@ -20,3 +20,14 @@ export function weeksAround(day: Day, firstWeekday: number): Day[][] {
   }
   return weeks;
 }
+
+const monthKey = (day: Day) => day.slice(0, 7);
+
+export const sameMonth = (a: Day, b: Day): boolean => a.startsWith(monthKey(b));
+
+export const monthAround = <Page extends { day: Day }>(day: Day, pages: readonly Page[]): Page[] =>
+  pages.filter((page) => sameMonth(page.day, day));
+
+/** Newest first. */
+export const latestOfEachMonth = (days: readonly Day[]): Day[] =>
+  [...new Map([...days].sort().map((day) => [monthKey(day), day])).values()].reverse();

@@ -3,18 +3,23 @@ import { gramsOf, rainOfDay } from '@/domain/totals';
 
 import type { NotebookDay } from './days';
 
-const [IRRIGATION, , PLANTING, , PRUNING] = BUILT_IN_TYPES;
+const [IRRIGATION, , PLANTING, NESTS, PRUNING] = BUILT_IN_TYPES;
+
+export const countOf = (days: readonly NotebookDay[]): number =>
+  days.reduce((count, { finds, activities }) => count + finds.length + activities.length, 0);
 
 export function sumsOf(days: readonly NotebookDay[]) {
-  const sums = { entries: 0, grams: 0, litres: 0, rainMm: 0, planted: 0, pruned: 0 };
+  const sums = { grams: 0, litres: 0, minutes: 0, rainMm: 0, planted: 0, nests: 0, pruned: 0 };
   for (const { finds, activities } of days) {
-    sums.entries += finds.length + activities.length;
-    sums.grams += gramsOf(finds);
-    sums.rainMm += rainOfDay(activities);
+    if (finds.length > 0) sums.grams += gramsOf(finds);
+    if (activities.length > 0) sums.rainMm += rainOfDay(activities);
     for (const { typeId, values } of activities) {
-      if (typeId === IRRIGATION.id) sums.litres += Number(values.litres ?? 0);
-      if (typeId === PLANTING.id) sums.planted += Number(values.treeCount);
-      if (typeId === PRUNING.id) sums.pruned += Number(values.treeCount);
+      if (typeId === IRRIGATION.id) {
+        sums.litres += Number(values.litres ?? 0);
+        sums.minutes += Number(values.minutes ?? 0);
+      } else if (typeId === PLANTING.id) sums.planted += Number(values.treeCount);
+      else if (typeId === NESTS.id) sums.nests += Number(values.count);
+      else if (typeId === PRUNING.id) sums.pruned += Number(values.treeCount);
     }
   }
   return sums;

@@ -2,7 +2,7 @@ import { useT } from '@/core/i18n';
 import { useActivityTypes } from '@/features/activities';
 import { useRowsById } from '@/stores/rows';
 
-import { HARVEST_TYPE, type Names } from './filters';
+import { HARVEST_TYPE, type Names } from './search';
 
 export function useNames(): Names {
   const t = useT();

@@ -1,38 +1,39 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 
-import { useFarm } from '@/stores/farm';
-import { useDays } from '@/stores/rows';
+import { showToast } from '@/components/Toast';
+import { useT } from '@/core/i18n';
 
 import type { ListItem } from './listItems';
+import type { JustSaved } from './useNotebookView';
 
-/**
- * Brings the user's next new activity into view, lifting the filters if they hide it.
- * Call the result just before opening the form.
- */
+/** Scrolls to entries just saved, once. The result is the list's `onLoad`. */
 export function useRevealSaved(
   list: RefObject<FlashListRef<ListItem> | null>,
   items: readonly ListItem[],
-  showEverything: () => void,
+  justSaved: JustSaved | null,
 ): () => void {
-  const { userId } = useFarm();
-  const days = useDays('activities');
-  const known = useRef<Set<string>>(null);
+  const t = useT();
+  const focused = useIsFocused();
+  const [loaded, setLoaded] = useState(false);
+  const revealed = useRef<JustSaved>(null);
 
   useEffect(() => {
-    const before = known.current;
-    if (!before) return;
-    const saved = days
-      .flatMap(({ rows }) => rows)
-      .find(({ id, createdBy }) => createdBy === userId && !before.has(id));
-    if (!saved) return;
-    const index = items.findIndex(({ key }) => key === saved.id);
-    if (index < 0) return showEverything();
-    known.current = null;
-    requestAnimationFrame(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
-  }, [days, items, list, showEverything, userId]);
+    if (!justSaved || revealed.current === justSaved || !focused || !loaded) return;
+    const found = items.findIndex(({ key }) => justSaved.ids.includes(key));
+    if (found < 0) return;
+    // The day's heading comes along if it is near.
+    const index = items[found - 2]?.kind === 'heading' ? found - 2 : Math.max(0, found - 1);
+    // A hidden list has no size, and needs a frame to measure itself again.
+    const frame = requestAnimationFrame(() => {
+      revealed.current = justSaved;
+      if (items[0]?.kind === 'heading' && index === 0) list.current?.scrollToTop();
+      else void list.current?.scrollToIndex({ index });
+      if (justSaved.cleared) showToast(t('notebook.savedAndCleared'));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [focused, items, justSaved, list, loaded, t]);
 
-  return () => {
-    known.current = new Set(days.flatMap(({ rows }) => rows.map(({ id }) => id)));
-  };
+  return () => setLoaded(true);
 }

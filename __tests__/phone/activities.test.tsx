@@ -1,0 +1,31 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { PLOT_A } from '../support/farm';
+import { kill, launch, launchInFarm, press, type } from './support/app';
+
+test('an irrigation of two plots survives a kill, and is shown in the Log', async () => {
+  const plots = ['Plot A', 'Plot B'].map((name) => ({ name, polygon: PLOT_A }));
+  const { onServer } = await launchInFarm({ role: 'worker', rows: { plots } });
+  await press('+ Activity');
+  await press('Irrigation');
+  await type('Litres', '1 200,5');
+  await press('Plot A', 'checkbox');
+  await press('Plot B', 'checkbox');
+  await press('Yesterday');
+  expect(await onServer('activities')).toEqual([]);
+
+  await kill();
+  launch();
+  await press('+ Activity');
+  await press(/Unfinished/);
+  await press('Save');
+  expect(await screen.findByText('2 entries · 2,401 L')).toBeOnTheScreen();
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  const saved = await onServer('activities');
+  expect(saved.map(({ values }) => values)).toEqual([{ litres: 1200.5 }, { litres: 1200.5 }]);
+  expect(new Set(saved.map(({ plotId }) => plotId)).size).toBe(2);
+
+  await press('Search');
+  await type('Search', 'irrigation plot b');
+  await waitFor(() => expect(screen.getByText('1 entry · 1,200.5 L')).toBeOnTheScreen());
+});
