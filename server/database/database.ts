@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgQueryResultHKT, PgTransactionConfig } from 'drizzle-orm/pg-core';
 
 export type Queries = PgDatabase<PgQueryResultHKT>;
 
@@ -19,23 +19,34 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function guard(connection: Queries, close: () => Promise<void>): Database {
+type Transact = <Result>(work: Work<Result>, config?: PgTransactionConfig) => Promise<Result>;
+
+/** A "data exception" quotes the value at fault, which would carry a position into the log. */
+function withoutValues(error: unknown): never {
+  const { cause } = error as { cause?: { code?: unknown; message: string } };
+  if (typeof cause?.code === 'string' && cause.code.startsWith('22')) {
+    cause.message = `data exception ${cause.code}`;
+  }
+  throw error;
+}
+
+export function guard(transact: Transact, close: () => Promise<void>): Database {
   const assume =
     <Result>(role: string, userId: string, work: Work<Result>) =>
     async (tx: Queries) => {
       await tx.execute(
         sql`select set_config('role', ${role}, true), set_config('truffle.user_id', ${userId}, true)`,
       );
-      return work(tx);
+      return work(tx).catch(withoutValues);
     };
   return {
-    asMember: (userId, work) => connection.transaction(assume('truffle_member', userId, work)),
+    asMember: (userId, work) => transact(assume('truffle_member', userId, work)),
     readAsMember: (userId, work) =>
-      connection.transaction(assume('truffle_member', userId, work), {
+      transact(assume('truffle_member', userId, work), {
         isolationLevel: 'repeatable read',
         accessMode: 'read only',
       }),
-    asGate: (work) => connection.transaction(assume('truffle_gate', '', work)),
+    asGate: (work) => transact(assume('truffle_gate', '', work)),
     close,
   };
 }

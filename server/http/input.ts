@@ -13,17 +13,31 @@ export function validated<Schema extends v.GenericSchema>(schema: Schema, input:
   return result.output;
 }
 
-function isTooDeep(value: unknown, allowed: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return allowed === 0 || Object.values(value).some((inner) => isTooDeep(inner, allowed - 1));
+/** Asked before parsing, which would spend most of a second on megabytes of brackets. */
+function isTooDeep(json: string): boolean {
+  let depth = 0;
+  let inText = false;
+  for (let at = 0; at < json.length; at++) {
+    const mark = json[at];
+    if (mark === '"') inText = !inText;
+    else if (inText) at += Number(mark === '\\');
+    else if (mark === ']' || mark === '}') depth--;
+    else if ((mark === '[' || mark === '{') && ++depth > LIMITS.nesting) return true;
+  }
+  return false;
+}
+
+function parsed(json: string): unknown {
+  if (isTooDeep(json)) throw new Refusal(400, 'tooDeep');
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new Refusal(400, 'notJson');
+  }
 }
 
 export async function readBody<Schema extends v.GenericSchema>(c: Context, schema: Schema) {
-  const body = await c.req.json<unknown>().catch((error: unknown) => {
-    throw error instanceof SyntaxError ? new Refusal(400, 'notJson') : error;
-  });
-  if (isTooDeep(body, LIMITS.nesting)) throw new Refusal(400, 'tooDeep');
-  return validated(schema, body);
+  return validated(schema, parsed(await c.req.text()));
 }
 
 export function idParam(c: Context, name: string): string {

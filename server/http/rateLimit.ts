@@ -1,3 +1,5 @@
+import { isIPv6 } from 'node:net';
+
 import type { HttpBindings } from '@hono/node-server';
 import { lt, sql } from 'drizzle-orm';
 import type { Context } from 'hono';
@@ -22,6 +24,21 @@ function clientAddress(c: Context, { settings }: Services): string {
   return forwarded?.trim() ?? socket?.remoteAddress ?? '';
 }
 
+/** One IPv6 subscriber has a whole /64 to pick addresses from. */
+function networkOf(address: string): string {
+  if (!isIPv6(address) || address.includes('.')) return address;
+  const [head = [], tail = []] = address.split('::').map((half) => half.split(':'));
+  const groups = [
+    ...head,
+    ...Array<string>(Math.max(0, 8 - head.length - tail.length)).fill(''),
+    ...tail,
+  ];
+  return groups
+    .slice(0, 4)
+    .map((group) => parseInt(group || '0', 16))
+    .join(':');
+}
+
 /** Counts one try, by the caller's address and by `subject`, in the database that servers share. */
 export async function spendTry(
   services: Services,
@@ -30,7 +47,7 @@ export async function spendTry(
   subject: string,
 ): Promise<void> {
   const counters = [
-    [`address ${clientAddress(c, services)}`, ALLOWED[action].address],
+    [`address ${networkOf(clientAddress(c, services))}`, ALLOWED[action].address],
     [`subject ${subject}`, ALLOWED[action].subject],
   ] as const;
   await services.database.asGate((tx) =>
