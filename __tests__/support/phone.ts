@@ -10,7 +10,8 @@ import { memoryStorage } from './memoryStorage';
 /** The app's real data and sync code, on a fake storage, clock and network switch. */
 export async function openPhone(server, farm, member, options = {}) {
   const { storage = memoryStorage(), clockErrorMs = 0, timeoutMs = 60_000 } = options;
-  const device = { storage, now: () => Date.now() + clockErrorMs, newId: randomUUID };
+  const { now = () => Date.now() + clockErrorMs } = options;
+  const device = { storage, now, newId: randomUUID };
   const notebook = await Notebook.open(device, member.user.id);
   const view = notebook.openFarm(farm.id, farm.timeZone);
   await view.refresh();

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { unpackRows } from '@/domain/columns';
 import { TABLES } from '@/domain/rows';
-import { toWire } from '@/domain/wire';
+import { MAX_RECEIPTS, toWire } from '@/domain/wire';
 
 import { readFarm, writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
@@ -13,7 +13,11 @@ import { push, pushBody } from '../sync/push';
 
 const pullQuery = v.object({
   since: v.optional(v.string(), ''),
-  receipt: v.optional(v.string(), ''),
+  receipt: v.pipe(
+    v.optional(v.string(), ''),
+    v.transform((receipts) => receipts.split(',')),
+    v.maxLength(MAX_RECEIPTS, 'tooMany'),
+  ),
   table: v.optional(v.picklist(TABLES)),
   format: v.optional(v.picklist(['rows', 'columns']), 'rows'),
 });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import { manages, type Role } from '@/domain/roles';
 
@@ -44,13 +44,15 @@ export async function addCommit({ tx, farmId }: FarmAccess, counters: Omit<Commi
 
 /** Whether any of these cursors names a commit that this database does not have. */
 export async function wasRestored({ tx, farmId }: FarmAccess, head: Commit, cursors: string[]) {
-  for (const { version, token } of cursors.filter(Boolean).map(readCursor)) {
-    if (version === 0 || token === head.token) continue;
-    const [commit] = await tx
-      .select({ token: commits.token })
-      .from(commits)
-      .where(and(eq(commits.farmId, farmId), eq(commits.version, version)));
-    if (commit?.token !== token) return true;
-  }
-  return false;
+  const earlier = cursors
+    .filter(Boolean)
+    .map(readCursor)
+    .filter(({ version, token }) => version > 0 && token !== head.token);
+  if (earlier.length === 0) return false;
+  const versions = earlier.map(({ version }) => version);
+  const known = await tx
+    .select({ token: commits.token })
+    .from(commits)
+    .where(and(eq(commits.farmId, farmId), inArray(commits.version, versions)));
+  return !earlier.every(({ token }) => known.some((commit) => commit.token === token));
 }

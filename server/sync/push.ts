@@ -6,7 +6,14 @@ import { problemOf } from '@/domain/problems';
 import { canRead } from '@/domain/roles';
 import { TABLES } from '@/domain/rows';
 import { instant, uuid } from '@/domain/values';
-import { fromWire, OPS, readInstant, type ChangeResult, type PushReply } from '@/domain/wire';
+import {
+  fromWire,
+  MAX_RECEIPTS,
+  OPS,
+  readInstant,
+  type ChangeResult,
+  type PushReply,
+} from '@/domain/wire';
 
 import { rowsOf } from '../database/database';
 import { appliedChanges, type RememberedOutcome } from '../database/farmSchema';
@@ -23,8 +30,8 @@ const fields = v.custom<object>((value) => typeof value === 'object' && value !=
 export const pushBody = v.object({
   sentAt: v.optional(wireInstant),
   deviceId: v.optional(uuid),
-  /** The device's cursor and last receipt, so that it recovers from a restore before it writes. */
-  seen: v.optional(v.pipe(v.array(v.string()), v.maxLength(2, 'tooMany')), []),
+  /** The device's cursor and receipts, so that it recovers from a restore before it writes. */
+  seen: v.optional(v.pipe(v.array(v.string()), v.maxLength(MAX_RECEIPTS, 'tooMany')), []),
   changes: v.pipe(
     v.custom<unknown[]>(Array.isArray),
     v.maxLength(LIMITS.batch, 'tooMany'),

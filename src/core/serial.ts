@@ -9,3 +9,6 @@ export function createSerial(): Serial {
     return result;
   };
 }
+
+/** Lets key presses and the network through before long work goes on. */
+export const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));

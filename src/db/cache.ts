@@ -92,8 +92,9 @@ export class FarmCache {
       throw new Error('A cached chunk is damaged');
     }
     for (const [name, rows] of earlier) {
-      const merged = new Map([...rows, ...(chunks.get(name) ?? [])].map((row) => [row.id, row]));
-      chunks.set(name, [...merged.values()]);
+      const pulled = chunks.get(name) ?? [];
+      const replaced = new Set(pulled.map(({ id }) => id));
+      chunks.set(name, [...rows.filter(({ id }) => !replaced.has(id)), ...pulled]);
     }
 
     // Plots, dogs and types go first: if space runs out, the forms still have them.

@@ -73,16 +73,16 @@ export class Queue extends Records<PendingChange> {
 
   /** Notes that the server has these changes or, with no answer, that it may no longer. */
   setAnswers(answers: [PendingChange, ChangeResult | undefined][]): void {
-    const touched = answers.flatMap(([{ key }, answer]) => {
+    for (const [{ key }, answer] of answers) {
       const change = this.get(key);
-      if (!change) return [];
+      if (!change) continue;
       this.count(change, -1);
       if (answer) this.answers.set(key, answer);
       else this.answers.delete(key);
       this.count(change, 1);
-      return [change];
-    });
-    if (touched.length > 0) this.notify(touched);
+    }
+    // No record has changed, so no row needs laying out again.
+    if (answers.length > 0) this.notify([]);
   }
 
   readonly summary = (): QueueSummary => {

@@ -22,8 +22,8 @@ export const makeDay = (year: number, month: number, date: number): Day =>
 
 export function isDay(text: unknown): text is Day {
   if (typeof text !== 'string' || !/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return false;
-  const midnight = utcMidnightOf(text as Day);
-  return !Number.isNaN(midnight) && dayAtUtc(midnight) === text;
+  // 30 February parses, as a day in March.
+  return new Date(utcMidnightOf(text as Day)).getUTCDate() === Number(text.slice(8));
 }
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));

@@ -32,10 +32,10 @@ export function packColumn(name: string, cells: unknown[]): Column {
   return { values: [...positions.keys()], at };
 }
 
+/** The last row names the columns: rows cached before the server gained one lack it. */
 export function packRows(rows: readonly StoredRow[]): Columns {
   const columns: Columns = {};
-  // Rows cached before the server gained a column lack it.
-  for (const name of Object.keys(Object.assign({}, ...rows) as object)) {
+  for (const name of Object.keys(rows.at(-1) ?? {})) {
     columns[name] = packColumn(
       name,
       rows.map((row) => row[name] ?? null),

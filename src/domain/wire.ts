@@ -32,6 +32,9 @@ export interface PushReply {
   receipt: string;
 }
 
+/** A device holds one receipt for each push that it had open at once. */
+export const MAX_RECEIPTS = 10;
+
 export interface PullPage {
   cursor: string;
   more: boolean;

@@ -7,8 +7,8 @@ export interface Link {
   notebook: Notebook;
   api: Api;
   farmId: string;
-  /** From the last push whose changes no completed pull has confirmed. */
-  receipt: string;
+  /** Of the pushes that neither a later push nor a completed pull has confirmed. */
+  receipts: string[];
 }
 
 const waitingChanges = ({ notebook, farmId }: Link) =>

@@ -1,3 +1,4 @@
+import { nextTurn } from '@/core/serial';
 import type { CacheIndex, TableRows } from '@/db/cache';
 import { unpackRows } from '@/domain/columns';
 import { canRead } from '@/domain/roles';
@@ -8,8 +9,8 @@ import { ApiError } from '@/services/api';
 import { answered, type Link } from './link';
 import { lostByServer } from './recovery';
 
-async function fetchPage({ api, farmId, receipt }: Link, since: string): Promise<PullPage> {
-  const query = `format=columns&since=${since}&receipt=${receipt}`;
+async function fetchPage({ api, farmId, receipts }: Link, since: string): Promise<PullPage> {
+  const query = `format=columns&since=${since}&receipt=${receipts.join()}`;
   const page = await api<PullPage | null>('GET', `/farms/${farmId}/changes?${query}`);
   if (typeof page?.cursor !== 'string') throw new ApiError(0, 'unreachable');
   return page;
@@ -44,12 +45,12 @@ async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
   let page = first;
   let rows = rowsOf(page);
   while (page.more) {
-    page = await fetchPage({ ...link, receipt: '' }, page.cursor);
+    page = await fetchPage({ ...link, receipts: [] }, page.cursor);
     rows = [...(page.reset ? [] : rows), ...rowsOf(page)];
   }
   await notebook.queue.addInFront(await lostByServer(link, index.names, rows, clockError));
   await notebook.cache(farmId).clear();
-  link.receipt = '';
+  link.receipts = [];
   await store(link, { manifest: null, names: [] }, rows, page);
 }
 
@@ -67,6 +68,7 @@ export async function pullChanges(link: Link): Promise<boolean> {
     // The next page travels while this one is stored.
     const next = page.more ? fetchPage(link, page.cursor) : null;
     next?.catch(() => undefined);
+    if (next) await nextTurn();
     if (!canRead(page.role, 'transactions')) index = await cache.dropTable(index, 'transactions');
     index = await store(link, index, rowsOf(page), page);
     if (!next) return false;

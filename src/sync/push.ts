@@ -1,9 +1,9 @@
 import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
-import { LIMITS } from '@/domain/limits';
 import { isProblemCode, type ProblemCode } from '@/domain/problems';
 import { toWire, type ChangeResult, type PushReply } from '@/domain/wire';
 import { ApiError } from '@/services/api';
 
+import { inBatches } from './batches';
 import { unanswered, type Link } from './link';
 
 /** So many changes failing alone means that the server is at fault, not they. */
@@ -27,10 +27,11 @@ const countAttempt = ({ notebook }: Link, changes: PendingChange[], { code }: Ap
 
 async function send(link: Link, batch: PendingChange[], cursor: string) {
   const { notebook, api, farmId } = link;
+  const { receipts } = link;
   const reply = await api<Partial<PushReply>>('POST', `/farms/${farmId}/changes`, {
     sentAt: new Date(notebook.device.now()).toISOString(),
     deviceId: notebook.deviceId,
-    seen: [cursor, link.receipt],
+    seen: [cursor, ...receipts],
     changes: batch.map(({ id, table, op, payload, base, updatedAt }) =>
       toWire({ id, table, op, updatedAt, payload: toWire(payload), base: base && toWire(base) }),
     ),
@@ -43,7 +44,9 @@ async function send(link: Link, batch: PendingChange[], cursor: string) {
     if (result.status === 200 || result.losing) taken.push([change, result]);
     else refused.push(refusedWith(change, isProblemCode(result.code) ? result.code : 'invalid'));
   });
-  link.receipt = reply.receipt ?? link.receipt;
+  // The server took this push, so it still had the ones that it names.
+  const unconfirmed = link.receipts.filter((receipt) => !receipts.includes(receipt));
+  if (reply.receipt) link.receipts = [...unconfirmed, reply.receipt];
   notebook.queue.setAnswers(taken);
   await notebook.queue.replace(refused);
 }
@@ -90,9 +93,7 @@ export async function pushChanges(link: Link, cursor: string): Promise<boolean> 
   }
 
   try {
-    for (let start = 0; start < waiting.length; start += LIMITS.batch) {
-      await sendOrSplit(waiting.slice(start, start + LIMITS.batch));
-    }
+    await inBatches(link.notebook, waiting, sendOrSplit);
   } catch (error) {
     if (error instanceof ApiError && (error.status === 0 || error.status >= 500)) {
       const tried = new Set(waiting.map(({ key }) => key).filter((key) => !failedAlone.has(key)));

@@ -23,7 +23,7 @@ async function settle(link: Link, changes: PendingChange[]) {
   await drafts.remove(savedRows.filter((id) => drafts.get(id)));
   await queue.replace(notices);
   await queue.remove(done);
-  link.receipt = '';
+  link.receipts = [];
 }
 
 async function exchange(link: Link): Promise<boolean> {

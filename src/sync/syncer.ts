@@ -25,7 +25,7 @@ export function createSyncer({ notebook, api, isOnline, farmIds }: Setup): Synce
     let allWell = true;
     // A farm that left the list is asked too: only its answer can say that we were removed.
     for (const farmId of new Set([...queued, ...farmIds(), ...(await notebook.cachedFarmIds())])) {
-      const link = links.get(farmId) ?? { notebook, api, farmId, receipt: '' };
+      const link = links.get(farmId) ?? { notebook, api, farmId, receipts: [] };
       links.set(farmId, link);
       try {
         if (!(await syncFarm(link))) allWell = false;

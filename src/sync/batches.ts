@@ -1,0 +1,44 @@
+import type { Notebook } from '@/db/notebook';
+import type { PendingChange } from '@/db/queue';
+import { LIMITS } from '@/domain/limits';
+
+const SIDE_BY_SIDE = 3;
+/** On a slower line, requests side by side would time out where one at a time gets through. */
+const QUICK_REPLY_MS = 2000;
+
+/**
+ * Sends changes in order, a batch at a time. On a quick line, batches of nothing but new entries
+ * overlap, since none can depend on another. Returns or throws only when no request is left open.
+ */
+export async function inBatches(
+  { queue, device }: Notebook,
+  changes: PendingChange[],
+  send: (batch: PendingChange[]) => Promise<void>,
+): Promise<void> {
+  const standsAlone = ({ op, table, payload }: PendingChange) =>
+    op === 'insert' &&
+    (table === 'harvests' || table === 'activities') &&
+    queue.forRow(payload.id).length === 1;
+  const open: Promise<void>[] = [];
+  let lineIsQuick = false;
+
+  try {
+    for (let start = 0; start < changes.length; start += LIMITS.batch) {
+      const batch = changes.slice(start, start + LIMITS.batch);
+      const overlaps: boolean = lineIsQuick && batch.every(standsAlone);
+      while (open.length >= (overlaps ? SIDE_BY_SIDE : 1)) await open.shift();
+      const sentAt = device.now();
+      const sending = send(batch);
+      if (overlaps) {
+        sending.catch(() => undefined);
+        open.push(sending);
+      } else {
+        await sending;
+        lineIsQuick = device.now() - sentAt < QUICK_REPLY_MS;
+      }
+    }
+    await Promise.all(open);
+  } finally {
+    await Promise.allSettled(open);
+  }
+}
