@@ -31,8 +31,8 @@ async function leave({ expired }: { expired: boolean }, tidy?: (left: Workspace)
   if (state.status !== 'signedIn') return;
   become({ status: 'starting' });
   try {
-    await state.workspace.close();
-    await keychain.clear();
+    // A failure to close must not leave the token for the next person to hold the phone.
+    await state.workspace.close().finally(keychain.clear);
     await tidy?.(state.workspace);
   } finally {
     become({ status: 'signedOut', expired });
@@ -60,9 +60,10 @@ export const signOut = (): Promise<void> =>
     const { token, userId } = workspace;
     const api = createApi({ baseUrl: serverUrl(), token, timeoutMs: REVOKE_TIMEOUT_MS });
     selectFarm(userId, undefined);
-    await workspace.clearCaches();
     // Signing out works offline too; the device no longer holds the token either way.
-    await api('POST', '/auth/sign-out').catch(() => undefined);
+    const revoking = api('POST', '/auth/sign-out').catch(() => undefined);
+    await workspace.clearCaches();
+    await revoking;
   });
 
 export function rememberUser(user: User): Promise<void> {
