@@ -10,6 +10,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { keychain } from '@/services/keychain';
 
+import { redirectSystemPath } from '../../app/+native-intent';
 import { launch, press } from './support/app';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -76,4 +77,13 @@ test('a provider signs a phone in, but not with a refusal or an answer it did no
   await tryProvider('Oak', browse);
   await screen.findByRole('button', { name: 'Create farm' });
   expect(JSON.parse(await keychain.read()).user.displayName).toBe('Ana Marín');
+});
+
+test('the router follows every link but a provider’s answer', () => {
+  const [answer, screenLink] = [
+    'truffle-notebook://sign-in?code=c',
+    'truffle-notebook://finds/new',
+  ];
+  expect(redirectSystemPath({ path: answer })).toBeNull();
+  expect(redirectSystemPath({ path: screenLink })).toBe(screenLink);
 });

@@ -18,8 +18,6 @@ export const securityHeaders = ({ TILE_URL, PUBLIC_URL }: Settings) =>
       formAction: ["'self'"],
       frameAncestors: ["'none'"],
     },
-    // A provider's sign-in window has to report back to the page that opened it.
-    crossOriginOpenerPolicy: false,
     permissionsPolicy: { geolocation: ['self'], camera: ['self'], microphone: [], payment: [] },
     strictTransportSecurity: PUBLIC_URL ? 'max-age=31536000' : false,
     xFrameOptions: 'DENY',

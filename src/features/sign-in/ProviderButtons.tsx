@@ -28,15 +28,6 @@ function Buttons() {
 
   return (
     <>
-      {providers.length > 0 && (
-        <View className="flex-row items-center gap-3">
-          <View className="h-px flex-1 bg-line" />
-          <Text variant="secondary" tone="muted">
-            {t('signIn.or')}
-          </Text>
-          <View className="h-px flex-1 bg-line" />
-        </View>
-      )}
       <Notice tone="danger" message={failure} />
       {providers.map(({ id, name }) => (
         <Button
@@ -47,6 +38,15 @@ function Buttons() {
           onPress={() => run(() => startSocialSignIn(api, id))}
         />
       ))}
+      {providers.length > 0 && (
+        <View className="flex-row items-center gap-3">
+          <View className="h-px flex-1 bg-line" />
+          <Text variant="secondary" tone="muted">
+            {t('signIn.or')}
+          </Text>
+          <View className="h-px flex-1 bg-line" />
+        </View>
+      )}
     </>
   );
 }

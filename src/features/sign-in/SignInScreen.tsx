@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { AppIcon } from '@/components/AppIcon';
 import { Button } from '@/components/Button';
 import { SubmitContext } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
@@ -35,8 +35,8 @@ export function SignInScreen() {
     >
       <SubmitContext value={submit}>
         <Page>
-          <View className="items-center gap-3 px-4 py-6">
-            <Icon name="truffle" size={88} />
+          <View className="items-center gap-3 px-4 py-2">
+            <AppIcon />
             <Text tone="muted" className="text-center">
               {t('signIn.tagline')}
             </Text>
@@ -58,6 +58,7 @@ export function SignInScreen() {
             </>
           ) : (
             <>
+              <ProviderButtons />
               <TextField
                 label={t('signIn.email')}
                 inputMode="email"
@@ -67,7 +68,6 @@ export function SignInScreen() {
                 submits
                 {...form.field('email')}
               />
-              <ProviderButtons />
             </>
           )}
         </Page>

@@ -1,0 +1,1 @@
+export { routeForLink as redirectSystemPath } from '@/features/sign-in/routeForLink';
