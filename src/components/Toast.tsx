@@ -22,12 +22,12 @@ interface Toast {
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-const hide = () => useToast.setState({ toast: null });
+export const hideToast = (): void => useToast.setState({ toast: null });
 
 export function showToast(message: string, undo?: Toast['undo']): void {
   useToast.setState({ toast: { message, undo } });
   clearTimeout(timer);
-  timer = setTimeout(hide, undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+  timer = setTimeout(hideToast, undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
 }
 
 /** For an action that has no form to show its failure in. */
@@ -51,7 +51,7 @@ export function ToastHost() {
                 kind="outline"
                 label={t('common.undo')}
                 onPress={() => {
-                  hide();
+                  hideToast();
                   undo().catch(toastFailure);
                 }}
               />

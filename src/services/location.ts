@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 
 import { now } from '@/core/clock';
 
@@ -16,6 +17,13 @@ async function isAllowed() {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
+/** Lets the next watch show the permission prompt again, for when the user asks for a position. */
+export function askForLocationAgain(): void {
+  asked = false;
+}
+
+export const openLocationSettings: (() => Promise<void>) | undefined = () => Linking.openSettings();
+
 export const watchLocation: WatchLocation = (listener) => {
   const startedAt = now();
   let stopped = false;
@@ -32,7 +40,9 @@ export const watchLocation: WatchLocation = (listener) => {
         // A watch opens by replaying the last known position.
         if (timestamp < startedAt) return;
         const { latitude: lat, longitude: lng, accuracy: accuracyM } = coords;
-        report({ fix: { lat, lng, accuracyM, goodUntil: timestamp + FIX_LIFE_MS } });
+        // A fix may carry the satellites' time, which is ahead of a slow phone's.
+        const goodUntil = Math.min(timestamp, now()) + FIX_LIFE_MS;
+        report({ fix: { lat, lng, accuracyM, goodUntil } });
       },
     );
     if (stopped) subscription.remove();

@@ -1,5 +1,11 @@
 import type { WatchLocation } from './locationTypes';
 
+/** A browser decides for itself when to show its prompt. */
+export function askForLocationAgain(): void {}
+
+/** A page cannot open the browser's settings. */
+export const openLocationSettings = undefined;
+
 // Not expo-location: its web watch drops errors and can lose updates.
 export const watchLocation: WatchLocation = (listener) => {
   const id = navigator.geolocation.watchPosition(

@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import type { Draft, DraftKind } from '@/db/drafts';
 import { TABLES } from '@/domain/rows';
 
@@ -13,14 +15,23 @@ export interface DraftShelf<Value> {
 }
 
 function useUnsaved<Value>(kind: DraftKind<Value>) {
-  const { queue } = useWorkspace().notebook;
+  const { queue, drafts: stored } = useWorkspace().notebook;
   const { id: farmId, view } = useFarm();
   const isSaved = (id: string) =>
     queue.hasInsertOf(id) || TABLES.some((table) => view.table(table).get(id));
-  return (drafts: readonly Draft[]) =>
-    drafts
-      .filter((draft) => kind.owns(draft))
-      .filter((draft) => draft.farmId === farmId && !isSaved(draft.key));
+  const own = (drafts: readonly Draft[]) =>
+    drafts.filter((draft) => kind.owns(draft)).filter((draft) => draft.farmId === farmId);
+
+  // Left in storage, such a draft would come back whenever its entry is not in the cache.
+  const sweep = useEffectEvent(() => {
+    const saved = own(stored.list())
+      .map(({ key }) => key)
+      .filter(isSaved);
+    if (saved.length > 0) stored.remove(saved).catch(() => undefined);
+  });
+  useEffect(() => sweep(), []);
+
+  return (drafts: readonly Draft[]) => own(drafts).filter(({ key }) => !isSaved(key));
 }
 
 /** The open farm's drafts of one kind. Using it causes no render. */

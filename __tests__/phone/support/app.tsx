@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { createApi } from '@/services/api';
 import { keychain } from '@/services/keychain';
@@ -20,6 +21,13 @@ export const type = async (label, text) =>
 
 /** The real routes on whatever the fake phone holds. Not renderRouter, which fakes the timers. */
 export const launch = () => render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+
+/** `background` when the phone goes into a pocket, `active` when it comes out. */
+export const setAppState = (state) =>
+  act(() => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls)
+      if (event === 'change') listener(state);
+  });
 
 export async function kill() {
   const { workspace } = useSession.getState();

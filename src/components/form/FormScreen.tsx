@@ -2,14 +2,12 @@ import { createContext, type ReactNode } from 'react';
 
 import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
-import { goBack } from '@/core/navigation';
 
 import { Button, IconButton } from '../Button';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 import { Screen } from '../Screen';
-import { useAction } from '../useAction';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useFormActions } from './useFormActions';
 
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
@@ -30,26 +28,16 @@ interface Props {
 
 /** The frame of every form: header, one scroll view, docked save button and the leave guard. */
 export function FormScreen(props: Props) {
-  const { title, changed, onSave, afterSave = goBack, onDiscard, onDelete, saveLabel } = props;
+  const { title, changed, onSave, afterSave, onDiscard, onDelete, saveLabel } = props;
   const t = useT();
-  const { run, failure } = useAction();
-  const release = useLeaveGuard(changed, onDiscard);
-
-  const finish = (work: () => Promise<boolean>, leave: () => unknown) =>
-    void run(async () => {
-      if (!(await work())) return;
-      release();
-      leave();
-      // The buttons stay dead while the screen slides away, or a second tap would act again.
-      await new Promise(() => undefined);
-    });
+  const { finish, failure } = useFormActions(changed, onDiscard);
 
   async function save() {
     const saved = (await onSave()) !== false;
     if (saved) buzzSaved();
     return saved;
   }
-  const submit = () => finish(save, afterSave);
+  const submit = () => void finish(save, afterSave);
 
   return (
     <Screen
@@ -59,11 +47,7 @@ export function FormScreen(props: Props) {
         <>
           {props.actions}
           {onDelete && (
-            <IconButton
-              icon="trash"
-              label={t('common.delete')}
-              onPress={() => finish(onDelete, goBack)}
-            />
+            <IconButton icon="trash" label={t('common.delete')} onPress={() => finish(onDelete)} />
           )}
         </>
       }

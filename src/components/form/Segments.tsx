@@ -14,11 +14,17 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** For a screen that has no height to spare: long labels are cut instead of wrapped. */
+  oneLine?: boolean;
 }
 
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+export function Segments<Value>({ label, options, value, onChange, oneLine }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row ${oneLine ? 'gap-1' : 'flex-wrap gap-2'}`}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -27,9 +33,13 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border px-2 active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-edge bg-card'}`}
+            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border ${oneLine ? 'shrink px-1' : 'px-2'} active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-edge bg-card'}`}
           >
-            <Text variant="label" tone={chosen ? 'onbrand' : 'ink'}>
+            <Text
+              variant="label"
+              tone={chosen ? 'onbrand' : 'ink'}
+              numberOfLines={oneLine ? 1 : undefined}
+            >
               {option.label}
             </Text>
           </Pressable>

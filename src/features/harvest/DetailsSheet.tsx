@@ -1,27 +1,34 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/Button';
 import { MomentField } from '@/components/form/DateFields';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Sheet } from '@/components/Sheet';
+import { now } from '@/core/clock';
 import { useT } from '@/core/i18n';
+import { problemText } from '@/core/problemText';
 import { byName } from '@/domain/geometry';
 import { SPECIES, speciesKeyOf } from '@/domain/species';
 import { PlotField } from '@/features/farm-parts';
 import { useFarm } from '@/stores/farm';
 import { useRows } from '@/stores/rows';
 
-import { atTime } from './find';
+import { atPresent, atTime } from './find';
+import { checkFind, isInFuture } from './useFindCheck';
 import type { FindForm } from './useFindForm';
 import { useFindWords } from './useFindWords';
 
 interface Props {
   form: FindForm;
+  isNew: boolean;
   openedAt: number;
   onClose: () => void;
 }
 
-export function DetailsSheet({ form, openedAt, onClose }: Props) {
+export function DetailsSheet({ form, isNew, openedAt, onClose }: Props) {
   const t = useT();
   const words = useFindWords();
   const { timeZone } = useFarm();
@@ -29,7 +36,9 @@ export function DetailsSheet({ form, openedAt, onClose }: Props) {
   const dogs = useRows('dogs')
     .filter(({ id, active }) => active || id === find.dogId)
     .sort(byName);
-  const listed = speciesKeyOf(find.species) !== undefined;
+  // Not derived, or the field would vanish when what is typed into it spells a listed name.
+  const [listed, setListed] = useState(speciesKeyOf(find.species) !== undefined);
+  const { problems } = checkFind(find);
   return (
     <Sheet
       title={t('harvest.details')}
@@ -48,12 +57,17 @@ export function DetailsSheet({ form, openedAt, onClose }: Props) {
             { value: '', label: t('harvest.otherSpecies') },
           ]}
           value={listed ? find.species : ''}
-          onChange={(species) => change({ species })}
+          onChange={(species) => {
+            if (listed || species) change({ species });
+            setListed(species !== '');
+          }}
         />
         {!listed && (
           <TextField
             label={t('harvest.speciesName')}
+            autoFocus={find.species === ''}
             value={find.species}
+            error={find.species ? problemText(t, problems?.species) : undefined}
             onChange={(species) => change({ species })}
           />
         )}
@@ -67,16 +81,29 @@ export function DetailsSheet({ form, openedAt, onClose }: Props) {
           value={find.dogId}
           onChange={(dogId) => change({ dogId })}
         />
-        <PlotField value={form.plotId} onChange={(id) => change({ plot: { id } })} />
+        <PlotField value={form.plotId} onChange={(id) => change({ plot: { id, chosen: true } })} />
         <MomentField
           value={find.occurredAt ?? openedAt}
           timeZone={timeZone}
           onChange={(instant) => form.update((current) => atTime(current, instant))}
         />
+        <Notice tone="danger" message={isInFuture(find) && t('harvest.future')} />
+        {isNew && find.dated && (
+          <>
+            <Notice message={t('harvest.backdated')} />
+            <Button
+              kind="outline"
+              icon="clock"
+              label={t('harvest.useNow')}
+              onPress={() => form.update((current) => atPresent(current, now()))}
+            />
+          </>
+        )}
         <TextField
           label={t('harvest.tree')}
           optional
           value={find.tree}
+          error={problemText(t, problems?.tree)}
           onChange={(tree) => change({ tree })}
         />
         <TextField
@@ -84,6 +111,7 @@ export function DetailsSheet({ form, openedAt, onClose }: Props) {
           optional
           multiline
           value={find.notes}
+          error={problemText(t, problems?.notes)}
           onChange={(notes) => change({ notes })}
         />
       </Page>

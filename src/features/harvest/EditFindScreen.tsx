@@ -1,13 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import equal from 'fast-deep-equal';
 
-import { Button } from '@/components/Button';
-import { useLeaveGuard } from '@/components/form/useLeaveGuard';
-import { Screen } from '@/components/Screen';
-import { useAction } from '@/components/useAction';
+import { useFormat } from '@/core/format';
 import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
-import { goBack } from '@/core/navigation';
 import type { Editing } from '@/db/repository';
 import { canChange } from '@/domain/roles';
 import { Absent, Allowed } from '@/features/farm-parts';
@@ -15,35 +11,35 @@ import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 
 import { findOf } from './find';
-import { FindFields } from './FindFields';
+import { FindScreen } from './FindScreen';
 import { useFindForm } from './useFindForm';
 
 function Correction({ editing }: { editing: Editing<'harvests'> }) {
   const t = useT();
-  const form = useFindForm(() => findOf(editing.row));
-  const release = useLeaveGuard(!equal(form.find, findOf(editing.row)));
-  const { run, failure } = useAction();
+  const format = useFormat();
+  const { row } = editing;
+  const form = useFindForm(() => findOf(row));
 
   async function save() {
-    const values = await form.validated(editing.row.weightG);
-    if (!values) return;
-    // A capture that has had no answer yet leaves the pin where it was.
-    const { lat, lng, accuracyM } =
-      form.find.source === 'gps' && !form.position ? editing.row : values;
-    await editing.save({ ...values, lat, lng, accuracyM });
+    const values = await form.validated(row);
+    if (!values) return false;
+    await editing.save(values);
     buzzSaved();
-    release();
-    goBack();
+    return true;
   }
 
   return (
-    <Screen
-      kind="modal"
-      title={t('harvest.title')}
-      dock={<Button label={t('common.save')} onPress={() => run(save)} />}
-    >
-      <FindFields form={form} failure={failure} onEnter={() => void run(save)} />
-    </Screen>
+    <FindScreen
+      title={t('harvest.editTitle')}
+      form={form}
+      changed={!equal(form.find, findOf(row))}
+      status={{
+        icon: 'pencil',
+        title: t('harvest.savedAs', { weight: format.grams(row.weightG) }),
+        detail: t('harvest.keepsPlace'),
+      }}
+      main={{ label: t('common.save'), act: save, leaves: true }}
+    />
   );
 }
 

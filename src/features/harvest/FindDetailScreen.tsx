@@ -1,21 +1,37 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
+import { LIMITS } from '@/domain/limits';
 import { canChange } from '@/domain/roles';
+import { speciesKeyOf } from '@/domain/species';
 import { Absent, useDeleteWithUndo } from '@/features/farm-parts';
 import { SpotMap } from '@/features/map-view';
 import { useAuthorName, useFarm } from '@/stores/farm';
-import { useIsUnsent, useRow } from '@/stores/rows';
+import { useRow } from '@/stores/rows';
+import { useLive } from '@/stores/useLive';
+import { useWorkspace } from '@/stores/workspace';
 
 import { positionOf } from './find';
-import { useFindWords } from './useFindWords';
+import { listed, useFindWords } from './useFindWords';
+
+const WORST_FIRST = ['attention', 'waiting'] as const;
+
+function useSyncState(id: string) {
+  const { queue } = useWorkspace().notebook;
+  return useLive(queue, () => {
+    const states = queue.forRow(id).map((change) => queue.statusOf(change));
+    return WORST_FIRST.find((state) => states.includes(state)) ?? 'sent';
+  });
+}
 
 export function FindDetailScreen() {
   const t = useT();
@@ -28,7 +44,7 @@ export function FindDetailScreen() {
   const find = useRow('harvests', id);
   const plot = useRow('plots', find?.plotId);
   const dog = useRow('dogs', find?.dogId);
-  const unsent = useIsUnsent(id);
+  const syncState = useSyncState(id);
   if (!find || find.deletedAt !== null) return <Absent title={t('harvest.title')} />;
 
   const position = positionOf(find);
@@ -49,12 +65,19 @@ export function FindDetailScreen() {
       }
     >
       <Page>
-        <Text variant="figure">{format.grams(find.weightG)}</Text>
+        <View>
+          <Text variant="figure">{format.grams(find.weightG)}</Text>
+          <Text>{listed(t(`common.grades.${find.grade}`), words.species(find.species))}</Text>
+          <Text variant="secondary">
+            {listed(words.when(find.occurredAt), speciesKeyOf(find.species) && find.species)}
+          </Text>
+        </View>
         {position && <SpotMap point={position} grade={find.grade} />}
+        <Notice
+          tone="warning"
+          message={(find.accuracyM ?? 0) > LIMITS.warnAccuracyM && t('harvest.positionHints.weak')}
+        />
         <Group>
-          <GroupRow label={t('common.date')} value={words.when(find.occurredAt)} />
-          <GroupRow label={t('harvest.grade')} value={t(`common.grades.${find.grade}`)} />
-          <GroupRow label={t('harvest.species')} value={words.species(find.species)} />
           <GroupRow label={t('harvest.position')} value={words.position(position)} />
           <GroupRow label={t('common.plot')} value={plot?.name ?? t('common.noPlot')} />
           {dog && <GroupRow label={t('common.dog')} value={dog.name} />}
@@ -63,7 +86,8 @@ export function FindDetailScreen() {
           <GroupRow label={t('common.author')} value={authorName(find.createdBy)} />
           <GroupRow
             label={t('harvest.syncState')}
-            value={t(unsent ? 'common.unsent' : 'harvest.sent')}
+            value={t(`harvest.syncStates.${syncState}`)}
+            onPress={syncState === 'sent' ? undefined : () => router.push('/sync')}
           />
         </Group>
       </Page>

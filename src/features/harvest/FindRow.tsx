@@ -8,6 +8,8 @@ import { gramsOf } from '@/domain/totals';
 import { useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
+import { useFindWords } from './useFindWords';
+
 export function FindRow({ find }: { find: Harvest }) {
   const t = useT();
   const format = useFormat();
@@ -37,13 +39,12 @@ interface SummaryProps {
 
 /** A day's finds folded into one row. */
 export function FindsSummaryRow({ finds, onPress, when, expanded }: SummaryProps) {
-  const t = useT();
-  const format = useFormat();
+  const words = useFindWords();
   const unsent = useIsUnsent(...finds.map(({ id }) => id));
   return (
     <EntryRow
       icon="truffle"
-      title={`${t('common.finds', { count: finds.length })} · ${format.kilograms(gramsOf(finds))}`}
+      title={words.total({ count: finds.length, grams: gramsOf(finds) })}
       aside={when}
       unsent={unsent}
       expanded={expanded}

@@ -6,10 +6,9 @@ import { IconButton } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Heading } from '@/components/Group';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
-import { daysWithin, harvestTotal, type HarvestTotal } from '@/domain/totals';
+import { daysWithin, harvestTotal } from '@/domain/totals';
 import {
   IncompleteNotice,
   SeasonStepper,
@@ -18,25 +17,37 @@ import {
   useSeason,
 } from '@/features/farm-parts';
 import { useSyncRefresh } from '@/features/sync-status';
+import { useDrafts } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useDays, useFarmStatus } from '@/stores/rows';
 
 import { AddHarvestButton } from './AddHarvestButton';
 import { BagsToWeigh } from './BagsToWeigh';
 import { FindRow } from './FindRow';
+import { BAG } from './useBags';
+import { useFindWords } from './useFindWords';
 
 const FROM_THE_TOP = { disabled: true };
 
+function Reminders() {
+  const bagged = useDrafts(BAG).length > 0;
+  const incomplete = useFarmStatus() === 'incomplete';
+  return (
+    <View className={`gap-2 px-4 ${bagged || incomplete ? 'pt-3' : ''}`}>
+      <IncompleteNotice />
+      <BagsToWeigh />
+    </View>
+  );
+}
+
 export function HarvestTabScreen() {
   const t = useT();
-  const format = useFormat();
+  const words = useFindWords();
   const dayLabel = useDayLabel();
   const allDays = useDays('harvests');
   const season = useSeason(allDays);
   const days = daysWithin(allDays, season.range);
   const loading = useFarmStatus() === 'loading';
-  const inWords = ({ count, grams }: HarvestTotal) =>
-    `${t('common.finds', { count })} · ${format.kilograms(grams)}`;
   return (
     <TabScreen
       title={t('harvest.title')}
@@ -49,13 +60,11 @@ export function HarvestTabScreen() {
       }
       dock={canCreate(useFarm().role, 'harvests') && <AddHarvestButton />}
     >
-      <View className="gap-1 px-4 pb-2">
+      <View className="border-b border-line px-1 pb-3">
         <SeasonStepper {...season} />
-        <Text variant="large" className="text-center">
-          {loading ? '…' : inWords(harvestTotal(days))}
+        <Text variant="large" className="-mt-1 px-3 text-center">
+          {loading ? '…' : words.total(harvestTotal(days))}
         </Text>
-        <IncompleteNotice />
-        <BagsToWeigh />
       </View>
       <FlashList
         key={season.season}
@@ -64,13 +73,14 @@ export function HarvestTabScreen() {
         getItemType={(item) => ('day' in item ? 'day' : 'find')}
         maintainVisibleContentPosition={FROM_THE_TOP}
         refreshControl={useSyncRefresh()}
+        ListHeaderComponent={Reminders}
         ListEmptyComponent={
           loading ? <Loading /> : <EmptyState icon="truffle" message={t('harvest.empty')} />
         }
         renderItem={({ item }) => (
-          <View className="px-4 pb-2">
+          <View className={`px-4 pb-2 ${'day' in item ? 'pt-3' : ''}`}>
             {'day' in item ? (
-              <Heading aside={inWords(harvestTotal([item]))}>{dayLabel(item.day)}</Heading>
+              <Heading aside={words.total(harvestTotal([item]))}>{dayLabel(item.day)}</Heading>
             ) : (
               <FindRow find={item} />
             )}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -6,14 +5,19 @@ import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 
 const ROWS = ['123', '456', '789'];
+/** One more than any weight has, so that a slip is refused instead of cut short. */
 const MAX_DIGITS = 5;
+// The keys share the height that is left, and give some up before the form would scroll.
+const ROW = 'min-h-12 grow basis-12 flex-row gap-1';
 const KEY =
-  'min-h-14 flex-1 items-center justify-center rounded-control border border-line bg-card active:bg-soft';
+  'flex-1 items-center justify-center rounded-control border border-line px-1 web:select-none';
+const DIGIT = `${KEY} bg-card active:bg-soft`;
+const COMMAND = `${KEY} bg-soft active:opacity-70`;
 
 interface Props {
   onType: (next: (weight: string) => string) => void;
   /** Takes the place beside the zero. */
-  corner: ReactNode;
+  corner: { label: string; onPress: () => void } | undefined;
 }
 
 export function Keypad({ onType, corner }: Props) {
@@ -22,29 +26,37 @@ export function Keypad({ onType, corner }: Props) {
     <Pressable
       key={digit}
       role="button"
-      className={KEY}
+      className={DIGIT}
       onPress={() => onType((weight) => (weight + digit).slice(0, MAX_DIGITS))}
     >
       <Text variant="large">{digit}</Text>
     </Pressable>
   );
   return (
-    <View className="max-h-[360px] grow gap-1">
+    <View className="max-h-[400px] grow gap-1">
       {ROWS.map((row) => (
-        <View key={row} className="grow flex-row gap-1">
+        <View key={row} className={ROW}>
           {[...row].map(key)}
         </View>
       ))}
-      <View className="grow flex-row gap-1">
-        <View className="flex-1">{corner}</View>
+      <View className={ROW}>
+        {corner ? (
+          <Pressable role="button" className={COMMAND} onPress={corner.onPress}>
+            <Text variant="label" tone="brand" numberOfLines={2} className="text-center">
+              {corner.label}
+            </Text>
+          </Pressable>
+        ) : (
+          <View className={`${KEY} opacity-0`} />
+        )}
         {key('0')}
         <Pressable
           role="button"
           aria-label={t('harvest.erase')}
-          className={KEY}
+          className={COMMAND}
           onPress={() => onType((weight) => weight.slice(0, -1))}
         >
-          <Icon name="delete" colour="ink" />
+          <Icon name="delete" size={26} />
         </Pressable>
       </View>
     </View>

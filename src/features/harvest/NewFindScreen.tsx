@@ -1,102 +1,84 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
-import { View } from 'react-native';
-
-import { Button } from '@/components/Button';
-import { useLeaveGuard } from '@/components/form/useLeaveGuard';
-import { useAnnouncement } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { useAction } from '@/components/useAction';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { goBack } from '@/core/navigation';
+import { dayOf } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
-import { harvestTotal } from '@/domain/totals';
-import { Allowed } from '@/features/farm-parts';
+import { gramsOf } from '@/domain/totals';
+import { Allowed, useDayLabel } from '@/features/farm-parts';
 import { useFarm, useToday } from '@/stores/farm';
 import { useDays } from '@/stores/rows';
 
-import { FindFields } from './FindFields';
-import { useFindDraft } from './useFindDraft';
-import { useRun, type LastSaved } from './useRun';
-
-function RunStatus({ last, onUndo }: { last: LastSaved | undefined; onUndo: () => unknown }) {
-  const t = useT();
-  const format = useFormat();
-  const today = useToday();
-  const { count, grams } = harvestTotal(useDays('harvests').filter(({ day }) => day === today));
-  useAnnouncement(last?.message);
-  return (
-    <View className="flex-row items-center gap-2">
-      <View role="status" className="flex-1">
-        <Text variant="label">
-          {t('harvest.todaySoFar', {
-            finds: t('common.finds', { count }),
-            weight: format.grams(grams),
-          })}
-        </Text>
-        {last && <Text variant="caption">{last.message}</Text>}
-      </View>
-      {last && <Button kind="outline" label={t('common.undo')} onPress={onUndo} />}
-    </View>
-  );
-}
-
-/** A browser may refuse to keep the screen on. */
-function keepAwake() {
-  const awake = activateKeepAwakeAsync().catch(() => undefined);
-  return () => void awake.then(() => deactivateKeepAwake()).catch(() => undefined);
-}
+import { isBlank } from './find';
+import { FindScreen } from './FindScreen';
+import type { Status } from './StatusStrip';
+import { useFindWords } from './useFindWords';
+import { useRun } from './useRun';
 
 function Run() {
   const t = useT();
-  const { form, last, save, undo, weighLater } = useRun();
-  const { changed, drop } = useFindDraft(form);
-  const release = useLeaveGuard(changed, () => drop());
-  const { run, failure } = useAction();
-  useEffect(keepAwake, []);
+  const format = useFormat();
+  const words = useFindWords();
+  const dayLabel = useDayLabel();
+  const { timeZone, userId } = useFarm();
+  const today = useToday();
+  const run = useRun();
+  const { form, receipt, reopenedFrom } = run;
+  const { dated, occurredAt } = form.find;
+  const day = dated && occurredAt !== null ? dayOf(occurredAt, timeZone) : today;
+  const finds = useDays('harvests').find((group) => group.day === day)?.rows ?? [];
+  const blank = isBlank(form.find);
 
-  async function saveAndLeave() {
-    const message = await save();
-    if (!message) return;
-    showToast(message);
-    release();
-    goBack();
+  function status(): Status {
+    if (run.draftFailed) {
+      const detail = t('harvest.draftFailedHint');
+      return { icon: 'triangle-alert', title: t('harvest.draftFailed'), detail, warns: true };
+    }
+    if (reopenedFrom !== undefined) {
+      const action = { label: t('common.discard'), act: run.discard };
+      const detail = words.when(reopenedFrom);
+      return { icon: 'undo-2', title: t('harvest.reopened'), detail, action };
+    }
+    if (receipt) {
+      // Undo brings the find back into the form, so it waits until that is free.
+      const act = blank ? receipt.undo : undefined;
+      return { ...receipt, action: act && { label: t('common.undo'), act } };
+    }
+    const last = finds.find(({ createdBy }) => createdBy === userId);
+    if (!last) return { icon: 'scale', title: t('harvest.start'), detail: t('harvest.startHint') };
+    const title = t('harvest.lastFind', { weight: format.grams(last.weightG) });
+    return { icon: 'clock', title, detail: words.when(last.occurredAt) };
+  }
+
+  async function saveLast() {
+    const saved = await run.save();
+    if (!saved) return false;
+    const weight = format.grams(saved.weightG);
+    showToast(t(saved.lat === null ? 'harvest.savedNoPosition' : 'harvest.saved', { weight }));
+    return true;
   }
 
   return (
-    <Screen
-      kind="modal"
+    <FindScreen
+      isNew
       title={t('harvest.title')}
-      dock={
-        <View className="flex-row gap-2">
-          <Button
-            kind="secondary"
-            className="flex-1"
-            label={t('common.save')}
-            onPress={() => run(saveAndLeave)}
-          />
-          <Button className="flex-[2]" label={t('harvest.saveAndNext')} onPress={() => run(save)} />
-        </View>
+      tally={
+        <Text variant="secondary" numberOfLines={2} className="max-w-[58%] pr-3 text-right">
+          {t('harvest.daySoFar', {
+            day: dayLabel(day, 'short'),
+            count: finds.length,
+            weight: format.grams(gramsOf(finds)),
+          })}
+        </Text>
       }
-    >
-      <FindFields
-        form={form}
-        failure={failure}
-        onEnter={() => void run(save)}
-        status={<RunStatus last={last} onUndo={() => run(undo)} />}
-        corner={
-          <Button
-            kind="secondary"
-            className="grow"
-            label={t('harvest.weighLater')}
-            onPress={() => run(weighLater)}
-          />
-        }
-      />
-    </Screen>
+      form={form}
+      changed={!blank}
+      onDiscard={run.dropDraft}
+      status={status()}
+      main={{ label: t('harvest.saveAndNext'), act: run.save }}
+      side={{ label: t('common.save'), act: saveLast, leaves: true }}
+      corner={{ label: t('harvest.weighLater'), act: run.weighLater }}
+    />
   );
 }
 

@@ -1,38 +1,62 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
 import { ask } from '@/components/Dialog';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { LIMITS } from '@/domain/limits';
 import { PinPicker } from '@/features/map-view';
+import { openLocationSettings } from '@/services/location';
 import { useRow } from '@/stores/rows';
 
+import { FactRow } from './FactRow';
+import { withoutLocation, withPin } from './find';
 import type { FindForm } from './useFindForm';
-import { useFindWords } from './useFindWords';
+import { listed, useFindWords } from './useFindWords';
+
+/** Phones that are allowed only approximate location report a kilometre or more. */
+const APPROXIMATE_M = 1000;
+
+function stateOf({ find, position, denied }: FindForm) {
+  const following = find.occurredAt === null;
+  const accuracyM = position?.accuracyM ?? 0;
+  if (find.source === 'gps' && (!position || (find.capturing && !following))) {
+    if (denied) return 'denied';
+    return position ? 'capturing' : 'searching';
+  }
+  if (find.source === 'none') return 'none';
+  if (find.source === 'gps' && accuracyM >= APPROXIMATE_M) return 'approximate';
+  if (accuracyM > LIMITS.warnAccuracyM) return 'weak';
+  if (find.source === 'fixed' || !position) return undefined;
+  return following ? 'following' : 'held';
+}
 
 export function PositionLine({ form }: { form: FindForm }) {
   const t = useT();
   const words = useFindWords();
   const plot = useRow('plots', form.plotId);
   const [pinning, setPinning] = useState(false);
-  const { position, denied, find, change } = form;
-  const waiting = !position && find.source === 'gps';
-  const state = waiting
-    ? t(denied ? 'harvest.denied' : 'harvest.searching')
-    : words.position(position);
-  const tone =
-    (waiting && denied) || (position?.accuracyM ?? 0) > LIMITS.warnAccuracyM ? 'warning' : 'ink';
+  const { position, update } = form;
+  const state = stateOf(form);
+  const searching = state === 'searching' || state === 'capturing';
+  const needsSettings = state === 'denied' || state === 'approximate';
+  const fact =
+    state === 'denied'
+      ? t('harvest.denied')
+      : searching
+        ? t('harvest.searching')
+        : words.position(position);
 
   async function choose() {
-    const chosen = await ask<() => void>({
+    const settings = needsSettings && openLocationSettings;
+    const chosen = await ask<(() => unknown) | undefined>({
       title: t('harvest.position'),
+      message: needsSettings ? t('harvest.allowLocation') : undefined,
       answers: [
+        ...(settings ? [{ label: t('harvest.openSettings'), value: settings }] : []),
         { label: t('harvest.dropPin'), value: () => setPinning(true) },
-        { label: t('harvest.noLocation'), value: () => change({ source: 'none', position: null }) },
-        { label: t('common.cancel'), value: () => undefined, kind: 'quiet' },
+        { label: t('harvest.noLocation'), value: () => update(withoutLocation) },
+        { label: t('common.cancel'), value: undefined, kind: 'quiet' },
       ],
     });
     chosen?.();
@@ -40,30 +64,29 @@ export function PositionLine({ form }: { form: FindForm }) {
 
   return (
     <View className="flex-row items-center">
-      <Pressable
-        role="button"
+      <FactRow
+        icon={position ? 'map-pin' : 'map-pin-off'}
+        name={t('harvest.position')}
+        fact={listed(fact, plot?.name)}
+        hint={state && t(`harvest.positionHints.${state}`)}
+        warns={needsSettings || state === 'weak'}
         onPress={() => void choose()}
-        className="min-h-12 flex-1 flex-row items-center gap-2 active:opacity-70"
-      >
-        <Icon name={position ? 'map-pin' : 'map-pin-off'} size={20} colour={tone} />
-        <Text variant="secondary" tone={tone} className="shrink">
-          {plot ? `${state} · ${plot.name}` : state}
-        </Text>
-        <Icon name="chevron-down" size={16} colour="muted" />
-      </Pressable>
-      <IconButton
-        icon="locate-fixed"
-        colour="brand"
-        label={t('harvest.capture')}
-        onPress={form.capture}
       />
+      <View className="border-l border-line">
+        <IconButton
+          icon="locate-fixed"
+          colour="brand"
+          label={t('harvest.capture')}
+          onPress={form.capture}
+        />
+      </View>
       {pinning && (
         <PinPicker
           start={position}
           onClose={() => setPinning(false)}
-          onPick={({ lat, lng }) => {
+          onPick={(point) => {
             setPinning(false);
-            change({ source: 'fixed', position: { lat, lng, accuracyM: null } });
+            update((find) => withPin(find, point));
           }}
         />
       )}

@@ -1,100 +1,72 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/Button';
-import { confirm } from '@/components/Dialog';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useLeaveGuard } from '@/components/form/useLeaveGuard';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAction } from '@/components/useAction';
-import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
-import { useDraftShelf, useDrafts } from '@/stores/drafts';
-import { useRepository } from '@/stores/rows';
+import { goBack } from '@/core/navigation';
+import { canCreate } from '@/domain/roles';
+import { Allowed } from '@/features/farm-parts';
+import { useFarm } from '@/stores/farm';
 
-import { BAG, type Find } from './find';
-import { FindFields } from './FindFields';
-import { useFindForm } from './useFindForm';
-import { useFindWords } from './useFindWords';
+import { FindScreen } from './FindScreen';
+import { StatusStrip, type Status } from './StatusStrip';
+import { useBags, type Bag } from './useBags';
+import { useWeighing } from './useWeighing';
 
-interface Props {
-  bag: Find & { label: string };
-  left: number;
-  onSkip: () => void;
-}
-
-function Weighing({ bag, left, onSkip }: Props) {
+function AllWeighed({ status }: { status?: Status | undefined }) {
   const t = useT();
-  const words = useFindWords();
-  const form = useFindForm(() => bag);
-  const harvests = useRepository('harvests');
-  const shelf = useDraftShelf(BAG);
   const { run, failure } = useAction();
-  useLeaveGuard(form.find.weight !== bag.weight);
-
-  async function save() {
-    const values = await form.validated();
-    if (!values) return;
-    await harvests.create({ ...values, id: bag.id });
-    buzzSaved();
-  }
-  async function discard() {
-    if (
-      await confirm({
-        title: t('harvest.discardBag'),
-        action: t('common.discard'),
-        destructive: true,
-      })
-    ) {
-      await shelf.remove(bag.id);
-    }
-  }
-
   return (
     <Screen
       kind="modal"
-      title={t('harvest.bag', { label: bag.label })}
-      actions={<IconButton icon="trash" label={t('common.discard')} onPress={() => run(discard)} />}
-      dock={
-        <View className="flex-row gap-2">
-          <Button
-            kind="secondary"
-            className="flex-1"
-            label={t('harvest.skip')}
-            disabled={left < 2}
-            onPress={onSkip}
-          />
-          <Button className="flex-[2]" label={t('harvest.saveAndNext')} onPress={() => run(save)} />
-        </View>
-      }
+      title={t('harvest.bags')}
+      dock={<Button label={t('common.done')} onPress={goBack} />}
     >
-      <FindFields
-        form={form}
-        failure={failure}
-        onEnter={() => void run(save)}
-        status={
-          <Text variant="label">{`${words.when(bag.occurredAt ?? 0)} · ${t('harvest.toWeigh', { count: left })}`}</Text>
-        }
-      />
+      <View className="gap-2 px-4 pt-2">
+        {status && <StatusStrip status={status} run={run} />}
+        <Notice tone="danger" message={failure} />
+      </View>
+      <EmptyState icon="scale" message={t('harvest.allWeighed')} />
     </Screen>
+  );
+}
+
+function Weighing({ first }: { first: Bag }) {
+  const t = useT();
+  const { bag, count, form, receipt, changed, save, skip, discard } = useWeighing(first);
+  const status = receipt && {
+    ...receipt,
+    action: receipt.undo && { label: t('common.undo'), act: receipt.undo },
+  };
+  if (!bag) return <AllWeighed status={status} />;
+  return (
+    <FindScreen
+      title={t('harvest.bag', { label: bag.label })}
+      tally={<Text variant="secondary">{t('harvest.toWeigh', { count })}</Text>}
+      form={form}
+      changed={changed}
+      status={
+        status ?? { icon: 'scale', title: t('harvest.weighBag'), detail: t('harvest.keepsPlace') }
+      }
+      main={{ label: t('harvest.saveAndNext'), act: save }}
+      side={count > 1 ? { label: t('harvest.skip'), act: skip } : undefined}
+      trash={{ label: t('common.discard'), act: discard }}
+    />
   );
 }
 
 export function WeighBagsScreen() {
   const t = useT();
-  const bags = useDrafts(BAG)
-    .map(({ value }) => value)
-    .sort((a, b) => a.number - b.number);
-  const [after, setAfter] = useState(0);
-  const bag = bags.find(({ number }) => number > after) ?? bags[0];
-  if (bag)
-    return (
-      <Weighing key={bag.id} bag={bag} left={bags.length} onSkip={() => setAfter(bag.number)} />
-    );
+  const bags = useBags();
+  const [first] = useState(() => bags.inOrder()[0]);
   return (
-    <Screen kind="modal" title={t('harvest.weighLater')}>
-      <EmptyState icon="scale" message={t('harvest.allWeighed')} />
-    </Screen>
+    <Allowed when={canCreate(useFarm().role, 'harvests')} title={t('harvest.bags')}>
+      {first ? <Weighing first={first} /> : <AllWeighed />}
+    </Allowed>
   );
 }

@@ -1,4 +1,3 @@
-import { draftKind } from '@/db/drafts';
 import { plotAt } from '@/domain/geometry';
 import type { Grade, Harvest, Plot } from '@/domain/rows';
 import type { Position } from '@/services/locationTypes';
@@ -17,62 +16,117 @@ export interface Find {
   notes: string;
   /** Null until the first digit. */
   occurredAt: number | null;
-  backdated: boolean;
+  /** Its time was chosen or stored, not just read from the clock. */
+  dated: boolean;
   position: Position | null;
-  /** Only `gps` takes fixes. `none` holds for the run. */
-  source: 'gps' | 'fixed' | 'none';
+  /**
+   * `gps` takes fixes. `earlier` took one before the form was closed, and the phone may be
+   * anywhere by now. `fixed` is a pin or a stored position.
+   */
+  source: 'gps' | 'earlier' | 'fixed' | 'none';
+  /** The user chose no location, which holds for the finds that follow. */
+  indoors: boolean;
+  /** A new fix was asked for. The old position stays until it comes. */
+  capturing: boolean;
   settlingUntil: number;
-  /** Left out while the plot follows the position. */
-  plot?: { id: string | null };
+  /** Null while the plot follows the position. One that was not `chosen` follows a new position. */
+  plot: { id: string | null; chosen: boolean } | null;
 }
 
-export const FIND_DRAFT = draftKind<Find>('find');
-export const BAG = draftKind<Find & { number: number; label: string }>('bag');
-export const LAST_FIND = draftKind<Pick<Find, 'grade' | 'species' | 'dogId'> & { day: string }>(
-  'lastFind',
-);
+/** What one find hands to the next. */
+export type Carried = Pick<Find, 'grade' | 'species' | 'dogId'>;
 
-export const EMPTY = {
+export const blankFind = (id: string, { grade, species, dogId }: Carried): Find => ({
+  id,
+  grade,
+  species,
+  dogId,
   weight: '',
   tree: '',
   notes: '',
   occurredAt: null,
-  backdated: false,
+  dated: false,
   position: null,
   source: 'gps',
+  indoors: false,
+  capturing: false,
   settlingUntil: 0,
-} as const;
+  plot: null,
+});
+
+/** Whether there is nothing in it to lose. */
+export const isBlank = ({ weight, tree, notes, source }: Find): boolean =>
+  weight + tree + notes === '' && source !== 'fixed' && source !== 'earlier';
 
 /** Fixes the time and place of the hole, once. */
 export function hold(find: Find, here: Position | null, now: number): Find {
   if (find.occurredAt !== null) return find;
   const position = find.source === 'gps' ? here : find.position;
-  return { ...find, occurredAt: now, position, settlingUntil: now + SETTLING_MS };
+  return { ...find, occurredAt: now, position, capturing: false, settlingUntil: now + SETTLING_MS };
 }
+
+/** Lets the time and place follow the phone again. */
+export const release = (find: Find): Find => ({ ...find, occurredAt: null, position: null });
+
+const movedTo = (find: Find, position: Position): Find => ({
+  ...find,
+  position,
+  capturing: false,
+  plot: find.plot?.chosen ? find.plot : null,
+});
 
 export function withFix(find: Find, fix: Position, now: number): Find {
   if (find.source !== 'gps' || find.occurredAt === null) return find;
-  if (!find.position) return { ...find, position: fix, settlingUntil: now + SETTLING_MS };
+  if (!find.position || find.capturing)
+    return { ...movedTo(find, fix), settlingUntil: now + SETTLING_MS };
   const better = (fix.accuracyM ?? Infinity) < (find.position.accuracyM ?? Infinity);
-  return better && now < find.settlingUntil ? { ...find, position: fix } : find;
+  return better && now < find.settlingUntil ? movedTo(find, fix) : find;
 }
 
-/** Where the phone is now says nothing of a find made at another time. */
-export const atTime = (find: Find, occurredAt: number): Find => ({
+export const withPin = (find: Find, { lat, lng }: Omit<Position, 'accuracyM'>): Find => ({
+  ...movedTo(find, { lat, lng, accuracyM: null }),
+  source: 'fixed',
+});
+
+export const withNewFix = (find: Find): Find => ({
   ...find,
-  occurredAt,
-  backdated: true,
-  ...(find.source === 'gps' && { source: 'none', position: null }),
+  source: 'gps',
+  indoors: false,
+  capturing: true,
+});
+
+const NOWHERE = { source: 'none', position: null, capturing: false } as const;
+
+export const withoutLocation = (find: Find): Find => ({ ...find, ...NOWHERE, indoors: true });
+
+/** Where the phone is now says nothing of a find made at another time, unless it was asked. */
+export function atTime(find: Find, occurredAt: number): Find {
+  const automatic = !find.dated && (find.source === 'gps' || find.source === 'earlier');
+  return { ...find, occurredAt, dated: true, ...(automatic && NOWHERE) };
+}
+
+/** Ends backdating. */
+export const atPresent = (find: Find, now: number): Find => ({
+  ...find,
+  dated: false,
+  occurredAt: find.weight === '' ? null : now,
+  ...(find.source === 'none' && !find.indoors && { source: 'gps', plot: null }),
+});
+
+/** A find that comes back to the form keeps its time and place. */
+export const reopened = (find: Find, id: string): Find => ({
+  ...find,
+  id,
+  capturing: false,
+  source: find.source === 'gps' ? 'earlier' : find.source,
 });
 
 export function nextFind(saved: Find, id: string, grade: Grade): Find {
-  const { species, dogId, plot, backdated, occurredAt } = saved;
-  const typedIn = saved.source === 'none' || backdated;
+  const { indoors, dated, plot, occurredAt } = saved;
   return {
-    ...EMPTY,
-    ...{ id, grade, species, dogId },
-    ...(typedIn && { source: 'none', ...(plot && { plot }) }),
-    ...(backdated && { backdated, occurredAt }),
+    ...blankFind(id, { ...saved, grade }),
+    ...((indoors || dated) && { ...NOWHERE, indoors, plot }),
+    ...(dated && { dated, occurredAt }),
   };
 }
 
@@ -85,16 +139,13 @@ export const positionOf = ({ lat, lng, accuracyM }: Harvest): Position | null =>
   lat === null || lng === null ? null : { lat, lng, accuracyM };
 
 export const findOf = (row: Harvest): Find => ({
-  ...EMPTY,
-  id: row.id,
+  ...blankFind(row.id, row),
   weight: String(row.weightG),
-  grade: row.grade,
-  species: row.species,
-  dogId: row.dogId,
   tree: row.tree ?? '',
   notes: row.notes ?? '',
   occurredAt: row.occurredAt,
+  dated: true,
   position: positionOf(row),
   source: 'fixed',
-  plot: { id: row.plotId },
+  plot: { id: row.plotId, chosen: false },
 });

@@ -1,71 +1,37 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { confirm } from '@/components/Dialog';
 import { now } from '@/core/clock';
-import { useFormat } from '@/core/format';
-import { useT } from '@/core/i18n';
-import { problemText } from '@/core/problemText';
-import { LIMITS } from '@/domain/limits';
-import { parseNumber } from '@/domain/numbers';
-import { checkForm } from '@/domain/problems';
-import { SCHEMAS } from '@/domain/rows';
 import { useRows } from '@/stores/rows';
 
-import { hold, plotIdOf, withFix, type Find } from './find';
+import { hold, isBlank, plotIdOf, release, withFix, withNewFix, type Find } from './find';
+import { useFindCheck } from './useFindCheck';
 import { useGps } from './useGps';
 
-const FIELD_LABELS = {
-  species: 'harvest.species',
-  tree: 'harvest.tree',
-  notes: 'common.notes',
-} as const;
+/** Long enough to retype a weight. After that, an erased digit was a slip and marked no hole. */
+const RETYPING_MS = 15_000;
 
 /** One find being typed: new, weighed later or corrected. */
 export function useFindForm(initial: () => Find) {
-  const t = useT();
-  const format = useFormat();
   const plots = useRows('plots');
+  const check = useFindCheck();
   const [find, setFind] = useState(initial);
+  const [touched, setTouched] = useState(false);
   const [error, setError] = useState<string>();
   const gps = useGps(find.source === 'gps', (fix) =>
     setFind((current) => withFix(current, fix, now())),
   );
 
+  const erased = isBlank(find) && find.occurredAt !== null && !find.dated;
+  useEffect(() => {
+    if (!erased) return undefined;
+    const timer = setTimeout(() => setFind(release), RETYPING_MS);
+    return () => clearTimeout(timer);
+  }, [erased]);
+
   function update(next: (current: Find) => Find) {
     setError(undefined);
+    setTouched(true);
     setFind(next);
-  }
-  const change = (changes: Partial<Find>) => update((current) => ({ ...current, ...changes }));
-
-  /** The values to store, or undefined with the reason shown. */
-  async function validated(confirmedWeightG?: number) {
-    const typed = parseNumber(find.weight, 'grams', format.decimalMark);
-    if (typed.problem) {
-      return void setError(
-        problemText(t, typed.problem === 'required' ? 'weightRange' : typed.problem),
-      );
-    }
-    const plotId = plotIdOf(find, plots);
-    const { values, problems } = checkForm(SCHEMAS.harvests, {
-      ...find,
-      ...find.position,
-      plotId,
-      weightG: typed.value,
-    });
-    if (problems) {
-      const [[name, code] = []] = Object.entries(problems);
-      const label = Object.entries(FIELD_LABELS).find(([field]) => field === name)?.[1];
-      const value = t(`problems.${code ?? 'invalid'}`);
-      return void setError(label ? t('common.labelled', { label: t(label), value }) : value);
-    }
-    if (values.weightG <= LIMITS.confirmWeightG || values.weightG === confirmedWeightG)
-      return values;
-    const sure = await confirm({
-      title: t('harvest.heavyTitle', { weight: format.grams(values.weightG) }),
-      message: t('harvest.heavyMessage'),
-      action: t('common.save'),
-    });
-    return sure ? values : undefined;
   }
 
   const position = find.source === 'gps' && find.occurredAt === null ? gps.shown : find.position;
@@ -73,19 +39,38 @@ export function useFindForm(initial: () => Find) {
     find,
     error,
     position,
+    /** Whether the user has changed anything since this find was loaded. */
+    touched,
     denied: gps.denied,
     plotId: plotIdOf({ ...find, position }, plots),
     update,
-    change,
-    validated,
+    change: (changes: Partial<Find>) => update((current) => ({ ...current, ...changes })),
     held: () => hold(find, gps.here(), now()),
     typeWeight: (next: (weight: string) => string) => {
       const [here, at] = [gps.here(), now()];
-      update((current) => ({ ...hold(current, here, at), weight: next(current.weight) }));
+      update((current) => {
+        const weight = next(current.weight);
+        return { ...(weight === '' ? current : hold(current, here, at)), weight };
+      });
     },
     capture: () => {
-      change({ source: 'gps', position: null });
+      update(withNewFix);
       gps.restart();
+    },
+    /** Moves on to another find. Digits typed while this one was being stored belong to that one. */
+    load: (next: Find) => {
+      const [here, at] = [gps.here(), now()];
+      update(({ weight }) => {
+        const ahead = weight.startsWith(find.weight) ? weight.slice(find.weight.length) : '';
+        return ahead && next.weight === '' ? { ...hold(next, here, at), weight: ahead } : next;
+      });
+      setTouched(false);
+    },
+    /** The values to store, or undefined with the reason shown. `stored` ones are not questioned. */
+    validated: async (stored?: Parameters<typeof check>[2]) => {
+      const { values, problem } = await check(find, plotIdOf(find, plots), stored);
+      setError(problem);
+      return values;
     },
   };
 }

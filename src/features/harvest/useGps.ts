@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { now } from '@/core/clock';
-import { watchLocation } from '@/services/location';
+import { askForLocationAgain, watchLocation } from '@/services/location';
 import type { LocationEvent, Position } from '@/services/locationTypes';
 import { usePresence } from '@/stores/presence';
 
@@ -45,6 +45,9 @@ export function useGps(wanted: boolean, onFix: (fix: Position) => void) {
     shown: 'fix' in latest ? latest.fix : null,
     denied: 'problem' in latest && latest.problem === 'denied',
     here: () => freshPosition(latest),
-    restart: () => setRound(round + 1),
+    restart: () => {
+      askForLocationAgain();
+      setRound(round + 1);
+    },
   };
 }

@@ -1,112 +1,115 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { confirm } from '@/components/Dialog';
+import { toastFailure } from '@/components/Toast';
 import { now } from '@/core/clock';
-import { useFormat } from '@/core/format';
-import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
-import { SPECIES } from '@/domain/species';
 import { newId } from '@/services/ids';
-import { useDraftShelf } from '@/stores/drafts';
-import { useFarm, useToday } from '@/stores/farm';
-import { useRepository, useRows } from '@/stores/rows';
-import { useSession } from '@/stores/session';
+import { useToday } from '@/stores/farm';
+import { useRepository } from '@/stores/rows';
 
-import { BAG, EMPTY, LAST_FIND, nextFind, type Find } from './find';
+import { blankFind, isBlank, nextFind, reopened, type Find } from './find';
+import { useBags } from './useBags';
+import { useCarryOver } from './useCarryOver';
+import { useFindDraft } from './useFindDraft';
 import { useFindForm } from './useFindForm';
-
-/** The second half of a double tap lands on the emptied form within this time. */
-const DOUBLE_TAP_MS = 600;
-
-export interface LastSaved {
-  message: string;
-  at: number;
-  undo: () => Promise<unknown>;
-}
-
-const initialsOf = (name: string) =>
-  name
-    .split(/\s+/)
-    .slice(0, 2)
-    .map(([letter]) => letter?.toUpperCase())
-    .join('');
+import { useFindWords } from './useFindWords';
+import { useReceipt, type Receipt } from './useReceipt';
+import { useResumeOffer } from './useResumeOffer';
 
 /** A morning's finds, one after another. */
 export function useRun() {
   const t = useT();
-  const format = useFormat();
+  const words = useFindWords();
   const today = useToday();
-  const farm = useFarm();
-  const dogs = useRows('dogs');
   const harvests = useRepository('harvests');
-  const bags = useDraftShelf(BAG);
-  const memory = useDraftShelf(LAST_FIND);
-  const userName = useSession((session) =>
-    session.status === 'signedIn' ? session.user.displayName : '',
-  );
-  const [last, setLast] = useState<LastSaved>();
-
-  const form = useFindForm(() => {
-    const earlier = memory.read()[0]?.value;
-    const carried = earlier?.day === today ? earlier : undefined;
-    return {
-      ...EMPTY,
-      id: newId(),
-      species: earlier?.species ?? SPECIES.melanosporum,
-      grade: carried?.grade ?? 'first',
-      dogId: dogs.find(({ id, active }) => active && id === carried?.dogId)?.id ?? null,
-    };
+  const bags = useBags();
+  const carryOver = useCarryOver();
+  const firstOfRun = () => blankFind(newId(), carryOver.recall());
+  const form = useFindForm(firstOfRun);
+  const { receipt, isEcho, issue, tell, clear } = useReceipt(form);
+  const [reopenedId, setReopenedId] = useState<string>();
+  const { find } = form;
+  const startOver = () => form.load(nextFind(find, newId(), carryOver.recall().grade));
+  const draft = useFindDraft(form, () => {
+    startOver();
+    tell({ icon: 'check', title: t('harvest.otherTab'), detail: words.summary(find) });
   });
 
-  function advance(saved: Find, message: string, undo: LastSaved['undo']) {
-    const earlier = memory.read()[0]?.value;
-    const usual = earlier?.day === today ? earlier.grade : 'first';
-    const grade = saved.grade === 'broken' ? usual : saved.grade;
-    const carried = { grade, species: saved.species, dogId: saved.dogId, day: today };
-    memory.put(`last-${farm.id}`, carried).catch(() => undefined);
-    const next = nextFind(saved, newId(), grade);
-    form.update(() => next);
-    setLast({ message, undo, at: now() });
-    buzzSaved();
-    return message;
+  function advance(stored: Receipt) {
+    form.load(nextFind(find, newId(), carryOver.remember(find).grade));
+    issue(stored);
   }
-  const isEcho = () => form.find.weight === '' && now() - (last?.at ?? 0) < DOUBLE_TAP_MS;
+
+  function reopen(earlier: Find, id: string) {
+    form.load(reopened(earlier, id));
+    setReopenedId(id);
+    clear();
+  }
+
+  useResumeOffer(draft.leftBehind, {
+    resume: (left) => reopen(left, left.id),
+    discard: (left) => draft.drop(left.id),
+    startNew: async (left) => {
+      const { label } = await bags.add(left);
+      tell({ ...words.bagged(label), detail: t('harvest.earlierKept') });
+    },
+  });
+
+  // The form may have stayed open overnight.
+  const runDay = useRef(today);
+  const startDay = useEffectEvent(() => {
+    if (runDay.current === today) return;
+    runDay.current = today;
+    if (!isBlank(find) || find.dated) return;
+    form.load(firstOfRun());
+    clear();
+  });
+  useEffect(() => startDay(), [today]);
 
   return {
     form,
-    last,
-    undo: async () => {
-      await last?.undo();
-      setLast(undefined);
+    receipt,
+    draftFailed: draft.failed,
+    /** When the find in the form was made, if it came back from an Undo or a kill. */
+    reopenedFrom: reopenedId === find.id ? (find.occurredAt ?? now()) : undefined,
+    dropDraft: () => draft.drop(find.id).catch(toastFailure),
+    discard: async () => {
+      const sure = await confirm({
+        title: t('harvest.discardFind'),
+        action: t('common.discard'),
+        destructive: true,
+      });
+      if (!sure) return;
+      await draft.drop(find.id);
+      startOver();
     },
-    /** Resolves to what to tell the user, once the find is stored. */
+    /** Resolves to the harvest once it is stored. */
     save: async () => {
-      const { find } = form;
       const values = isEcho() ? undefined : await form.validated();
       if (!values) return undefined;
-      await harvests.create({ ...values, id: find.id });
-      const weight = format.grams(values.weightG);
-      const message = t(find.position ? 'harvest.lastSaved' : 'harvest.lastSavedNoPosition', {
-        weight,
+      await draft.handOver(() => harvests.create({ ...values, id: find.id }));
+      advance({
+        ...words.saved(values),
+        undo: async () => {
+          await harvests.remove(find.id);
+          // The deleted harvest keeps its id.
+          reopen(find, newId());
+        },
       });
-      return advance(find, message, () => harvests.remove(find.id));
+      return values;
     },
     weighLater: async () => {
       if (isEcho()) return;
-      const find = form.held();
-      // A key of its own, so that a late write of the form's draft cannot replace the bag.
-      const id = newId();
-      const number = Math.max(0, ...bags.read().map(({ value }) => value.number)) + 1;
-      const label = `${initialsOf(userName)}-${number}`;
-      await bags.put(id, {
-        ...find,
-        id,
-        number,
-        label,
-        source: 'fixed',
-        plot: { id: form.plotId },
+      const held = form.held();
+      const { label } = await draft.handOver(() => bags.add(held));
+      advance({
+        ...words.bagged(label),
+        undo: async () => {
+          await draft.takeBack(held);
+          reopen(held, held.id);
+        },
       });
-      advance(find, t('harvest.bagKept', { label }), () => bags.remove(id));
-      await bags.remove(find.id);
     },
   };
 }

@@ -1,0 +1,53 @@
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/icons';
+import { Text } from '@/components/Text';
+
+interface Props {
+  icon: IconName;
+  /** Read out before the facts. */
+  name: string;
+  fact: string;
+  /** Follows the fact, and keeps its room when the fact is long. */
+  dog?: string | undefined;
+  hint?: string | undefined;
+  warns?: boolean;
+  onPress: () => void;
+}
+
+/** Two short lines about the find, which open the way to change them. */
+export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) {
+  const tone = warns ? 'warning' : 'ink';
+  return (
+    <Pressable
+      role="button"
+      aria-label={[name, fact, dog, hint].filter(Boolean).join(', ')}
+      onPress={onPress}
+      className="min-h-12 flex-1 flex-row items-center gap-2 pl-3 pr-1 active:bg-soft"
+    >
+      <Icon name={icon} size={20} colour={warns ? 'warning' : 'brand'} />
+      <View className="flex-1">
+        <View className="flex-row gap-2">
+          <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
+            {fact}
+          </Text>
+          {dog ? (
+            <View className="max-w-[45%] flex-row items-center gap-1">
+              <Icon name="paw-print" size={14} />
+              <Text variant="label" numberOfLines={1} className="shrink">
+                {dog}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+        {hint ? (
+          <Text variant="caption" tone={warns ? 'warning' : 'muted'} numberOfLines={2}>
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-right" size={18} colour="muted" />
+    </Pressable>
+  );
+}
