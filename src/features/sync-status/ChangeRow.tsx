@@ -82,12 +82,15 @@ export function ChangeRow({ change, troubled }: { change: PendingChange; trouble
   const words = useChangeWords();
   const { state, op, payload, lastError } = change;
   const reason = state === 'waiting' ? t('sync.flagged') : problemText(t, lastError?.code);
+  const details = [
+    t(`sync.ops.${op}`),
+    ...words.elsewhere(change),
+    ...words.values(change, payload),
+  ];
   return (
     <View className="gap-1 rounded-control border border-line bg-card p-3">
       <Text variant="strong">{words.subject(change)}</Text>
-      <Text variant="secondary">
-        {[t(`sync.ops.${op}`), ...words.values(change, payload)].join(' · ')}
-      </Text>
+      <Text variant="secondary">{details.join(' · ')}</Text>
       {troubled && <Notice tone="warning" message={reason} />}
       {troubled && state !== 'conflict' && <Remedies change={change} />}
     </View>

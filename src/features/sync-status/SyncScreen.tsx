@@ -31,6 +31,7 @@ export function SyncScreen() {
   const online = usePresence((presence) => presence.online);
   const { run, busy } = useAction();
   const troubled = changes.filter(isTroubled);
+  const failing = changes.some(({ state, attempts }) => state === 'waiting' && attempts > 0);
   const items = [
     ...section(t('sync.attentionHeading'), troubled),
     ...section(t('sync.waitingHeading'), changes.filter((change) => !isTroubled(change)).reverse()),
@@ -54,15 +55,13 @@ export function SyncScreen() {
       title={t('sync.title')}
       dock={
         <>
-          <Notice message={!online && t('sync.offline')} />
+          <Notice message={online ? failing && t('sync.failing') : t('sync.offline')} />
           {troubled.length > 0 && (
             <Button kind="quiet" icon="download" label={t('sync.saveFile')} onPress={saveFile} />
           )}
-          <Button
-            label={t('sync.syncNow')}
-            disabled={busy || !online}
-            onPress={() => run(syncNow)}
-          />
+          {online && (
+            <Button label={t('sync.syncNow')} disabled={busy} onPress={() => run(syncNow)} />
+          )}
         </>
       }
     >

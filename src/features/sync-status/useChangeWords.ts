@@ -55,12 +55,17 @@ export function useChangeWords() {
     }
     if (column === 'weightG') return format.grams(value);
     if (column === 'amountCents') return format.money(value, currency);
-    if (column === 'lat') return `${value.toFixed(5)}, ${Number(fields.lng).toFixed(5)}`;
+    if (column === 'lat') return `${value.toFixed(5)},\u00a0${Number(fields.lng).toFixed(5)}`;
     if (column !== 'occurredAt') return format.number(value);
     return `${format.day(dayOf(value, timeZone))} ${format.time(value, timeZone)}`;
   }
 
   return {
+    /** The change's farm, unless it is the open one. */
+    elsewhere({ farmId }: PendingChange): string[] {
+      const farm = farms?.find(({ id }) => id === farmId && !notebook.viewOf(id));
+      return farm ? [t('sync.inFarm', { farm: farm.name })] : [];
+    },
     subject({ farmId, table, payload }: PendingChange): string {
       const row = { ...payload, ...rowIn(farmId, table, payload.id) };
       const marks = IDENTIFYING.flatMap((column) => word(farmId, column, row) ?? []);
