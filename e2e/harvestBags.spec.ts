@@ -107,10 +107,18 @@ test('an undone bag survives a kill, "Start new" keeps it, and so does switching
 
 test('a find that is open in two tabs is neither lost nor doubled', async ({ farm, openApp }) => {
   const page = await openForm(farm, openApp);
-  await tapDigits(page, 6);
-  await stored(page, '"weight":"6"');
+  await tapDigits(page, 10);
+  await stored(page, '"weight":"10"');
   const other = await page.context().newPage();
   await other.goto(page.url());
+  await button(other, 'Resume').click();
+  await button(page, 'Save and next').click();
+  await expect(text(other, 'Stored in another tab')).toBeVisible();
+  await logFind(other, 20);
+
+  await tapDigits(page, 6);
+  await stored(page, '"weight":"6"');
+  await other.reload();
   await button(other, 'Start new').click();
   await expect(text(page, 'Stored in another tab')).toBeVisible();
   await logFind(page, 40);
@@ -122,5 +130,5 @@ test('a find that is open in two tabs is neither lost nor doubled', async ({ far
   await tapDigits(other, 2);
   await button(other, 'Save and next').click();
   await expect(text(page, 'Every bag is weighed.')).toBeVisible();
-  await harvestsOf(farm).toMatchObject([{ weightG: 40 }, { weightG: 62, lat: 40.1401 }]);
+  await harvestsOf(farm).toMatchObject([10, 20, 40, 62].map((weightG) => ({ weightG })));
 });

@@ -7,9 +7,12 @@ import { useT } from '@/core/i18n';
 import type { Find } from './find';
 import { useFindWords } from './useFindWords';
 
-type Answers = Record<'resume' | 'startNew' | 'discard', (left: Find) => unknown>;
+type Answers = Record<'resume' | 'startNew', (left: Find) => unknown>;
 
-/** Offers back, as the form opens, a find that a kill left behind. Unanswered, it is kept. */
+/**
+ * Offers back, as the form opens, a find that a kill left behind. No answer discards it,
+ * since the question appears under a thumb that is about to type.
+ */
 export function useResumeOffer(leftBehind: () => Find | undefined, answers: Answers): void {
   const t = useT();
   const words = useFindWords();
@@ -22,7 +25,6 @@ export function useResumeOffer(leftBehind: () => Find | undefined, answers: Answ
       answers: [
         { label: t('harvest.resume'), value: 'resume', kind: 'primary' },
         { label: t('harvest.startNew'), value: 'startNew' },
-        { label: t('common.discard'), value: 'discard', kind: 'quiet' },
       ],
     });
     if (answer) await answers[answer](left);

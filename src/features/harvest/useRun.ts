@@ -49,7 +49,6 @@ export function useRun() {
 
   useResumeOffer(draft.leftBehind, {
     resume: (left) => reopen(left, left.id),
-    discard: (left) => draft.drop(left.id),
     startNew: async (left) => {
       const { label } = await bags.add(left);
       tell({ ...words.bagged(label), detail: t('harvest.earlierKept') });
