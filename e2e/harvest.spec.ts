@@ -196,7 +196,7 @@ test('a hardware keyboard logs and corrects finds, wherever the focus was left',
   await button(page, 'Correct the weight').press('Enter');
   await page.keyboard.press('Backspace');
   await enter('5');
-  await expect(button(page, 'Save 625 g')).toBeFocused();
+  await expect(button(page.getByRole('dialog'), 'Save')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(text(page, 'Saved 625 g')).toBeVisible();
 

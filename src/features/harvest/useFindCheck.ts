@@ -53,7 +53,7 @@ export function useFindCheck() {
     const sure = await confirm({
       title: t('harvest.heavyTitle', { weight }),
       message: t('harvest.heavyMessage'),
-      action: t('harvest.saveHeavy', { weight }),
+      action: t('common.save'),
       cancel: t('harvest.correctWeight'),
     });
     return sure ? { values } : {};

@@ -19,7 +19,6 @@ export const harvest = {
   saveAndNext: 'Save and next',
   heavyTitle: 'Is {{weight}} right?',
   heavyMessage: 'That is a very heavy truffle.',
-  saveHeavy: 'Save {{weight}}',
   correctWeight: 'Correct the weight',
   daySoFar_one: '{{day}}: {{count, number}} find · {{weight}}',
   daySoFar_other: '{{day}}: {{count, number}} finds · {{weight}}',
