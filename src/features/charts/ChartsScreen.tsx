@@ -1,111 +1,70 @@
+import { View } from 'react-native';
+
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { makeDay, monthOf, seasonLabel, seasonOf, yearOf, type Day } from '@/domain/calendar';
-import { GRADES } from '@/domain/rows';
-import { daysWithin, gramsOf, rainOfDay } from '@/domain/totals';
+import { seasonLabel, seasonOf } from '@/domain/calendar';
+import { daysWithin, gramsOf } from '@/domain/totals';
 import { IncompleteNotice, SeasonStepper, useSeason } from '@/features/farm-parts';
 import { useFarm } from '@/stores/farm';
-import { useDays, useFarmStatus, useRowsById } from '@/stores/rows';
+import { useDays, useFarmStatus } from '@/stores/rows';
 
 import { BarChart } from './BarChart';
-import { gramsPerWeek, sumBy } from './series';
-
-const firstOfMonth = ({ day }: { day: Day }) => makeDay(yearOf(day), monthOf(day), 1);
+import { SeasonCharts } from './SeasonCharts';
+import { rainAndGramsPerMonth, sumBy } from './series';
+import { useWeightBars } from './useWeightBars';
 
 export function ChartsScreen() {
   const t = useT();
   const format = useFormat();
+  const { weightAxis, weightBar } = useWeightBars();
   const { seasonStartMonth } = useFarm();
   const loading = useFarmStatus() === 'loading';
-  const plots = useRowsById('plots');
   const allDays = useDays('harvests');
-  const season = useSeason(allDays);
-  const days = daysWithin(allDays, season.range);
-  const finds = days.flatMap(({ rows }) => rows);
-
+  const activityDays = useDays('activities');
+  const season = useSeason([...allDays, ...activityDays]);
+  const { range } = season;
+  const days = daysWithin(allDays, range);
+  const months = rainAndGramsPerMonth(days, daysWithin(activityDays, range), range);
   const bySeason = sumBy(
     allDays,
     ({ day }) => seasonOf(day, seasonStartMonth),
     ({ rows }) => gramsOf(rows),
   );
-  const byPlot = sumBy(
-    finds,
-    ({ plotId }) => plotId,
-    ({ weightG }) => weightG,
-  );
-  const byGrade = sumBy(
-    finds,
-    ({ grade }) => grade,
-    ({ weightG }) => weightG,
-  );
-  const byMonth = sumBy(days, firstOfMonth, ({ rows }) => gramsOf(rows));
-  const rain = sumBy(daysWithin(useDays('activities'), season.range), firstOfMonth, ({ rows }) =>
-    rainOfDay(rows),
-  );
-  const months = [...new Set([...byMonth.keys(), ...rain.keys()])]
-    .filter((month) => byMonth.has(month) || rain.get(month))
-    .sort();
-
-  const weightBar = (grams = 0) => ({ value: grams, text: format.kilograms(grams) });
-  const rainBar = (mm = 0) => ({
-    value: mm,
-    text: t('charts.millimetres', { value: format.number(mm, 1) }),
-    colour: 'second' as const,
-  });
 
   return (
     <Screen title={t('charts.title')}>
-      <Page>
+      <View className="border-b border-line px-1">
         <SeasonStepper {...season} />
+      </View>
+      <Page>
         <IncompleteNotice />
-        {finds.length === 0 ? (
-          loading ? (
-            <Loading />
-          ) : (
-            <EmptyState icon="chart-column" message={t('charts.empty')} />
-          )
+        {days.length > 0 ? (
+          <SeasonCharts days={days} range={range} />
+        ) : loading ? (
+          <Loading />
         ) : (
-          <>
-            <BarChart
-              title={t('charts.perWeek')}
-              rows={gramsPerWeek(days, season.range).map(({ start, grams }) => ({
-                label: format.day(start, 'short'),
-                bars: [weightBar(grams)],
-              }))}
-            />
-            <BarChart
-              title={t('charts.byPlot')}
-              rows={[...byPlot]
-                .sort(([, a], [, b]) => b - a)
-                .map(([id, grams]) => ({
-                  label: plots.get(id ?? '')?.name ?? t('common.noPlot'),
-                  bars: [weightBar(grams)],
-                }))}
-            />
-            <BarChart
-              title={t('charts.byGrade')}
-              rows={GRADES.map((grade) => ({
-                label: t(`common.grades.${grade}`),
-                bars: [{ ...weightBar(byGrade.get(grade)), colour: grade }],
-              }))}
-            />
-          </>
+          <EmptyState icon="chart-column" message={t('charts.empty')} />
         )}
         {months.length > 0 && (
           <BarChart
             title={t('charts.rain')}
-            rows={months.map((month) => ({
-              label: format.day(month, 'monthAndYear'),
-              bars: [rainBar(rain.get(month)), weightBar(byMonth.get(month))],
+            axes={[{ label: t('charts.rainAxis'), colour: 'second' }, weightAxis]}
+            rows={months.map(({ month, mm, grams }) => ({
+              label: format.day(month, 'month'),
+              bars: [
+                { value: mm, text: t('charts.millimetres', { value: format.number(mm, 1) }) },
+                weightBar(grams),
+              ],
             }))}
           />
         )}
         {bySeason.size > 0 && (
           <BarChart
             title={t('charts.perSeason')}
+            axes={[weightAxis]}
             rows={[...bySeason].map(([year, grams]) => ({
               label: seasonLabel(year, seasonStartMonth),
               bars: [weightBar(grams)],

@@ -6,5 +6,11 @@ export const charts = {
   byPlot: 'By plot',
   byGrade: 'By grade',
   rain: 'Rainfall and harvest by month',
+  total: 'Season total',
+  weekOf: 'Week of {{day}}',
+  weekAxis: 'Week starting',
+  bestWeek: 'Best: {{weight}} in the week of {{day}}.',
+  harvestAxis: 'Harvest (kg)',
+  rainAxis: 'Rain (mm)',
   millimetres: '{{value}} mm',
 } as const;
