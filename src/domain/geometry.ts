@@ -14,6 +14,9 @@ export interface LatLng {
 /** Below a hand's breadth across, a shape is a line drawn with rounding errors. */
 const MIN_MEAN_WIDTH_M = 0.05;
 
+/** Under trees, both the boundary and the hose may have been walked several metres off. */
+const HOSE_MARGIN_M = 15;
+
 const toPosition = ({ lat, lng }: LatLng) => [lng, lat];
 const samePoint = (a: LatLng, b: LatLng | undefined) => a.lat === b?.lat && a.lng === b.lng;
 const closed = (corners: readonly LatLng[]) => [...corners, ...corners.slice(0, 1)];
@@ -53,8 +56,34 @@ export function polygonProblem(corners: readonly LatLng[]): ProblemCode | null {
   return isFlat(corners) ? 'flatPolygon' : null;
 }
 
-export const contains = (corners: readonly LatLng[], point: LatLng): boolean =>
-  booleanPointInPolygon(toPosition(point), toPolygon(corners));
+const polygons = new WeakMap<object, ReturnType<typeof toPolygon>>();
+
+/** A new plot is held against every find of the farm, so its polygon is built once. */
+function contains(corners: readonly LatLng[], point: LatLng): boolean {
+  const polygon = polygons.get(corners) ?? toPolygon(corners);
+  polygons.set(corners, polygon);
+  return booleanPointInPolygon(toPosition(point), polygon);
+}
+
+/** To the closest point of a side, on a plane, which is exact enough across a farm. */
+export function distanceToSideM(point: LatLng, from: LatLng, to: LatLng): number {
+  const squeeze = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  const [north, east] = [to.lat - from.lat, to.lng - from.lng];
+  const along = (point.lat - from.lat) * north + (point.lng - from.lng) * east * squeeze;
+  const share = Math.min(1, Math.max(0, along / (north ** 2 + east ** 2 * squeeze) || 0));
+  return distanceM(point, { lat: from.lat + share * north, lng: from.lng + share * east });
+}
+
+/** Whether a hose leaves its plot by more than GPS error explains. */
+export const leavesPlot = (path: readonly LatLng[], corners: readonly LatLng[]): boolean =>
+  path.some(
+    (point) =>
+      !contains(corners, point) &&
+      corners.every(
+        (corner, index) =>
+          distanceToSideM(point, corners.at(index - 1) ?? corner, corner) > HOSE_MARGIN_M,
+      ),
+  );
 
 export const byName = (a: { name: string }, b: { name: string }): number =>
   a.name.localeCompare(b.name, 'en', { numeric: true, sensitivity: 'base' });

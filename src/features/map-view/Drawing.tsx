@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { DOMProps } from 'expo/dom';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -11,16 +12,35 @@ import type { Frame } from './projection';
 import TileLayer from './TileLayer';
 import { tilesFor } from './tiles';
 
-const WEBVIEW = { scrollEnabled: false, style: { flex: 1, backgroundColor: 'transparent' } };
+const WEBVIEW: DOMProps = {
+  // That is, use react-native-webview.
+  useExpoDOMWebView: false,
+  scrollEnabled: false,
+  // iOS would push the tiles clear of the notch, and so away from the geometry.
+  contentInsetAdjustmentBehavior: 'never',
+  style: { flex: 1, backgroundColor: 'transparent' },
+};
 
 export const useTileSource = () => useQuery(configQuery(useWorkspace().api)).data?.tiles;
 
+/** Each render crosses the webview's bridge, so it takes numbers and renders only when they change. */
+const Imagery = memo(function Imagery(frame: Frame) {
+  const source = useTileSource();
+  if (!source) return null;
+  return (
+    <>
+      <TileLayer tiles={tilesFor(frame, source)} dom={WEBVIEW} />
+      {/* A veil in the theme's colour, since pins and lines get lost among sunlit trees. */}
+      <View className="absolute inset-0 bg-page opacity-30" />
+    </>
+  );
+});
+
 /** Tiles, with SVG children over them. */
 export function Drawing({ frame, children }: { frame: Frame; children: ReactNode }) {
-  const source = useTileSource();
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
-      {source && <TileLayer tiles={tilesFor(frame, source)} dom={WEBVIEW} />}
+      <Imagery {...frame} />
       <View className="absolute inset-0">
         <Svg width={frame.width} height={frame.height}>
           {children}
@@ -34,7 +54,10 @@ export function Attribution() {
   const attribution = useTileSource()?.attribution;
   if (!attribution) return null;
   return (
-    <View pointerEvents="none" className="absolute bottom-0 right-0 max-w-[60%] bg-card px-1">
+    <View
+      pointerEvents="none"
+      className="absolute bottom-0 right-0 max-w-[60%] rounded-tl-chip bg-card px-2"
+    >
       <Text variant="caption">{attribution}</Text>
     </View>
   );

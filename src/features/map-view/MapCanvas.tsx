@@ -1,125 +1,108 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
 
 import { IconButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useT } from '@/core/i18n';
-import { usePalette } from '@/core/theme';
 import type { LatLng } from '@/domain/geometry';
 
-import { Attribution, Drawing, useTileSource } from './Drawing';
+import { Attribution, Drawing } from './Drawing';
+import { LiveCamera, Marker } from './Marker';
 import { Measured } from './Measured';
-import {
-  clamp,
-  FIELD_SCALE,
-  fitCamera,
-  MAX_SCALE,
-  MIN_SCALE,
-  project,
-  toPlace,
-  toScreen,
-  type Camera,
-  type Frame,
-  type Size,
-} from './projection';
+import { MovingLayer } from './MovingLayer';
+import { toPlace, zoomed, type Camera, type Frame, type Size } from './projection';
 import { ScaleBar } from './ScaleBar';
-import { circlePath } from './shapes';
-import { useMapGestures } from './useMapGestures';
-import type { MyPosition } from './useMyPosition';
+import { useCamera, type Outlook } from './useCamera';
+import { OVERSCAN, useMapGestures } from './useMapGestures';
+import { useWheelZoom } from './useWheelZoom';
 
-/** Drawn beyond each edge, so that a pan uncovers map and not blank ground. */
-const OVERSCAN = 160;
-const LAYER = { position: 'absolute', inset: -OVERSCAN } as const;
-/** For a farm with nothing on its map yet: the truffle country of southern Europe. */
-const HOME = project({ lat: 43, lng: 4 });
+const CENTRE = { x: 0, y: 0 };
+const ME = { width: 24, height: 24 };
 
-interface Props {
-  /** What the map shows until the user moves it. */
-  fit: readonly LatLng[];
-  position: MyPosition;
+interface Props extends Outlook {
   onTap: (place: LatLng, frame: Frame) => void;
   /** SVG elements. */
   draw: (frame: Frame) => ReactNode;
-  /** Views that move with the map. */
+  /** Markers and vertices. */
   overlay?: (frame: Frame) => ReactNode;
+  /** Shown over the map's top corner. */
+  note?: ReactNode;
 }
 
 export function MapCanvas(props: Props) {
   return <Measured>{(size) => <Viewport {...props} size={size} />}</Measured>;
 }
 
-function Viewport({ fit, position, onTap, draw, overlay, size }: Props & { size: Size }) {
+/** Apart from the viewport, so that a GPS fix or a new note draws no pin again. */
+function Picture({ draw, x, y, scale, width, height }: Frame & Pick<Props, 'draw'>) {
+  const frame = { x, y, scale, width, height };
+  return <Drawing frame={frame}>{draw(frame)}</Drawing>;
+}
+
+function Viewport({ onTap, draw, overlay, note, size, ...outlook }: Props & { size: Size }) {
   const t = useT();
-  const palette = usePalette();
-  const hasTiles = Boolean(useTileSource());
-  const [moved, setMoved] = useState<Camera>();
-  const [asked, setAsked] = useState(false);
-  const { fix, problem } = position;
-
-  const fitted = fitCamera(fit, size);
-  const following = asked || !(moved ?? fitted);
-  const resting = moved ?? fitted ?? { ...HOME, scale: hasTiles ? MIN_SCALE * 2 : FIELD_SCALE };
-  const camera =
-    following && fix ? { ...project(fix), scale: Math.max(resting.scale, FIELD_SCALE) } : resting;
+  const { position } = outlook;
+  const { camera, following, byHand, moveTo, canRefit } = useCamera(outlook, size);
   const frame = { ...camera, width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN };
-
-  function moveTo(next: Camera) {
-    setMoved(next);
-    setAsked(false);
-  }
-  const zoomBy = (factor: number) =>
-    moveTo({ ...camera, scale: clamp(camera.scale * factor, MIN_SCALE, MAX_SCALE) });
-  const { gesture, style } = useMapGestures({ ...camera, ...size }, moveTo, (point) => {
-    // A late fix must not pull the map from under a drawing.
-    if (following) moveTo(camera);
-    onTap(toPlace({ ...camera, ...size }, point), frame);
-  });
+  const settle = (seen: Camera) => moveTo(seen, true);
+  const { gesture, live } = useMapGestures(
+    { ...camera, ...size },
+    byHand,
+    settle,
+    (point, seen) => {
+      // A late fix must not pull the map from under a drawing.
+      if (following) moveTo(seen);
+      onTap(toPlace({ ...seen, ...size }, point), frame);
+    },
+  );
+  const wheelTarget = useWheelZoom(live, settle);
+  const zoomBy = (factor: number) => moveTo(zoomed(camera, factor, CENTRE));
+  const problem = following && position.problem;
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View role="group" aria-label={t('map.canvas')} collapsable={false} className="flex-1">
-          <Animated.View style={[LAYER, style]}>
-            <Drawing frame={frame}>
-              {draw(frame)}
-              {fix && (
-                <Path
-                  d={circlePath(toScreen(frame, fix), 6)}
-                  fill={palette.card}
-                  stroke={palette.ink}
-                  strokeWidth={4}
-                />
-              )}
-            </Drawing>
+    <LiveCamera value={live}>
+      <View ref={wheelTarget} className="flex-1">
+        <GestureDetector gesture={gesture}>
+          <View role="group" aria-label={t('map.canvas')} collapsable={false} className="flex-1">
+            <MovingLayer drawn={camera}>
+              <Picture {...frame} draw={draw} />
+            </MovingLayer>
+            {position.fix && (
+              <Marker place={position.fix} size={ME}>
+                <View
+                  accessible
+                  role="img"
+                  aria-label={t('map.youAreHere')}
+                  className="size-6 items-center justify-center rounded-full border-2 border-second bg-card"
+                >
+                  <View className="size-3 rounded-full bg-second" />
+                </View>
+              </Marker>
+            )}
             {overlay?.(frame)}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      {following && problem && (
+          </View>
+        </GestureDetector>
+      </View>
+      {(note || problem) && (
         <View
           pointerEvents="none"
-          className="absolute left-2 right-16 top-2 rounded-control bg-card p-2"
+          className="absolute left-2 right-16 top-2 max-w-sm gap-1 rounded-control border border-line bg-card px-3 py-2"
         >
-          <Notice message={t(`map.${problem}`)} />
+          {note}
+          <Notice message={problem && t(`map.${problem}`)} />
         </View>
       )}
       <View className="absolute right-2 top-2 rounded-control border border-line bg-card">
         <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => zoomBy(2)} />
         <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => zoomBy(0.5)} />
-        <IconButton
-          icon="locate-fixed"
-          label={t('map.myPosition')}
-          onPress={() => {
-            setAsked(true);
-            position.start();
-          }}
-        />
+        <IconButton icon="locate-fixed" label={t('map.myPosition')} onPress={position.follow} />
+        {canRefit && (
+          <IconButton icon="house" label={t('map.refit')} onPress={() => moveTo(undefined)} />
+        )}
       </View>
       <ScaleBar camera={camera} />
       <Attribution />
-    </>
+    </LiveCamera>
   );
 }

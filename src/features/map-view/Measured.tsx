@@ -8,6 +8,7 @@ export function Measured({ children }: { children: (size: Size) => ReactNode }) 
   const [size, setSize] = useState<Size>();
   return (
     <View
+      testID="map-ground"
       className="flex-1 overflow-hidden bg-soft"
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen out of view measures nothing, and should keep its place on the map.

@@ -9,7 +9,8 @@ import type { LatLng } from '@/domain/geometry';
 import { useRows } from '@/stores/rows';
 
 import { MapCanvas } from './MapCanvas';
-import { Lines, Pins } from './shapes';
+import { Lines } from './Lines';
+import { Pin } from './Pins';
 import { useMyPosition } from './useMyPosition';
 
 const FILL = { flex: 1 };
@@ -49,7 +50,7 @@ export function PinPicker({ start, onPick, onClose }: Props) {
           draw={(frame) => (
             <>
               <Lines frame={frame} kind="plot" lines={outlines} />
-              <Pins frame={frame} places={pin ? [pin] : []} colour="danger" />
+              {pin && <Pin frame={frame} place={pin} colour="danger" />}
             </>
           )}
         />

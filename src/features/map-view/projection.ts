@@ -19,25 +19,54 @@ export type Frame = Camera & Size;
 
 export const TILE_SIZE = 256;
 export const MIN_SCALE = TILE_SIZE * 2 ** 3;
-export const MAX_SCALE = TILE_SIZE * 2 ** 22;
+const MAX_SCALE = TILE_SIZE * 2 ** 22;
 /** A few hectares fill a phone's screen. */
 export const FIELD_SCALE = TILE_SIZE * 2 ** 17;
 
 const CLOSEST_FIT = TILE_SIZE * 2 ** 19;
-const FIT_SHARE = 0.68;
+const FIT_SHARE = 0.72;
 const EQUATOR_M = 40_075_017;
 const MAX_LATITUDE = 85;
 const RADIANS = Math.PI / 180;
 
-export const clamp = (value: number, min: number, max: number) =>
-  Math.min(max, Math.max(min, value));
+export function clamp(value: number, min: number, max: number) {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Zooms so that the ground under `focus`, in pixels from the frame's centre, stays there. */
+export function zoomed(from: Camera, factor: number, focus: Point): Camera {
+  'worklet';
+  const scale = clamp(from.scale * factor, MIN_SCALE, MAX_SCALE);
+  const drift = 1 / from.scale - 1 / scale;
+  return { x: from.x + focus.x * drift, y: from.y + focus.y * drift, scale };
+}
+
+/** The transform that shows what was drawn for one camera as another would see it. */
+export function seenFrom(seen: Camera, drawn: Camera) {
+  'worklet';
+  return [
+    { translateX: (drawn.x - seen.x) * seen.scale },
+    { translateY: (drawn.y - seen.y) * seen.scale },
+    { scale: seen.scale / drawn.scale },
+  ];
+}
+
+export function pixelsApart(a: Camera, b: Camera) {
+  'worklet';
+  return Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y)) * Math.max(a.scale, b.scale);
+}
+
+/** For a camera that arrives in a link. */
+export const isCamera = ({ x, y, scale }: Camera) =>
+  isInside({ width: 1, height: 1 }, { x, y }) && scale >= MIN_SCALE && scale <= MAX_SCALE;
 
 export const project = ({ lat, lng }: LatLng): Point => ({
   x: lng / 360 + 0.5,
   y: 0.5 - Math.asinh(Math.tan(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS)) / (2 * Math.PI),
 });
 
-const unproject = ({ x, y }: Point): LatLng => ({
+export const unproject = ({ x, y }: Point): LatLng => ({
   lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS,
   lng: clamp((x - 0.5) * 360, -180, 180),
 });
@@ -66,8 +95,10 @@ export function fitCamera(places: readonly LatLng[], size: Size): Camera | undef
   if (places.length === 0) return undefined;
   let [left, top, right, bottom] = [1, 1, 0, 0];
   for (const { x, y } of places.map(project)) {
-    [left, right] = [Math.min(left, x), Math.max(right, x)];
-    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
   }
   const scale = FIT_SHARE * Math.min(size.width / (right - left), size.height / (bottom - top));
   return {
@@ -78,17 +109,10 @@ export function fitCamera(places: readonly LatLng[], size: Size): Camera | undef
 }
 
 /** The item closest to a touch, if any lies within `reach` pixels. */
-export function nearest<Item extends LatLng>(
-  frame: Frame,
-  items: readonly Item[],
-  place: LatLng,
-  reach: number,
-): Item | undefined {
-  const touch = toScreen(frame, place);
+export function nearest<Item extends Point>(items: readonly Item[], touch: Point, reach: number) {
   let best: { item?: Item; gap: number } = { gap: reach };
   for (const item of items) {
-    const { x, y } = toScreen(frame, item);
-    const gap = Math.hypot(x - touch.x, y - touch.y);
+    const gap = Math.hypot(item.x - touch.x, item.y - touch.y);
     if (gap < best.gap) best = { item, gap };
   }
   return best.item;

@@ -9,8 +9,19 @@ export interface Tile {
   size: number;
 }
 
-export function tilesFor(frame: Frame, source: NonNullable<ServerConfig['tiles']>): Tile[] {
-  const zoom = clamp(Math.round(Math.log2(frame.scale / TILE_SIZE)), 0, source.maxZoom);
+type Source = NonNullable<ServerConfig['tiles']>;
+
+/** A few coarse tiles lie underneath, for the moments when the sharp ones are still loading. */
+const BACKDROP_LEVELS = 2;
+
+/** In the order of drawing. */
+export function tilesFor(frame: Frame, source: Source): Tile[] {
+  const sharp = Math.round(Math.log2(frame.scale / TILE_SIZE));
+  const zooms = [sharp - BACKDROP_LEVELS, sharp].map((zoom) => clamp(zoom, 0, source.maxZoom));
+  return [...new Set(zooms)].flatMap((zoom) => tilesAt(zoom, frame, source));
+}
+
+function tilesAt(zoom: number, frame: Frame, source: Source): Tile[] {
   const count = 2 ** zoom;
   const size = frame.scale / count;
   const covering = (centre: number, length: number) => {

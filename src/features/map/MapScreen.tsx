@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { useT } from '@/core/i18n';
+import type { DayRows } from '@/db/timeline';
+import type { Day } from '@/domain/calendar';
 import type { LatLng } from '@/domain/geometry';
 import { canCreate } from '@/domain/roles';
 import type { Harvest } from '@/domain/rows';
 import { daysWithin } from '@/domain/totals';
 import { SeasonStepper, TabScreen, useSeason } from '@/features/farm-parts';
 import { AddHarvestButton } from '@/features/harvest';
+import type { Camera } from '@/features/map-view';
 import { useFarm } from '@/stores/farm';
 import { useDays } from '@/stores/rows';
 
@@ -21,13 +24,18 @@ const LAYERS = ['plots', 'hoses', 'harvests', 'heat'] as const;
 
 const isLocated = (find: Harvest): find is Harvest & LatLng => find.lat !== null;
 
+const locatedFinds = (days: readonly DayRows<Harvest>[], from: Day, to: Day) =>
+  daysWithin(days, { from, to }).flatMap(({ rows }) => rows.filter(isLocated));
+
 export function MapScreen() {
   const t = useT();
   const { role } = useFarm();
   const days = useDays('harvests');
   const season = useSeason(days);
-  const finds = daysWithin(days, season.range).flatMap(({ rows }) => rows.filter(isLocated));
+  const finds = locatedFinds(days, season.range.from, season.range.to);
   const [layers, setLayers] = useState({ plots: true, hoses: true, harvests: true, heat: false });
+  // A grower who has found their land on the imagery should not have to find it again to draw it.
+  const lookingAt = useRef<Camera>(undefined);
   return (
     <TabScreen
       wide
@@ -41,14 +49,16 @@ export function MapScreen() {
       }
       dock={
         <>
-          <Legend count={layers.harvests ? finds.length : 0} />
+          <Legend count={layers.harvests || layers.heat ? finds.length : 0} heat={layers.heat} />
           <View className="flex-row gap-2">
             {canCreate(role, 'plots') && (
               <Button
                 kind="secondary"
                 className="flex-1"
                 label={t('plots.draw')}
-                onPress={() => router.push('/plots/new')}
+                onPress={() =>
+                  router.push({ pathname: '/plots/new', params: { ...lookingAt.current } })
+                }
               />
             )}
             {canCreate(role, 'harvests') && <AddHarvestButton className="flex-1" />}
@@ -56,7 +66,7 @@ export function MapScreen() {
         </>
       }
     >
-      <View className="w-full max-w-page self-center">
+      <View className="w-full max-w-page self-center pb-1">
         <SeasonStepper {...season} />
         <ChipRow>
           {LAYERS.map((layer) => (
@@ -70,7 +80,7 @@ export function MapScreen() {
           ))}
         </ChipRow>
       </View>
-      <FarmMap finds={finds} layers={layers} />
+      <FarmMap finds={finds} layers={layers} onMove={(camera) => (lookingAt.current = camera)} />
     </TabScreen>
   );
 }

@@ -1,27 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
-import { IconButton } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { goBack } from '@/core/navigation';
-import { problemTexts } from '@/core/problemText';
+import { problemText, problemTexts } from '@/core/problemText';
 import type { Editing } from '@/db/repository';
-import { contains, lengthM } from '@/domain/geometry';
+import { leavesPlot, lengthM, withoutRepeats } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Plot } from '@/domain/rows';
 import { Absent, Allowed, useDeleteWithUndo } from '@/features/farm-parts';
+import { Lines } from '@/features/map-view';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
-import { useEditing, useRepository, useRow } from '@/stores/rows';
+import { useEditing, useRepository, useRow, useRows } from '@/stores/rows';
 
 import { optionalCount } from './optionalCount';
-import { ShapeField } from './ShapeField';
+import { ShapeForm } from './ShapeForm';
 
 interface Props {
   title: string;
@@ -36,13 +33,22 @@ function HoseForm({ title, plot, editing }: Props) {
   const deleteHose = useDeleteWithUndo('hoses');
   const hose = editing?.row;
   const [id] = useState(() => hose?.id ?? newId());
-  const isDeleted = Boolean(useRow('hoses', id)?.deletedAt);
   const form = useFormValues({
     path: hose?.path ?? [],
     label: hose?.label ?? '',
     dripperSpacingCm: String(hose?.dripperSpacingCm ?? ''),
   });
   const { path } = form.values;
+  const others = useRows('hoses')
+    .filter((other) => other.plotId === plot.id && other.id !== id)
+    .map((other) => other.path);
+
+  function pathProblem() {
+    if (withoutRepeats(path).length < 2) return problemText(t, 'tooFewPoints');
+    // A hose that a redrawn boundary has left outside can still be renamed.
+    if (path === hose?.path || !leavesPlot(path, plot.polygon)) return undefined;
+    return t('plots.hoses.outside', { name: plot.name });
+  }
 
   async function save() {
     const spacing = optionalCount(form.values.dripperSpacingCm, format.decimalMark);
@@ -58,42 +64,30 @@ function HoseForm({ title, plot, editing }: Props) {
     return editing ? editing.save(values) : hoses.create({ ...values, id });
   }
 
-  async function remove() {
-    if (await deleteHose(id, { title: t('plots.deleteTitle', { name: hose?.label ?? '' }) }))
-      goBack();
-  }
-
   return (
-    <FormScreen
+    <ShapeForm
+      shape={{
+        kind: 'hose',
+        points: path,
+        onChange: (points) => form.change({ path: points }),
+        measure: (points) => format.metres(lengthM(points)),
+        problem: pathProblem(),
+        around: plot.polygon,
+        surroundings: (frame) => (
+          <>
+            <Lines frame={frame} kind="plot" lines={[plot.polygon]} />
+            <Lines frame={frame} kind="otherHose" lines={others} />
+          </>
+        ),
+      }}
       title={title}
-      changed={form.changed && !isDeleted}
+      changed={form.changed}
       onSave={save}
-      actions={
-        hose && (
-          <IconButton
-            icon="trash"
-            colour="danger"
-            label={t('plots.hoses.delete')}
-            onPress={remove}
-          />
-        )
+      onDelete={
+        hose && (() => deleteHose(id, { title: t('plots.deleteTitle', { name: hose.label }) }))
       }
     >
       <TextField label={t('plots.hoses.label')} {...form.field('label')} />
-      <ShapeField
-        kind="hose"
-        outlines={[plot.polygon]}
-        measure={format.metres(lengthM(path))}
-        {...form.field('path')}
-      />
-      {/* Only a warning: a hose's feed often starts beyond the boundary. */}
-      <Notice
-        tone="warning"
-        message={
-          path.some((point) => !contains(plot.polygon, point)) &&
-          t('plots.hoses.outside', { name: plot.name })
-        }
-      />
       <TextField
         label={t('plots.hoses.spacing')}
         optional
@@ -101,7 +95,7 @@ function HoseForm({ title, plot, editing }: Props) {
         inputMode="numeric"
         {...form.field('dripperSpacingCm')}
       />
-    </FormScreen>
+    </ShapeForm>
   );
 }
 
@@ -121,7 +115,7 @@ export function EditHoseScreen() {
   const plot = useRow('plots', editing?.row.plotId);
   return (
     <Allowed when={manages(useFarm().role)} title={title}>
-      {editing && plot ? (
+      {editing?.row.deletedAt === null && plot ? (
         <HoseForm title={title} plot={plot} editing={editing} />
       ) : (
         <Absent title={title} />

@@ -1,27 +1,34 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { problemTexts } from '@/core/problemText';
+import { problemText, problemTexts } from '@/core/problemText';
 import type { Editing } from '@/db/repository';
+import { distinctCorners, polygonProblem } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS } from '@/domain/rows';
 import { Absent, Allowed } from '@/features/farm-parts';
+import { isCamera, Lines, type Camera } from '@/features/map-view';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRows } from '@/stores/rows';
 
 import { optionalCount } from './optionalCount';
-import { ShapeField } from './ShapeField';
+import { ShapeForm } from './ShapeForm';
 import { useAreaText } from './useAreaText';
 import { useAssignFinds } from './useAssignFinds';
 
-function PlotForm({ title, editing }: { title: string; editing?: Editing<'plots'> }) {
+interface Props {
+  title: string;
+  editing?: Editing<'plots'>;
+  start?: Camera | undefined;
+}
+
+function PlotForm({ title, editing, start }: Props) {
   const t = useT();
   const { decimalMark } = useFormat();
   const areaText = useAreaText();
@@ -29,13 +36,16 @@ function PlotForm({ title, editing }: { title: string; editing?: Editing<'plots'
   const offerToAssign = useAssignFinds();
   const plot = editing?.row;
   const [id] = useState(() => plot?.id ?? newId());
-  const others = useRows('plots').filter((other) => other.id !== id);
+  const others = useRows('plots')
+    .filter((other) => other.id !== id)
+    .map(({ polygon }) => polygon);
   const form = useFormValues({
     polygon: plot?.polygon ?? [],
     name: plot?.name ?? '',
     treeCount: String(plot?.treeCount ?? ''),
     plantingYear: String(plot?.plantingYear ?? ''),
   });
+  const { polygon } = form.values;
 
   async function save() {
     const trees = optionalCount(form.values.treeCount, decimalMark);
@@ -56,14 +66,22 @@ function PlotForm({ title, editing }: { title: string; editing?: Editing<'plots'
   }
 
   return (
-    <FormScreen title={title} changed={form.changed} onSave={save}>
+    <ShapeForm
+      title={title}
+      changed={form.changed}
+      onSave={save}
+      shape={{
+        kind: 'plot',
+        points: polygon,
+        onChange: (points) => form.change({ polygon: points }),
+        measure: areaText,
+        problem: problemText(t, polygonProblem(distinctCorners(polygon))),
+        around: others.flat(),
+        start,
+        surroundings: (frame) => <Lines frame={frame} kind="otherPlot" lines={others} />,
+      }}
+    >
       <TextField label={t('plots.name')} {...form.field('name')} />
-      <ShapeField
-        kind="plot"
-        outlines={others.map(({ polygon }) => polygon)}
-        measure={areaText(form.values.polygon)}
-        {...form.field('polygon')}
-      />
       <TextField
         label={t('plots.treeCount')}
         optional
@@ -72,19 +90,22 @@ function PlotForm({ title, editing }: { title: string; editing?: Editing<'plots'
       />
       <TextField
         label={t('plots.plantingYear')}
+        hint={t('plots.yearHint')}
         optional
         inputMode="numeric"
         {...form.field('plantingYear')}
       />
-    </FormScreen>
+    </ShapeForm>
   );
 }
 
 export function NewPlotScreen() {
   const title = useT()('plots.draw');
+  const view = useLocalSearchParams<Record<keyof Camera, string>>();
+  const start = { x: Number(view.x), y: Number(view.y), scale: Number(view.scale) };
   return (
     <Allowed when={manages(useFarm().role)} title={title}>
-      <PlotForm title={title} />
+      <PlotForm title={title} start={isCamera(start) ? start : undefined} />
     </Allowed>
   );
 }
@@ -94,7 +115,11 @@ export function EditPlotScreen() {
   const editing = useEditing('plots', useLocalSearchParams<{ id: string }>().id);
   return (
     <Allowed when={manages(useFarm().role)} title={title}>
-      {editing ? <PlotForm title={title} editing={editing} /> : <Absent title={title} />}
+      {editing?.row.deletedAt === null ? (
+        <PlotForm title={title} editing={editing} />
+      ) : (
+        <Absent title={title} />
+      )}
     </Allowed>
   );
 }

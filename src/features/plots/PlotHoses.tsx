@@ -9,21 +9,19 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { byName, lengthM } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
+import type { Hose } from '@/domain/rows';
 import { useFarm } from '@/stores/farm';
-import { useRows } from '@/stores/rows';
 
-export function PlotHoses({ plotId }: { plotId: string }) {
+export function PlotHoses({ plotId, hoses }: { plotId: string; hoses: readonly Hose[] }) {
   const t = useT();
   const format = useFormat();
   const mayEdit = manages(useFarm().role);
-  const hoses = useRows('hoses')
-    .filter((hose) => hose.plotId === plotId)
-    .sort((a, b) => byName({ name: a.label }, { name: b.label }));
+  const byLabel = [...hoses].sort((a, b) => byName({ name: a.label }, { name: b.label }));
   return (
     <View className="gap-2">
       <Heading>{t('plots.hoses.title')}</Heading>
       {hoses.length === 0 && <Text variant="secondary">{t('plots.hoses.none')}</Text>}
-      {hoses.map(({ id, label, path, dripperSpacingCm: spacing }) => (
+      {byLabel.map(({ id, label, path, dripperSpacingCm: spacing }) => (
         <EntryRow
           key={id}
           icon="droplets"

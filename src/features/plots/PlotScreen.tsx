@@ -10,8 +10,9 @@ import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
 import { daysWithin, gramsOf } from '@/domain/totals';
 import { Absent, IncompleteNotice, useDeleteWithUndo, useSeason } from '@/features/farm-parts';
+import { Lines, StillMap } from '@/features/map-view';
 import { useFarm } from '@/stores/farm';
-import { useDays, useRow } from '@/stores/rows';
+import { useDays, useRow, useRows } from '@/stores/rows';
 
 import { PlotHoses } from './PlotHoses';
 import { useAreaText } from './useAreaText';
@@ -24,8 +25,9 @@ export function PlotScreen() {
   const plot = useRow('plots', id);
   const mayEdit = manages(useFarm().role);
   const deletePlot = useDeleteWithUndo('plots');
+  const hoses = useRows('hoses').filter(({ plotId }) => plotId === id);
   const days = useDays('harvests');
-  const season = useSeason(days);
+  const season = useSeason([]);
   if (!plot || plot.deletedAt !== null) return <Absent title={t('common.plot')} />;
 
   const { name, polygon, treeCount, plantingYear } = plot;
@@ -51,6 +53,16 @@ export function PlotScreen() {
       }
     >
       <Page>
+        <StillMap
+          label={t('plots.shapes.plot')}
+          fit={polygon}
+          draw={(frame) => (
+            <>
+              <Lines frame={frame} kind="plot" lines={[polygon]} />
+              <Lines frame={frame} kind="hose" lines={hoses.map(({ path }) => path)} />
+            </>
+          )}
+        />
         <Group>
           <GroupRow label={t('plots.area')} value={areaText(polygon)} />
           {treeCount !== null && (
@@ -70,7 +82,7 @@ export function PlotScreen() {
           />
         </Group>
         <IncompleteNotice />
-        <PlotHoses plotId={id} />
+        <PlotHoses plotId={id} hoses={hoses} />
         {mayEdit && (
           <Button kind="danger" icon="trash" label={t('plots.delete')} onPress={remove} />
         )}

@@ -8,6 +8,6 @@ export function useAreaText(): (corners: readonly LatLng[]) => string {
   return (corners) => {
     const hectares = areaM2(corners) / 10_000;
     // A small trial bed should not read as no area at all.
-    return t('plots.hectares', { area: format.number(hectares, hectares < 0.1 ? 4 : 2, 2) });
+    return t('plots.hectares', { area: format.number(hectares, hectares < 0.01 ? 4 : 2, 2) });
   };
 }
