@@ -1,96 +1,111 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { canvas, CENTRE, centreOf, drag, drawn, standingAt, tapMap, tapOn } from './support/map';
 
-const CENTRE = { lat: 40.14045, lng: -0.8194 };
-const AT_THE_FARM = {
-  permissions: ['geolocation'],
-  geolocation: { latitude: CENTRE.lat, longitude: CENTRE.lng, accuracy: 5 },
-};
+const layer = (page, name) => page.getByRole('checkbox', { name });
 
-const canvas = (page) => page.getByRole('group', { name: 'Farm map' });
-const drawn = (page, id) => canvas(page).getByTestId(id);
-
-/** Offsets are from the middle of the map. */
-async function tapMap(page, dx, dy) {
-  const { width, height } = await canvas(page).boundingBox();
-  await canvas(page).click({ position: { x: width / 2 + dx, y: height / 2 + dy } });
-}
-
-async function drag(page, target, dx, dy) {
-  const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 20 });
-  await page.mouse.up();
-}
-
-test('Acceptance 2: Draw a plot', async ({ farm, openApp }) => {
-  const page = await openApp(farm, farm.owner, AT_THE_FARM);
+test('Acceptance 3: a find inside a plot becomes a pin that opens it', async ({
+  farm,
+  openApp,
+}) => {
+  await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+  const page = await openApp(farm, farm.owner, standingAt(CENTRE));
   await openTab(page, 'Map');
-  await button(page, 'Draw a plot').click();
-  await field(page, 'Name').fill('Plot A');
-  await expect(text(page, /known to ±5 m/)).toBeVisible();
-  await tapMap(page, -60, -60);
-  await tapMap(page, 60, -60);
-  await button(page, 'Save').click();
-  await expect(text(page, 'A plot needs at least 3 different corners.')).toBeVisible();
-  await tapMap(page, 60, 60);
-  await tapMap(page, -60, 60);
-  await expect(text(page, '4 points · 1.20 ha')).toBeVisible();
-
-  await drag(page, page.getByRole('img', { name: 'Point 1' }), -40, 0);
-  await expect(text(page, '4 points · 1.40 ha')).toBeVisible();
-  await button(page, 'Undo').click();
-  await button(page, 'Save').click();
-
-  await expect(text(page, 'Plot A')).toBeVisible();
   await expect(drawn(page, 'plot-lines')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, '+ Harvest').click();
+  await expect(text(page, '±5 m · Plot A')).toBeVisible();
+  await field(page, 'Weight').fill('85');
+  await button(page, 'Save').click();
+
+  await expect(text(page, '1 find on the map')).toBeVisible();
+  await expect(drawn(page, 'first-pins')).toBeVisible();
   await tapMap(page, 0, 0);
-  await expect(text(page, '1.20 ha')).toBeVisible();
-  await expect.poll(async () => (await farm.rows('plots'))[0]?.polygon.length).toBe(4);
+  await expect(page).toHaveURL(/\/finds\/[\da-f-]{36}/);
+  await expect(text(page, '85 g')).toBeVisible();
+  await expect(text(page, 'Plot A')).toBeVisible();
 });
 
-test('a saved plot takes in its finds, and gets a hose', async ({ farm, openApp }) => {
-  await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
-  await farm.add('harvests', [aHarvest({ ...CENTRE, weightG: 120 })]);
-  const page = await openApp(farm, farm.owner, AT_THE_FARM);
+test('the map shows one season, in the layers that are on', async ({ farm, openApp }) => {
+  const [plotId] = await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+  await farm.add('hoses', [{ plotId, label: 'Row 1', path: [PLOT_A[0], CENTRE] }]);
+  await farm.add('harvests', [
+    aHarvest(CENTRE),
+    aHarvest(),
+    aHarvest({ ...CENTRE, grade: 'extra', occurredAt: Date.parse('2020-01-10T10:00Z') }),
+  ]);
+  const page = await openApp(farm, farm.owner, standingAt({ lat: 40.2, lng: -0.9 }));
   await openTab(page, 'Map');
-  await button(page, 'All plots').click();
-  await button(page, /Plot A/).click();
-  await button(page, 'Edit plot').click();
-  await button(page, 'Save').click();
-  await button(page, 'Assign').click();
-  await expect(text(page, '1 find · 0.12 kg')).toBeVisible();
+  await expect(text(page, '1 find on the map')).toBeVisible();
+  await expect(drawn(page, 'extra-pins')).toHaveCount(0);
+  for (const [name, id] of [
+    ['Plots', 'plot-lines'],
+    ['Hoses', 'hose-lines'],
+    ['Harvests', 'first-pins'],
+  ]) {
+    await expect(drawn(page, id)).toBeVisible();
+    await layer(page, name).click();
+    await expect(drawn(page, id)).toHaveCount(0);
+  }
+  await layer(page, 'Density').click();
+  await expect(drawn(page, 'heat')).toBeVisible();
+  await layer(page, 'Harvests').click();
+  await button(page, 'Earlier season').click();
+  await expect(drawn(page, 'extra-pins')).toBeVisible();
+  await expect(drawn(page, 'first-pins')).toHaveCount(0);
 
-  await button(page, 'Add hose').click();
-  await field(page, 'Label').fill('Row 1');
-  await tapMap(page, -60, 0);
-  await button(page, 'Add point here').click();
-  await field(page, 'Dripper spacing').fill('50');
-  await button(page, 'Save').click();
-  await expect(button(page, /Row 1.*\d+ m.*every 50 cm/)).toBeVisible();
-  await button(page, /Row 1/).click();
-  await button(page, 'Delete hose').click();
-  await button(page, 'Delete').click();
-  await expect(text(page, 'No hoses drawn.')).toBeVisible();
-  await button(page, 'Notebook entries').click();
-  await expect(page).toHaveURL(/\/log\?plot=/);
+  await button(page, 'My position').click();
+  await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();
+  await expect(drawn(page, 'extra-pins')).toHaveCount(0);
+  await button(page, 'Back to the farm').click();
+  await expect(drawn(page, 'extra-pins')).toBeInViewport();
 });
 
-test('a pin follows a pan, hides with its layer and opens its find', async ({ farm, openApp }) => {
+test('5,000 pins are a few paths, and their plot opens by its name', async ({ farm, openApp }) => {
   await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
-  const [id] = await farm.add('harvests', [aHarvest(CENTRE)]);
+  const finds = Array.from({ length: 5000 }, (_, index) =>
+    aHarvest({
+      lat: 40.14 + (index % 71) * 0.0000127,
+      lng: -0.82 + Math.floor(index / 71) * 0.000017,
+      grade: ['extra', 'first', 'second', 'broken'][index % 4],
+    }),
+  );
+  await farm.add('harvests', finds);
   const page = await openApp(farm);
   await openTab(page, 'Map');
-  const pin = drawn(page, 'first-pins');
-  const before = await pin.boundingBox();
-  await drag(page, canvas(page), -60, 0);
-  await expect.poll(async () => (await pin.boundingBox()).x).toBeLessThan(before.x - 40);
-  await page.getByRole('checkbox', { name: 'Harvests' }).click();
-  await expect(pin).toHaveCount(0);
-  await page.getByRole('checkbox', { name: 'Harvests' }).click();
-  await page.getByRole('checkbox', { name: 'Density' }).click();
-  const { x, y, width, height } = await pin.boundingBox();
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await expect(page).toHaveURL(new RegExp(`/finds/${id}`));
+  await expect(text(page, '5,000 finds on the map')).toBeVisible();
+  await layer(page, 'Density').click();
+  await expect(drawn(page, 'heat')).toBeVisible();
+  expect(await canvas(page).locator('svg *').count()).toBeLessThan(20);
+
+  const name = text(page, 'Plot A');
+  const before = await centreOf(name);
+  await drag(page, canvas(page), 0, 150);
+  await expect.poll(async () => (await centreOf(name)).y).toBeGreaterThan(before.y + 130);
+  await tapOn(page, name);
+  await expect(page.getByRole('heading', { name: 'Plot A' })).toBeVisible();
 });
+
+for (const role of ['worker', 'viewer']) {
+  test(`a ${role} only looks at plots and hoses`, async ({ farm, openApp, server }) => {
+    const [plotId] = await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+    const [hoseId] = await farm.add('hoses', [{ plotId, label: 'Row 1', path: PLOT_A }]);
+    const page = await openApp(farm, await farm.join(role));
+    await openTab(page, 'Map');
+    await expect(drawn(page, 'hose-lines')).toBeVisible();
+    await expect(button(page, 'Draw a plot')).toHaveCount(0);
+    await expect(button(page, '+ Harvest')).toHaveCount(role === 'worker' ? 1 : 0);
+    await tapMap(page, 0, 0);
+    await expect(text(page, 'Row 1')).toBeVisible();
+    await expect(button(page, /Edit|Delete|Add hose|Row 1/)).toHaveCount(0);
+    for (const path of [
+      '/plots/new',
+      `/plots/${plotId}/edit`,
+      `/hoses/new?plot=${plotId}`,
+      `/hoses/${hoseId}/edit`,
+    ]) {
+      await page.goto(server.url + path);
+      await expect(text(page, /does not open this screen/)).toBeVisible();
+    }
+  });
+}

@@ -1,0 +1,119 @@
+import { aHarvest, PLOT_A } from '../__tests__/support/farm';
+import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { CENTRE, drag, drawn, standingAt, tapMap } from './support/map';
+
+const point = (page, number) => page.getByRole('img', { name: `Point ${number}` });
+
+test('Acceptance 2: Draw a plot', async ({ farm, openApp }) => {
+  const page = await openApp(farm, farm.owner, standingAt(CENTRE));
+  await openTab(page, 'Map');
+  await button(page, 'Draw a plot').click();
+  await expect(text(page, 'GPS ±5 m')).toBeVisible();
+  await tapMap(page, -60, -60);
+  await tapMap(page, 60, -60);
+  await button(page, 'Next').click();
+  await expect(text(page, 'A plot needs at least 3 different corners.')).toBeVisible();
+  await tapMap(page, -60, 60);
+  await tapMap(page, 60, 60);
+  await expect(text(page, 'The boundary crosses itself.')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Undo').click();
+  await tapMap(page, 60, 60);
+  await tapMap(page, -60, 60);
+  await expect(text(page, '4 points · 1.20 ha')).toBeVisible();
+
+  await drag(page, point(page, 1), -40, 0);
+  await expect(text(page, '4 points · 1.40 ha')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Next').click();
+  await field(page, 'Name').fill('Plot A');
+  await field(page, 'Tree count').fill('320');
+  await field(page, 'Planting year').fill('2015');
+  await button(page, 'Save').click();
+
+  await expect(drawn(page, 'plot-lines')).toBeVisible();
+  await tapMap(page, 0, 0);
+  await expect(page.getByRole('heading', { name: 'Plot A' })).toBeVisible();
+  await expect(text(page, '1.20 ha')).toBeVisible();
+  await expect
+    .poll(() => farm.rows('plots'))
+    .toMatchObject([{ polygon: { length: 4 }, treeCount: 320, plantingYear: 2015 }]);
+});
+
+test('a walked plot takes in its finds, which keep its name once it is deleted', async ({
+  farm,
+  openApp,
+}) => {
+  const [overlapped] = await farm.add('plots', [{ name: 'Zone', polygon: PLOT_A }]);
+  await farm.add('harvests', [
+    aHarvest({ ...CENTRE, weightG: 120 }),
+    aHarvest({ ...CENTRE, plotId: overlapped }),
+    aHarvest({ ...CENTRE, accuracyM: 2000 }),
+    aHarvest({ lat: 40.15, lng: -0.83 }),
+  ]);
+  const page = await openApp(farm, await farm.join('manager'), standingAt(CENTRE));
+  await openTab(page, 'Map');
+  await button(page, 'Draw a plot').click();
+  for (const [index, corner] of PLOT_A.entries()) {
+    await page.context().setGeolocation(standingAt(corner, index + 6).geolocation);
+    await expect(text(page, `GPS ±${index + 6} m`)).toBeVisible();
+    await button(page, 'Add point here').click();
+    await expect(point(page, index + 1)).toBeInViewport();
+  }
+  await button(page, 'Next').click();
+  await field(page, 'Name').fill('Peña');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Assign 1 find to Peña?')).toBeVisible();
+  await button(page, 'Assign').click();
+
+  // Where plots overlap, the first by name opens.
+  await expect(drawn(page, 'plot-lines')).toBeVisible();
+  await expect(text(page, '4 finds on the map')).toBeVisible();
+  await tapMap(page, -60, 40);
+  await expect(page.getByRole('heading', { name: 'Peña' })).toBeVisible();
+  await expect(text(page, '1 find · 0.12 kg')).toBeVisible();
+  await button(page, 'Delete plot').click();
+  await button(page, 'Delete').click();
+  await openTab(page, 'Harvest');
+  await expect(button(page, /^120 g.*Peña/)).toBeVisible();
+  await expect
+    .poll(() => farm.rows('plots'))
+    .toMatchObject([{ deletedAt: null }, { polygon: PLOT_A, deletedAt: expect.anything() }]);
+});
+
+test('a hose is drawn within its plot, changed and deleted', async ({ farm, openApp }) => {
+  const [plotId] = await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+  await farm.add('harvests', [aHarvest({ plotId }), aHarvest()]);
+  const page = await openApp(farm, farm.owner, standingAt(CENTRE));
+  await openTab(page, 'Map');
+  await button(page, 'All plots').click();
+  await button(page, /Plot A/).click();
+  await button(page, 'Add hose').click();
+  await expect(text(page, 'GPS ±5 m')).toBeVisible();
+  await tapMap(page, -76, 0);
+  await tapMap(page, 0, 200);
+  await button(page, 'Next').click();
+  await expect(text(page, /This hose runs outside Plot A/)).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Add point here').click();
+  await expect(text(page, '2 points · 30 m')).toBeVisible();
+  await button(page, 'Next').click();
+  await field(page, 'Label').fill('Row 1');
+  await field(page, 'Dripper spacing').fill('50');
+  await button(page, 'Save').click();
+
+  await button(page, /Row 1.*30 m.*every 50 cm/).click();
+  await field(page, 'Label').fill('Row 2');
+  await button(page, 'Edit points').click();
+  await drag(page, point(page, 2), 76, 0);
+  await button(page, 'Next').click();
+  await button(page, 'Save').click();
+  await button(page, /Row 2.*60 m/).click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(text(page, 'No hoses drawn.')).toBeVisible();
+  await button(page, 'Notebook entries').click();
+  await expect(text(page, /^1 entry/)).toBeVisible();
+});

@@ -1,0 +1,102 @@
+import { aHarvest, PLOT_A } from '../__tests__/support/farm';
+import { test as base, button, expect, openTab, text } from './support/fixtures';
+import { canvas, centreOf, drag, drawn, pinch, tapOn } from './support/map';
+import { startTileServer } from './support/tileServer';
+
+const MARK = { lat: 40.14035, lng: -0.8196 };
+
+const test = base.extend({
+  tiles: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here
+    async ({}, provide) => {
+      const tiles = await startTileServer(MARK);
+      await provide(tiles);
+      await tiles.stop();
+    },
+    { scope: 'worker' },
+  ],
+  serverEnv: [
+    ({ tiles }, provide) =>
+      provide({ TILE_URL: tiles.template, TILE_ATTRIBUTION: 'Test imagery', TILE_MAX_ZOOM: '19' }),
+    { scope: 'worker' },
+  ],
+  mapPage: async ({ farm, openApp, tiles }, provide) => {
+    Object.assign(tiles, { failing: false, requests: [] });
+    await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+    await farm.add('harvests', [aHarvest(MARK)]);
+    await provide(await openApp(farm, farm.owner, { hasTouch: true }));
+  },
+});
+
+/** The middle of the survey mark, from the screen's own pixels. */
+async function paintedMark(page) {
+  const picture = (await page.screenshot()).toString('base64');
+  return page.evaluate(async (base64) => {
+    const image = Object.assign(new Image(), { src: `data:image/png;base64,${base64}` });
+    await image.decode();
+    const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    context.drawImage(image, 0, 0);
+    const { data } = context.getImageData(0, 0, image.width, image.height);
+    const [xs, ys] = [[], []];
+    for (let pixel = 0; pixel < data.length / 4; pixel++) {
+      const [red, green, blue] = data.subarray(pixel * 4, pixel * 4 + 3);
+      if (Math.min(red, blue) - green < 100) continue;
+      xs.push(pixel % image.width);
+      ys.push(Math.floor(pixel / image.width));
+    }
+    const middle = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+    return { x: middle(xs) + 0.5, y: middle(ys) + 0.5 };
+  }, picture);
+}
+
+const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+test('a pin stays on its spot of the imagery through pan, pinch and wheel', async ({
+  mapPage: page,
+  tiles,
+}) => {
+  await openTab(page, 'Map');
+  await expect(text(page, 'Test imagery')).toBeVisible();
+  const pin = () => centreOf(drawn(page, 'first-pins'));
+  const plotWidth = async () => (await drawn(page, 'plot-lines').boundingBox()).width;
+  const expectAligned = () =>
+    expect.poll(async () => gap(await paintedMark(page), await pin())).toBeLessThan(1.5);
+  await expectAligned();
+
+  const fitted = await pin();
+  await drag(page, canvas(page), 30, -40);
+  await expect.poll(async () => gap(await pin(), fitted)).toBeGreaterThan(35);
+  await expectAligned();
+
+  // Both kinds of zoom keep the ground under the fingers, or the pointer, where it is.
+  const held = await pin();
+  const before = await plotWidth();
+  await pinch(page, held, 60, 200);
+  await expect.poll(plotWidth).toBeGreaterThan(before * 1.8);
+  await expectAligned();
+  expect(gap(await pin(), held)).toBeLessThan(12);
+
+  const pinched = { at: await pin(), width: await plotWidth() };
+  await page.mouse.move(pinched.at.x, pinched.at.y);
+  await page.mouse.wheel(0, -200);
+  await expect.poll(plotWidth).toBeGreaterThan(pinched.width * 1.9);
+  await expectAligned();
+  expect(gap(await pin(), pinched.at)).toBeLessThan(3);
+  expect(Math.max(...tiles.requests.map(({ zoom }) => zoom))).toBe(19);
+
+  await button(page, 'Back to the farm').click();
+  await expect.poll(async () => gap(await pin(), fitted)).toBeLessThan(1);
+  await expectAligned();
+});
+
+test('failing tiles leave a plain map that works', async ({ mapPage: page, tiles }) => {
+  tiles.failing = true;
+  await openTab(page, 'Map');
+  await expect.poll(() => tiles.requests.length).toBeGreaterThan(0);
+  await expect(drawn(page, 'plot-lines')).toBeVisible();
+  await button(page, 'Zoom out').click();
+  await expect(text(page, '50 m')).toBeVisible();
+  expect(await paintedMark(page)).toEqual({ x: NaN, y: NaN });
+  await tapOn(page, drawn(page, 'first-pins'));
+  await expect(page.getByRole('img', { name: 'Where it was found' })).toBeVisible();
+});
