@@ -126,6 +126,17 @@ test('only an Owner changes roles, removes others or handles invites', async () 
   }
 });
 
+test('photos are read by members, and added or removed by managers', async () => {
+  await farm.owner.api('POST', `${farm.path}/media`, Uint8Array.of(0xff, 0xd8, 0xff));
+  const add = `with added as (
+    insert into media (farm_id, id, content_type, bytes)
+    values ('${farm.id}', gen_random_uuid(), 'image/jpeg', '')
+  ) select 1`;
+  expect(await whoCan(() => 'select 1 from media')).toEqual(MEMBERS);
+  expect(await whoCan(() => add)).toEqual(MANAGERS);
+  expect(await whoCan(() => 'delete from media returning 1')).toEqual(MANAGERS);
+});
+
 test('nobody joins without an invite', async () => {
   const join = `with added as (
     insert into memberships (farm_id, user_id, role)
