@@ -1,5 +1,6 @@
 import { aHarvest } from '../__tests__/support/farm';
 import { button, expect, field, openTab, signIn, test, text } from './support/fixtures';
+import { confirmWith, openFromMore, storedKeys } from './support/team';
 
 test('Acceptance 1: Create a farm', async ({ page, server }) => {
   await signIn(page, server, 'new.grower@example.com');
@@ -56,4 +57,61 @@ test('an invite is accepted as typed, and a wrong one is refused', async ({
   await field(page, 'Invite code').fill(` ${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase());
   await field(page, 'Invite code').press('Enter');
   await expect(page.getByRole('heading', { name: 'North Oaks' })).toBeVisible();
+});
+
+test('settings, name and theme change, leaving what another Manager set', async ({
+  farm,
+  openApp,
+}) => {
+  const page = await openApp(farm);
+  await openFromMore(page, 'Farm settings');
+  await field(page, 'Time zone').fill('Mars/Olympus');
+  await button(page, 'Save').click();
+  await expect(text(page, 'This time zone is not known.')).toBeVisible();
+  await field(page, 'Time zone').fill('Australia/Perth');
+  await field(page, 'Currency').fill('aud');
+  await farm.owner.api('PATCH', farm.path, { name: 'Karri Hill' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Karri Hill' })).toBeVisible();
+  expect((await farm.owner.api('GET', '/farms')).farms).toMatchObject([
+    { name: 'Karri Hill', currency: 'AUD', timeZone: 'Australia/Perth' },
+  ]);
+
+  await openFromMore(page, /^Your name/);
+  await field(page, 'Your name').fill('Grower');
+  await button(page, 'Save').click();
+  await button(page, /^Theme/).click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.getByRole('main').last()).toHaveCSS('background-color', 'rgb(22, 20, 15)');
+  await page.reload();
+  await expect(button(page, /^Theme.*Dark/)).toBeVisible();
+  await expect(button(page, /^Your name.*Grower/)).toBeVisible();
+});
+
+test('a sole Owner deletes their farm by its name, and only then their data', async ({
+  farm,
+  openApp,
+}) => {
+  const page = await openApp(farm);
+  await openFromMore(page, 'Delete my data');
+  await confirmWith(page, 'Delete');
+  await expect(text(page, /You are the only Owner of North Oaks/)).toBeVisible();
+  await confirmWith(page, 'Close');
+
+  await button(page, 'Farm settings').click();
+  await button(page, 'Delete farm').click();
+  await field(page, 'Type the farm’s name').fill('North');
+  await button(page, 'Delete farm').click();
+  await expect(text(page, 'This is not the farm’s name.')).toBeVisible();
+  await field(page, 'Type the farm’s name').fill(farm.name);
+  await button(page, 'Delete farm').click();
+  await expect(text(page, /Start a notebook/)).toBeVisible();
+  await expect(button(page, 'Back')).toBeHidden();
+
+  expect(await storedKeys(page)).toContain(farm.owner.user.id);
+  await button(page, 'Delete my data').click();
+  await confirmWith(page, 'Delete');
+  await expect(field(page, 'Email')).toBeVisible();
+  expect(await storedKeys(page)).not.toContain(farm.owner.user.id);
+  await expect(farm.owner.api('GET', '/farms')).rejects.toMatchObject({ status: 401 });
 });

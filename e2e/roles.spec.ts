@@ -1,5 +1,6 @@
 import { aHarvest } from '../__tests__/support/farm';
 import { button, expect, openTab, test, text } from './support/fixtures';
+import { openFromMore, setRole, storedKeys } from './support/team';
 
 test('Acceptance 9: Worker permissions', async ({ farm, openApp }) => {
   await farm.add('harvests', [aHarvest()], await farm.join('manager'));
@@ -13,4 +14,37 @@ test('Acceptance 9: Worker permissions', async ({ farm, openApp }) => {
   await expect(button(page, 'Edit')).toHaveCount(0);
   await page.goto(`${page.url()}/edit`);
   await expect(text(page, /does not open this screen/)).toBeVisible();
+});
+
+test('promotion brings the old transactions, and demotion takes them off the device', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const date = new Date().toISOString().slice(0, 10);
+  const sale = { date, kind: 'income', category: 'Restaurant', amountCents: 5000 };
+  const [saleId] = await farm.add('transactions', [sale]);
+  const member = await farm.join('worker');
+  const page = await openApp(farm, member);
+  await page.clock.install();
+  async function become(role) {
+    await setRole(farm, member, role);
+    await page.clock.fastForward('00:16');
+  }
+  await page.goto(`${server.url}/accounting/${saleId}/edit`);
+  await expect(text(page, /This is not here/)).toBeVisible();
+  for (const path of ['accounting/new', 'accounting']) {
+    await page.goto(`${server.url}/${path}`);
+    await expect(text(page, /does not open this screen/)).toBeVisible();
+  }
+  await button(page, 'Back').click();
+
+  await become('manager');
+  await openFromMore(page, 'Accounting');
+  await expect(button(page, /Restaurant/)).toBeVisible();
+  expect(await storedKeys(page)).toContain('transactions');
+
+  await become('viewer');
+  await expect(text(page, /does not open this screen/)).toBeVisible();
+  await expect.poll(() => storedKeys(page)).not.toContain('transactions');
 });

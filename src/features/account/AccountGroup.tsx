@@ -1,23 +1,25 @@
-import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { ask, confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
+import { UNSENT_PHOTO } from '@/db/photos';
 import { ApiError } from '@/services/api';
+import { usePresence } from '@/stores/presence';
 import { deleteAccount, signOut } from '@/stores/session';
 import { useWorkspace } from '@/stores/workspace';
 
-import { useDisplayName } from './useDisplayName';
-
-export function AccountGroup() {
+export function AccountGroup({ children }: { children?: ReactNode }) {
   const t = useT();
   const workspace = useWorkspace();
-  const displayName = useDisplayName();
+  const online = usePresence((presence) => presence.online);
 
   async function askToSignOut() {
-    const { waiting, attention } = workspace.notebook.queue.summary();
-    const count = waiting + attention;
+    const { queue, drafts } = workspace.notebook;
+    const { waiting, attention } = queue.summary();
+    const photos = drafts.list().filter((draft) => UNSENT_PHOTO.owns(draft));
+    const count = waiting + attention + photos.length;
     const message = count > 0 ? t('more.unsent', { count }) : t('more.allSent');
     if (await confirm({ title: t('more.signOutTitle'), message, action: t('more.signOut') }))
       await signOut();
@@ -29,7 +31,15 @@ export function AccountGroup() {
     return t('account.soleOwner', { farms: farms.map(({ name }) => name).join(', ') });
   }
 
+  const refuseDeletion = (message: string) =>
+    ask({
+      title: t('account.notDeleted'),
+      message,
+      answers: [{ label: t('common.close'), value: null }],
+    });
+
   async function askToDelete() {
+    if (!online) return refuseDeletion(t('common.needsNetwork'));
     const sure = await confirm({
       title: t('account.deleteDataTitle'),
       message: t('account.deleteDataWarning'),
@@ -37,23 +47,12 @@ export function AccountGroup() {
       destructive: true,
     });
     if (!sure) return;
-    await deleteAccount(workspace).catch((error: unknown) =>
-      ask({
-        title: t('account.notDeleted'),
-        message: refusalText(error),
-        answers: [{ label: t('common.close'), value: null }],
-      }),
-    );
+    await deleteAccount(workspace).catch((error: unknown) => refuseDeletion(refusalText(error)));
   }
 
   return (
     <Group caption={t('account.title')}>
-      <GroupRow
-        icon="user"
-        label={t('account.displayName')}
-        value={displayName}
-        onPress={() => router.push('/profile/edit')}
-      />
+      {children}
       <GroupRow icon="log-out" label={t('more.signOut')} onPress={askToSignOut} />
       <GroupRow icon="trash" danger label={t('account.deleteData')} onPress={askToDelete} />
     </Group>

@@ -6,10 +6,15 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
+import { searchText } from '@/core/searchText';
 import { Allowed } from '@/features/farm-parts';
+import { OfflineNotice } from '@/features/farms';
 import { useFarm } from '@/stores/farm';
 import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
+
+/** Keyboards differ in their capitals, accents and apostrophes. */
+const lettersOf = (name: string) => searchText(name).replace(/[\s'’]/g, '');
 
 export function DeleteFarmScreen() {
   const t = useT();
@@ -20,11 +25,14 @@ export function DeleteFarmScreen() {
   const title = t('account.deleteFarm');
 
   async function remove() {
-    if (form.values.name.trim() !== name) return form.setErrors({ name: t('account.nameDiffers') });
+    if (lettersOf(form.values.name) !== lettersOf(name)) {
+      return form.setErrors({ name: t('account.nameDiffers') });
+    }
     await api('DELETE', `/farms/${id}`);
-    queryClient.setQueryData(farmsQuery(api).queryKey, (farms) =>
-      farms?.filter((farm) => farm.id !== id),
-    );
+    const { queryKey } = farmsQuery(api);
+    // A list asked for earlier would bring the farm back.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, (farms) => farms?.filter((farm) => farm.id !== id));
     void syncNow();
   }
 
@@ -35,6 +43,7 @@ export function DeleteFarmScreen() {
         dock={<Button kind="danger" label={title} onPress={() => run(remove)} />}
       >
         <Page>
+          <OfflineNotice />
           <Notice tone="warning" message={t('account.deleteFarmWarning', { name })} />
           <TextField label={t('account.typeName')} autoCorrect={false} {...form.field('name')} />
           <Notice tone="danger" message={failure} />

@@ -1,25 +1,29 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
+import { Notice } from '@/components/Notice';
 import { useT } from '@/core/i18n';
 import { problemTexts } from '@/core/problemText';
+import { pick, sameIn } from '@/domain/edits';
 import { farmSettings, type Farm } from '@/domain/farm';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { Allowed } from '@/features/farm-parts';
-import { SeasonAndCurrencyFields } from '@/features/farms';
+import { OfflineNotice, SeasonAndCurrencyFields, useEnterFarm } from '@/features/farms';
 import { useFarm } from '@/stores/farm';
-import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 
 export function FarmSettingsScreen() {
   const t = useT();
-  const { api, queryClient } = useWorkspace();
+  const { api } = useWorkspace();
+  const { adopt } = useEnterFarm();
   const { id, role, name, seasonStartMonth, currency, timeZone } = useFarm();
-  const form = useFormValues({ name, seasonStartMonth, currency, timeZone });
+  const [opened] = useState({ name, seasonStartMonth, currency, timeZone });
+  const form = useFormValues(opened);
 
   async function save() {
     const { values, problems } = checkForm(farmSettings, form.values);
@@ -27,20 +31,22 @@ export function FarmSettingsScreen() {
       form.setErrors(problemTexts(t, problems));
       return false;
     }
-    const saved = await api<Farm>('PATCH', `/farms/${id}`, values);
-    queryClient.setQueryData(farmsQuery(api).queryKey, (farms) =>
-      farms?.map((farm) => (farm.id === id ? saved : farm)),
-    );
-    return true;
+    // Only these, or saving would undo what another Manager changed meanwhile.
+    const edited = Object.keys(values).filter((name) => !sameIn([name], values, opened));
+    return adopt(await api<Farm>('PATCH', `/farms/${id}`, pick(values, edited)));
   }
 
   return (
     <Allowed when={manages(role)} title={t('account.farmSettings')}>
       <FormScreen title={t('account.farmSettings')} changed={form.changed} onSave={save}>
+        <OfflineNotice />
         <TextField label={t('farms.name')} {...form.field('name')} />
         <SeasonAndCurrencyFields
           month={form.field('seasonStartMonth')}
           currency={form.field('currency')}
+        />
+        <Notice
+          message={form.values.currency !== opened.currency && t('account.currencyChanged')}
         />
         <TextField
           label={t('account.timeZone')}

@@ -5,6 +5,7 @@ import { useT } from '@/core/i18n';
 import { problemTexts } from '@/core/problemText';
 import { profile, type User } from '@/domain/account';
 import { checkForm } from '@/domain/problems';
+import { OfflineNotice } from '@/features/farms';
 import { rememberUser } from '@/stores/session';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -28,8 +29,11 @@ export function ProfileScreen() {
 
   return (
     <FormScreen title={t('account.title')} changed={form.changed} onSave={save}>
+      <OfflineNotice />
       <TextField
         label={t('account.displayName')}
+        hint={t('account.displayNameHint')}
+        autoComplete="name"
         autoFocus
         submits
         {...form.field('displayName')}

@@ -1,1 +1,2 @@
 export { AccountGroup } from './AccountGroup';
+export { DisplayNameRow } from './DisplayNameRow';

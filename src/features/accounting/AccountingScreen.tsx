@@ -12,15 +12,11 @@ import { useT } from '@/core/i18n';
 import { isWithin } from '@/domain/calendar';
 import { manages } from '@/domain/roles';
 import type { Transaction } from '@/domain/rows';
-import {
-  Allowed,
-  IncompleteNotice,
-  SeasonStepper,
-  useDayLabel,
-  useSeason,
-} from '@/features/farm-parts';
+import { Allowed, IncompleteNotice, SeasonStepper, useDayLabel } from '@/features/farm-parts';
 import { useFarm } from '@/stores/farm';
 import { useFarmStatus, useIsUnsent, useRow, useRows } from '@/stores/rows';
+
+import { useSeasonOfAccounts } from './useSeasonOfAccounts';
 
 const centsOf = (rows: readonly Transaction[], kind: Transaction['kind']) =>
   rows.reduce((sum, row) => sum + (row.kind === kind ? row.amountCents : 0), 0);
@@ -56,7 +52,7 @@ export function AccountingScreen() {
   const { role, currency } = useFarm();
   const loading = useFarmStatus() === 'loading';
   const all = useRows('transactions');
-  const season = useSeason(all.map(({ date }) => ({ day: date })));
+  const season = useSeasonOfAccounts(all);
   const rows = all
     .filter(({ date }) => isWithin(date, season.range))
     .sort((a, b) => b.date.localeCompare(a.date) || b.updatedAt - a.updatedAt);

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { IconButton } from '@/components/Button';
 import { DayField } from '@/components/form/DateFields';
 import { Segments } from '@/components/form/Segments';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -8,9 +7,8 @@ import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { goBack } from '@/core/navigation';
 import { problemTexts, typedNumberText } from '@/core/problemText';
-import { numberToText, parseNumber } from '@/domain/numbers';
+import { parseNumber } from '@/domain/numbers';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, TRANSACTION_KINDS, type Transaction, type Values } from '@/domain/rows';
@@ -37,7 +35,7 @@ function TransactionForm({ title, row, store }: Props) {
     kind: row?.kind ?? 'income',
     date: row?.date ?? today,
     category: row?.category ?? '',
-    amount: row ? numberToText(row.amountCents / 100, decimalMark) : '',
+    amount: row ? (row.amountCents / 100).toFixed(2).replace('.', decimalMark) : '',
     description: row?.description ?? '',
     plotId: row?.plotId ?? null,
     harvestIds: row?.harvestIds ?? [],
@@ -57,22 +55,13 @@ function TransactionForm({ title, row, store }: Props) {
     return false;
   }
 
-  async function remove(id: string) {
-    if (await deleteWithUndo(id, { title: t('accounting.deleteTitle') })) goBack();
-  }
-
   return (
     <Allowed when={manages(role)} title={title}>
       <FormScreen
         title={title}
         changed={form.changed}
         onSave={save}
-        actions={
-          row &&
-          !form.changed && (
-            <IconButton icon="trash" label={t('common.delete')} onPress={() => remove(row.id)} />
-          )
-        }
+        onDelete={row && (() => deleteWithUndo(row.id, { title: t('accounting.deleteTitle') }))}
       >
         <Segments
           label={t('accounting.kind')}
@@ -121,7 +110,7 @@ export function NewTransactionScreen() {
 export function EditTransactionScreen() {
   const t = useT();
   const editing = useEditing('transactions', useLocalSearchParams<{ id: string }>().id);
-  if (!editing) return <Absent title={t('accounting.edit')} />;
+  if (!editing || editing.row.deletedAt !== null) return <Absent title={t('accounting.edit')} />;
   return (
     <TransactionForm
       title={t('accounting.edit')}

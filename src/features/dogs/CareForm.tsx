@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { IconButton } from '@/components/Button';
 import { DayField } from '@/components/form/DateFields';
 import { Segments } from '@/components/form/Segments';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
-import { goBack } from '@/core/navigation';
 import { problemTexts } from '@/core/problemText';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
@@ -46,22 +44,13 @@ function CareForm({ title, dogId, event, store }: Props) {
     return false;
   }
 
-  async function remove(id: string) {
-    if (await deleteWithUndo(id, { title: t('dogs.deleteCareTitle') })) goBack();
-  }
-
   return (
     <Allowed when={manages(role)} title={title}>
       <FormScreen
         title={title}
         changed={form.changed}
         onSave={save}
-        actions={
-          event &&
-          !form.changed && (
-            <IconButton icon="trash" label={t('common.delete')} onPress={() => remove(event.id)} />
-          )
-        }
+        onDelete={event && (() => deleteWithUndo(event.id, { title: t('dogs.deleteCareTitle') }))}
       >
         <Segments
           label={t('dogs.kind')}
@@ -85,7 +74,7 @@ export function NewCareScreen() {
   const t = useT();
   const dog = useRow('dogs', useLocalSearchParams<{ dogId: string }>().dogId);
   const events = useRepository('careEvents');
-  if (!dog) return <Absent title={t('dogs.addCare')} />;
+  if (!dog || dog.deletedAt !== null) return <Absent title={t('dogs.addCare')} />;
   return (
     <CareForm
       title={t('dogs.addCare')}
@@ -98,7 +87,7 @@ export function NewCareScreen() {
 export function EditCareScreen() {
   const t = useT();
   const editing = useEditing('careEvents', useLocalSearchParams<{ id: string }>().id);
-  if (!editing) return <Absent title={t('dogs.editCare')} />;
+  if (!editing || editing.row.deletedAt !== null) return <Absent title={t('dogs.editCare')} />;
   return (
     <CareForm
       title={t('dogs.editCare')}

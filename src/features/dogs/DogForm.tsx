@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { DayField } from '@/components/form/DateFields';
+import { Field } from '@/components/form/Field';
 import { Segments } from '@/components/form/Segments';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
@@ -75,14 +76,16 @@ function DogForm({ title, dog, store }: Props) {
           {...form.field('chipId')}
         />
         {dog && (
-          <Segments
-            label={t('dogs.status')}
-            options={[
-              { value: true, label: t('dogs.active') },
-              { value: false, label: t('dogs.inactive') },
-            ]}
-            {...form.field('active')}
-          />
+          <Field label={t('dogs.status')} hint={t('dogs.inactiveHint')}>
+            <Segments
+              label={t('dogs.status')}
+              options={[
+                { value: true, label: t('dogs.active') },
+                { value: false, label: t('dogs.inactive') },
+              ]}
+              {...form.field('active')}
+            />
+          </Field>
         )}
       </FormScreen>
     </Allowed>
@@ -98,7 +101,7 @@ export function NewDogScreen() {
 export function EditDogScreen() {
   const t = useT();
   const editing = useEditing('dogs', useLocalSearchParams<{ id: string }>().id);
-  if (!editing) return <Absent title={t('dogs.edit')} />;
+  if (!editing || editing.row.deletedAt !== null) return <Absent title={t('dogs.edit')} />;
   return (
     <DogForm title={t('dogs.edit')} dog={editing.row} store={(values) => editing.save(values)} />
   );

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
-import { confirm } from '@/components/Dialog';
+import { ask, confirm } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
 import { Group, GroupRow, Heading } from '@/components/Group';
@@ -30,16 +30,23 @@ function DeleteDogButton({ dog }: { dog: Dog }) {
   const repository = useRepository('dogs');
   const deleteWithUndo = useDeleteWithUndo('dogs');
 
+  async function offerInactive() {
+    const title = t('dogs.cannotDelete', { name: dog.name });
+    if (!dog.active) {
+      const answers = [{ label: t('common.close'), value: null }];
+      return ask({ title, message: t('dogs.keptInactive'), answers });
+    }
+    const message = t('problems.dogHasHarvests');
+    if (await confirm({ title, message, action: t('dogs.setInactive') })) {
+      await repository.update(dog, { active: false }).catch(toastFailure);
+    }
+  }
+
   async function remove() {
-    const title = t('dogs.deleteTitle', { name: dog.name });
-    if (days.some(({ rows }) => rows.some(({ dogId }) => dogId === dog.id))) {
-      const retire = await confirm({
-        title,
-        message: t('problems.dogHasHarvests'),
-        action: t('dogs.setInactive'),
-      });
-      if (retire) await repository.update(dog, { active: false }).catch(toastFailure);
-    } else if (await deleteWithUndo(dog.id, { title })) goBack();
+    if (days.some(({ rows }) => rows.some(({ dogId }) => dogId === dog.id))) await offerInactive();
+    else if (await deleteWithUndo(dog.id, { title: t('dogs.deleteTitle', { name: dog.name }) })) {
+      goBack();
+    }
   }
 
   return <IconButton icon="trash" label={t('common.delete')} onPress={remove} />;

@@ -1,3 +1,4 @@
+import { searchText } from '@/core/searchText';
 import type { Day } from '@/domain/calendar';
 import type { CareEvent } from '@/domain/rows';
 
@@ -17,7 +18,7 @@ export const oldestFirst = (a: CareEvent, b: CareEvent): number =>
 export function dueItems(events: readonly CareEvent[]): DueItem[] {
   const latest = new Map<string, CareEvent>();
   for (const event of [...events].sort(oldestFirst)) {
-    latest.set([event.dogId, event.kind, event.product?.toLowerCase()].join('/'), event);
+    latest.set([event.dogId, event.kind, searchText(event.product ?? '')].join('/'), event);
   }
   return [...latest.values()]
     .filter((event): event is DueItem => event.nextDueDate !== null)

@@ -7,6 +7,7 @@ import { EntryRow } from '@/components/EntryRow';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
+import { AccountGroup } from '@/features/account';
 import { SyncIndicator } from '@/features/sync-status';
 import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
@@ -53,6 +54,8 @@ export function FarmPickerScreen() {
             }}
           />
         ))}
+        {/* Someone without a farm has no More tab. */}
+        {!farms?.length && !isLoading && <AccountGroup />}
       </Page>
     </Screen>
   );

@@ -1,35 +1,52 @@
-import { useState } from 'react';
-
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
-import type { Farm } from '@/domain/farm';
+import { INVITE_LENGTH, tidyInviteCode, type Farm } from '@/domain/farm';
+import { ApiError } from '@/services/api';
 import { useWorkspace } from '@/stores/workspace';
 
+import { OfflineNotice } from './OfflineNotice';
 import { useEnterFarm } from './useEnterFarm';
 
 export function JoinFarmScreen() {
   const t = useT();
   const { api } = useWorkspace();
   const { adopt, openHome } = useEnterFarm();
-  const [code, setCode] = useState('');
+  const form = useFormValues({ code: '' });
+
+  function refuse() {
+    form.setErrors({ code: t('problems.inviteNotValid') });
+    return false;
+  }
+
+  async function join() {
+    const code = tidyInviteCode(form.values.code);
+    // A slip of the thumb should not use up one of the server's few tries.
+    if (code.length !== INVITE_LENGTH) return refuse();
+    return api<Farm>('POST', '/invites/accept', { code }).then(adopt, (error: unknown) => {
+      if (error instanceof ApiError && error.code === 'inviteNotValid') return refuse();
+      throw error;
+    });
+  }
+
   return (
     <FormScreen
       title={t('farms.accept')}
       saveLabel={t('farms.accept')}
-      changed={code !== ''}
-      onSave={async () => adopt(await api<Farm>('POST', '/invites/accept', { code }))}
+      changed={form.changed}
+      onSave={join}
       afterSave={openHome}
     >
+      <OfflineNotice />
       <TextField
         label={t('farms.inviteCode')}
         hint={t('farms.inviteHint')}
-        value={code}
-        onChange={setCode}
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus
         submits
+        {...form.field('code')}
       />
     </FormScreen>
   );

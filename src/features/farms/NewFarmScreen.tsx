@@ -10,6 +10,7 @@ import { checkForm } from '@/domain/problems';
 import { newId } from '@/services/ids';
 import { useWorkspace } from '@/stores/workspace';
 
+import { OfflineNotice } from './OfflineNotice';
 import { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
 import { useEnterFarm } from './useEnterFarm';
 
@@ -43,6 +44,7 @@ export function NewFarmScreen() {
       onSave={create}
       afterSave={openHome}
     >
+      <OfflineNotice />
       <TextField label={t('farms.name')} autoFocus submits {...form.field('name')} />
       <SeasonAndCurrencyFields
         month={form.field('seasonStartMonth')}

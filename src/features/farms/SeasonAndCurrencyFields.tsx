@@ -23,7 +23,12 @@ export function SeasonAndCurrencyFields({ month, currency }: Props) {
   return (
     <>
       <SelectField label={t('farms.seasonStart')} options={months} {...month} />
-      <TextField label={t('farms.currency')} autoCapitalize="characters" {...currency} />
+      <TextField
+        label={t('farms.currency')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...currency}
+      />
     </>
   );
 }

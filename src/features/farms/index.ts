@@ -1,1 +1,3 @@
+export { OfflineNotice } from './OfflineNotice';
 export { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
+export { useEnterFarm } from './useEnterFarm';

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { Button } from '@/components/Button';
-import { ask, confirm } from '@/components/Dialog';
 import { Loading } from '@/components/EmptyState';
 import { Group, GroupRow } from '@/components/Group';
 import { Notice } from '@/components/Notice';
@@ -9,49 +8,27 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
-import type { Member } from '@/domain/farm';
-import { ROLES } from '@/domain/roles';
 import { useFarm } from '@/stores/farm';
 import { usePresence } from '@/stores/presence';
 import { membersQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 
 import { useInvites } from './useInvites';
-import { useTeamRequest } from './useTeamRequest';
+import { useMemberActions } from './useMemberActions';
+import { TEAM_POLL_MS } from './useTeamRequest';
 
 export function MembersScreen() {
   const t = useT();
   const farm = useFarm();
   const online = usePresence((presence) => presence.online);
-  const { data: members, error, isLoading } = useQuery(membersQuery(useWorkspace().api, farm.id));
-  const request = useTeamRequest();
+  const {
+    data: members,
+    error,
+    isLoading,
+  } = useQuery({ ...membersQuery(useWorkspace().api, farm.id), refetchInterval: TEAM_POLL_MS });
+  const { manage, leave } = useMemberActions();
   const invites = useInvites();
   const owns = farm.role === 'owner';
-
-  async function remove(userId: string, title: string, action: string) {
-    if (await confirm({ title, action, message: t('members.entriesStay'), destructive: true }))
-      await request('DELETE', `/members/${userId}`);
-  }
-
-  async function manage({ userId, displayName: name, role }: Member) {
-    const answer = await ask<string>({
-      title: name,
-      message: t('members.rolesExplained'),
-      answers: [
-        ...ROLES.filter((value) => value !== role).map((value) => ({
-          value,
-          label: t('members.makeRole', { role: t(`common.roles.${value}`) }),
-        })),
-        ...(userId === farm.userId
-          ? []
-          : [{ label: t('members.remove'), value: 'remove', kind: 'danger' as const }]),
-        { label: t('common.cancel'), value: '', kind: 'quiet' },
-      ],
-    });
-    if (answer === 'remove')
-      await remove(userId, t('members.removeTitle', { name }), t('members.remove'));
-    else if (answer) await request('PATCH', `/members/${userId}`, { role: answer });
-  }
 
   return (
     <Screen
@@ -85,7 +62,7 @@ export function MembersScreen() {
                     : member.displayName
                 }
                 value={t(`common.roles.${member.role}`)}
-                onPress={owns ? () => manage(member) : undefined}
+                onPress={owns && online ? () => manage(member) : undefined}
               />
             ))}
           </Group>
@@ -103,14 +80,7 @@ export function MembersScreen() {
             ))}
           </Group>
         )}
-        <Button
-          kind="danger"
-          label={t('members.leave')}
-          disabled={!online}
-          onPress={() =>
-            remove(farm.userId, t('members.leaveTitle', { name: farm.name }), t('members.leave'))
-          }
-        />
+        <Button kind="danger" label={t('members.leave')} disabled={!online} onPress={leave} />
       </Page>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 
 import { ask } from '@/components/Dialog';
 import { showToast } from '@/components/Toast';
+import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
@@ -12,7 +13,9 @@ import { ROLES } from '@/domain/roles';
 import { useFarm } from '@/stores/farm';
 import { useWorkspace } from '@/stores/workspace';
 
-import { useTeamRequest } from './useTeamRequest';
+import { TEAM_POLL_MS, useTeamRequest } from './useTeamRequest';
+
+const canShare = () => Platform.OS !== 'web' || 'share' in navigator;
 
 export function useInvites() {
   const t = useT();
@@ -24,23 +27,32 @@ export function useInvites() {
     queryKey: ['invites', farm.id],
     queryFn: () => api<{ invites: Invite[] }>('GET', `/farms/${farm.id}/invites`),
     enabled: farm.role === 'owner',
+    refetchInterval: TEAM_POLL_MS,
+    // Offline, the list can be days old.
+    select: ({ invites }) => invites.filter(({ expiresAt }) => Date.parse(expiresAt) > now()),
   });
 
   async function show({ code, role, expiresAt }: Invite) {
     const date = format.day(dayOf(Date.parse(expiresAt), farm.timeZone));
     const answer = await ask<string>({
       title: code,
-      message: t('members.inviteValid', { role: t(`common.roles.${role}`), date }),
+      message: t(`members.admits.${role}`, { date }),
       answers: [
         { label: t('members.copy'), value: 'copy', kind: 'primary' },
-        ...(Platform.OS === 'web' ? [] : [{ label: t('members.share'), value: 'share' }]),
+        ...(canShare() ? [{ label: t('members.share'), value: 'share' }] : []),
         { label: t('members.revoke'), value: 'revoke', kind: 'danger' },
         { label: t('common.close'), value: 'close', kind: 'quiet' },
       ],
     });
-    if (answer === 'copy' && (await setStringAsync(code))) showToast(t('members.copied'));
-    if (answer === 'share')
-      await Share.share({ message: t('members.inviteText', { farm: farm.name, code }) });
+    if (answer === 'copy') {
+      const copied = await setStringAsync(code).catch(() => false);
+      showToast(t(copied ? 'members.copied' : 'members.notCopied'));
+    }
+    if (answer === 'share') {
+      const message = t('members.inviteText', { farm: farm.name, code });
+      // A browser rejects when its share sheet is dismissed.
+      await Share.share({ message }).catch(() => undefined);
+    }
     if (answer === 'revoke') await request('DELETE', `/invites/${code}`);
   }
 
@@ -57,5 +69,5 @@ export function useInvites() {
     if (invite) await show(invite);
   }
 
-  return { open: farm.role === 'owner' ? (data?.invites ?? []) : [], show, create };
+  return { open: farm.role === 'owner' ? (data ?? []) : [], show, create };
 }

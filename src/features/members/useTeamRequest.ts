@@ -5,6 +5,9 @@ import type { Api } from '@/services/api';
 import { useFarm } from '@/stores/farm';
 import { useWorkspace } from '@/stores/workspace';
 
+/** An Owner often waits on this screen while the person invited types the code. */
+export const TEAM_POLL_MS = 10_000;
+
 /** Sends a change under the farm's path and refreshes what it touches, or says why it failed. */
 export function useTeamRequest() {
   const t = useT();

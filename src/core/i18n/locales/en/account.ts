@@ -1,12 +1,14 @@
 export const account = {
   title: 'Account',
   displayName: 'Your name',
+  displayNameHint: 'The members of your farms see it beside your entries.',
   farmSettings: 'Farm settings',
   timeZone: 'Time zone',
-  timeZoneHint: 'Such as Europe/Madrid.',
+  timeZoneHint: 'Decides which day an entry falls on. Such as Europe/Madrid.',
+  currencyChanged: 'Amounts already entered keep their figures. They are not converted.',
   deleteFarm: 'Delete farm',
   deleteFarmWarning:
-    'This deletes every find, activity, plot, dog and transaction of {{name}}, for all its members. It cannot be undone.',
+    'This deletes every find, activity, plot, dog, photo and transaction of {{name}}, for all its members. It cannot be undone.',
   typeName: 'Type the farm’s name',
   nameDiffers: 'This is not the farm’s name.',
   deleteData: 'Delete my data',

@@ -13,5 +13,8 @@ export const accounting = {
   amount: 'Amount',
   description: 'Description',
   linked: 'Linked harvests',
-  wholeDay: '{{day}}: all finds',
+  showFinds: 'Show the finds of {{day}}',
+  hideFinds: 'Hide the finds of {{day}}',
+  noFinds: 'No finds were logged up to this date.',
+  tooManyFinds: 'One transaction can link at most {{max, number}} finds.',
 } as const;

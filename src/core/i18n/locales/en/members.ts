@@ -4,19 +4,36 @@ export const members = {
   invite: 'Invite',
   inviteAs: 'Invite as',
   openInvites: 'Open invites',
-  inviteValid: 'Admits one {{role}} until {{date}}.',
+  admits: {
+    owner: 'Admits one Owner until {{date}}.',
+    manager: 'Admits one Manager until {{date}}.',
+    worker: 'Admits one Worker until {{date}}.',
+    viewer: 'Admits one Viewer until {{date}}.',
+  },
   inviteText: 'Join {{farm}} in Truffle Notebook with the invite code {{code}}',
   copy: 'Copy code',
   copied: 'Code copied',
+  notCopied: 'The code could not be copied. Read it out instead.',
   share: 'Share',
   revoke: 'Revoke',
   rolesExplained:
-    'Managers edit everything and see the accounts. Workers log finds and activities. Viewers only read.',
-  makeRole: 'Make {{role}}',
+    'Owners manage the team. Managers edit everything and see the accounts. Workers log finds and activities. Viewers only read.',
+  make: {
+    owner: 'Make Owner',
+    manager: 'Make Manager',
+    worker: 'Make Worker',
+    viewer: 'Make Viewer',
+  },
   remove: 'Remove from farm',
   removeTitle: 'Remove {{name}}?',
   leave: 'Leave farm',
   leaveTitle: 'Leave {{name}}?',
-  entriesStay: 'Entries already sent stay with the farm. Coming back takes a new invite.',
+  removeWarning:
+    'Their entries stay with the farm, by “Former member”. Any that their phone has not sent yet will be refused.',
+  leaveWarning: 'Your entries stay with the farm. Coming back takes a new invite.',
+  leaveUnsent_one:
+    '{{count, number}} change has not been sent, and will be refused if you leave now.',
+  leaveUnsent_other:
+    '{{count, number}} changes have not been sent, and will be refused if you leave now.',
   notChanged: 'Nothing was changed',
 } as const;

@@ -3,6 +3,7 @@ export const more = {
   types: 'Custom activity types',
   recentlyDeleted: 'Recently deleted',
   switchFarm: 'Switch farm',
+  display: 'Display',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   signOut: 'Sign out',

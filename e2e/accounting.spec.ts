@@ -1,0 +1,77 @@
+import { aHarvest } from '../__tests__/support/farm';
+import { button, expect, field, test, text } from './support/fixtures';
+import { confirmWith, openFromMore } from './support/team';
+
+test('Acceptance 8: Profitability', async ({ farm, openApp }) => {
+  const page = await openApp(farm);
+  await openFromMore(page, 'Accounting');
+  for (const [kind, amount, category] of [
+    ['Income', '1,200.00', 'Truffle sales'],
+    ['Expense', '300.00', 'Fencing'],
+  ]) {
+    await button(page, 'Add transaction').click();
+    await page.getByRole('radio', { name: kind }).click();
+    await field(page, 'Amount').fill(amount);
+    await field(page, 'Category').fill(category);
+    await button(page, 'Save').click();
+  }
+  await expect(text(page, '€900.00')).toBeVisible();
+});
+
+test('offline in Santiago, a sale keeps its date and cents, is linked, edited and deleted', async ({
+  farm,
+  openApp,
+}) => {
+  const on = (day, weightG) => aHarvest({ occurredAt: Date.parse(`${day}T10:00Z`), weightG });
+  const finds = [on('2026-01-14', 10), on('2026-01-14', 20), on('2026-01-13', 40)];
+  await farm.add('harvests', [...finds, on('2026-01-13', 80), on('2026-01-16', 160)]);
+  const page = await openApp(farm, farm.owner, { timezoneId: 'America/Santiago' });
+  await expect(text(page, /310 g/)).toBeVisible();
+  await page.context().setOffline(true);
+  await openFromMore(page, 'Accounting');
+  await button(page, 'Add transaction').click();
+  await field(page, 'Category').fill('Market');
+  for (const [amount, message] of [
+    ['0', /must be above 0/],
+    ['19.9999', /at most two decimals/],
+    ['10,000,000.01', /at most 10,000,000/],
+  ]) {
+    await field(page, 'Amount').fill(amount);
+    await button(page, 'Save').click();
+    await expect(text(page, message)).toBeVisible();
+  }
+  await field(page, 'Amount').fill('19.99');
+  await page.getByLabel('Date', { exact: true }).fill('2026-01-15');
+
+  const tick = (name) => page.getByRole('checkbox', { name });
+  await button(page, /^Linked harvests/).click();
+  await tick('14 Jan').click();
+  await button(page, 'Show the finds of 13 Jan 2026').click();
+  await tick(/^40 g/).click();
+  await expect(tick('13 Jan')).toHaveAttribute('aria-checked', 'mixed');
+  await expect(tick('16 Jan')).toBeHidden();
+  await button(page, 'Done').click();
+  await expect(text(page, '3 finds · 70 g')).toBeVisible();
+  await button(page, 'Save').click();
+
+  await expect(text(page, '2025/26')).toBeVisible();
+  await button(page, /Market.*15 Jan 2026.*3 finds/).click();
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2026-01-15');
+  await expect(field(page, 'Amount')).toHaveValue('19.99');
+  await field(page, 'Description').fill('Paid in cash');
+  await button(page, 'Save').click();
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => farm.rows('transactions'))
+    .toMatchObject([{ date: '2026-01-15', amountCents: 1999, description: 'Paid in cash' }]);
+  const [{ harvestIds }] = await farm.rows('transactions');
+  expect(harvestIds.sort()).toEqual(finds.map(({ id }) => id).sort());
+
+  await button(page, /Market/).click();
+  await field(page, 'Amount').fill('5');
+  await button(page, 'Delete').click();
+  await confirmWith(page, 'Delete');
+  await expect(text(page, /No income or expenses/)).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, /Market.*€19\.99/)).toBeVisible();
+});

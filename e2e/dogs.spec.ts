@@ -1,0 +1,84 @@
+import { aHarvest } from '../__tests__/support/farm';
+import { addDays, dayOf } from '../src/domain/calendar';
+import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { confirmWith } from './support/team';
+
+const inDays = (farm, days) => addDays(dayOf(Date.now(), farm.timeZone), days);
+
+test('Acceptance 7: Dog care due', async ({ farm, openApp }) => {
+  const page = await openApp(farm);
+  await openTab(page, 'Dogs');
+  await button(page, 'Add dog').click();
+  await field(page, 'Name').fill('Luna');
+  await button(page, 'Save').click();
+  await button(page, /Luna/).click();
+  await button(page, 'Add care').click();
+  await page.getByLabel('Next due date').fill(inDays(farm, 10));
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Home');
+  await expect(button(page, /Luna · Vaccination.*Due in 10 days/)).toBeVisible();
+});
+
+test('overdue care is settled by a later event of its kind and product', async ({
+  farm,
+  openApp,
+}) => {
+  const [dogId] = await farm.add('dogs', [{ name: 'Luna' }]);
+  const given = { dogId, kind: 'treatment', date: inDays(farm, -90) };
+  await farm.add('careEvents', [
+    { ...given, product: 'Wormer', nextDueDate: inDays(farm, -3) },
+    { ...given, product: 'Tick collar', nextDueDate: inDays(farm, 14) },
+    { ...given, product: 'Ear drops', nextDueDate: inDays(farm, 15) },
+  ]);
+  const page = await openApp(farm);
+  const overdue = text(page, 'Overdue by 3 days');
+  await expect(overdue).toHaveCSS('color', 'rgb(139, 46, 46)');
+  await expect(button(page, /Tick collar.*Due in 14 days/)).toBeVisible();
+  await expect(button(page, /Ear drops/)).toBeHidden();
+
+  await page.context().setOffline(true);
+  await overdue.click();
+  await button(page, 'Add care').click();
+  await page.getByRole('radio', { name: 'Treatment' }).click();
+  await field(page, 'Product').fill('wormer');
+  await page.getByLabel('Next due date').fill(inDays(farm, -1));
+  await button(page, 'Save').click();
+  await expect(text(page, /cannot be before the date/)).toBeVisible();
+  await page.getByLabel('Next due date').fill(inDays(farm, 90));
+  await button(page, 'Save').click();
+  await expect(button(page, /Tick collar.*Due in 14 days/)).toBeVisible();
+  await expect(overdue).toBeHidden();
+
+  await button(page, /Today.*wormer/).click();
+  await button(page, 'Delete').click();
+  await confirmWith(page, 'Delete');
+  await expect(overdue).toBeVisible();
+});
+
+test('a dog is edited and deleted, but one with harvests is set inactive', async ({
+  farm,
+  openApp,
+}) => {
+  const [dogId] = await farm.add('dogs', [{ name: 'Luna' }, { name: 'Trufa' }]);
+  await farm.add('harvests', [aHarvest({ dogId })]);
+  const page = await openApp(farm);
+  await openTab(page, 'Dogs');
+  await button(page, /^Trufa/).click();
+  await button(page, 'Edit dog').click();
+  await field(page, 'Breed').fill('Lagotto');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Lagotto')).toBeVisible();
+  await button(page, 'Delete').click();
+  await confirmWith(page, 'Delete');
+  await button(page, /^Luna/).click();
+  await button(page, 'Delete').click();
+  await expect(text(page, /This dog has harvests/)).toBeVisible();
+  await confirmWith(page, 'Set inactive');
+  await expect
+    .poll(() => farm.rows('dogs'))
+    .toMatchObject([
+      { name: 'Luna', active: false, deletedAt: null },
+      { name: 'Trufa', breed: 'Lagotto', deletedAt: expect.any(String) },
+    ]);
+});
