@@ -26,7 +26,7 @@ test('offline in Santiago, a sale keeps its date and cents, is linked, edited an
   const finds = [on('2026-01-14', 10), on('2026-01-14', 20), on('2026-01-13', 40)];
   await farm.add('harvests', [...finds, on('2026-01-13', 80), on('2026-01-16', 160)]);
   const page = await openApp(farm, farm.owner, { timezoneId: 'America/Santiago' });
-  await expect(text(page, /310 g/)).toBeVisible();
+  await expect(button(page, /16 Jan 2026/)).toBeVisible();
   await page.context().setOffline(true);
   await openFromMore(page, 'Accounting');
   await button(page, 'Add transaction').click();

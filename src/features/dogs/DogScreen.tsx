@@ -5,12 +5,10 @@ import { Button, IconButton } from '@/components/Button';
 import { ask, confirm } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
-import { Group, GroupRow, Heading } from '@/components/Group';
-import { Notice } from '@/components/Notice';
+import { Heading } from '@/components/Group';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { toastFailure } from '@/components/Toast';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
@@ -20,9 +18,8 @@ import { useFarm } from '@/stores/farm';
 import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
 
 import { CARE_ICONS, dueItems, oldestFirst } from './care';
+import { DogFacts } from './DogFacts';
 import { DueText } from './DueText';
-import { Portrait } from './Portrait';
-import { useDogPhoto } from './useDogPhoto';
 
 function DeleteDogButton({ dog }: { dog: Dog }) {
   const t = useT();
@@ -54,12 +51,10 @@ function DeleteDogButton({ dog }: { dog: Dog }) {
 
 export function DogScreen() {
   const t = useT();
-  const format = useFormat();
   const dayLabel = useDayLabel();
   const { id } = useLocalSearchParams<{ id: string }>();
   const editable = manages(useFarm().role);
   const dog = useRow('dogs', id);
-  const photo = useDogPhoto(dog);
   const events = useRows('careEvents')
     .filter(({ dogId }) => dogId === id)
     .sort((a, b) => oldestFirst(b, a));
@@ -91,25 +86,7 @@ export function DogScreen() {
       }
     >
       <Page>
-        <View className="items-center">
-          <Portrait
-            name={dog.name}
-            dataUri={photo.uploadFailed ? null : photo.dataUri}
-            size="page"
-          />
-        </View>
-        <Notice message={photo.unsent && t('dogs.photoWaiting')} />
-        <Group>
-          <GroupRow
-            label={t('dogs.status')}
-            value={t(dog.active ? 'dogs.active' : 'dogs.inactive')}
-          />
-          {dog.breed && <GroupRow label={t('dogs.breed')} value={dog.breed} />}
-          {dog.birthDate && (
-            <GroupRow label={t('dogs.birthDate')} value={format.day(dog.birthDate)} />
-          )}
-          {dog.chipId && <GroupRow label={t('dogs.chipId')} value={dog.chipId} />}
-        </Group>
+        <DogFacts dog={dog} />
         <View className="grow gap-2">
           <Heading>{t('dogs.care')}</Heading>
           {events.length === 0 && <EmptyState icon="heart-pulse" message={t('dogs.noCare')} />}
