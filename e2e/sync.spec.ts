@@ -43,8 +43,11 @@ test('a lost conflict is shown once, and its value can be used instead', async (
   await button(page, 'Save').click();
   await button(page, 'Back').click();
 
-  // Clock correction is only as exact as a request is quick, so the edits lie well apart.
-  await page.waitForTimeout(3000);
+  // Clock correction is only as exact as a request is quick, so a minute passes on the phone.
+  await page.evaluate(() => {
+    const realNow = Date.now;
+    Date.now = () => realNow() + 60_000;
+  });
   const other = await openPhone(server, farm, await farm.join('manager'));
   await other.sync();
   await other.write('harvests').update(other.row('harvests', id), { weightG: 50 });
