@@ -41,6 +41,8 @@ async function leave({ expired }: { expired: boolean }, tidy?: (left: Workspace)
 
 /** Opens what the device holds, without asking the server. */
 export async function resumeSession(): Promise<void> {
+  // The root layout mounts again after a crash, and a second workspace would never be closed.
+  if (useSession.getState().status === 'signedIn') return;
   try {
     const [stored] = await Promise.all([keychain.read(), useSettings.persist.rehydrate()]);
     if (stored) await enter(JSON.parse(stored) as Session);
