@@ -86,6 +86,21 @@ test('5,000 pins are a few paths, and their plot opens by its name', async ({ fa
   await expect(page.getByRole('heading', { name: 'Plot A' })).toBeVisible();
 });
 
+test('a touch opens a plot without also clicking on its screen', async ({ farm, openApp }) => {
+  await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
+  const page = await openApp(farm, farm.owner, { hasTouch: true, isMobile: true });
+  await openTab(page, 'Map');
+  const { x, y } = await centreOf(drawn(page, 'plot-lines'));
+  const clicks = await page.evaluateHandle(() => {
+    const seen = [];
+    window.addEventListener('click', ({ type }) => seen.push(type), true);
+    return seen;
+  });
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByRole('heading', { name: 'Plot A' })).toBeVisible();
+  expect(await clicks.jsonValue()).toEqual([]);
+});
+
 for (const role of ['worker', 'viewer']) {
   test(`a ${role} only looks at plots and hoses`, async ({ farm, openApp, server }) => {
     const [plotId] = await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);

@@ -15,7 +15,7 @@ import { toPlace, zoomed, type Camera, type Frame, type Size } from './projectio
 import { ScaleBar } from './ScaleBar';
 import { useCamera, type Outlook } from './useCamera';
 import { OVERSCAN, useMapGestures } from './useMapGestures';
-import { useWheelZoom } from './useWheelZoom';
+import { useBrowserInput } from './useBrowserInput';
 
 const CENTRE = { x: 0, y: 0 };
 const ME = { width: 24, height: 24 };
@@ -56,13 +56,13 @@ function Viewport({ onTap, draw, overlay, note, size, ...outlook }: Props & { si
       onTap(toPlace({ ...seen, ...size }, point), frame);
     },
   );
-  const wheelTarget = useWheelZoom(live, settle);
+  const inputTarget = useBrowserInput(live, settle);
   const zoomBy = (factor: number) => moveTo(zoomed(camera, factor, CENTRE));
   const problem = following && position.problem;
 
   return (
     <LiveCamera value={live}>
-      <View ref={wheelTarget} className="flex-1">
+      <View ref={inputTarget} className="flex-1">
         <GestureDetector gesture={gesture}>
           <View role="group" aria-label={t('map.canvas')} collapsable={false} className="flex-1">
             <MovingLayer drawn={camera}>

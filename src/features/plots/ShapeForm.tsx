@@ -27,17 +27,8 @@ export function ShapeForm({ shape, children, ...form }: Props) {
   }
   return (
     <FormScreen {...form}>
+      {children}
       <View className="gap-2">
-        <StillMap
-          label={t(`plots.shapes.${kind}`)}
-          fit={kind === 'plot' ? points : [...points, ...shape.around]}
-          draw={(frame) => (
-            <>
-              {shape.surroundings(frame)}
-              <Lines frame={frame} kind={kind} lines={[points]} />
-            </>
-          )}
-        />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="strong">
             {t('plots.points', { count: points.length, measure: shape.measure(points) })}
@@ -49,8 +40,17 @@ export function ShapeForm({ shape, children, ...form }: Props) {
             onPress={() => setDrawing(true)}
           />
         </View>
+        <StillMap
+          label={t(`plots.shapes.${kind}`)}
+          fit={kind === 'plot' ? points : [...points, ...shape.around]}
+          draw={(frame) => (
+            <>
+              {shape.surroundings(frame)}
+              <Lines frame={frame} kind={kind} lines={[points]} />
+            </>
+          )}
+        />
       </View>
-      {children}
     </FormScreen>
   );
 }

@@ -4,11 +4,10 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Camera } from './projection';
 
-/** Gives a ref for the view that the wheel should zoom. */
-export type UseWheelZoom = (
+/** Gives a ref for the map's view, to handle what only a browser sends it. */
+export type UseBrowserInput = (
   live: SharedValue<Camera>,
   onMove: (camera: Camera) => void,
 ) => Ref<View>;
 
-/** Phones have no wheel. */
-export const useWheelZoom: UseWheelZoom = () => null;
+export const useBrowserInput: UseBrowserInput = () => null;

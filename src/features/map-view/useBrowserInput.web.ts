@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { clamp, zoomed } from './projection';
-import type { UseWheelZoom } from './useWheelZoom';
+import type { UseBrowserInput } from './useBrowserInput';
 
 const PIXELS_TO_DOUBLE = 200;
 const PIXELS_A_LINE = 33;
@@ -10,7 +10,10 @@ const PIXELS_A_LINE = 33;
 const PINCH_GAIN = 3;
 const SETTLE_MS = 120;
 
-export const useWheelZoom: UseWheelZoom = (live, onMove) => {
+/** A browser follows a touch with a click, which would land on the screen that the tap opened. */
+const withholdClick = (event: TouchEvent) => event.cancelable && event.preventDefault();
+
+export const useBrowserInput: UseBrowserInput = (live, onMove) => {
   const view = useRef<View & HTMLElement>(null);
   const settle = useEffectEvent(() => onMove(live.get()));
 
@@ -29,9 +32,11 @@ export const useWheelZoom: UseWheelZoom = (live, onMove) => {
       timer = setTimeout(() => settle(), SETTLE_MS);
     };
     element.addEventListener('wheel', zoom, { passive: false });
+    element.addEventListener('touchend', withholdClick);
     return () => {
       clearTimeout(timer);
       element.removeEventListener('wheel', zoom);
+      element.removeEventListener('touchend', withholdClick);
     };
   }, [live]);
 
