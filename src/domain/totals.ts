@@ -35,6 +35,7 @@ export const harvestTotal = (days: readonly { rows: readonly Harvest[] }[]): Har
  */
 export function rainOfDay(activities: readonly Activity[]): number {
   const readings = activities.filter(({ typeId }) => typeId === RAINFALL.id);
+  if (readings.length === 0) return 0;
   const plots = new Set(readings.map(({ plotId }) => plotId)).size;
-  return readings.reduce((sum, { values }) => sum + Number(values.mm), 0) / Math.max(plots, 1);
+  return readings.reduce((sum, { values }) => sum + Number(values.mm), 0) / plots;
 }

@@ -95,7 +95,13 @@ export function NotebookScreen() {
           <IconButton
             icon={searching ? 'x' : 'search'}
             label={t(searching ? 'notebook.closeSearch' : 'common.search')}
-            onPress={() => show({ ...search(''), searching: !searching, calendarDay: null })}
+            onPress={() =>
+              show(
+                searching
+                  ? { ...search(''), searching: false }
+                  : { searching: true, calendarDay: null },
+              )
+            }
           />
           <IconButton
             icon={calendarDay ? 'notebook-text' : 'calendar-days'}
