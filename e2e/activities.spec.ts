@@ -194,8 +194,11 @@ test('a treatment offers earlier values, and keeps its notes through a change of
   await button(page, 'Azufre mojable').click();
   await button(page, 'kg/ha').click();
   await field(page, 'Dose').fill('1.250');
+  await button(page, 'Today').click();
+  await field(page, 'Notes').click();
   await button(page, 'Save').click();
   await expect(text(page, /Type 1250 or 1,25\./)).toBeInViewport();
+  await expect(field(page, 'Dose')).toBeFocused();
   await field(page, 'Dose').fill('1,25');
   await button(page, 'Save').click();
   await expect(button(page, /Treatment.*Azufre mojable 1,25 kg\/ha Windy/)).toBeInViewport();
@@ -232,4 +235,19 @@ test('a half-filled form survives a restart, and saves one entry for each plot',
   await button(page, '+ Activity').click();
   await button(page, 'Planting').waitFor();
   await expect(button(page, /Unfinished/)).toHaveCount(0);
+});
+
+test('two tabs on one unfinished form save two entries', async ({ farm, openApp }) => {
+  const page = await openApp(farm);
+  await startEntry(page, 'Rainfall');
+  await field(page, 'Rain').fill('10');
+  const second = await page.context().newPage();
+  await second.goto(page.url());
+  await expect(field(second, 'Rain')).toHaveValue('10');
+  await field(second, 'Rain').fill('20');
+
+  await button(page, 'Save').click();
+  await expectLog(page);
+  await button(second, 'Save').click();
+  await expect(text(second, '2 entries · 30 mm')).toBeVisible();
 });

@@ -1,27 +1,32 @@
 import { TextField } from '@/components/form/TextField';
-import type { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
 import { PlotField } from '@/features/farm-parts';
 
-import { inputName, type ActivityFormValues } from './formValues';
+import { inputName } from './formValues';
 import { PlotsField } from './PlotsField';
 import type { TypeInfo } from './useActivityTypes';
+import type { ActivityForm, Fault } from './useCheckedForm';
 import { ValueField } from './ValueField';
 import { WhenField } from './WhenField';
 
 interface Props {
   type: TypeInfo;
-  form: ReturnType<typeof useFormValues<ActivityFormValues>>;
+  form: ActivityForm;
+  fault: Fault | null;
   isNew: boolean;
 }
 
-export function ActivityFields({ type, form, isNew }: Props) {
+export function ActivityFields({ type, form, fault, isNew }: Props) {
   const t = useT();
   const fields = type.fields.filter(
     ({ key, retired }) => !retired || inputName(key) in form.values,
   );
   const eitherOr = type.anyOf?.keys ?? [];
   const textOf = (key: string) => form.values[inputName(key)] ?? '';
+
+  // An input at fault is mounted anew with the focus, which scrolls it into view.
+  const keyOf = (input: string) => (input === fault?.input ? `${input} ${fault.attempt}` : input);
+  const focused = fault?.input ?? (isNew && fields[0] && inputName(fields[0].key));
 
   function changeValue(key: string, text: string) {
     form.change({ [inputName(key)]: text });
@@ -33,14 +38,14 @@ export function ActivityFields({ type, form, isNew }: Props) {
 
   return (
     <>
-      {fields.map((field, index) => (
+      {fields.map((field) => (
         <ValueField
-          key={field.key}
+          key={keyOf(inputName(field.key))}
           typeId={type.id}
           field={field}
           label={field.label}
           optional={!field.required && !eitherOr.includes(field.key)}
-          autoFocus={isNew && index === 0}
+          autoFocus={focused === inputName(field.key)}
           value={textOf(field.key)}
           error={form.errors[inputName(field.key)]}
           onChange={(text) => changeValue(field.key, text)}
@@ -55,7 +60,14 @@ export function ActivityFields({ type, form, isNew }: Props) {
         />
       )}
       <WhenField {...form.field('occurredAt')} />
-      <TextField label={t('common.notes')} optional multiline {...form.field('notes')} />
+      <TextField
+        key={keyOf('notes')}
+        autoFocus={focused === 'notes'}
+        label={t('common.notes')}
+        optional
+        multiline
+        {...form.field('notes')}
+      />
     </>
   );
 }

@@ -11,11 +11,11 @@ import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 
 import { ActivityFields } from './ActivityFields';
-import { inputsOf, readForm, type ActivityFormValues } from './formValues';
+import { inputsOf, type ActivityFormValues } from './formValues';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
+import { useCheckedForm } from './useCheckedForm';
 
 function EditActivityForm({ type, editing }: { type: TypeInfo; editing: Editing<'activities'> }) {
-  const t = useT();
   const format = useFormat();
   const { row } = editing;
   const form = useFormValues<ActivityFormValues>(() => ({
@@ -24,18 +24,18 @@ function EditActivityForm({ type, editing }: { type: TypeInfo; editing: Editing<
     plotIds: row.plotId ? [row.plotId] : [],
     notes: row.notes ?? '',
   }));
+  const { check, fault } = useCheckedForm(type, form);
 
   async function save() {
-    const { values, errors, valid } = readForm(type, form.values, t, format);
-    form.setErrors(errors);
-    if (!valid) return false;
+    const values = check();
+    if (!values) return false;
     const { plotIds, occurredAt, notes } = form.values;
     return editing.save({ values, occurredAt, notes, plotId: plotIds[0] ?? null });
   }
 
   return (
     <FormScreen title={type.name} changed={form.changed} onSave={save}>
-      <ActivityFields type={type} form={form} isNew={false} />
+      <ActivityFields type={type} form={form} fault={fault} isNew={false} />
     </FormScreen>
   );
 }

@@ -20,9 +20,10 @@ import { useRepository, useRow } from '@/stores/rows';
 import { ActivityFields } from './ActivityFields';
 import { ChangeTypeButton } from './ChangeTypeButton';
 import { ChooseTypeScreen } from './ChooseTypeScreen';
-import { inputsOf, readForm, stillOffered } from './formValues';
+import { inputsOf, stillOffered } from './formValues';
 import { useActivityDraft } from './useActivityDraft';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
+import { useCheckedForm } from './useCheckedForm';
 
 interface Props {
   type: TypeInfo;
@@ -46,12 +47,12 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
     notes: source?.notes ?? '',
   }));
   const { form } = draft;
+  const { check, fault } = useCheckedForm(type, form);
   const { plotIds, occurredAt, notes } = form.values;
 
   async function save() {
-    const { values, errors, valid } = readForm(type, form.values, t, format);
-    form.setErrors(errors);
-    if (!valid) return false;
+    const values = check();
+    if (!values) return false;
     const entries = (plotIds.length > 0 ? plotIds : [null]).map((plotId, index) => ({
       id: index === 0 ? draft.id : newId(),
       typeId: type.id,
@@ -61,6 +62,7 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
       notes,
     }));
     await repository.create(...entries);
+    draft.discard().catch(() => undefined);
     savedIds.current = entries.map(({ id }) => id);
     showToast(t('activities.saved', { count: entries.length }));
     return true;
@@ -96,7 +98,7 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
           />
         </View>
       )}
-      <ActivityFields type={type} form={form} isNew />
+      <ActivityFields type={type} form={form} fault={fault} isNew />
     </FormScreen>
   );
 }

@@ -53,7 +53,7 @@ export function readForm(type: FieldSet, form: ActivityFormValues, t: Translate,
       : problemText(t, code);
   }
   if (form.notes.trim().length > LIMITS.notes) errors.notes = problemText(t, 'tooLong');
-  return { values, errors, valid: Object.keys(errors).length === 0 };
+  return { values, errors };
 }
 
 /** The values that a new entry may take over: none of a field or option since removed. */

@@ -19,16 +19,19 @@ export function useActivityDraft(
       .read()
       .find(({ value }) => value.typeId === typeId && (!sourceId || value.sourceId === sourceId)),
   );
-  const [id] = useState(() => draft?.key ?? newId());
+  // Not the draft's id: another tab may have that form open, and one save would replace the other.
+  const [id] = useState(newId);
+
   const form = useFormValues(() => draft?.value.form ?? fresh());
   const resumed = draft !== undefined;
   const changed = form.changed || resumed;
 
   const keep = useEffectEvent((typed: { typeId: string; form: ActivityFormValues }) => {
+    const kept = changed ? shelf.put(id, { ...typed, sourceId }) : shelf.remove(id);
     // A full device is reported by the save, which the user waits for.
-    (changed ? shelf.put(id, { ...typed, sourceId }) : shelf.remove(id)).catch(() => undefined);
+    kept.then(() => draft && shelf.remove(draft.key)).catch(() => undefined);
   });
   useEffect(() => keep({ typeId, form: form.values }), [typeId, form.values]);
 
-  return { id, form, resumed, changed, discard: () => shelf.remove(id) };
+  return { id, form, resumed, changed, discard: () => shelf.remove(id, draft?.key ?? id) };
 }
