@@ -29,6 +29,8 @@ export function useRevealSaved(
     const frame = requestAnimationFrame(() => {
       revealed.current = justSaved;
       if (items[0]?.kind === 'heading' && index === 0) list.current?.scrollToTop();
+      // Only the very end has the padding that keeps the last row clear of the toast.
+      else if (found === items.length - 1) list.current?.scrollToEnd({ animated: false });
       else void list.current?.scrollToIndex({ index });
       if (justSaved.cleared) showToast(t('notebook.savedAndCleared'));
     });
