@@ -29,16 +29,20 @@ test('Acceptance 5: Season label', async ({ farm, openApp }) => {
   await expect(page.getByRole('img', { name: 'No plot, 0.35 kg' })).toBeVisible();
 });
 
-test('signing out first says how many changes are unsent', async ({ farm, openApp }) => {
+test('signing out first says how many changes are unsent', async ({ farm, openApp, server }) => {
   const page = await openApp(farm);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
+  await button(page, '+ Harvest').click();
+  await button(page, 'Weigh later').click();
+  await expect(text(page, /^Bag /)).toBeVisible();
+  await page.goto(server.url);
   await openTab(page, 'Dogs');
   await button(page, 'Add dog').click();
   await field(page, 'Name').fill('Luna');
   await button(page, 'Save').click();
   await openFromMore(page, 'Sign out');
-  await expect(text(page, /^1 change has not been sent/)).toBeVisible();
+  await expect(text(page, /^1 change has not been sent[^]*1 bag to weigh/)).toBeVisible();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(field(page, 'Email')).toBeVisible();
 });

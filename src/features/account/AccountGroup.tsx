@@ -20,7 +20,12 @@ export function AccountGroup({ children }: { children?: ReactNode }) {
     const { waiting, attention } = queue.summary();
     const photos = drafts.list().filter((draft) => UNSENT_PHOTO.owns(draft));
     const count = waiting + attention + photos.length;
-    const message = count > 0 ? t('more.unsent', { count }) : t('more.allSent');
+    const bags = drafts.list().filter(({ kind }) => kind === 'bag').length;
+    const warnings = [
+      ...(count > 0 ? [t('more.unsent', { count })] : []),
+      ...(bags > 0 ? [t('more.unweighed', { count: bags })] : []),
+    ];
+    const message = warnings.join('\n\n') || t('more.allSent');
     if (await confirm({ title: t('more.signOutTitle'), message, action: t('more.signOut') }))
       await signOut();
   }
