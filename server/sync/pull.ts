@@ -34,9 +34,16 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
     const unchanged = from >= to || !head.rowCounts[table];
     changes[table] = unchanged ? {} : await selectColumns(access, table, { from, to });
   }
+  // Never the last page: read after the others, it holds any row that moved out of them meanwhile.
+  const later: string[] = [];
+  for (let start = to + PAGE_VERSIONS; start + PAGE_VERSIONS < head.version;) {
+    later.push(writeCursor(head, start, role));
+    start += PAGE_VERSIONS;
+  }
   return {
     cursor: writeCursor(head, to, role),
     more: to < head.version,
+    later,
     ...(reset && { reset }),
     role,
     now: new Date().toISOString(),

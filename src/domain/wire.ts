@@ -38,6 +38,8 @@ export const MAX_RECEIPTS = 10;
 export interface PullPage {
   cursor: string;
   more: boolean;
+  /** Where the pages after the next one start, so that they can be asked for at once. */
+  later: string[];
   reset?: 'role' | 'restore';
   role: Role;
   now: string;

@@ -2,9 +2,7 @@ import type { Notebook } from '@/db/notebook';
 import type { PendingChange } from '@/db/queue';
 import { LIMITS } from '@/domain/limits';
 
-const SIDE_BY_SIDE = 3;
-/** On a slower line, requests side by side would time out where one at a time gets through. */
-const QUICK_REPLY_MS = 2000;
+import { QUICK_REPLY_MS, SIDE_BY_SIDE } from './link';
 
 /**
  * Sends changes in order, a batch at a time. On a quick line, batches of nothing but new entries

@@ -2,6 +2,10 @@ import type { Notebook } from '@/db/notebook';
 import type { PendingChange } from '@/db/queue';
 import type { Api } from '@/services/api';
 
+export const SIDE_BY_SIDE = 3;
+/** On a slower line, requests side by side would time out where one at a time gets through. */
+export const QUICK_REPLY_MS = 2000;
+
 /** One farm's line to the server. */
 export interface Link {
   notebook: Notebook;

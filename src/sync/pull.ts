@@ -4,17 +4,10 @@ import { unpackRows } from '@/domain/columns';
 import { canRead } from '@/domain/roles';
 import { TABLES } from '@/domain/rows';
 import type { PullPage } from '@/domain/wire';
-import { ApiError } from '@/services/api';
 
-import { answered, type Link } from './link';
+import { answered, QUICK_REPLY_MS, type Link } from './link';
+import { createPager, fetchPage } from './pages';
 import { lostByServer } from './recovery';
-
-async function fetchPage({ api, farmId, receipts }: Link, since: string): Promise<PullPage> {
-  const query = `format=columns&since=${since}&receipt=${receipts.join()}`;
-  const page = await api<PullPage | null>('GET', `/farms/${farmId}/changes?${query}`);
-  if (typeof page?.cursor !== 'string') throw new ApiError(0, 'unreachable');
-  return page;
-}
 
 const rowsOf = (page: PullPage): TableRows =>
   TABLES.flatMap((table): TableRows => {
@@ -58,16 +51,17 @@ async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
 export async function pullChanges(link: Link): Promise<boolean> {
   const cache = link.notebook.cache(link.farmId);
   let index = await cache.index();
+  const askedAt = link.notebook.device.now();
   let page = await fetchPage(link, index.manifest?.cursor ?? '');
+  const pageAfter = createPager(link, link.notebook.device.now() - askedAt < QUICK_REPLY_MS);
   for (;;) {
     if (page.reset === 'restore' || (!index.manifest && index.names.length > 0)) {
       await rebuild(link, index, page);
       return true;
     }
     if (page.cursor === index.manifest?.cursor && index.manifest.complete) return false;
-    // The next page travels while this one is stored.
-    const next = page.more ? fetchPage(link, page.cursor) : null;
-    next?.catch(() => undefined);
+    // The next pages travel while this one is stored.
+    const next = pageAfter(page);
     if (next) await nextTurn();
     if (!canRead(page.role, 'transactions')) index = await cache.dropTable(index, 'transactions');
     index = await store(link, index, rowsOf(page), page);
