@@ -17,7 +17,7 @@ import {
 import { BUILT_IN_ID_PREFIX } from '@/domain/builtInTypes';
 
 import { instant } from './accountSchema';
-import { farmId } from './farmSchema';
+import { farmId, uncheckedFarmId } from './farmSchema';
 
 const syncColumns = () => ({
   farmId: farmId(),
@@ -106,6 +106,7 @@ export const activities = pgTable(
   'activities',
   {
     ...syncColumns(),
+    farmId: uncheckedFarmId(),
     typeId: uuid('type_id').notNull(),
     /** Built-in types have no row, so the foreign key needs a column without them. */
     customTypeId: uuid('custom_type_id').generatedAlwaysAs(
@@ -127,6 +128,7 @@ export const harvests = pgTable(
   'harvests',
   {
     ...syncColumns(),
+    farmId: uncheckedFarmId(),
     occurredAt: instant('occurred_at').notNull(),
     weightG: integer('weight_g').notNull(),
     grade: text('grade').notNull(),

@@ -115,6 +115,19 @@ end $$;
 create trigger membership_changed after update or delete on memberships
   for each row execute function after_membership_change();
 --> statement-breakpoint
+-- These tables have no foreign key to their farm. They go first, as they name its plots and dogs.
+create function before_farm_delete() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from harvests where farm_id = old.id and version > 0;
+  delete from activities where farm_id = old.id and version > 0;
+  delete from applied_changes where farm_id = old.id;
+  return old;
+end $$;
+--> statement-breakpoint
+create trigger farm_deleted before delete on farms
+  for each row execute function before_farm_delete();
+--> statement-breakpoint
 revoke execute on function farms_as, lock_farm, create_farm, accept_invite, revive from public;
 --> statement-breakpoint
 grant execute on function farms_as, lock_farm, create_farm, accept_invite, revive to truffle_member;

@@ -9,7 +9,8 @@ import { readFarm, writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { readBody, validated } from '../http/input';
 import { pull } from '../sync/pull';
-import { push, pushBody } from '../sync/push';
+import { push } from '../sync/push';
+import { pushBody } from '../sync/pushBody';
 
 const pullQuery = v.object({
   since: v.optional(v.string(), ''),

@@ -5,37 +5,35 @@ import { PROBLEMS } from '@/domain/problems';
 import { canChange, canCreate } from '@/domain/roles';
 import { SCHEMAS, type AnyRow } from '@/domain/rows';
 import { instant, orNull } from '@/domain/values';
-import { toWire, type Change } from '@/domain/wire';
+import { toWire } from '@/domain/wire';
 
 import type { RememberedOutcome } from '../database/farmSchema';
 import { validated } from '../http/input';
 import { Refusal } from '../http/refusal';
 import { mergeDelete, mergeUpdate, withWrites, type Edit, type Merged } from './merge';
-import { checkReferences, keepEveryField, measurements, protectUsed, referencesOf } from './rules';
+import type { Request } from './pushBody';
+import { checkReferences, keepEveryField, measurements, protectUsed } from './rules';
 import type { ServerRow } from './tables';
 import type { WorkingSet } from './workingSet';
-
-type Request = Pick<Change, 'table' | 'op' | 'payload'>;
 
 const deletion = v.object({ deletedAt: orNull(instant) });
 const isEmpty = (fields: Fields) => Object.keys(fields).length === 0;
 
 async function store(set: WorkingSet, { table }: Request, row: AnyRow & Pick<ServerRow, 'stamps'>) {
-  await set.load(referencesOf(row));
-  checkReferences(set, table, row);
+  await checkReferences(set, table, row);
   set.put(table, Object.assign(row, measurements(table, row)));
 }
 
-function newRow(set: WorkingSet, { table, payload }: Request, { at, writer }: Edit) {
-  return {
-    ...validated(SCHEMAS[table], payload),
+function newRow(set: WorkingSet, { table, payload, asRow }: Request, { at, writer }: Edit) {
+  // Assigned, as a spread followed by more keys is many times slower.
+  return Object.assign(asRow ?? validated(SCHEMAS[table], payload), {
     // A row recovered after a restore may be one that was already deleted.
-    ...validated(deletion, payload),
+    deletedAt: validated(deletion, payload).deletedAt,
     id: payload.id,
     createdBy: set.access.userId,
     updatedAt: at,
     stamps: { created: [at, writer, at] } as ServerRow['stamps'],
-  };
+  });
 }
 
 async function merge(set: WorkingSet, request: Request, row: ServerRow, edit: Edit) {

@@ -1,19 +1,7 @@
 import { sql } from 'drizzle-orm';
-import * as v from 'valibot';
 
-import { LIMITS } from '@/domain/limits';
-import { problemOf } from '@/domain/problems';
 import { canRead } from '@/domain/roles';
-import { TABLES } from '@/domain/rows';
-import { instant, uuid } from '@/domain/values';
-import {
-  fromWire,
-  MAX_RECEIPTS,
-  OPS,
-  readInstant,
-  type ChangeResult,
-  type PushReply,
-} from '@/domain/wire';
+import type { ChangeResult, PushReply } from '@/domain/wire';
 
 import { rowsOf } from '../database/database';
 import { appliedChanges, type RememberedOutcome } from '../database/farmSchema';
@@ -21,32 +9,10 @@ import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { applyChange } from './apply';
 import { latestCommit, wasRestored, writeCursor } from './history';
+import type { PushBody } from './pushBody';
+import { referencesOf } from './rules';
 import { lookUp } from './tables';
 import { WorkingSet } from './workingSet';
-
-const wireInstant = v.pipe(v.unknown(), v.transform(readInstant), instant);
-const fields = v.custom<object>((value) => typeof value === 'object' && value !== null);
-
-export const pushBody = v.object({
-  sentAt: v.optional(wireInstant),
-  deviceId: v.optional(uuid),
-  /** The device's cursor and receipts, so that it recovers from a restore before it writes. */
-  seen: v.optional(v.pipe(v.array(v.string()), v.maxLength(MAX_RECEIPTS, 'tooMany')), []),
-  changes: v.pipe(
-    v.custom<unknown[]>(Array.isArray),
-    v.maxLength(LIMITS.batch, 'tooMany'),
-    v.array(v.looseObject({ id: uuid })),
-  ),
-});
-
-// Checked one by one, so that a malformed change does not fail its batch.
-const changeShape = v.object({
-  table: v.picklist(TABLES),
-  op: v.picklist(OPS),
-  payload: v.pipe(fields, v.transform(fromWire), v.looseObject({ id: uuid })),
-  base: v.pipe(v.nullish(fields, {}), v.transform(fromWire)),
-  updatedAt: v.optional(wireInstant),
-});
 
 type Outcomes = Map<string, RememberedOutcome | null>;
 
@@ -85,7 +51,7 @@ function resultOf(
 
 export async function push(
   access: FarmAccess,
-  { sentAt, deviceId, seen, changes }: v.InferOutput<typeof pushBody>,
+  { sentAt, deviceId, seen, changes }: PushBody,
   receivedAt: number,
 ): Promise<PushReply> {
   const head = await latestCommit(access);
@@ -93,30 +59,29 @@ export async function push(
 
   const ids = changes.map(({ id }) => id);
   const known = await recall(access, ids);
-  const parsed = changes
-    .filter(({ id }) => !known.has(id))
-    .map((change) => ({ id: change.id, ...v.safeParse(changeShape, change) }));
+  const fresh = changes.filter(({ id }) => !known.has(id));
 
   const set = new WorkingSet(access, head);
   await set.load(
-    parsed.flatMap(({ success, output }) =>
-      success ? [[output.table, output.payload.id] as const] : [],
+    fresh.flatMap(({ request }) =>
+      request instanceof Refusal
+        ? []
+        : [[request.table, request.payload.id] as const, ...referencesOf(request.asRow ?? {})],
     ),
   );
 
   const clockError = receivedAt - (sentAt ?? receivedAt);
   const writer = { writer: deviceId ?? access.userId, ordered: deviceId !== undefined };
   const outcomes: Outcomes = new Map();
-  for (const change of parsed) {
-    if (outcomes.has(change.id)) continue;
-    if (!change.success) {
-      outcomes.set(change.id, refused(new Refusal(422, problemOf(change.issues[0]))));
+  for (const { id, request } of fresh) {
+    if (outcomes.has(id)) continue;
+    if (request instanceof Refusal) {
+      outcomes.set(id, refused(request));
       continue;
     }
-    const { base, updatedAt = Infinity } = change.output;
+    const { base, updatedAt = Infinity } = request;
     const at = Math.max(0, Math.min(updatedAt + clockError, receivedAt));
-    const edit = { ...writer, at, base };
-    outcomes.set(change.id, await applyChange(set, change.output, edit).catch(refused));
+    outcomes.set(id, await applyChange(set, request, { ...writer, at, base }).catch(refused));
   }
 
   const commit = await set.commit();

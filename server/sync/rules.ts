@@ -42,8 +42,9 @@ export function referencesOf(fields: Fields): [Table, string][] {
   return found;
 }
 
-export function checkReferences(set: WorkingSet, table: Table, row: AnyRow): void {
+export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow) {
   const references = referencesOf(row);
+  await set.load(references);
   if (references.some((reference) => !set.get(...reference))) {
     throw new Refusal(409, 'missingReference');
   }

@@ -48,7 +48,7 @@ export class WorkingSet {
     const { rowCounts } = this.counters;
     const ordinal = existing?.ordinal ?? rowCounts[table] ?? 0;
     if (!existing) rowCounts[table] = ordinal + 1;
-    this.rows.set(key, { ...row, ordinal, version: ++this.counters.version });
+    this.rows.set(key, Object.assign(row, { ordinal, version: ++this.counters.version }));
     if (!this.unwritten.has(key)) this.unwritten.set(key, { table, isNew: !existing });
   }
 

@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+
+import type { Fields } from '@/domain/edits';
+import { LIMITS } from '@/domain/limits';
+import { problemOf } from '@/domain/problems';
+import { SCHEMAS, TABLES } from '@/domain/rows';
+import { instant, uuid } from '@/domain/values';
+import { fromWire, MAX_RECEIPTS, OPS, readInstant } from '@/domain/wire';
+
+import { Refusal } from '../http/refusal';
+
+// All that can be checked without the database, so that the farm's lock is not held for it.
+
+const wireInstant = v.pipe(v.unknown(), v.transform(readInstant), instant);
+const fields = v.custom<object>((value) => typeof value === 'object' && value !== null);
+
+const changeShape = v.object({
+  table: v.picklist(TABLES),
+  op: v.picklist(OPS),
+  payload: v.pipe(fields, v.transform(fromWire), v.looseObject({ id: uuid })),
+  base: v.pipe(v.nullish(fields, {}), v.transform(fromWire)),
+  updatedAt: v.optional(wireInstant),
+});
+
+export type Request = v.InferOutput<typeof changeShape> & {
+  /** An insert's payload as a row, if it is a valid one. */
+  asRow?: Fields;
+};
+
+/** A malformed change is refused alone, and does not fail its batch. */
+function readChange(change: unknown): Request | Refusal {
+  const { success, output, issues } = v.safeParse(changeShape, change);
+  if (!success) return new Refusal(422, problemOf(issues[0]));
+  if (output.op !== 'insert') return output;
+  const row = v.safeParse(SCHEMAS[output.table], output.payload, { abortEarly: true });
+  return row.success ? Object.assign(output, { asRow: row.output }) : output;
+}
+
+export const pushBody = v.object({
+  sentAt: v.optional(wireInstant),
+  deviceId: v.optional(uuid),
+  /** The device's cursor and receipts, so that it recovers from a restore before it writes. */
+  seen: v.optional(v.pipe(v.array(v.string()), v.maxLength(MAX_RECEIPTS, 'tooMany')), []),
+  changes: v.pipe(
+    v.custom<unknown[]>(Array.isArray),
+    v.maxLength(LIMITS.batch, 'tooMany'),
+    v.array(v.looseObject({ id: uuid })),
+    v.mapItems((change) => ({ id: change.id, request: readChange(change) })),
+  ),
+});
+
+export type PushBody = v.InferOutput<typeof pushBody>;
