@@ -72,6 +72,7 @@ test('settings, name and theme change, leaving what another Manager set', async 
   await field(page, 'Currency').fill('aud');
   await farm.owner.api('PATCH', farm.path, { name: 'Karri Hill' });
   await button(page, 'Save').click();
+  await openTab(page, 'Home');
   await expect(page.getByRole('heading', { name: 'Karri Hill' })).toBeVisible();
   expect((await farm.owner.api('GET', '/farms')).farms).toMatchObject([
     { name: 'Karri Hill', currency: 'AUD', timeZone: 'Australia/Perth' },

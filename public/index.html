@@ -30,6 +30,16 @@
           background: #16140f;
         }
       }
+      /* The navigator takes a covered screen out of the layout. A list there would measure every
+         row as empty, mount them all to fill itself, and lose its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* It leaves the other tabs under the open one, where the keyboard would reach them. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

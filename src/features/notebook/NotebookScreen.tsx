@@ -19,7 +19,6 @@ import { MonthCalendar } from './MonthCalendar';
 import { DayHeading, NotebookItem } from './NotebookItem';
 import { NotebookMenu } from './NotebookMenu';
 import { NothingShown } from './NothingShown';
-import { RestsWhenHidden } from './RestsWhenHidden';
 import { SearchBox } from './SearchBox';
 import { SumsLine } from './SumsLine';
 import { useNames } from './useNames';
@@ -120,32 +119,31 @@ export function NotebookScreen() {
         onChange={(changes) => show({ filters: { ...filters, ...changes } })}
         onClear={clear}
       />
-      <RestsWhenHidden>
-        <FlashList
-          ref={list}
-          data={items}
-          keyExtractor={({ key }) => key}
-          getItemType={({ kind }) => kind}
-          renderItem={({ item }) => (
-            <NotebookItem
-              item={item}
-              justSaved={justSaved?.ids.includes(item.key) ?? false}
-              onToggle={toggleDay}
-            />
-          )}
-          ListHeaderComponent={header}
-          ListEmptyComponent={<NothingShown underCalendar={calendarDay !== null} onClear={clear} />}
-          onLoad={onLoad}
-          onEndReached={view.deepen}
-          onEndReachedThreshold={SCREENS_AHEAD}
-          drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={FREE_POSITION}
-          contentContainerStyle={CONTENT}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          refreshControl={useSyncRefresh()}
-        />
-      </RestsWhenHidden>
+
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => (
+          <NotebookItem
+            item={item}
+            justSaved={justSaved?.ids.includes(item.key) ?? false}
+            onToggle={toggleDay}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NothingShown underCalendar={calendarDay !== null} onClear={clear} />}
+        onLoad={onLoad}
+        onEndReached={view.deepen}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={FREE_POSITION}
+        contentContainerStyle={CONTENT}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        refreshControl={useSyncRefresh()}
+      />
     </TabScreen>
   );
 }

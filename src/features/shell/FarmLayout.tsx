@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
+import type { FarmView } from '@/db/farmView';
 import type { Farm } from '@/domain/farm';
 import { FarmContext } from '@/stores/farm';
 import { configQuery, farmsQuery, membersQuery } from '@/stores/queries';
@@ -12,14 +13,17 @@ import { stackOptions } from './stackOptions';
 
 function OpenFarm({ farm }: { farm: Farm }) {
   const { api, notebook, userId } = useWorkspace();
-  const view = notebook.openFarm(farm.id, farm.timeZone);
-  const opening = useSyncExternalStore(view.subscribe, () => view.status() === 'opening');
+  const latest = notebook.openFarm(farm.id, farm.timeZone);
+  const opening = useSyncExternalStore(latest.subscribe, () => latest.status() === 'opening');
+  // A new time zone opens the farm afresh. The earlier view stays meanwhile, and so do open forms.
+  const [view, setView] = useState<FarmView | null>(null);
+  if (!opening && view !== latest) setView(latest);
   // Asked for now, so that authors' names and the tile address are at hand in the field.
-  useQuery({ ...membersQuery(api, farm.id), notifyOnChangeProps: [] });
+  useQuery({ ...membersQuery(api, farm.id), refetchInterval: 60_000, notifyOnChangeProps: [] });
   useQuery({ ...configQuery(api), notifyOnChangeProps: [] });
-  if (opening) return null;
+  if (!view) return null;
   return (
-    <FarmContext value={{ ...farm, userId, view }}>
+    <FarmContext value={{ ...farm, timeZone: view.timeZone, userId, view }}>
       <Stack screenOptions={stackOptions} />
     </FarmContext>
   );
