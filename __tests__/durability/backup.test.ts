@@ -5,7 +5,7 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 
 import { freshCluster } from '../support/cluster';
-import { POSTGRES_URL, runSql } from '../support/database';
+import { POSTGRES_URL, runSql } from '../support/scratchDatabase';
 import { aHarvest, createFarm } from '../support/farm';
 import { openPhone } from '../support/phone';
 import { emptyDatabase, frontOf, scratchFolder, serverProcesses } from '../support/serverProcess';

@@ -6,7 +6,7 @@ import { expect, test, vi } from 'vitest';
 
 import { ApiError } from '@/services/api';
 
-import { runSql } from '../support/database';
+import { runSql } from '../support/scratchDatabase';
 import { aHarvest, createFarm } from '../support/farm';
 import { emptyDatabase, frontOf, serverProcesses } from '../support/serverProcess';
 

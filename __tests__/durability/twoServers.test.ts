@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { createApi } from '@/services/api';
 
 import { lockFolder } from '../../server/database/folderLock';
-import { POSTGRES_URL, runSql } from '../support/database';
+import { POSTGRES_URL, runSql } from '../support/scratchDatabase';
 import { aHarvest, createFarm } from '../support/farm';
 import { openPhone } from '../support/phone';
 import { emptyDatabase, frontOf, scratchFolder, serverProcesses } from '../support/serverProcess';

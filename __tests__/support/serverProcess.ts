@@ -10,7 +10,7 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 import { createApi } from '@/services/api';
 
-import { createScratchDatabase, POSTGRES_URL } from './database';
+import { createScratchDatabase, POSTGRES_URL } from './scratchDatabase';
 
 export function scratchFolder() {
   const folder = mkdtempSync(path.join(tmpdir(), 'truffle-'));

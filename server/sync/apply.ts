@@ -32,7 +32,7 @@ function newRow(set: WorkingSet, { table, payload, asRow }: Request, { at, write
     id: payload.id,
     createdBy: set.access.userId,
     updatedAt: at,
-    stamps: { created: [at, writer, at] } as ServerRow['stamps'],
+    stamps: { created: [at, writer, at] },
   });
 }
 
