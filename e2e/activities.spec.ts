@@ -53,7 +53,7 @@ test('Acceptance 6: Custom activity type', async ({ farm, openApp }) => {
   await button(page, 'Rainfall').waitFor();
   await expect(button(page, 'Soil pH')).toHaveCount(0);
 
-  await button(page, 'Your own types').click();
+  await button(page, 'Custom types').click();
   await button(page, 'Bring back Soil pH').click();
   await button(page, 'Back').click();
   await expect(button(page, 'Soil pH')).toBeVisible();
@@ -180,7 +180,7 @@ test('a treatment offers earlier values, and keeps its notes through a change of
       values: { product },
     })),
   );
-  const page = await openApp(farm, farm.owner, { locale: 'es-ES' });
+  const page = await openApp(farm, farm.owner, { locale: 'de-DE' });
   await startEntry(page, 'Irrigation');
   await field(page, 'Notes').fill('Windy');
   await button(page, 'Save').click();

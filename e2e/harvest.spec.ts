@@ -267,7 +267,7 @@ test('every state of the form fits 360×640 with longer labels, and passes axe',
   await button(page, 'Capture location').click();
   await fitsWith(/^Allow precise location/);
   await button(page, 'Weigh later').click();
-  await fitsWith(/^Stays on this phone/);
+  await fitsWith(/^Stays on this device/);
   await walkTo(page, spot(0, 40));
   await logFind(page, 85);
   await fitsWith(/^Weak GPS/);

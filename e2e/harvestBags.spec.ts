@@ -36,7 +36,7 @@ test('bags keep their time and place until weighed, and their numbers then resta
     await button(page, 'Weigh later').dblclick();
     await expect(text(page, `Bag AM-${number}`)).toBeVisible();
   }
-  await expect(text(page, 'Stays on this phone until weighed')).toBeVisible();
+  await expect(text(page, 'Stays on this device until weighed')).toBeVisible();
   const baggedAt = Date.now();
   await walkTo(page, SHED);
   await button(page, 'Close').click();

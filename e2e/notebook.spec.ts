@@ -186,7 +186,7 @@ test('Recently deleted restores finds and activities', async ({ farm, openApp })
 
 for (const [locale, delimiter, rain] of [
   ['en-GB', ',', '7.8'],
-  ['es-ES', ';', '7,8'],
+  ['de-DE', ';', '7,8'],
 ]) {
   test(`what is filtered exports offline for a spreadsheet in ${locale}`, async ({
     farm,

@@ -108,7 +108,7 @@ test('a failed write shows an error and keeps the form, which also survives a ki
   report(HOLE);
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('I/O error'));
   await press('6');
-  await screen.findByText('This phone cannot keep a copy');
+  await screen.findByText('This device cannot keep a copy');
   await press('2');
   await press(/^Details/);
   await type('Notes', 'Deep');
@@ -153,7 +153,7 @@ test('digits typed during a slow save go to the next find', async () => {
 test('a kill between storing a weighed bag and removing it leaves one find and no bag', async () => {
   const { onServer } = await openForm();
   await press('Weigh later');
-  await screen.findByText('Stays on this phone until weighed');
+  await screen.findByText('Stays on this device until weighed');
   await press('Close');
   await press(/^1 to weigh/);
   await press('9');

@@ -1,6 +1,6 @@
-import { useLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
+import type { Language } from '@/domain/account';
 import { makeDay, utcMidnightOf, wallClockOf, type Day } from '@/domain/calendar';
 
 const DAY_STYLES = {
@@ -13,33 +13,58 @@ const DAY_STYLES = {
   weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const memo = new Map<string, unknown>();
-
-/** Building an Intl formatter costs far more than using one. */
-function once<Value>(key: string, build: () => Value): Value {
-  if (!memo.has(key)) memo.set(key, build());
-  return memo.get(key) as Value;
+/** What expo-localization says about the device. */
+interface Region {
+  languageTag: string;
+  languageCode: string | null;
+  decimalSeparator: string | null;
+  uses24hourClock?: boolean | null;
 }
 
-function createFormat(numberLocale: string, dateLocale: string, decimalMark: string) {
-  const numbers = (name: string, options: Intl.NumberFormatOptions) =>
-    once(`${numberLocale} ${name}`, () => new Intl.NumberFormat(numberLocale, options));
+/** Building an Intl formatter costs far more than using one. */
+function keptByName<Options, Formatter>(build: (options: Options) => Formatter) {
+  const kept = new Map<string, Formatter>();
+  return (name: string, options: Options): Formatter => {
+    let formatter = kept.get(name);
+    if (!formatter) kept.set(name, (formatter = build(options)));
+    return formatter;
+  };
+}
+
+function dateLocale({ languageTag, languageCode }: Region, language: Language): string {
+  if (languageCode === language) return languageTag;
+  // Plain "en" is American, which would put the month first on a German or Spanish device.
+  return language === 'en' ? 'en-GB' : language;
+}
+
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Numbers and money follow the device's locale; dates too, but in the app's language. */
+export function createFormat(region: Region, language: Language) {
+  const { languageTag, decimalSeparator, uses24hourClock } = region;
+  const numbers = keptByName(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(languageTag, options),
+  );
   // Days and wall clocks are carried as UTC, so the phone's own zone never shifts them.
-  const dates = (name: string, options: Intl.DateTimeFormatOptions) =>
-    once(
-      `${dateLocale} ${name}`,
-      () => new Intl.DateTimeFormat(dateLocale, { ...options, timeZone: 'UTC' }),
-    );
+  const dates = keptByName(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(dateLocale(region, language), { ...options, timeZone: 'UTC' }),
+  );
+  const clock: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+  if (typeof uses24hourClock === 'boolean') clock.hourCycle = uses24hourClock ? 'h23' : 'h12';
   const number = (value: number, maxDecimals = 6, minDecimals = 0) =>
     numbers(`${minDecimals}-${maxDecimals}`, {
       minimumFractionDigits: minDecimals,
       maximumFractionDigits: maxDecimals,
     }).format(value);
-  const day = (value: Day, style: keyof typeof DAY_STYLES = 'medium') =>
-    dates(style, DAY_STYLES[style]).format(utcMidnightOf(value));
+  const day = (value: Day, style: keyof typeof DAY_STYLES = 'medium') => {
+    const text = dates(style, DAY_STYLES[style]).format(utcMidnightOf(value));
+    // A month that stands alone is a title or an option, never part of a sentence.
+    return style === 'month' || style === 'monthAndYear' ? capitalised(text) : text;
+  };
 
   return {
-    decimalMark,
+    decimalMark: decimalSeparator ?? '.',
     number,
     day,
     grams: (grams: number) => `${number(grams)} g`,
@@ -52,18 +77,15 @@ function createFormat(numberLocale: string, dateLocale: string, decimalMark: str
       ),
     monthName: (month: number) => day(makeDay(2001, month, 1), 'month'),
     time: (instant: number, timeZone: string) =>
-      dates('time', { hour: 'numeric', minute: '2-digit' }).format(wallClockOf(instant, timeZone)),
+      dates('time', clock).format(wallClockOf(instant, timeZone)),
   };
 }
 
 export type Format = ReturnType<typeof createFormat>;
 
-/** Numbers follow the device's locale; dates too, but in the app's language. */
-export function useFormat(): Format {
-  const [{ languageTag, languageCode, decimalSeparator }] = useLocales();
-  const { language } = useTranslation().i18n;
-  const dateLocale = languageCode === language ? languageTag : language;
-  return once(`${languageTag} ${dateLocale} ${decimalSeparator}`, () =>
-    createFormat(languageTag, dateLocale, decimalSeparator ?? '.'),
-  );
-}
+/** Provided once at the root, since asking the device is too slow for every row of a list. */
+export const FormatContext = createContext(
+  createFormat({ languageTag: 'en-GB', languageCode: 'en', decimalSeparator: '.' }, 'en'),
+);
+
+export const useFormat = (): Format => use(FormatContext);

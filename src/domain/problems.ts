@@ -51,7 +51,7 @@ export const PROBLEMS = {
   signedOut: 'Sign in again.',
   mailFailed: 'The email could not be sent. Try again shortly.',
   restored: 'The server was restored from a backup. Pull before pushing.',
-  tooManyRequests: 'Too many tries. Wait a few minutes.',
+  tooManyRequests: 'Too many tries. Wait up to an hour.',
   tooLarge: 'This request is too large.',
   tooDeep: 'This request is nested too deeply.',
   notJson: 'The body must be JSON.',

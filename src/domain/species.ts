@@ -11,5 +11,7 @@ export const SPECIES = {
 
 export type SpeciesKey = keyof typeof SPECIES;
 
+export const SPECIES_KEYS = Object.keys(SPECIES) as SpeciesKey[];
+
 export const speciesKeyOf = (species: string): SpeciesKey | undefined =>
-  (Object.keys(SPECIES) as SpeciesKey[]).find((key) => SPECIES[key] === species);
+  SPECIES_KEYS.find((key) => SPECIES[key] === species);

@@ -64,7 +64,7 @@ function TransactionForm({ title, row, store }: Props) {
         onDelete={row && (() => deleteWithUndo(row.id, { title: t('accounting.deleteTitle') }))}
       >
         <Segments
-          label={t('accounting.kind')}
+          label={t('common.kind')}
           options={TRANSACTION_KINDS.map((value) => ({
             value,
             label: t(`accounting.kinds.${value}`),

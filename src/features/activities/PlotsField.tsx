@@ -25,7 +25,7 @@ export function PlotsField({ value, onChange }: Props) {
     .sort(byName);
   if (plots.length === 0) return null;
 
-  const label = t('activities.plots');
+  const label = t('plots.title');
   const chosen = plots.filter(({ id }) => value.includes(id)).map(({ name }) => name);
   const hint = value.length > 1 ? t('activities.perPlot', { count: value.length }) : undefined;
   const close = () => setOpen(false);

@@ -38,7 +38,7 @@ export function FieldEditor({ title, field, autoFocus, errorOf, onChange, onRemo
       </View>
       <TextField autoFocus={autoFocus} {...input('label')} />
       <Segments
-        label={t('types.kind')}
+        label={t('common.kind')}
         options={FIELD_KINDS.map((value) => ({ value, label: t(`types.kinds.${value}`) }))}
         value={field.kind}
         onChange={(kind) => onChange({ ...field, kind })}

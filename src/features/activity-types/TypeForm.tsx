@@ -81,7 +81,7 @@ export function TypeForm({ title, saved, onSave }: Props) {
 
   return (
     <FormScreen title={title} changed={form.changed} onSave={save}>
-      <TextField label={t('types.name')} autoFocus={!saved} {...form.field('name')} />
+      <TextField label={t('common.name')} autoFocus={!saved} {...form.field('name')} />
       <IconField {...form.field('icon')} />
       {fields.map((field, index) => (
         <FieldEditor

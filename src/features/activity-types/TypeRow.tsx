@@ -23,7 +23,7 @@ export function TypeRow({ type }: { type: ActivityType }) {
 
   async function remove() {
     const used = days.some(({ rows }) => rows.some(({ typeId }) => typeId === id));
-    if (!used) return deleteWithUndo(id, { title: t('types.deleteTitle', { name }) });
+    if (!used) return deleteWithUndo(id, { title: t('common.deleteNamed', { name }) });
     const agreed = await confirm({
       title: t('types.archiveTitle', { name }),
       message: t('types.archiveMessage'),

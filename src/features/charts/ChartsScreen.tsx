@@ -46,7 +46,7 @@ export function ChartsScreen() {
         ) : loading ? (
           <Loading />
         ) : (
-          <EmptyState icon="chart-column" message={t('charts.empty')} />
+          <EmptyState icon="chart-column" message={t('harvest.empty')} />
         )}
         {months.length > 0 && (
           <BarChart

@@ -53,7 +53,7 @@ function CareForm({ title, dogId, event, store }: Props) {
         onDelete={event && (() => deleteWithUndo(event.id, { title: t('dogs.deleteCareTitle') }))}
       >
         <Segments
-          label={t('dogs.kind')}
+          label={t('common.kind')}
           options={CARE_KINDS.map((value) => ({ value, label: t(`dogs.kinds.${value}`) }))}
           {...form.field('kind')}
         />

@@ -65,7 +65,7 @@ function DogForm({ title, dog, store }: Props) {
   return (
     <Allowed when={manages(role)} title={title}>
       <FormScreen title={title} changed={form.changed} onSave={save}>
-        <TextField label={t('dogs.name')} autoFocus={!dog} {...form.field('name')} />
+        <TextField label={t('common.name')} autoFocus={!dog} {...form.field('name')} />
         <PhotoField dog={dog} name={form.values.name} {...form.field('photo')} />
         <TextField label={t('dogs.breed')} optional {...form.field('breed')} />
         <DayField label={t('dogs.birthDate')} optional {...form.field('birthDate')} />

@@ -41,7 +41,7 @@ function DeleteDogButton({ dog }: { dog: Dog }) {
 
   async function remove() {
     if (days.some(({ rows }) => rows.some(({ dogId }) => dogId === dog.id))) await offerInactive();
-    else if (await deleteWithUndo(dog.id, { title: t('dogs.deleteTitle', { name: dog.name }) })) {
+    else if (await deleteWithUndo(dog.id, { title: t('common.deleteNamed', { name: dog.name }) })) {
       goBack();
     }
   }

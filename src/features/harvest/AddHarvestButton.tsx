@@ -7,7 +7,7 @@ export function AddHarvestButton({ className = '' }: { className?: string }) {
   const t = useT();
   return (
     <Button
-      label={t('home.addHarvest')}
+      label={t('harvest.add')}
       className={className}
       onPress={() => router.push('/finds/new')}
     />

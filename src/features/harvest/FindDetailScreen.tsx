@@ -85,7 +85,7 @@ export function FindDetailScreen() {
           {find.notes !== null && <GroupRow label={t('common.notes')} value={find.notes} />}
           <GroupRow label={t('common.author')} value={authorName(find.createdBy)} />
           <GroupRow
-            label={t('harvest.syncState')}
+            label={t('sync.title')}
             value={t(`harvest.syncStates.${syncState}`)}
             onPress={syncState === 'sent' ? undefined : () => router.push('/sync')}
           />

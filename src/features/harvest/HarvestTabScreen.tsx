@@ -54,7 +54,7 @@ export function HarvestTabScreen() {
       actions={
         <IconButton
           icon="chart-column"
-          label={t('home.charts')}
+          label={t('charts.title')}
           onPress={() => router.push('/charts')}
         />
       }

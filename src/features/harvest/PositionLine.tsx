@@ -54,7 +54,7 @@ export function PositionLine({ form }: { form: FindForm }) {
       message: needsSettings ? t('harvest.allowLocation') : undefined,
       answers: [
         ...(settings ? [{ label: t('harvest.openSettings'), value: settings }] : []),
-        { label: t('harvest.dropPin'), value: () => setPinning(true) },
+        { label: t('map.dropPin'), value: () => setPinning(true) },
         { label: t('harvest.noLocation'), value: () => update(withoutLocation) },
         { label: t('common.cancel'), value: undefined, kind: 'quiet' },
       ],

@@ -26,7 +26,7 @@ export function HomeScreen() {
             <Button
               kind="secondary"
               className="flex-1"
-              label={t('home.addActivity')}
+              label={t('activities.add')}
               onPress={() => router.push('/activities/choose')}
             />
             <AddHarvestButton className="flex-1" />

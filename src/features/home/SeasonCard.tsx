@@ -32,7 +32,7 @@ export function SeasonCard() {
         <Button
           kind="outline"
           icon="chart-column"
-          label={t('home.charts')}
+          label={t('charts.title')}
           onPress={() => router.push('/charts')}
         />
       </View>

@@ -43,7 +43,7 @@ export function MapScreen() {
       actions={
         <IconButton
           icon="land-plot"
-          label={t('map.allPlots')}
+          label={t('common.allPlots')}
           onPress={() => router.push('/plots')}
         />
       }

@@ -8,7 +8,7 @@ import { AccountGroup, DisplayNameRow } from '@/features/account';
 import { TabScreen } from '@/features/farm-parts';
 import { useFarm } from '@/stores/farm';
 
-import { ThemeRow } from './ThemeRow';
+import { DisplayGroup } from './DisplayGroup';
 
 export function MoreScreen() {
   const t = useT();
@@ -20,7 +20,7 @@ export function MoreScreen() {
     { icon: 'settings', label: t('account.farmSettings'), to: '/farm/edit', shown: manages(role) },
     {
       icon: 'trash',
-      label: t('more.recentlyDeleted'),
+      label: t('notebook.deleted.title'),
       to: '/recently-deleted',
       shown: canCreate(role, 'harvests'),
     },
@@ -41,9 +41,7 @@ export function MoreScreen() {
             onPress={() => router.push('/choose-farm')}
           />
         </Group>
-        <Group caption={t('more.display')}>
-          <ThemeRow />
-        </Group>
+        <DisplayGroup />
         <AccountGroup>
           <DisplayNameRow />
         </AccountGroup>

@@ -40,16 +40,13 @@ export function FilterBar({ filters, withDates, onChange, onClear }: Props) {
           <FilterChip
             label={t('notebook.type')}
             anyLabel={t('notebook.allTypes')}
-            options={[
-              { value: HARVEST_TYPE, label: t('notebook.harvest') },
-              ...types.map(toOption),
-            ]}
+            options={[{ value: HARVEST_TYPE, label: t('harvest.title') }, ...types.map(toOption)]}
             value={filters.typeId}
             onChange={(typeId) => onChange({ typeId })}
           />
           <FilterChip
             label={t('common.plot')}
-            anyLabel={t('notebook.allPlots')}
+            anyLabel={t('common.allPlots')}
             options={[...plots.map(toOption), { value: NO_PLOT, label: t('common.noPlot') }]}
             value={filters.plotId}
             onChange={(plotId) => onChange({ plotId })}

@@ -41,8 +41,8 @@ function AddActivityButton({ day }: { day: Day | null }) {
     <Button
       label={
         otherDay
-          ? t('notebook.addActivityOn', { day: format.day(otherDay, 'short') })
-          : t('notebook.addActivity')
+          ? t('activities.addOn', { day: format.day(otherDay, 'short') })
+          : t('activities.add')
       }
       onPress={() => router.push({ pathname: '/activities/choose', params })}
     />

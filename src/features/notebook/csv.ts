@@ -39,10 +39,10 @@ function findColumns({ t, names }: CsvContext): Column[] {
   const grades = t('common.grades', { returnObjects: true });
   return [
     column(t('notebook.export.weight'), (find) => find.weightG),
-    column(t('notebook.export.grade'), (find) => grades[find.grade]),
-    column(t('notebook.export.species'), (find) => find.species),
+    column(t('harvest.grade'), (find) => grades[find.grade]),
+    column(t('harvest.species'), (find) => find.species),
     column(t('common.dog'), (find) => find.dogId && names.get(find.dogId)),
-    column(t('notebook.export.tree'), (find) => find.tree),
+    column(t('harvest.tree'), (find) => find.tree),
   ];
 }
 

@@ -4,7 +4,7 @@ import type { Activity, Harvest } from '@/domain/rows';
 /** Stands among the activity types' ids, in the type filter and in `Names`. */
 export const HARVEST_TYPE = 'harvest';
 
-/** The names of types, plots and dogs by id. */
+/** The names of types, plots and dogs by id, and of species by Latin name. */
 export type Names = ReadonlyMap<string, string>;
 
 type Entry = Harvest | Activity;
@@ -18,7 +18,11 @@ function mentions(
   if (named(entry.plotId) || says(entry.notes)) return true;
   return 'typeId' in entry
     ? named(entry.typeId) || Object.values(entry.values).some(says)
-    : named(HARVEST_TYPE) || named(entry.dogId) || says(entry.tree) || says(entry.species);
+    : named(HARVEST_TYPE) ||
+        named(entry.dogId) ||
+        named(entry.species) ||
+        says(entry.tree) ||
+        says(entry.species);
 }
 
 interface Digest {

@@ -1,4 +1,5 @@
 import { useT } from '@/core/i18n';
+import { SPECIES, SPECIES_KEYS } from '@/domain/species';
 import { useActivityTypes } from '@/features/activities';
 import { useRowsById } from '@/stores/rows';
 
@@ -10,7 +11,8 @@ export function useNames(): Names {
   const plots = useRowsById('plots');
   const dogs = useRowsById('dogs');
   const named = [
-    { id: HARVEST_TYPE, name: t('notebook.harvest') },
+    { id: HARVEST_TYPE, name: t('harvest.title') },
+    ...SPECIES_KEYS.map((key) => ({ id: SPECIES[key], name: t(`harvest.commonNames.${key}`) })),
     ...types.values(),
     ...plots.values(),
     ...dogs.values(),

@@ -84,7 +84,7 @@ function HoseForm({ title, plot, editing }: Props) {
       changed={form.changed}
       onSave={save}
       onDelete={
-        hose && (() => deleteHose(id, { title: t('plots.deleteTitle', { name: hose.label }) }))
+        hose && (() => deleteHose(id, { title: t('common.deleteNamed', { name: hose.label }) }))
       }
     >
       <TextField label={t('plots.hoses.label')} {...form.field('label')} />

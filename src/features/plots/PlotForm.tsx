@@ -81,7 +81,7 @@ function PlotForm({ title, editing, start }: Props) {
         surroundings: (frame) => <Lines frame={frame} kind="otherPlot" lines={others} />,
       }}
     >
-      <TextField label={t('plots.name')} {...form.field('name')} />
+      <TextField label={t('common.name')} {...form.field('name')} />
       <TextField
         label={t('plots.treeCount')}
         optional

@@ -35,7 +35,10 @@ export function PlotScreen() {
     rows.filter(({ plotId }) => plotId === id),
   );
   const remove = async () => {
-    const question = { title: t('plots.deleteTitle', { name }), message: t('plots.deleteMessage') };
+    const question = {
+      title: t('common.deleteNamed', { name }),
+      message: t('plots.deleteMessage'),
+    };
     if (await deletePlot(id, question)) goBack();
   };
 

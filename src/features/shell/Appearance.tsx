@@ -8,6 +8,7 @@ import palettes from '@/core/palettes.json';
 import { SchemeContext } from '@/core/theme';
 import { useSettings } from '@/stores/settings';
 
+import { Localised } from './Localised';
 import { applySystemLook } from './systemLook';
 
 export function Appearance({ children }: { children: ReactNode }) {
@@ -22,7 +23,9 @@ export function Appearance({ children }: { children: ReactNode }) {
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page, card: page } }}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <Themed className="flex-1">
-          <View className="flex-1 bg-page">{children}</View>
+          <View className="flex-1 bg-page">
+            <Localised>{children}</Localised>
+          </View>
         </Themed>
       </ThemeProvider>
     </SchemeContext>

@@ -77,7 +77,7 @@ export function useChangeWords() {
         (column) => op !== 'insert' || !IDENTIFYING.includes(column),
       );
       const words = shown.flatMap((column) => word(farmId, column, rest) ?? []);
-      if (deletedAt !== undefined) words.push(t(deletedAt ? 'sync.wasDeleted' : 'sync.wasKept'));
+      if (deletedAt !== undefined) words.push(t(deletedAt ? 'common.deleted' : 'sync.wasKept'));
       return words.length > 0 || op !== 'update' ? words : [t('common.none')];
     },
   };

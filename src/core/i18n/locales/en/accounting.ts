@@ -7,7 +7,6 @@ export const accounting = {
   income: 'Income',
   expenses: 'Expenses',
   balance: 'Balance',
-  kind: 'Kind',
   kinds: { income: 'Income', expense: 'Expense' },
   category: 'Category',
   amount: 'Amount',

@@ -1,6 +1,5 @@
 export const charts = {
   title: 'Charts',
-  empty: 'No harvests this season.',
   perWeek: 'Kg per week',
   perSeason: 'Kg per season',
   byPlot: 'By plot',

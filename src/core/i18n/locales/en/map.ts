@@ -15,7 +15,6 @@ export const map = {
   useSpot: 'Use this spot',
   spot: 'Where it was found',
   layers: { plots: 'Plots', hoses: 'Hoses', harvests: 'Harvests', heat: 'Density' },
-  allPlots: 'All plots',
   pins_one: '{{count, number}} find on the map',
   pins_other: '{{count, number}} finds on the map',
 } as const;

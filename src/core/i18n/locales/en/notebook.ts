@@ -1,6 +1,4 @@
 export const notebook = {
-  addActivity: '+ Activity',
-  addActivityOn: '+ Activity on {{day}}',
   empty: 'Nothing logged yet. The farm’s work and finds will show here, day by day.',
   emptyDay: 'Nothing logged on this day.',
   noMatch: 'No entries match.',
@@ -9,10 +7,8 @@ export const notebook = {
   searchHint: 'Notes, products, plots, dogs, trees',
   closeSearch: 'Close search',
   menu: 'Export and restore',
-  harvest: 'Harvest',
   type: 'Type',
   allTypes: 'All types',
-  allPlots: 'All plots',
   anyone: 'Anyone',
   dates: {
     label: 'Dates',
@@ -62,9 +58,6 @@ export const notebook = {
     noPositions: 'The list shows no finds with a position.',
     failed: 'The file could not be exported. Try again.',
     weight: 'Weight (g)',
-    grade: 'Grade',
-    species: 'Species',
-    tree: 'Tree',
   },
   deleted: {
     title: 'Recently deleted',

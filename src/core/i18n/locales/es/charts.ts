@@ -1,0 +1,17 @@
+import type { Translation } from '../../translation';
+
+export const charts: Translation['charts'] = {
+  title: 'Gráficos',
+  perWeek: 'Kg por semana',
+  perSeason: 'Kg por campaña',
+  byPlot: 'Por parcela',
+  byGrade: 'Por categoría',
+  rain: 'Lluvia y cosecha por mes',
+  total: 'Total de la campaña',
+  weekOf: 'Semana del {{day}}',
+  weekAxis: 'Inicio de la semana',
+  bestWeek: 'Máximo: {{weight}} en la semana del {{day}}.',
+  harvestAxis: 'Cosecha (kg)',
+  rainAxis: 'Lluvia (mm)',
+  millimetres: '{{value}} mm',
+};

@@ -1,0 +1,13 @@
+import type { Translation } from '../../translation';
+
+export const farms: Translation['farms'] = {
+  title: 'Tus fincas',
+  empty: 'Empieza un cuaderno para tu plantación o únete a uno con un código de invitación.',
+  create: 'Crear finca',
+  accept: 'Aceptar invitación',
+  name: 'Nombre de la finca',
+  seasonStart: 'La campaña empieza en',
+  currency: 'Moneda',
+  inviteCode: 'Código de invitación',
+  inviteHint: 'Los 8 caracteres que te dio el Propietario de la finca.',
+};

@@ -1,0 +1,27 @@
+import type { Translation } from '../../translation';
+
+export const more: Translation['more'] = {
+  farm: 'Finca',
+  types: 'Tipos de labor propios',
+  switchFarm: 'Cambiar de finca',
+  display: 'Pantalla',
+  theme: 'Tema',
+  themes: { light: 'Claro', dark: 'Oscuro' },
+  language: 'Idioma',
+  system: 'Sistema',
+  signOut: 'Cerrar sesión',
+  signOutTitle: '¿Cerrar sesión?',
+  allSent: 'No hay cambios por enviar.',
+  unsent_one:
+    'Hay {{count, number}} cambio sin enviar. Se queda en este dispositivo hasta que vuelvas a iniciar sesión aquí.',
+  unsent_many:
+    'Hay {{count, number}} de cambios sin enviar. Se quedan en este dispositivo hasta que vuelvas a iniciar sesión aquí.',
+  unsent_other:
+    'Hay {{count, number}} cambios sin enviar. Se quedan en este dispositivo hasta que vuelvas a iniciar sesión aquí.',
+  unweighed_one:
+    '{{count, number}} bolsa por pesar se queda en este dispositivo para tu próxima sesión.',
+  unweighed_many:
+    '{{count, number}} de bolsas por pesar se quedan en este dispositivo para tu próxima sesión.',
+  unweighed_other:
+    '{{count, number}} bolsas por pesar se quedan en este dispositivo para tu próxima sesión.',
+};

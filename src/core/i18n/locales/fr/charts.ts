@@ -1,0 +1,17 @@
+import type { Translation } from '../../translation';
+
+export const charts: Translation['charts'] = {
+  title: 'Graphiques',
+  perWeek: 'Kg par semaine',
+  perSeason: 'Kg par saison',
+  byPlot: 'Par parcelle',
+  byGrade: 'Par catégorie',
+  rain: 'Pluie et récolte par mois',
+  total: 'Total de la saison',
+  weekOf: 'Semaine du {{day}}',
+  weekAxis: 'Début de la semaine',
+  bestWeek: 'Maximum : {{weight}} la semaine du {{day}}',
+  harvestAxis: 'Récolte (kg)',
+  rainAxis: 'Pluie (mm)',
+  millimetres: '{{value}} mm',
+};

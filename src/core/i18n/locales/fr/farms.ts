@@ -1,0 +1,13 @@
+import type { Translation } from '../../translation';
+
+export const farms: Translation['farms'] = {
+  title: 'Vos truffières',
+  empty: 'Ouvrez un carnet pour votre truffière, ou rejoignez-en une avec un code d’invitation.',
+  create: 'Créer une truffière',
+  accept: 'Accepter une invitation',
+  name: 'Nom de la truffière',
+  seasonStart: 'Début de la saison',
+  currency: 'Devise',
+  inviteCode: 'Code d’invitation',
+  inviteHint: 'Les 8 caractères donnés par le Propriétaire de la truffière.',
+};

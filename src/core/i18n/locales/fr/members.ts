@@ -1,0 +1,44 @@
+import type { Translation } from '../../translation';
+
+export const members: Translation['members'] = {
+  title: 'Membres',
+  you: '{{name}} (vous)',
+  invite: 'Inviter',
+  inviteAs: 'Inviter comme',
+  openInvites: 'Invitations en cours',
+  admits: {
+    owner: 'Valable jusqu’au {{date}} pour un Propriétaire.',
+    manager: 'Valable jusqu’au {{date}} pour un Responsable.',
+    worker: 'Valable jusqu’au {{date}} pour un Ouvrier.',
+    viewer: 'Valable jusqu’au {{date}} pour un Lecteur.',
+  },
+  inviteText: 'Rejoignez {{farm}} dans Truffle Notebook avec le code d’invitation {{code}}',
+  copy: 'Copier le code',
+  copied: 'Code copié',
+  notCopied: 'Le code n’a pas pu être copié. Dictez-le.',
+  share: 'Partager',
+  revoke: 'Révoquer',
+  rolesExplained:
+    'Les Propriétaires gèrent l’équipe. Les Responsables modifient tout et voient les comptes. Les Ouvriers notent truffes et activités. Les Lecteurs ne font que consulter.',
+  make: {
+    owner: 'Nommer Propriétaire',
+    manager: 'Nommer Responsable',
+    worker: 'Nommer Ouvrier',
+    viewer: 'Nommer Lecteur',
+  },
+  remove: 'Retirer de la truffière',
+  removeTitle: 'Retirer {{name}} ?',
+  leave: 'Quitter la truffière',
+  leaveTitle: 'Quitter {{name}} ?',
+  removeWarning:
+    'Ses saisies restent dans la truffière, au nom de « Ancien membre ». Celles que son appareil n’a pas encore envoyées seront refusées.',
+  leaveWarning:
+    'Vos saisies restent dans la truffière. Pour revenir, il faudra une nouvelle invitation.',
+  leaveUnsent_one:
+    '{{count, number}} modification n’a pas été envoyée et sera refusée si vous partez maintenant.',
+  leaveUnsent_many:
+    '{{count, number}} de modifications n’ont pas été envoyées et seront refusées si vous partez maintenant.',
+  leaveUnsent_other:
+    '{{count, number}} modifications n’ont pas été envoyées et seront refusées si vous partez maintenant.',
+  notChanged: 'Rien n’a été modifié',
+};

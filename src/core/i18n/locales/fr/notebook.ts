@@ -1,0 +1,80 @@
+import type { Translation } from '../../translation';
+
+export const notebook: Translation['notebook'] = {
+  empty:
+    'Rien de noté pour l’instant. Les travaux et les truffes s’afficheront ici, jour par jour.',
+  emptyDay: 'Rien de noté ce jour-là.',
+  noMatch: 'Aucune saisie ne correspond.',
+  clearFilters: 'Effacer les filtres',
+  savedAndCleared: 'Enregistré. Les filtres ont été effacés pour l’afficher.',
+  searchHint: 'Notes, produits, parcelles, chiens',
+  closeSearch: 'Fermer la recherche',
+  menu: 'Exporter et restaurer',
+  type: 'Type',
+  allTypes: 'Tous les types',
+  anyone: 'Tout le monde',
+  dates: {
+    label: 'Dates',
+    all: 'Toutes les dates',
+    last30Days: '30 derniers jours',
+    thisSeason: 'Cette saison',
+    lastSeason: 'Saison dernière',
+    custom: 'Choisir les dates',
+    from: 'Du',
+    to: 'Au',
+    range: '{{from}} – {{to}}',
+    backwards: 'Choisissez un jour qui ne précède pas le premier.',
+  },
+  sums: {
+    entries_one: '{{count, number}} saisie',
+    entries_many: '{{count, number}} de saisies',
+    entries_other: '{{count, number}} saisies',
+    litres: '{{amount}} L',
+    minutes: '{{amount}} min',
+    rain: '{{amount}} mm',
+    planted_one: '{{count, number}} arbre planté',
+    planted_many: '{{count, number}} d’arbres plantés',
+    planted_other: '{{count, number}} arbres plantés',
+    pruned_one: '{{count, number}} arbre taillé',
+    pruned_many: '{{count, number}} d’arbres taillés',
+    pruned_other: '{{count, number}} arbres taillés',
+  },
+  calendar: {
+    show: 'Calendrier',
+    hide: 'Revenir à la liste',
+    month: 'Mois',
+    earlier: 'Mois précédent',
+    later: 'Mois suivant',
+    finds: 'Truffes',
+    activities: 'Activités',
+  },
+  export: {
+    scope_one: 'L’export contient ce qu’affiche la liste : {{count, number}} saisie.',
+    scope_many: 'L’export contient ce qu’affiche la liste : {{count, number}} de saisies.',
+    scope_other: 'L’export contient ce qu’affiche la liste : {{count, number}} saisies.',
+    partial_one:
+      'Cet appareil n’a pas encore toute la truffière. L’export contiendrait {{count, number}} saisie.',
+    partial_many:
+      'Cet appareil n’a pas encore toute la truffière. L’export contiendrait {{count, number}} de saisies.',
+    partial_other:
+      'Cet appareil n’a pas encore toute la truffière. L’export contiendrait {{count, number}} saisies.',
+    csv: 'Tableur (CSV)',
+    geoJson: 'Carte des truffes (GeoJSON)',
+    positionsTitle: 'Ce fichier contient des positions exactes',
+    positions:
+      'Quiconque l’obtient peut aller droit à vos arbres producteurs. Partagez-le avec prudence.',
+    confirm: 'Exporter',
+    nothing: 'La liste n’affiche aucune saisie à exporter.',
+    noPositions: 'La liste n’affiche aucune truffe avec une position.',
+    failed: 'Le fichier n’a pas pu être exporté. Réessayez.',
+    weight: 'Poids (g)',
+  },
+  deleted: {
+    title: 'Corbeille',
+    empty:
+      'Les truffes et activités supprimées attendent ici, au cas où vous voudriez les récupérer.',
+    on: 'Suppression : {{day}}',
+    restore: 'Restaurer',
+    restored: 'Restauré',
+  },
+};

@@ -1,0 +1,17 @@
+import type { Translation } from '../../translation';
+
+export const charts: Translation['charts'] = {
+  title: 'Grafici',
+  perWeek: 'Kg a settimana',
+  perSeason: 'Kg a stagione',
+  byPlot: 'Per appezzamento',
+  byGrade: 'Per categoria',
+  rain: 'Pioggia e raccolto per mese',
+  total: 'Totale stagione',
+  weekOf: 'Settimana con inizio {{day}}',
+  weekAxis: 'Inizio della settimana',
+  bestWeek: 'Massimo: {{weight}} nella settimana con inizio {{day}}.',
+  harvestAxis: 'Raccolto (kg)',
+  rainAxis: 'Pioggia (mm)',
+  millimetres: '{{value}} mm',
+};

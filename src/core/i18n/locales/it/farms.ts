@@ -1,0 +1,13 @@
+import type { Translation } from '../../translation';
+
+export const farms: Translation['farms'] = {
+  title: 'Le tue tartufaie',
+  empty: 'Inizia un quaderno per la tua tartufaia, o entra in una con un codice d’invito.',
+  create: 'Crea tartufaia',
+  accept: 'Accetta invito',
+  name: 'Nome della tartufaia',
+  seasonStart: 'Inizio della stagione',
+  currency: 'Valuta',
+  inviteCode: 'Codice d’invito',
+  inviteHint: 'Gli 8 caratteri che ti ha dato il Titolare della tartufaia.',
+};

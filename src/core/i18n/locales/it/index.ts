@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import { account } from './account';
+import { accounting } from './accounting';
+import { activities } from './activities';
+import { charts } from './charts';
+import { common } from './common';
+import { dogs } from './dogs';
+import { farms } from './farms';
+import { harvest } from './harvest';
+import { home } from './home';
+import { map } from './map';
+import { members } from './members';
+import { more } from './more';
+import { notebook } from './notebook';
+import { plots } from './plots';
+import { problems } from './problems';
+import { signIn } from './signIn';
+import { sync } from './sync';
+import { types } from './types';
+
+export const it: Translation = {
+  account,
+  accounting,
+  activities,
+  charts,
+  common,
+  dogs,
+  farms,
+  harvest,
+  home,
+  map,
+  members,
+  more,
+  notebook,
+  plots,
+  problems,
+  signIn,
+  sync,
+  types,
+};

@@ -1,0 +1,42 @@
+import type { Translation } from '../../translation';
+
+export const members: Translation['members'] = {
+  title: 'Membri',
+  you: '{{name}} (tu)',
+  invite: 'Invita',
+  inviteAs: 'Invita come',
+  openInvites: 'Inviti aperti',
+  admits: {
+    owner: 'Vale per un Titolare. Scadenza: {{date}}.',
+    manager: 'Vale per un Responsabile. Scadenza: {{date}}.',
+    worker: 'Vale per un Operaio. Scadenza: {{date}}.',
+    viewer: 'Vale per un Lettore. Scadenza: {{date}}.',
+  },
+  inviteText: 'Entra in {{farm}} su Truffle Notebook con il codice d’invito {{code}}',
+  copy: 'Copia codice',
+  copied: 'Codice copiato',
+  notCopied: 'Impossibile copiare il codice. Dettalo a voce.',
+  share: 'Condividi',
+  revoke: 'Revoca',
+  rolesExplained:
+    'I Titolari gestiscono la squadra. I Responsabili modificano tutto e vedono i conti. Gli Operai registrano tartufi e attività. I Lettori possono solo consultare.',
+  make: {
+    owner: 'Nomina Titolare',
+    manager: 'Nomina Responsabile',
+    worker: 'Nomina Operaio',
+    viewer: 'Nomina Lettore',
+  },
+  remove: 'Rimuovi dalla tartufaia',
+  removeTitle: 'Rimuovere {{name}}?',
+  leave: 'Lascia la tartufaia',
+  leaveTitle: 'Lasciare {{name}}?',
+  removeWarning:
+    'Le sue voci restano nella tartufaia, a nome di «Ex membro». Quelle che il suo dispositivo non ha ancora inviato saranno rifiutate.',
+  leaveWarning: 'Le tue voci restano nella tartufaia. Per tornare servirà un nuovo invito.',
+  leaveUnsent_one: '{{count, number}} modifica non è stata inviata e sarà rifiutata se esci ora.',
+  leaveUnsent_many:
+    '{{count, number}} di modifiche non sono state inviate e saranno rifiutate se esci ora.',
+  leaveUnsent_other:
+    '{{count, number}} modifiche non sono state inviate e saranno rifiutate se esci ora.',
+  notChanged: 'Non è stato modificato nulla',
+};
