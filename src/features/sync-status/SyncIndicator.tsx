@@ -30,7 +30,7 @@ export function SyncIndicator() {
     <Pressable
       role="button"
       onPress={() => router.push('/sync')}
-      className="min-h-12 max-w-[50%] flex-row items-center gap-1.5 rounded-control px-3 active:bg-soft"
+      className="min-h-12 max-w-[50%] shrink flex-row items-center gap-1.5 rounded-control px-3 active:bg-soft"
     >
       <Icon name={icon} size={18} colour={tone} />
       <Text variant="caption" tone={tone} className="shrink">

@@ -54,7 +54,7 @@ export const common: Translation['common'] = {
     'El cuaderno de este dispositivo es de una versión más reciente. Actualiza la aplicación.',
   tabs: {
     home: 'Inicio',
-    log: 'Cuaderno',
+    log: 'Diario',
     map: 'Mapa',
     harvest: 'Cosecha',
     dogs: 'Perros',

@@ -26,7 +26,7 @@ export const types: Translation['types'] = {
   archive: 'Archivar',
   archiveTitle: '¿Archivar {{name}}?',
   archiveMessage:
-    'Tiene apuntes, así que se archiva en vez de eliminarse. Los apuntes siguen en el Cuaderno.',
+    'Tiene apuntes, así que se archiva en vez de eliminarse. Los apuntes siguen en el Diario.',
   bringBack: 'Recuperar {{name}}',
   icons: {
     shapes: 'Formas',

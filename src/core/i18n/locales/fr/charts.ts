@@ -1,7 +1,7 @@
 import type { Translation } from '../../translation';
 
 export const charts: Translation['charts'] = {
-  title: 'Graphiques',
+  title: 'Graphes',
   perWeek: 'Kg par semaine',
   perSeason: 'Kg par saison',
   byPlot: 'Par parcelle',

@@ -34,7 +34,7 @@ export const common: Translation['common'] = {
   noPlot: 'Nessun appezzamento',
   allPlots: 'Tutti gli appezzamenti',
   dog: 'Cane',
-  author: 'Registrato da',
+  author: 'Autore',
   formerMember: 'Ex membro',
   season: 'Stagione',
   earlierSeason: 'Stagione precedente',
@@ -54,7 +54,7 @@ export const common: Translation['common'] = {
   newerFormat: 'Il quaderno su questo dispositivo è di una versione più recente. Aggiorna l’app.',
   tabs: {
     home: 'Home',
-    log: 'Quaderno',
+    log: 'Diario',
     map: 'Mappa',
     harvest: 'Raccolta',
     dogs: 'Cani',

@@ -81,7 +81,7 @@ export const harvest: Translation['harvest'] = {
   capture: 'Rileva posizione',
   empty: 'Nessuna raccolta in questa stagione.',
   deleteTitle: 'Eliminare questo tartufo?',
-  syncStates: { sent: 'Inviato', waiting: 'Da inviare', attention: 'Da controllare' },
+  syncStates: { sent: 'Inviato', waiting: 'Da inviare', attention: 'Da rivedere' },
   commonNames: {
     melanosporum: 'Nero pregiato',
     aestivum: 'Scorzone',

@@ -24,7 +24,7 @@ export const types: Translation['types'] = {
   delete: 'Elimina {{name}}',
   archive: 'Archivia',
   archiveTitle: 'Archiviare {{name}}?',
-  archiveMessage: 'Ha delle voci, quindi viene archiviato. Le voci restano nel Quaderno.',
+  archiveMessage: 'Ha delle voci, quindi viene archiviato. Le voci restano nel Diario.',
   bringBack: 'Riattiva {{name}}',
   icons: {
     shapes: 'Forme',
