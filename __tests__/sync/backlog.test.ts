@@ -1,5 +1,6 @@
 import { afterEach, expect, test } from 'vitest';
 
+import { pushAs } from '../support/everyTable';
 import { aHarvest, createFarm } from '../support/farm';
 import { openPhone } from '../support/phone';
 import { serverForFile } from '../support/server';
@@ -51,4 +52,20 @@ test('on a slow line the batches go one at a time', async () => {
   await phone.write('harvests').create(...finds(1100));
   await phone.sync();
   expect([line.most, phone.queue.list().length]).toEqual([1, 0]);
+});
+
+test('a find corrected while its page is on the way still comes with that pull', async () => {
+  const farm = await createFarm(server);
+  const ids = await farm.add('harvests', finds(15_001));
+  const correction = ['harvests', 'update', { id: ids[12_000], weightG: 58 }, { weightG: 85 }];
+  let pages = 0;
+  async function fetch(url, init) {
+    if (++pages === 3) await pushAs(farm.owner, farm, [correction]);
+    return server.fetch(url, init);
+  }
+  const now = Date.now();
+  const phone = await openPhone({ ...server, fetch }, farm, farm.owner, { now: () => now });
+  await phone.sync();
+  expect(phone.rows('harvests')).toHaveLength(15_001);
+  expect(phone.row('harvests', ids[12_000]).weightG).toBe(58);
 });

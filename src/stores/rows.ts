@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import { createRepository, type Editing, type Repository } from '@/db/repository';
 import type { Row, Table } from '@/domain/rows';
@@ -47,7 +47,8 @@ export function useFarmStatus() {
 /** Whether any of these rows has a change that the server has not taken yet. */
 export function useIsUnsent(...rowIds: string[]): boolean {
   const { queue } = useWorkspace().notebook;
-  return useLive(queue, () =>
+  // Not `useLive`: every row of a list would be drawn again whenever its screen is covered.
+  return useSyncExternalStore(queue.subscribe, () =>
     rowIds.some((id) =>
       queue.forRow(id).some((change) => change.state === 'waiting' && !queue.answerTo(change)),
     ),
