@@ -25,6 +25,7 @@ async function store(set: WorkingSet, { table }: Request, row: AnyRow & Pick<Ser
 }
 
 function newRow(set: WorkingSet, { table, payload, asRow }: Request, { at, writer }: Edit) {
+  const stamps: ServerRow['stamps'] = { created: [at, writer, at] };
   // Assigned, as a spread followed by more keys is many times slower.
   return Object.assign(asRow ?? validated(SCHEMAS[table], payload), {
     // A row recovered after a restore may be one that was already deleted.
@@ -32,7 +33,7 @@ function newRow(set: WorkingSet, { table, payload, asRow }: Request, { at, write
     id: payload.id,
     createdBy: set.access.userId,
     updatedAt: at,
-    stamps: { created: [at, writer, at] },
+    stamps,
   });
 }
 
