@@ -36,7 +36,7 @@ export function Chip({
         className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-chip border px-3 ${selected ? 'border-brand bg-brand' : 'border-line bg-card'}`}
       >
         {icon && <Icon name={icon} size={16} colour={tone} />}
-        <Text variant="secondary" tone={tone}>
+        <Text variant="secondary" tone={tone} className="shrink">
           {label}
         </Text>
       </View>

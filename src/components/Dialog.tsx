@@ -67,9 +67,12 @@ export function DialogHost() {
             className="w-full max-w-[400px] grow-0 rounded-card border border-line bg-card"
             contentContainerClassName="gap-3 p-4"
           >
-            <Text role="heading" aria-level={2} variant="title">
-              {title}
-            </Text>
+            {/* Takes the focus first, so that a held Enter cannot answer the question. */}
+            <View tabIndex={-1}>
+              <Text role="heading" aria-level={2} variant="title">
+                {title}
+              </Text>
+            </View>
             {message ? <Text tone="muted">{message}</Text> : null}
             <View className="gap-2 pt-1">
               {answers.map(({ label, value, kind = 'outline' }) => (

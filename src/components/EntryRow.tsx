@@ -44,15 +44,17 @@ export function EntryRow(props: Props) {
       )}
       <View className="flex-1 justify-center gap-1">
         <View className="flex-row items-center gap-2">
-          <Text variant="strong" className="flex-1">
-            {title}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="strong" className="max-w-full">
+              {title}
+            </Text>
+            {aside ? <Text variant="secondary">{aside}</Text> : null}
+          </View>
           {unsent && (
             <View accessible role="img" aria-label={t('common.unsent')}>
               <Icon name="cloud-upload" size={16} colour="muted" />
             </View>
           )}
-          {aside ? <Text variant="secondary">{aside}</Text> : null}
           {expanded !== undefined && (
             <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} colour="muted" />
           )}
@@ -61,7 +63,7 @@ export function EntryRow(props: Props) {
           <View className="flex-row flex-wrap gap-1">
             {chips.map((chip, index) => (
               <View key={index} className="max-w-full rounded-chip bg-soft px-2">
-                <Text variant="secondary" tone="ink" numberOfLines={1}>
+                <Text variant="secondary" tone="ink" numberOfLines={2}>
                   {chip}
                 </Text>
               </View>

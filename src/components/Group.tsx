@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 export function Heading({ children, aside }: { children: string; aside?: string | undefined }) {
   return (
-    <View className="flex-row items-baseline justify-between gap-3">
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Text role="heading" aria-level={2} variant="label" tone="muted" className="shrink">
         {children}
       </Text>

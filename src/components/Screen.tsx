@@ -8,6 +8,7 @@ import { goBack } from '@/core/navigation';
 import { DialogHost } from './Dialog';
 import { Header } from './Header';
 import { ToastHost } from './Toast';
+import { useArrival } from './useArrival';
 
 const FILL = { flex: 1 };
 
@@ -33,6 +34,7 @@ const EXITS = {
 export function Screen({ title, kind = 'pushed', actions, dock, wide, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const screen = useArrival(title, focused);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -41,7 +43,7 @@ export function Screen({ title, kind = 'pushed', actions, dock, wide, children }
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL}>
-      <View role="main" className="flex-1 bg-page" style={safeArea}>
+      <View ref={screen} role="main" className="flex-1 bg-page" style={safeArea}>
         <Header title={title} exit={EXITS[kind]} actions={actions} />
         <View className={`w-full flex-1 self-center ${wide ? '' : 'max-w-page'}`}>
           {children}

@@ -41,6 +41,8 @@ export function OptionSheet<Value>({
         </View>
       )}
       <FlatList
+        role={dock ? 'group' : 'radiogroup'}
+        aria-label={title}
         data={options.filter(({ label }) => searchText(label).includes(wanted))}
         extraData={chosen}
         initialNumToRender={SEARCH_ABOVE}

@@ -14,16 +14,16 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** For a screen that has no height to spare: long labels are cut instead of wrapped. */
-  oneLine?: boolean;
+  /** Sits closer, for a screen that has no height for a second line. */
+  tight?: boolean;
 }
 
-export function Segments<Value>({ label, options, value, onChange, oneLine }: Props<Value>) {
+export function Segments<Value>({ label, options, value, onChange, tight }: Props<Value>) {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row ${oneLine ? 'gap-1' : 'flex-wrap gap-2'}`}
+      className={`flex-row flex-wrap ${tight ? 'gap-1' : 'gap-2'}`}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -33,13 +33,9 @@ export function Segments<Value>({ label, options, value, onChange, oneLine }: Pr
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border ${oneLine ? 'shrink px-1' : 'px-2'} active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-edge bg-card'}`}
+            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border ${tight ? 'px-1' : 'px-2'} active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-edge bg-card'}`}
           >
-            <Text
-              variant="label"
-              tone={chosen ? 'onbrand' : 'ink'}
-              numberOfLines={oneLine ? 1 : undefined}
-            >
+            <Text variant="label" tone={chosen ? 'onbrand' : 'ink'}>
               {option.label}
             </Text>
           </Pressable>

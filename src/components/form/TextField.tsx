@@ -1,4 +1,4 @@
-import { use, useState } from 'react';
+import { use } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/core/theme';
@@ -30,16 +30,13 @@ export function TextField(props: Props) {
   const { label, optional, hint, error, value, onChange, unit, submits, ...options } = props;
   const { muted } = usePalette();
   const submit = use(SubmitContext);
-  const [focused, setFocused] = useState(false);
   return (
     <Field label={label} optional={optional} hint={hint} error={error}>
-      <View className={`${inputBox(error)} ${focused ? 'web:ring-2 web:ring-brand' : ''}`}>
+      <View className={inputBox(error)}>
         <TextInput
           aria-label={label}
           value={value}
           onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
           onSubmitEditing={submits ? submit : undefined}
           placeholderTextColor={muted}
           textAlignVertical={options.multiline ? 'top' : 'center'}

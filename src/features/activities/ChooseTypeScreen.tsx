@@ -18,7 +18,8 @@ import { useFarm } from '@/stores/farm';
 import { ACTIVITY_DRAFT } from './formValues';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 
-const COLUMNS = [0, 1, 2];
+// A third of a small phone is too narrow for “Trattamento” in large text.
+const COLUMNS = [0, 1];
 
 function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
   const t = useT();
@@ -29,7 +30,7 @@ function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
       role="button"
       // The form takes the grid's place, so that closing it returns to the list.
       onPress={() => router.replace({ pathname: '/activities/new', params })}
-      className="min-h-[104px] grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
+      className="min-h-24 grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
     >
       <Icon name={type.icon} size={32} />
       <Text variant="label" className="max-w-full text-center">

@@ -1,14 +1,19 @@
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { SyncIndicator } from '@/features/sync-status';
 
-export function TabScreen({ actions, ...screen }: Omit<ScreenProps, 'kind'>) {
+interface Props extends Omit<ScreenProps, 'kind'> {
+  /** The actions leave no room for the sync state's words. */
+  crowded?: boolean;
+}
+
+export function TabScreen({ actions, crowded, ...screen }: Props) {
   return (
     <Screen
       {...screen}
       kind="tab"
       actions={
         <>
-          <SyncIndicator />
+          <SyncIndicator brief={crowded} />
           {actions}
         </>
       }

@@ -9,7 +9,7 @@ interface Props {
   /** Read out before the facts. */
   name: string;
   fact: string;
-  /** Follows the fact, and keeps its room when the fact is long. */
+  /** Follows the fact, and gives way when the fact is long. */
   dog?: string | undefined;
   hint?: string | undefined;
   warns?: boolean;
@@ -29,11 +29,16 @@ export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) 
       <Icon name={icon} size={20} colour={warns ? 'warning' : 'brand'} />
       <View className="flex-1">
         <View className="flex-row gap-2">
-          <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
+          <Text
+            variant="label"
+            tone={tone}
+            numberOfLines={dog ? 2 : 1}
+            className={dog ? 'max-w-[70%]' : 'shrink'}
+          >
             {fact}
           </Text>
           {dog ? (
-            <View className="max-w-[45%] flex-row items-center gap-1">
+            <View className="flex-1 flex-row items-center gap-1">
               <Icon name="paw-print" size={14} />
               <Text variant="label" numberOfLines={1} className="shrink">
                 {dog}

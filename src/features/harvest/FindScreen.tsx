@@ -94,7 +94,7 @@ export function FindScreen(props: Props) {
         </View>
         <WeightField form={form} tall={tall} onEnter={() => take(main)} />
         <Segments
-          oneLine
+          tight
           label={t('harvest.grade')}
           options={GRADES.map((value) => ({ value, label: t(`common.grades.${value}`) }))}
           value={form.find.grade}

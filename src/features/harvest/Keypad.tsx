@@ -42,7 +42,7 @@ export function Keypad({ onType, corner }: Props) {
       <View className={ROW}>
         {corner ? (
           <Pressable role="button" className={COMMAND} onPress={corner.onPress}>
-            <Text variant="label" tone="brand" numberOfLines={2} className="text-center">
+            <Text variant="label" tone="brand" className="text-center">
               {corner.label}
             </Text>
           </Pressable>

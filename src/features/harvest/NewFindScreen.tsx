@@ -63,7 +63,7 @@ function Run() {
       isNew
       title={t('harvest.title')}
       tally={
-        <Text variant="secondary" numberOfLines={2} className="max-w-[58%] pr-3 text-right">
+        <Text variant="secondary" className="max-w-[52%] pr-3 text-right">
           {t('harvest.daySoFar', {
             day: dayLabel(day, 'short'),
             count: finds.length,

@@ -28,9 +28,7 @@ export function StatusStrip({ status: { icon, title, detail, warns, action }, ru
         <Icon name={icon} size={20} />
       </View>
       <View role="status" className="flex-1">
-        <Text variant="label" numberOfLines={1}>
-          {title}
-        </Text>
+        <Text variant="label">{title}</Text>
         <Text variant="caption" tone={warns ? 'warning' : 'muted'} numberOfLines={2}>
           {detail}
         </Text>

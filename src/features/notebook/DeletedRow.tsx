@@ -37,8 +37,8 @@ function RestorableRow({ table, entry, ...look }: Props) {
   return (
     <View className="px-4 pb-2">
       <EntryRow {...look} iconColour="muted" aside={when(entry.occurredAt)} notes={entry.notes}>
-        <View className="flex-row items-center gap-2">
-          <Text variant="secondary" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="secondary" className="max-w-full">
             {t('notebook.deleted.on', { day: when(entry.deletedAt ?? entry.updatedAt) })}
           </Text>
           {canChange(farm, table, entry) && (

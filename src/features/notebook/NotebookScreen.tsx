@@ -88,6 +88,7 @@ export function NotebookScreen() {
 
   return (
     <TabScreen
+      crowded
       title={t('common.tabs.log')}
       actions={
         <>

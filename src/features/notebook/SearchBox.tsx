@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { inputBox } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
 import { useT } from '@/core/i18n';
 import { usePalette } from '@/core/theme';
@@ -14,7 +15,7 @@ export function SearchBox({
   const t = useT();
   const { muted } = usePalette();
   return (
-    <View className="mx-4 mt-2 min-h-12 flex-row items-center gap-2 rounded-control border border-edge bg-card px-3">
+    <View className={`mx-4 mt-2 ${inputBox()}`}>
       <Icon name="search" size={18} colour="muted" />
       <TextInput
         autoFocus

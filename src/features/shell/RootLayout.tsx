@@ -1,3 +1,4 @@
+import '@/components/browserAccess';
 import '@/components/form/browserBack';
 import '@/core/global.css';
 

@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
@@ -13,29 +14,35 @@ function useStatus() {
   const { waiting, attention } = useLive(queue, queue.summary);
   if (attention > 0) {
     const label = t('sync.attention', { count: attention });
-    return { label, icon: 'triangle-alert', tone: 'warning' } as const;
+    return { label, count: attention, icon: 'triangle-alert', tone: 'warning' } as const;
   }
   return waiting > 0
     ? ({
         label: t('sync.waiting', { count: waiting }),
+        count: waiting,
         icon: 'cloud-upload',
         tone: 'muted',
       } as const)
-    : ({ label: t('sync.allSent'), icon: 'cloud-check', tone: 'muted' } as const);
+    : ({ label: t('sync.allSent'), count: 0, icon: 'cloud-check', tone: 'muted' } as const);
 }
 
-export function SyncIndicator() {
-  const { label, icon, tone } = useStatus();
+/** `brief` shows the count without its words. */
+export function SyncIndicator({ brief }: { brief?: boolean | undefined }) {
+  const format = useFormat();
+  const { label, count, icon, tone } = useStatus();
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={() => router.push('/sync')}
-      className="min-h-12 max-w-[50%] shrink flex-row items-center gap-1.5 rounded-control px-3 active:bg-soft"
+      className={`min-h-12 min-w-12 items-center justify-center rounded-control active:bg-soft ${brief ? '' : 'max-w-[40%] flex-row gap-1.5 px-2'}`}
     >
       <Icon name={icon} size={18} colour={tone} />
-      <Text variant="caption" tone={tone} className="shrink">
-        {label}
-      </Text>
+      {(!brief || count > 0) && (
+        <Text variant="caption" tone={tone} className="shrink">
+          {brief ? format.number(count) : label}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -1,0 +1,2 @@
+/** Phones have their own focus ring and keys; see the web twin. */
+export {};
