@@ -1,4 +1,6 @@
-:focus-visible {
+/* A date input's own button takes the focus from it. */
+:focus-visible,
+input:is([type='date'], [type='time']):focus-within {
   outline: 2px solid var(--ink);
   outline-offset: -2px;
 }

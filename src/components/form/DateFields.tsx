@@ -46,14 +46,14 @@ export function MomentField({ value, timeZone, onChange }: MomentProps) {
   const [day, time] = [dayOf(value, timeZone), timeOf(value, timeZone)];
   return (
     <View className="flex-row flex-wrap gap-2">
-      <View className="grow basis-[170px]">
+      <View className="grow basis-[170px] web:basis-auto">
         <DayField
           label={t('common.date')}
           value={day}
           onChange={(picked) => picked && onChange(instantAt(picked, time, timeZone))}
         />
       </View>
-      <View className="grow basis-[140px]">
+      <View className="grow basis-[140px] web:basis-auto">
         <Field label={t('common.time')}>
           <ClockInput
             mode="time"
