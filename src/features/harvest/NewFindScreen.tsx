@@ -67,7 +67,8 @@ function Run() {
           {t('harvest.daySoFar', {
             day: dayLabel(day, 'short'),
             count: finds.length,
-            weight: format.grams(gramsOf(finds)),
+            // The unit stays on its figure's line.
+            weight: format.grams(gramsOf(finds)).replace(' ', '\u00a0'),
           })}
         </Text>
       }
