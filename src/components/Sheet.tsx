@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,9 @@ import { Header } from './Header';
 import { Themed } from './Themed';
 
 const FILL = { flex: 1 };
+
+/** Lets a sheet tell the one that opened it that it lies on top. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
 interface Props {
   title: string;
@@ -17,9 +20,16 @@ interface Props {
 /** A full-screen step within a screen, such as a list to choose from. Mount it to show it. */
 export function Sheet({ title, onClose, dock, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const [covered, setCovered] = useState(false);
+  const coverOpener = use(CoverContext);
+  useEffect(() => {
+    coverOpener?.(true);
+    return () => coverOpener?.(false);
+  }, [coverOpener]);
   return (
     <Modal
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,7 +39,9 @@ export function Sheet({ title, onClose, dock, children }: Props) {
           <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
             <Header title={title} exit={{ icon: 'close', onPress: onClose }} />
             <View className="w-full max-w-page flex-1 self-center">
-              <View className="flex-1">{children}</View>
+              <View className="flex-1">
+                <CoverContext value={setCovered}>{children}</CoverContext>
+              </View>
               {dock ? <View className="gap-2 px-4 pb-3 pt-2">{dock}</View> : null}
             </View>
           </View>

@@ -5,6 +5,10 @@ input:is([type='date'], [type='time']):focus-within {
   outline-offset: -2px;
 }
 
+h1:focus-visible {
+  outline-offset: 2px;
+}
+
 /* Inside the control and above its content, so that no card or scroll view cuts the ring off.
    Its two colours show on filled and on plain controls. */
 :is(button, [role='radio'], [role='checkbox'], [role='tab']):focus-visible::after {

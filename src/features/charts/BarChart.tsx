@@ -36,7 +36,7 @@ export function BarChart({ title, axes, rows }: Props) {
             className="flex-row items-center gap-2"
             aria-label={[label, ...bars.map(({ text }) => text)].join(', ')}
           >
-            <Text variant="secondary" className="w-[28%]">
+            <Text variant="secondary" className="w-[36%]">
               {label}
             </Text>
             <View className="flex-1">
@@ -61,7 +61,7 @@ export function BarChart({ title, axes, rows }: Props) {
         ))}
         {scales.map(({ label, colour, end }) => (
           <View key={label} aria-hidden className="flex-row gap-2">
-            <View className="w-[28%] flex-row items-center gap-1">
+            <View className="w-[36%] flex-row items-center gap-1">
               {scales.length > 1 && (
                 <View className="size-2" style={{ backgroundColor: palette[colour] }} />
               )}

@@ -29,7 +29,7 @@ export function StatusStrip({ status: { icon, title, detail, warns, action }, ru
       </View>
       <View role="status" className="flex-1">
         <Text variant="label">{title}</Text>
-        <Text variant="caption" tone={warns ? 'warning' : 'muted'} numberOfLines={2}>
+        <Text variant="caption" tone={warns ? 'warning' : 'muted'}>
           {detail}
         </Text>
       </View>

@@ -1,0 +1,114 @@
+import { TREATMENT } from './activities';
+
+// A step leads to another state of its screen, such as a sheet or a dialog.
+const press = (key) => ({
+  name: key,
+  take: ({ control }) => control(key).click(),
+});
+const escape = { name: 'escape', passing: true, take: ({ page }) => page.keyboard.press('Escape') };
+const passing = (step) => ({ ...step, passing: true });
+const typeDigits = { name: 'digits', passing: true, take: ({ page }) => page.keyboard.type('125') };
+const openAndClose = (key) => [press(key), escape];
+const pick = (key) => ({ name: key, take: ({ control }) => control(key, 'radio').click() });
+const pressNamed = (name) => ({
+  name: String(name),
+  take: ({ page }) => page.getByRole('button', { name }).first().click(),
+});
+const connection = (online) => ({
+  name: online ? 'online' : 'offline',
+  passing: true,
+  take: ({ page }) => page.context().setOffline(!online),
+});
+
+/**
+ * Every route under app/, in the order of the tour. `id` names the table whose first row fills
+ * `[id]`, and `query` is given those first rows' ids.
+ */
+export const SCREENS = [
+  {
+    route: '/finds/new',
+    steps: [
+      press('harvest.saveAndNext'),
+      press('harvest.details'),
+      ...openAndClose('harvest.species'),
+      escape,
+      press('harvest.position'),
+      press('map.dropPin'),
+      escape,
+      press('harvest.weighLater'),
+      connection(false),
+      typeDigits,
+      press('harvest.saveAndNext'),
+      typeDigits,
+      press('common.close'),
+      passing(press('common.discard')),
+    ],
+  },
+  { route: '/' },
+  { route: '/sync', steps: [connection(true)] },
+  { route: '/finds/weigh' },
+  { route: '/harvest' },
+  { route: '/finds/[id]/edit', id: 'harvests' },
+  {
+    route: '/finds/[id]',
+    id: 'harvests',
+    steps: [press('common.delete'), escape],
+  },
+  {
+    route: '/log',
+    steps: [
+      ...openAndClose('notebook.menu'),
+      press('notebook.type'),
+      pick('activities.builtIn.irrigation'),
+      press('notebook.dates.label'),
+      pick('notebook.dates.custom'),
+      escape,
+      passing(press('common.clear')),
+      press('common.search'),
+      passing(press('notebook.closeSearch')),
+      press('notebook.calendar.show'),
+      press('notebook.calendar.earlier'),
+    ],
+  },
+  { route: '/activities/choose' },
+  { route: '/activities/new', query: () => ({ type: TREATMENT }), steps: [press('common.save')] },
+  { route: '/activities/[id]/edit', id: 'activities' },
+  {
+    route: '/activities/[id]',
+    id: 'activities',
+    steps: [passing(press('common.delete')), press('common.delete')],
+  },
+  { route: '/recently-deleted' },
+  { route: '/charts' },
+  { route: '/map' },
+  { route: '/plots' },
+  { route: '/plots/new' },
+  { route: '/plots/[id]', id: 'plots' },
+  { route: '/plots/[id]/edit', id: 'plots', steps: [press('plots.redraw')] },
+  { route: '/hoses/new', query: ({ plots }) => ({ plot: plots }) },
+  { route: '/hoses/[id]/edit', id: 'hoses' },
+  { route: '/dogs' },
+  { route: '/dogs/new', steps: [press('common.save')] },
+  { route: '/dogs/[id]', id: 'dogs' },
+  { route: '/dogs/[id]/edit', id: 'dogs' },
+  { route: '/care/new', query: ({ dogs }) => ({ dogId: dogs }) },
+  { route: '/care/[id]/edit', id: 'careEvents' },
+  { route: '/more', steps: [...openAndClose('more.theme'), ...openAndClose('account.deleteData')] },
+  { route: '/accounting' },
+  { route: '/accounting/new' },
+  { route: '/accounting/[id]/edit', id: 'transactions', steps: openAndClose('accounting.linked') },
+  { route: '/types' },
+  { route: '/types/new' },
+  { route: '/types/[id]/edit', id: 'activityTypes' },
+  {
+    route: '/members',
+    steps: [...openAndClose('members.invite'), pressNamed(/^[A-Z\d]{8}/), escape],
+  },
+  { route: '/profile/edit' },
+  { route: '/farm/edit' },
+  { route: '/farm/delete' },
+  { route: '/choose-farm' },
+  { route: '/new-farm' },
+  { route: '/join-farm' },
+  { route: '/+not-found' },
+];
