@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { nextTurn } from '@/core/serial';
+
 import { serverForFile } from '../support/server';
 import { history } from './history';
 import { expectPromisesKept } from './promises';
@@ -13,6 +15,8 @@ const server = serverForFile();
 
 const promisesHold = (tamper) =>
   fc.asyncProperty(history, async (steps) => {
+    // The embedded database never leaves the microtask queue, which would starve the runner.
+    await nextTurn();
     const world = await World.create(server, tamper);
     for (const step of steps) await world.play(step);
     await world.settle();
