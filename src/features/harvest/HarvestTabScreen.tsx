@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
@@ -28,6 +29,9 @@ import { BAG } from './useBags';
 import { useFindWords } from './useFindWords';
 
 const FROM_THE_TOP = { disabled: true };
+/** The list lays out every row that it is given, so it gets more as it is scrolled. */
+const FIRST_ROWS = 200;
+const SCREENS_AHEAD = 3;
 
 function Reminders() {
   const bagged = useDrafts(BAG).length > 0;
@@ -48,6 +52,8 @@ export function HarvestTabScreen() {
   const season = useSeason(allDays);
   const days = daysWithin(allDays, season.range);
   const loading = useFarmStatus() === 'loading';
+  const items = loading ? [] : days.flatMap((day) => [day, ...day.rows]);
+  const [depth, setDepth] = useState(FIRST_ROWS);
   return (
     <TabScreen
       title={t('harvest.title')}
@@ -68,7 +74,9 @@ export function HarvestTabScreen() {
       </View>
       <FlashList
         key={season.season}
-        data={loading ? [] : days.flatMap((day) => [day, ...day.rows])}
+        data={items.slice(0, depth)}
+        onEndReached={() => depth < items.length && setDepth(depth * 2)}
+        onEndReachedThreshold={SCREENS_AHEAD}
         keyExtractor={(item) => ('day' in item ? item.day : item.id)}
         getItemType={(item) => ('day' in item ? 'day' : 'find')}
         maintainVisibleContentPosition={FROM_THE_TOP}
