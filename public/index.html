@@ -34,11 +34,11 @@
          row as empty, mount them all to fill itself, and lose its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        content-visibility: hidden;
+        visibility: hidden;
       }
       /* It leaves the other tabs under the open one, where the keyboard would reach them. */
       [style*='z-index: -1'] > [aria-hidden='true'] {
-        content-visibility: hidden;
+        visibility: hidden;
       }
     </style>
   </head>
