@@ -1,5 +1,7 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
+import { CODE_MINUTES } from '@/domain/account';
+
 import { signInCodes } from '../database/accountSchema';
 import type { Queries } from '../database/database';
 import { digest, randomCode } from './secrets';
@@ -12,7 +14,7 @@ export async function issueCode(tx: Queries, email: string): Promise<string> {
   const fresh = {
     codeHash: digest(`${email} ${code}`),
     tries: 0,
-    expiresAt: sql`now() + interval '10 minutes'`,
+    expiresAt: sql`now() + make_interval(mins => ${CODE_MINUTES})`,
   };
   await tx.delete(signInCodes).where(lt(signInCodes.expiresAt, sql`now()`));
   await tx

@@ -15,6 +15,9 @@ export const emailAddress = v.pipe(
   v.regex(/@.+\..+/, 'invalidEmail'),
 );
 
+/** How long an emailed code lasts. */
+export const CODE_MINUTES = 10;
+
 export const codeRequest = v.object({
   email: emailAddress,
   language: v.fallback(v.picklist(LANGUAGES), 'en'),
