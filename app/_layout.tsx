@@ -1,2 +1,2 @@
-export { RootLayout as default } from '@/features/shell/RootLayout';
+export { AppShell as default } from '@/features/shell/AppShell';
 export { CrashScreen as ErrorBoundary } from '@/features/shell/Trouble';

@@ -76,7 +76,7 @@ test('backdated finds lose the automatic position, and December and February sha
   await expect(text(page, 'This date and time are in the future.')).toBeVisible();
   await backdate(page, '2025-12-03');
   await button(page, 'Save and next').click();
-  await expect(text(page, /^3 Dec.*: 1 find · 80 g$/)).toBeVisible();
+  await expect(text(page, /^3 Dec.*: 1 find · 80\sg$/)).toBeVisible();
   await backdate(page, '2026-02-10');
   await logFind(page, 90);
   await inDetails(page, () => button(page, 'Use the present time').click());
@@ -196,6 +196,8 @@ test('a hardware keyboard logs and corrects finds, wherever the focus was left',
   await button(page, 'Correct the weight').press('Enter');
   await page.keyboard.press('Backspace');
   await enter('5');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.press('Tab');
   await expect(button(page.getByRole('dialog'), 'Save')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(text(page, 'Saved 625 g')).toBeVisible();

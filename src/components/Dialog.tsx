@@ -7,6 +7,7 @@ import { i18n } from '@/core/i18n';
 import { Button, type ButtonKind } from './Button';
 import { Text } from './Text';
 import { Themed } from './Themed';
+import { useBrowserBack } from './useBrowserBack';
 
 interface Question<Answer> {
   title: string;
@@ -57,8 +58,11 @@ export async function confirm({ action, cancel, destructive, ...text }: Confirma
 /** Drawn by the screen in view, since iOS shows a modal only from the topmost one. */
 export function DialogHost() {
   const question = useQuestions(({ waiting }) => waiting[0]);
-  if (!question) return null;
-  const { title, message, answers, settle } = question;
+  return question ? <Dialog {...question} /> : null;
+}
+
+function Dialog({ title, message, answers, settle }: Open) {
+  useBrowserBack(() => settle(undefined));
   return (
     <Modal transparent aria-label={title} onRequestClose={() => settle(undefined)}>
       <Themed className="flex-1">

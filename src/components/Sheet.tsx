@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
 import { Themed } from './Themed';
+import { useBrowserBack } from './useBrowserBack';
 
 const FILL = { flex: 1 };
 
@@ -26,6 +27,7 @@ export function Sheet({ title, onClose, dock, children }: Props) {
     coverOpener?.(true);
     return () => coverOpener?.(false);
   }, [coverOpener]);
+  useBrowserBack(onClose);
   return (
     <Modal
       aria-label={title}

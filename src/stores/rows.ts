@@ -59,12 +59,15 @@ export function useRepository<T extends Table>(table: T): Repository<T> {
   return createRepository(useWorkspace().notebook, useFarm().view, table);
 }
 
-/** The entry as it was when the form opened, so that saving sends only the user's own edits. */
+/**
+ * The entry as it was when the form opened, so that saving sends only the user's own edits.
+ * None if it was deleted by then.
+ */
 export function useEditing<T extends Table>(table: T, id: string): Editing<T> | undefined {
   const repository = useRepository(table);
   const [opened, setOpened] = useState(() => repository.edit(id));
   // Opened by a link, the form may be there before its row has been read.
   const row = useRow(table, id);
   if (!opened && row) setOpened(repository.edit(id));
-  return opened;
+  return opened?.row.deletedAt === null ? opened : undefined;
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
@@ -6,7 +6,7 @@ import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 
 import { confirm } from '../Dialog';
-import { interceptBrowserBack } from './browserBack';
+import { interceptBrowserBack, warnBeforeUnload } from '../browserBack';
 
 /** Asks before a changed form is left, by any way back. Call the result to leave after a save. */
 export function useLeaveGuard(changed: boolean, onDiscard?: () => unknown): () => void {
@@ -40,10 +40,12 @@ export function useLeaveGuard(changed: boolean, onDiscard?: () => unknown): () =
   });
 
   const guarding = useIsFocused() && changed;
+  const pathname = usePathname();
   useEffect(() => {
-    if (guarding) return (stopIntercepting.current = interceptBrowserBack(goBack));
-    return undefined;
-  }, [guarding]);
+    if (!guarding) return undefined;
+    const stops = [interceptBrowserBack(pathname, goBack), warnBeforeUnload()];
+    return (stopIntercepting.current = () => stops.forEach((stop) => stop()));
+  }, [guarding, pathname]);
 
   return release;
 }

@@ -110,7 +110,7 @@ export function NewTransactionScreen() {
 export function EditTransactionScreen() {
   const t = useT();
   const editing = useEditing('transactions', useLocalSearchParams<{ id: string }>().id);
-  if (!editing || editing.row.deletedAt !== null) return <Absent title={t('accounting.edit')} />;
+  if (!editing) return <Absent title={t('accounting.edit')} />;
   return (
     <TransactionForm
       title={t('accounting.edit')}

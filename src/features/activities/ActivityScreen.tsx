@@ -46,8 +46,8 @@ export function ActivityScreen() {
       actions={
         mayChange && (
           <>
-            <IconButton icon="trash" colour="danger" label={t('common.delete')} onPress={remove} />
             <IconButton icon="pencil" label={t('common.edit')} onPress={edit} />
+            <IconButton icon="trash" label={t('common.delete')} onPress={remove} />
           </>
         )
       }

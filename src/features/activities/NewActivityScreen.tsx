@@ -9,6 +9,7 @@ import { showToast, toastFailure } from '@/components/Toast';
 import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { returnToTab } from '@/core/navigation';
 import { dayOf, instantAt, isDay, timeOf } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
 import type { Activity } from '@/domain/rows';
@@ -70,7 +71,7 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
 
   // Home lists only the latest few entries, so the Log is where any entry can be shown.
   const showInLog = () =>
-    router.dismissTo({ pathname: '/log', params: { saved: savedIds.current.join('_') } });
+    returnToTab({ pathname: '/log', params: { saved: savedIds.current.join('_') } });
 
   function changeType(typeId: string) {
     form.setErrors({});

@@ -87,7 +87,7 @@ export function NewCareScreen() {
 export function EditCareScreen() {
   const t = useT();
   const editing = useEditing('careEvents', useLocalSearchParams<{ id: string }>().id);
-  if (!editing || editing.row.deletedAt !== null) return <Absent title={t('dogs.editCare')} />;
+  if (!editing) return <Absent title={t('dogs.editCare')} />;
   return (
     <CareForm
       title={t('dogs.editCare')}

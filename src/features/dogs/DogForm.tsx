@@ -20,7 +20,7 @@ import { useDraftShelf } from '@/stores/drafts';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository } from '@/stores/rows';
 
-import { PhotoField, type PhotoChoice } from './PhotoField';
+import { PortraitPicker, type PhotoChoice } from './PortraitPicker';
 
 interface Props {
   title: string;
@@ -66,7 +66,7 @@ function DogForm({ title, dog, store }: Props) {
     <Allowed when={manages(role)} title={title}>
       <FormScreen title={title} changed={form.changed} onSave={save}>
         <TextField label={t('common.name')} autoFocus={!dog} {...form.field('name')} />
-        <PhotoField dog={dog} name={form.values.name} {...form.field('photo')} />
+        <PortraitPicker dog={dog} name={form.values.name} {...form.field('photo')} />
         <TextField label={t('dogs.breed')} optional {...form.field('breed')} />
         <DayField label={t('dogs.birthDate')} optional {...form.field('birthDate')} />
         <TextField
@@ -101,7 +101,7 @@ export function NewDogScreen() {
 export function EditDogScreen() {
   const t = useT();
   const editing = useEditing('dogs', useLocalSearchParams<{ id: string }>().id);
-  if (!editing || editing.row.deletedAt !== null) return <Absent title={t('dogs.edit')} />;
+  if (!editing) return <Absent title={t('dogs.edit')} />;
   return (
     <DogForm title={t('dogs.edit')} dog={editing.row} store={(values) => editing.save(values)} />
   );

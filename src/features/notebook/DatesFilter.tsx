@@ -9,7 +9,7 @@ import { useT } from '@/core/i18n';
 import { addDays, seasonOf, seasonRange, type DayRange } from '@/domain/calendar';
 import { useFarm, useToday } from '@/stores/farm';
 
-import { FilterChip } from './FilterChip';
+import { FilterButton } from './FilterButton';
 
 const CUSTOM = 'custom';
 
@@ -55,7 +55,7 @@ export function DatesFilter({ range, onChange }: Props) {
 
   return (
     <>
-      <FilterChip
+      <FilterButton
         label={t('notebook.dates.label')}
         anyLabel={t('notebook.dates.all')}
         options={[...presets, { value: CUSTOM, label: t('notebook.dates.custom') }]}

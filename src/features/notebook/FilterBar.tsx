@@ -12,7 +12,7 @@ import { useRowsById } from '@/stores/rows';
 import { useWorkspace } from '@/stores/workspace';
 
 import { DatesFilter } from './DatesFilter';
-import { FilterChip } from './FilterChip';
+import { FilterButton } from './FilterButton';
 import { NO_PLOT, type Filters } from './filters';
 import { HARVEST_TYPE } from './search';
 
@@ -37,14 +37,14 @@ export function FilterBar({ filters, withDates, onChange, onClear }: Props) {
     <View className="flex-row border-b border-line">
       <View className="flex-1">
         <ChipRow>
-          <FilterChip
+          <FilterButton
             label={t('notebook.type')}
             anyLabel={t('notebook.allTypes')}
             options={[{ value: HARVEST_TYPE, label: t('harvest.title') }, ...types.map(toOption)]}
             value={filters.typeId}
             onChange={(typeId) => onChange({ typeId })}
           />
-          <FilterChip
+          <FilterButton
             label={t('common.plot')}
             anyLabel={t('common.allPlots')}
             options={[...plots.map(toOption), { value: NO_PLOT, label: t('common.noPlot') }]}
@@ -54,7 +54,7 @@ export function FilterBar({ filters, withDates, onChange, onClear }: Props) {
           {withDates && (
             <DatesFilter range={filters.range} onChange={(range) => onChange({ range })} />
           )}
-          <FilterChip
+          <FilterButton
             label={t('common.author')}
             anyLabel={t('notebook.anyone')}
             options={(members ?? []).map((one) => ({ value: one.userId, label: one.displayName }))}

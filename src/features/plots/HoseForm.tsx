@@ -115,7 +115,7 @@ export function EditHoseScreen() {
   const plot = useRow('plots', editing?.row.plotId);
   return (
     <Allowed when={manages(useFarm().role)} title={title}>
-      {editing?.row.deletedAt === null && plot ? (
+      {editing && plot ? (
         <HoseForm title={title} plot={plot} editing={editing} />
       ) : (
         <Absent title={title} />

@@ -115,11 +115,7 @@ export function EditPlotScreen() {
   const editing = useEditing('plots', useLocalSearchParams<{ id: string }>().id);
   return (
     <Allowed when={manages(useFarm().role)} title={title}>
-      {editing?.row.deletedAt === null ? (
-        <PlotForm title={title} editing={editing} />
-      ) : (
-        <Absent title={title} />
-      )}
+      {editing ? <PlotForm title={title} editing={editing} /> : <Absent title={title} />}
     </Allowed>
   );
 }

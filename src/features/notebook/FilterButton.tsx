@@ -16,7 +16,7 @@ interface Props {
   onChange: (value: string | null) => void;
 }
 
-export function FilterChip({ label, anyLabel, options, value, shown, onChange }: Props) {
+export function FilterButton({ label, anyLabel, options, value, shown, onChange }: Props) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const chosen = shown ?? options.find((option) => option.value === value)?.label;

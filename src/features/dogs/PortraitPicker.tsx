@@ -20,7 +20,7 @@ interface Props {
   onChange: (choice: PhotoChoice) => void;
 }
 
-export function PhotoField({ dog, name, value, onChange }: Props) {
+export function PortraitPicker({ dog, name, value, onChange }: Props) {
   const t = useT();
   const saved = useDogPhoto(dog);
   const [unreadable, setUnreadable] = useState(false);

@@ -1,5 +1,5 @@
 import '@/components/browserAccess';
-import '@/components/form/browserBack';
+import '@/components/browserBack';
 import '@/core/global.css';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
@@ -25,7 +25,7 @@ const FILL = { flex: 1 };
 
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout() {
+export function AppShell() {
   const t = useT();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const session = useSession();
