@@ -7,6 +7,8 @@ import { getRequestListener } from '@hono/node-server';
 import { StartupError, type Settings } from './settings';
 
 const GRACE_MS = 5000;
+/** Longer than a proxy keeps an idle connection, or it would send on one that is just closing. */
+const KEEP_ALIVE_MS = 125_000;
 
 export async function listen(
   handle: Parameters<typeof getRequestListener>[0],
@@ -14,6 +16,7 @@ export async function listen(
 ) {
   const listener = getRequestListener(handle);
   const server = createServer((request, response) => void listener(request, response));
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       error.code === 'EADDRINUSE'
