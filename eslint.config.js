@@ -45,6 +45,8 @@ module.exports = defineConfig([
     ),
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // RxDB is installed only when the benchmark runs.
+  { files: ['bench/peer/*'], rules: { 'import/no-unresolved': ['error', { ignore: ['^rxdb'] }] } },
   { files: ['__tests__/phone/**'], languageOptions: { globals: globals.jest } },
   {
     files: SOURCE,
