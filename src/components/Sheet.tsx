@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
@@ -31,7 +31,8 @@ export function Sheet({ title, onClose, dock, children }: Props) {
   return (
     <Modal
       aria-label={title}
-      aria-hidden={covered}
+      // On a phone the upper sheet has a window of its own, which hides this one.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent
