@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Group';
@@ -18,8 +18,8 @@ import { useFarm } from '@/stores/farm';
 import { ACTIVITY_DRAFT } from './formValues';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 
-// A third of a small phone is too narrow for “Trattamento” in large text.
-const COLUMNS = [0, 1];
+/** Below this width, or in larger text, a third of it is too narrow for “Trattamento”. */
+const THREE_COLUMNS_FROM = 375;
 
 function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
   const t = useT();
@@ -30,7 +30,7 @@ function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
       role="button"
       // The form takes the grid's place, so that closing it returns to the list.
       onPress={() => router.replace({ pathname: '/activities/new', params })}
-      className="min-h-24 grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
+      className="min-h-[108px] grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
     >
       <Icon name={type.icon} size={32} />
       <Text variant="label" className="max-w-full text-center">
@@ -51,7 +51,9 @@ export function ChooseTypeScreen() {
   const { role } = useFarm();
   const { day } = useLocalSearchParams<{ day?: string }>();
   const types = [...useActivityTypes().values()].filter(({ offered }) => offered);
-  const rowStarts = [...types.keys()].filter((index) => index % COLUMNS.length === 0);
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale >= THREE_COLUMNS_FROM ? [0, 1, 2] : [0, 1];
+  const rowStarts = [...types.keys()].filter((index) => index % columns.length === 0);
   return (
     <Allowed when={canCreate(role, 'activities')} title={t('activities.choose')}>
       <Screen title={t('activities.choose')}>
@@ -62,7 +64,7 @@ export function ChooseTypeScreen() {
           <View className="gap-2">
             {rowStarts.map((start) => (
               <View key={start} className="flex-row gap-2">
-                {COLUMNS.map((column) => {
+                {columns.map((column) => {
                   const type = types[start + column];
                   return (
                     <View key={column} className="flex-1">
