@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Heading } from '@/components/Group';
+import { LONG_LIST } from '@/components/longList';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
@@ -28,10 +29,8 @@ import { FindRow } from './FindRow';
 import { BAG } from './useBags';
 import { useFindWords } from './useFindWords';
 
-const FROM_THE_TOP = { disabled: true };
 /** The list lays out every row that it is given, so it gets more as it is scrolled. */
 const FIRST_ROWS = 200;
-const SCREENS_AHEAD = 3;
 
 function Reminders() {
   const bagged = useDrafts(BAG).length > 0;
@@ -76,10 +75,9 @@ export function HarvestTabScreen() {
         key={season.season}
         data={items.slice(0, depth)}
         onEndReached={() => depth < items.length && setDepth(depth * 2)}
-        onEndReachedThreshold={SCREENS_AHEAD}
         keyExtractor={(item) => ('day' in item ? item.day : item.id)}
         getItemType={(item) => ('day' in item ? 'day' : 'find')}
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        {...LONG_LIST}
         refreshControl={useSyncRefresh()}
         ListHeaderComponent={Reminders}
         ListEmptyComponent={

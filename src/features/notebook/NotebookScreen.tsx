@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
+import { LONG_LIST } from '@/components/longList';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Day } from '@/domain/calendar';
@@ -27,10 +28,6 @@ import { useRevealSaved } from './useRevealSaved';
 
 /** Lets the last row scroll clear of a toast. */
 const CONTENT = { paddingBottom: 64 };
-// Holding the visible rows still would leave a new entry hidden above them.
-const FREE_POSITION = { disabled: true };
-const DRAW_DISTANCE = 200;
-const SCREENS_AHEAD = 3;
 
 function AddActivityButton({ day }: { day: Day | null }) {
   const t = useT();
@@ -137,9 +134,7 @@ export function NotebookScreen() {
         ListEmptyComponent={<NothingShown underCalendar={calendarDay !== null} onClear={clear} />}
         onLoad={onLoad}
         onEndReached={view.deepen}
-        onEndReachedThreshold={SCREENS_AHEAD}
-        drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={FREE_POSITION}
+        {...LONG_LIST}
         contentContainerStyle={CONTENT}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
