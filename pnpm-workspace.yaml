@@ -1,3 +1,6 @@
+# Only this one: the benchmark’s peer has an install of its own.
+packages:
+  - .
 nodeLinker: hoisted
 verifyDepsBeforeRun: install
 onlyBuiltDependencies:
