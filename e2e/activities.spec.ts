@@ -3,15 +3,13 @@ import {
   choose,
   daysAgo,
   deleteOpenEntry,
+  expectLog,
   IRRIGATION,
   pick,
   startEntry,
   TREATMENT,
 } from './support/activities';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
-
-const expectLog = (page) =>
-  expect(page.getByRole('tab', { name: 'Log', selected: true })).toBeVisible();
 
 async function openTypes(page) {
   await openTab(page, 'More');
@@ -72,6 +70,7 @@ test('changing a type leaves what its old entries hold', async ({ farm, openApp 
   await pick(page, 'Wet');
   await field(page, 'Tool').fill('Harrow');
   await button(page, 'Save').click();
+  await expectLog(page);
 
   await openTypes(page);
   await button(page, 'Tilling').click();

@@ -1,5 +1,5 @@
 import { aHarvest } from '../__tests__/support/farm';
-import { startEntry } from './support/activities';
+import { expectLog, startEntry } from './support/activities';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 
 test('a long list under another screen stays short, and keeps its place', async ({
@@ -55,6 +55,7 @@ test('Back closes a sheet or a question first, and after a save returns to Home'
   await startEntry(page, 'Rainfall');
   await field(page, 'Rain').fill('12,5');
   await button(page, 'Save').click();
+  await expectLog(page);
   await button(page, /Rainfall.*12.5 mm/).click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('dialog')).toBeVisible();
@@ -67,7 +68,7 @@ test('Back closes a sheet or a question first, and after a save returns to Home'
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByRole('tab', { name: 'Log', selected: true })).toBeVisible();
+  await expectLog(page);
 
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();

@@ -1,6 +1,6 @@
 import { PLOT_A } from '../../__tests__/support/farm';
 import { BUILT_IN_TYPES } from '../../src/domain/builtInTypes';
-import { button } from './fixtures';
+import { button, expect } from './fixtures';
 
 export const [IRRIGATION, RAINFALL, , , PRUNING, TREATMENT] = BUILT_IN_TYPES.map(({ id }) => id);
 
@@ -16,6 +16,10 @@ export async function startEntry(page, type) {
   await button(page, /^\+ Activity/).click();
   await button(page, type).click();
 }
+
+/** A save passes through the tab that it started from, which may show the same entry. */
+export const expectLog = (page) =>
+  expect(page.getByRole('tab', { name: 'Log', selected: true })).toBeVisible();
 
 export const pick = (page, name) =>
   page.getByRole('radio', { name, exact: typeof name === 'string' }).click();
