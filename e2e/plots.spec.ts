@@ -1,6 +1,8 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { stored } from './support/harvest';
 import { CENTRE, drag, drawn, standingAt, tapMap } from './support/map';
+import { storedKeys } from './support/team';
 
 const point = (page, number) => page.getByRole('img', { name: `Point ${number}` });
 
@@ -81,6 +83,47 @@ test('a walked plot takes in its finds, which keep its name once it is deleted',
   await expect
     .poll(() => farm.rows('plots'))
     .toMatchObject([{ deletedAt: null }, { polygon: PLOT_A, deletedAt: expect.anything() }]);
+});
+
+test('a boundary survives the app being closed, until it is saved or discarded', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  let page = await openApp(farm, farm.owner, standingAt(CENTRE));
+  async function drawAfterRestart() {
+    await page.close();
+    page = await page.context().newPage();
+    await page.goto(`${server.url}/map`);
+    await button(page, 'Draw a plot').click();
+    await expect(text(page, 'GPS ±5 m')).toBeVisible();
+  }
+
+  await openTab(page, 'Map');
+  await button(page, 'Draw a plot').click();
+  await tapMap(page, 0, 0);
+  await stored(page, '"polygon":[{');
+  await drawAfterRestart();
+  await expect(text(page, /^1 point/)).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => storedKeys(page)).not.toContain('drafts/');
+
+  await drawAfterRestart();
+  await tapMap(page, -60, -60);
+  await tapMap(page, 60, -60);
+  await tapMap(page, 60, 60);
+  await button(page, 'Next').click();
+  await field(page, 'Name').fill('Plot A');
+  await stored(page, '"name":"Plot A"');
+  await drawAfterRestart();
+  await expect(text(page, /^You had not saved this drawing/)).toBeVisible();
+  await expect(text(page, '3 points · 0.60 ha')).toBeVisible();
+  await button(page, 'Next').click();
+  await button(page, 'Save').click();
+  await expect.poll(() => farm.rows('plots')).toMatchObject([{ name: 'Plot A' }]);
+  await drawAfterRestart();
+  await expect(text(page, /^0 points/)).toBeVisible();
 });
 
 test('a hose is drawn within its plot, changed and deleted', async ({ farm, openApp }) => {

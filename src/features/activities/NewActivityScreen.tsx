@@ -13,7 +13,7 @@ import { returnToTab } from '@/core/navigation';
 import { dayOf, instantAt, isDay, timeOf } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
 import type { Activity } from '@/domain/rows';
-import { Absent, Allowed } from '@/features/farm-parts';
+import { Absent, Allowed, useKeptForm } from '@/features/farm-parts';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow } from '@/stores/rows';
@@ -21,8 +21,7 @@ import { useRepository, useRow } from '@/stores/rows';
 import { ActivityFields } from './ActivityFields';
 import { ChangeTypeButton } from './ChangeTypeButton';
 import { ChooseTypeScreen } from './ChooseTypeScreen';
-import { inputsOf, stillOffered } from './formValues';
-import { useActivityDraft } from './useActivityDraft';
+import { ACTIVITY_DRAFT, inputsOf, stillOffered, type ActivityFormValues } from './formValues';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 import { useCheckedForm } from './useCheckedForm';
 
@@ -41,12 +40,18 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
   const repository = useRepository('activities');
   const sourcePlot = useRow('plots', source?.plotId);
   const savedIds = useRef<string[]>([]);
-  const draft = useActivityDraft(type.id, source?.id ?? null, () => ({
-    ...inputsOf(stillOffered(type, source?.values ?? {}), format.decimalMark),
-    occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
-    plotIds: sourcePlot?.deletedAt === null ? [sourcePlot.id] : [],
-    notes: source?.notes ?? '',
-  }));
+  const draft = useKeptForm({
+    kind: ACTIVITY_DRAFT,
+    about: { typeId: type.id, sourceId: source?.id ?? null },
+    // A copy gives way only to its own draft, as when the page is reloaded.
+    resumes: ({ typeId, sourceId }) => typeId === type.id && (!source || sourceId === source.id),
+    fresh: (): ActivityFormValues => ({
+      ...inputsOf(stillOffered(type, source?.values ?? {}), format.decimalMark),
+      occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
+      plotIds: sourcePlot?.deletedAt === null ? [sourcePlot.id] : [],
+      notes: source?.notes ?? '',
+    }),
+  });
   const { form } = draft;
   const { check, fault } = useCheckedForm(type, form);
   const { plotIds, occurredAt, notes } = form.values;

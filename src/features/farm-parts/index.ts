@@ -5,3 +5,4 @@ export { SeasonStepper, useSeason } from './SeasonStepper';
 export { TabScreen } from './TabScreen';
 export { useDayLabel } from './useDayLabel';
 export { useDeleteWithUndo } from './useDeleteWithUndo';
+export { useKeptForm } from './useKeptForm';

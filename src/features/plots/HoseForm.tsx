@@ -1,24 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { problemText, problemTexts } from '@/core/problemText';
+import { draftKind } from '@/db/drafts';
 import type { Editing } from '@/db/repository';
 import { leavesPlot, lengthM, withoutRepeats } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
-import { SCHEMAS, type Plot } from '@/domain/rows';
-import { Absent, Allowed, useDeleteWithUndo } from '@/features/farm-parts';
+import { SCHEMAS, type Hose, type Plot } from '@/domain/rows';
+import { Absent, Allowed, useDeleteWithUndo, useKeptForm } from '@/features/farm-parts';
 import { Lines } from '@/features/map-view';
-import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRow, useRows } from '@/stores/rows';
 
 import { optionalCount } from './optionalCount';
 import { ShapeForm } from './ShapeForm';
+
+const formOf = (hose: Hose | undefined) => ({
+  path: hose?.path ?? [],
+  label: hose?.label ?? '',
+  dripperSpacingCm: String(hose?.dripperSpacingCm ?? ''),
+});
+
+const HOSE_DRAFT = draftKind<{ plotId: string; form: ReturnType<typeof formOf> }>('hose');
 
 interface Props {
   title: string;
@@ -32,12 +38,14 @@ function HoseForm({ title, plot, editing }: Props) {
   const hoses = useRepository('hoses');
   const deleteHose = useDeleteWithUndo('hoses');
   const hose = editing?.row;
-  const [id] = useState(() => hose?.id ?? newId());
-  const form = useFormValues({
-    path: hose?.path ?? [],
-    label: hose?.label ?? '',
-    dripperSpacingCm: String(hose?.dripperSpacingCm ?? ''),
+  const draft = useKeptForm({
+    kind: HOSE_DRAFT,
+    about: hose ? null : { plotId: plot.id },
+    resumes: ({ plotId }) => plotId === plot.id,
+    fresh: () => formOf(hose),
   });
+  const { form } = draft;
+  const id = hose?.id ?? draft.id;
   const { path } = form.values;
   const others = useRows('hoses')
     .filter((other) => other.plotId === plot.id && other.id !== id)
@@ -81,7 +89,7 @@ function HoseForm({ title, plot, editing }: Props) {
         ),
       }}
       title={title}
-      changed={form.changed}
+      draft={draft}
       onSave={save}
       onDelete={
         hose && (() => deleteHose(id, { title: t('common.deleteNamed', { name: hose.label }) }))

@@ -1,19 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { problemText, problemTexts } from '@/core/problemText';
+import { draftKind } from '@/db/drafts';
 import type { Editing } from '@/db/repository';
 import { distinctCorners, polygonProblem } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
-import { SCHEMAS } from '@/domain/rows';
-import { Absent, Allowed } from '@/features/farm-parts';
+import { SCHEMAS, type Plot } from '@/domain/rows';
+import { Absent, Allowed, useKeptForm } from '@/features/farm-parts';
 import { isCamera, Lines, type Camera } from '@/features/map-view';
-import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRows } from '@/stores/rows';
 
@@ -21,6 +19,15 @@ import { optionalCount } from './optionalCount';
 import { ShapeForm } from './ShapeForm';
 import { useAreaText } from './useAreaText';
 import { useAssignFinds } from './useAssignFinds';
+
+const formOf = (plot: Plot | undefined) => ({
+  polygon: plot?.polygon ?? [],
+  name: plot?.name ?? '',
+  treeCount: String(plot?.treeCount ?? ''),
+  plantingYear: String(plot?.plantingYear ?? ''),
+});
+
+const PLOT_DRAFT = draftKind<{ form: ReturnType<typeof formOf> }>('plot');
 
 interface Props {
   title: string;
@@ -35,16 +42,17 @@ function PlotForm({ title, editing, start }: Props) {
   const plots = useRepository('plots');
   const offerToAssign = useAssignFinds();
   const plot = editing?.row;
-  const [id] = useState(() => plot?.id ?? newId());
+  const draft = useKeptForm({
+    kind: PLOT_DRAFT,
+    about: plot ? null : {},
+    resumes: () => true,
+    fresh: () => formOf(plot),
+  });
+  const { form } = draft;
+  const id = plot?.id ?? draft.id;
   const others = useRows('plots')
     .filter((other) => other.id !== id)
     .map(({ polygon }) => polygon);
-  const form = useFormValues({
-    polygon: plot?.polygon ?? [],
-    name: plot?.name ?? '',
-    treeCount: String(plot?.treeCount ?? ''),
-    plantingYear: String(plot?.plantingYear ?? ''),
-  });
   const { polygon } = form.values;
 
   async function save() {
@@ -68,7 +76,7 @@ function PlotForm({ title, editing, start }: Props) {
   return (
     <ShapeForm
       title={title}
-      changed={form.changed}
+      draft={draft}
       onSave={save}
       shape={{
         kind: 'plot',

@@ -45,6 +45,9 @@ export interface Shape {
 interface Props extends Shape {
   title: string;
   changed: boolean;
+  /** The points are as an earlier, unsaved drawing left them. */
+  justResumed: boolean;
+  onDiscard: () => unknown;
   onDone: () => void;
 }
 
@@ -58,7 +61,7 @@ export function ShapeEditor(props: Props) {
   const [history, setHistory] = useState<LatLng[][]>([]);
   const [dragged, setDragged] = useState<LatLng[]>();
   const [refused, setRefused] = useState(false);
-  useLeaveGuard(props.changed);
+  useLeaveGuard(props.changed, props.onDiscard);
 
   const shown = dragged ?? points;
   const hasEnough = points.length >= (kind === 'plot' ? 3 : 2);
@@ -143,8 +146,10 @@ export function ShapeEditor(props: Props) {
             <Notice tone="danger" message={problem} />
           ) : position.following && (accuracyM ?? 0) > LIMITS.warnAccuracyM ? (
             <Notice tone="warning" message={t('plots.weakGps')} />
+          ) : points.length === 0 ? (
+            <Notice message={t(`plots.drawHints.${kind}`)} />
           ) : (
-            points.length === 0 && <Notice message={t(`plots.drawHints.${kind}`)} />
+            props.justResumed && <Notice message={t('plots.resumed')} />
           )
         }
         draw={(frame) => (

@@ -4,29 +4,40 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Text } from '@/components/Text';
+import { toastFailure } from '@/components/Toast';
 import { useT } from '@/core/i18n';
 import { Lines, StillMap } from '@/features/map-view';
 
 import { ShapeEditor, type Shape } from './ShapeEditor';
 
-type Props = ComponentProps<typeof FormScreen> & { shape: Shape };
+interface Props extends Omit<ComponentProps<typeof FormScreen>, 'changed' | 'onDiscard'> {
+  shape: Shape;
+  draft: { changed: boolean; resumed: boolean; discard: () => Promise<void> };
+}
 
 /**
  * Two steps, the drawing and then the fields, since a map inside a scrolling form is too small to
  * draw on and fights it for every swipe. A saved shape opens on its fields.
  */
-export function ShapeForm({ shape, children, ...form }: Props) {
+export function ShapeForm({ shape, draft, children, ...form }: Props) {
   const t = useT();
   const { kind, points } = shape;
-  const [drawing, setDrawing] = useState(points.length === 0);
+  const [drawing, setDrawing] = useState(points.length === 0 || draft.resumed);
+  const [resumedPoints] = useState(draft.resumed && points);
+  const leaving = { changed: draft.changed, onDiscard: () => draft.discard().catch(toastFailure) };
   if (drawing) {
-    const { title, changed } = form;
     return (
-      <ShapeEditor {...shape} title={title} changed={changed} onDone={() => setDrawing(false)} />
+      <ShapeEditor
+        {...shape}
+        {...leaving}
+        title={form.title}
+        justResumed={points === resumedPoints}
+        onDone={() => setDrawing(false)}
+      />
     );
   }
   return (
-    <FormScreen {...form}>
+    <FormScreen {...form} {...leaving}>
       {children}
       <View className="gap-2">
         <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -16,6 +16,7 @@ export const plots = {
     plot: 'Tap each corner, or walk to it and add a point there. Drag a point to move it.',
     hose: 'Tap along the hose, or walk it and add points. Drag a point to move it.',
   },
+  resumed: 'You had not saved this drawing. Go on with it, or close to discard it.',
   shapes: { plot: 'Boundary of the plot', hose: 'Course of the hose' },
   points_one: '{{count, number}} point · {{measure}}',
   points_other: '{{count, number}} points · {{measure}}',

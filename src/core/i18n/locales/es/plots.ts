@@ -18,6 +18,7 @@ export const plots: Translation['plots'] = {
     plot: 'Toca cada esquina, o ve hasta ella y añade allí un punto. Arrastra un punto para moverlo.',
     hose: 'Toca a lo largo de la manguera, o recórrela añadiendo puntos. Arrastra un punto para moverlo.',
   },
+  resumed: 'No habías guardado este dibujo. Sigue con él, o cierra para descartarlo.',
   shapes: { plot: 'Linde de la parcela', hose: 'Trazado de la manguera' },
   points_one: '{{count, number}} punto · {{measure}}',
   points_many: '{{count, number}} de puntos · {{measure}}',

@@ -18,6 +18,7 @@ export const plots: Translation['plots'] = {
     plot: 'Touchez chaque coin, ou allez-y et ajoutez un point. Faites glisser un point pour le déplacer.',
     hose: 'Touchez le long du tuyau, ou suivez-le en ajoutant des points. Faites glisser un point pour le déplacer.',
   },
+  resumed: 'Vous n’aviez pas enregistré ce tracé. Continuez-le, ou fermez pour l’abandonner.',
   shapes: { plot: 'Limite de la parcelle', hose: 'Tracé du tuyau' },
   points_one: '{{count, number}} point · {{measure}}',
   points_many: '{{count, number}} de points · {{measure}}',

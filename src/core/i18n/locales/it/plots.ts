@@ -18,6 +18,7 @@ export const plots: Translation['plots'] = {
     plot: 'Tocca ogni angolo, o raggiungilo e aggiungi lì un punto. Trascina un punto per spostarlo.',
     hose: 'Tocca lungo il tubo, o percorrilo aggiungendo punti. Trascina un punto per spostarlo.',
   },
+  resumed: 'Non avevi salvato questo disegno. Continualo, o chiudi per scartarlo.',
   shapes: { plot: 'Confine dell’appezzamento', hose: 'Percorso del tubo' },
   points_one: '{{count, number}} punto · {{measure}}',
   points_many: '{{count, number}} di punti · {{measure}}',
