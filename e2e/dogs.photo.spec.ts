@@ -66,6 +66,11 @@ test('a photo taken offline reaches the team upright, small and without its posi
   await page.context().setOffline(false);
   await expect(text(page, 'L')).toBeVisible();
   await expect(text(page, /photo is kept on this device/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, '1 waiting').click();
+  await expect(text(page, '1 dog photo')).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Dogs');
   const viewer = await openApp(farm, await farm.join('viewer'));
   await openTab(viewer, 'Dogs');
   await expect(text(viewer, 'L')).toBeVisible();

@@ -4,7 +4,7 @@ import { ask, confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
-import { UNSENT_PHOTO } from '@/db/photos';
+import { useUnsentPhotos } from '@/features/sync-status';
 import { ApiError } from '@/services/api';
 import { usePresence } from '@/stores/presence';
 import { deleteAccount, signOut } from '@/stores/session';
@@ -13,13 +13,13 @@ import { useWorkspace } from '@/stores/workspace';
 export function AccountGroup({ children }: { children?: ReactNode }) {
   const t = useT();
   const workspace = useWorkspace();
+  const photos = useUnsentPhotos();
   const online = usePresence((presence) => presence.online);
 
   async function askToSignOut() {
     const { queue, drafts } = workspace.notebook;
     const { waiting, attention } = queue.summary();
-    const photos = drafts.list().filter((draft) => UNSENT_PHOTO.owns(draft));
-    const count = waiting + attention + photos.length;
+    const count = waiting + attention + photos;
     const bags = drafts.list().filter(({ kind }) => kind === 'bag').length;
     const warnings = [
       ...(count > 0 ? [t('more.unsent', { count })] : []),

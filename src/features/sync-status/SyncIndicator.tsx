@@ -8,10 +8,13 @@ import { useT } from '@/core/i18n';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
+import { useUnsentPhotos } from './useUnsentPhotos';
+
 function useStatus() {
   const t = useT();
   const { queue } = useWorkspace().notebook;
-  const { waiting, attention } = useLive(queue, queue.summary);
+  const { waiting: changes, attention } = useLive(queue, queue.summary);
+  const waiting = changes + useUnsentPhotos();
   if (attention > 0) {
     const label = t('sync.attention', { count: attention });
     return { label, count: attention, icon: 'triangle-alert', tone: 'warning' } as const;

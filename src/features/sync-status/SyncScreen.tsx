@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { EntryRow } from '@/components/EntryRow';
 import { Heading } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -17,6 +18,7 @@ import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
 import { ChangeRow } from './ChangeRow';
+import { useUnsentPhotos } from './useUnsentPhotos';
 
 const isTroubled = ({ state, attempts }: PendingChange) =>
   state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
@@ -28,6 +30,7 @@ export function SyncScreen() {
   const t = useT();
   const { notebook, syncNow } = useWorkspace();
   const changes = useLive(notebook.queue, notebook.queue.list);
+  const photos = useUnsentPhotos();
   const online = usePresence((presence) => presence.online);
   const { run, busy } = useAction();
   const troubled = changes.filter(isTroubled);
@@ -65,11 +68,18 @@ export function SyncScreen() {
         </>
       }
     >
-      {items.length === 0 ? (
+      {items.length + photos === 0 ? (
         <EmptyState icon="cloud-check" message={t('sync.nothingWaiting')} />
       ) : (
         <FlashList
           data={items}
+          ListFooterComponent={
+            photos > 0 ? (
+              <View className="px-4 py-2">
+                <EntryRow icon="paw-print" title={t('sync.photos', { count: photos })} unsent />
+              </View>
+            ) : null
+          }
           keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
           getItemType={(item) => typeof item}
           renderItem={({ item }) =>
