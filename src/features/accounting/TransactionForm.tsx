@@ -28,7 +28,7 @@ interface Props {
 function TransactionForm({ title, row, store }: Props) {
   const t = useT();
   const { decimalMark } = useFormat();
-  const { role, currency } = useFarm();
+  const { currency } = useFarm();
   const today = useToday();
   const deleteWithUndo = useDeleteWithUndo('transactions');
   const form = useFormValues({
@@ -56,66 +56,67 @@ function TransactionForm({ title, row, store }: Props) {
   }
 
   return (
-    <Allowed when={manages(role)} title={title}>
-      <FormScreen
-        title={title}
-        changed={form.changed}
-        onSave={save}
-        onDelete={row && (() => deleteWithUndo(row.id, { title: t('accounting.deleteTitle') }))}
-      >
-        <Segments
-          label={t('common.kind')}
-          options={TRANSACTION_KINDS.map((value) => ({
-            value,
-            label: t(`accounting.kinds.${value}`),
-          }))}
-          {...form.field('kind')}
-        />
-        <TextField
-          label={t('accounting.amount')}
-          unit={currency}
-          inputMode="decimal"
-          {...form.field('amount')}
-        />
-        <TextField label={t('accounting.category')} {...form.field('category')} />
-        <DayField
-          label={t('common.date')}
-          value={date}
-          onChange={(day) => day && form.change({ date: day })}
-        />
-        <PlotField {...form.field('plotId')} />
-        {kind === 'income' && <HarvestLinksField soldOn={date} {...form.field('harvestIds')} />}
-        <TextField
-          label={t('accounting.description')}
-          optional
-          multiline
-          {...form.field('description')}
-        />
-      </FormScreen>
-    </Allowed>
+    <FormScreen
+      title={title}
+      changed={form.changed}
+      onSave={save}
+      onDelete={row && (() => deleteWithUndo(row.id, { title: t('accounting.deleteTitle') }))}
+    >
+      <Segments
+        label={t('common.kind')}
+        options={TRANSACTION_KINDS.map((value) => ({
+          value,
+          label: t(`accounting.kinds.${value}`),
+        }))}
+        {...form.field('kind')}
+      />
+      <TextField
+        label={t('accounting.amount')}
+        unit={currency}
+        inputMode="decimal"
+        {...form.field('amount')}
+      />
+      <TextField label={t('accounting.category')} {...form.field('category')} />
+      <DayField
+        label={t('common.date')}
+        value={date}
+        onChange={(day) => day && form.change({ date: day })}
+      />
+      <PlotField {...form.field('plotId')} />
+      {kind === 'income' && <HarvestLinksField soldOn={date} {...form.field('harvestIds')} />}
+      <TextField
+        label={t('accounting.description')}
+        optional
+        multiline
+        {...form.field('description')}
+      />
+    </FormScreen>
   );
 }
 
 export function NewTransactionScreen() {
-  const t = useT();
+  const title = useT()('accounting.add');
   const transactions = useRepository('transactions');
   return (
-    <TransactionForm
-      title={t('accounting.add')}
-      store={(values) => transactions.create({ ...values, id: newId() })}
-    />
+    <Allowed when={manages(useFarm().role)} title={title}>
+      <TransactionForm
+        title={title}
+        store={(values) => transactions.create({ ...values, id: newId() })}
+      />
+    </Allowed>
   );
 }
 
 export function EditTransactionScreen() {
-  const t = useT();
+  const title = useT()('accounting.edit');
   const editing = useEditing('transactions', useLocalSearchParams<{ id: string }>().id);
-  if (!editing) return <Absent title={t('accounting.edit')} />;
   return (
-    <TransactionForm
-      title={t('accounting.edit')}
-      row={editing.row}
-      store={(values) => editing.save(values)}
-    />
+    <Allowed when={manages(useFarm().role)} title={title}>
+      {editing ? (
+        <TransactionForm title={title} row={editing.row} store={(values) => editing.save(values)} />
+      ) : (
+        <Absent title={title} />
+      )}
+    </Allowed>
   );
 }
