@@ -8,6 +8,7 @@ import { freshCluster } from '../support/cluster';
 import { POSTGRES_URL, runSql } from '../support/scratchDatabase';
 import { aHarvest, createFarm } from '../support/farm';
 import { openPhone } from '../support/phone';
+import { givePhoto, jpeg } from '../support/photos';
 import { emptyDatabase, frontOf, scratchFolder, serverProcesses } from '../support/serverProcess';
 
 const start = serverProcesses();
@@ -84,6 +85,7 @@ test.each(WAYS)(
     await owner.sync();
     const dog = { id: crypto.randomUUID(), name: 'Luna' };
     await owner.write('dogs').create(dog);
+    const photoUrl = await givePhoto(owner, farm, dog.id, 'puppy');
     await owner.write('harvests').update(owner.row('harvests', corrected), { weightG: 20 });
     await owner.write('harvests').remove(deleted);
     await owner.write('harvests').create(aHarvest({ weightG: 40, dogId: dog.id }));
@@ -104,5 +106,7 @@ test.each(WAYS)(
       expect(rows.map(({ weightG }) => weightG).sort()).toEqual([1, 20, 40, 50, 60]);
     }
     expect([...owner.queue.list(), ...worker.queue.list()]).toEqual([]);
+    const photo = await farm.owner.api('GET', photoUrl);
+    expect(Buffer.from(photo).toString('latin1')).toBe(jpeg('puppy'));
   },
 );

@@ -1,37 +1,24 @@
-import { randomUUID } from 'node:crypto';
-
 import { afterEach, expect, test } from 'vitest';
 
-import { UNSENT_PHOTO } from '@/db/photos';
 import { LIMITS } from '@/domain/limits';
-import { photoPath } from '@/domain/photos';
 import { loadPhoto } from '@/sync/photos';
 
 import { media } from '../../server/database/farmSchema';
 import { createFarm } from '../support/farm';
 import { openPhone } from '../support/phone';
+import { givePhoto, jpeg } from '../support/photos';
 import { expectRefusal, serverForFile } from '../support/server';
 
 const server = serverForFile();
 afterEach(() => server.behave());
 
 const bytesOf = (latin1) => Uint8Array.from(Buffer.from(latin1, 'latin1'));
-const jpeg = (content) => `\xff\xd8\xff${content}`;
 const isUpload = (request) => request.method === 'POST' && request.url.includes('/media');
 
 const storedPhotos = async (farm) =>
   (await server.database.readAsMember(farm.owner.user.id, (tx) => tx.select().from(media))).map(
     ({ bytes }) => Buffer.from(bytes).toString('latin1'),
   );
-
-async function givePhoto(phone, farm, dogId, content) {
-  const key = randomUUID();
-  const value = { dogId, dataUri: `data:image/jpeg;base64,${btoa(jpeg(content))}` };
-  await phone.notebook.drafts.put([{ key, farmId: farm.id, kind: UNSENT_PHOTO.name, value }]);
-  const photoUrl = photoPath(farm.id, key);
-  await phone.write('dogs').update(phone.row('dogs', dogId), { photoUrl });
-  return photoUrl;
-}
 
 async function farmWithDog() {
   const farm = await createFarm(server);

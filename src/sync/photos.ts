@@ -1,5 +1,6 @@
 import type { Notebook } from '@/db/notebook';
 import { UNSENT_PHOTO } from '@/db/photos';
+import type { NewChange } from '@/db/queue';
 import { imageTypeOf, photoPath } from '@/domain/photos';
 import type { ProblemCode } from '@/domain/problems';
 import { ApiError, type Api } from '@/services/api';
@@ -34,6 +35,18 @@ export async function uploadPhotos({ drafts, queue, photos }: Notebook, api: Api
     await drafts.remove([key]);
   }
   return allSent;
+}
+
+/** Lines up again the photos that these changes name, where this device has a copy. */
+export async function resendPhotos({ drafts, photos }: Notebook, changes: NewChange[]) {
+  for (const { farmId, table, payload } of changes) {
+    const { id: dogId, photoUrl } = payload;
+    if (table !== 'dogs' || typeof photoUrl !== 'string') continue;
+    const dataUri = await photos.read(farmId, dogId, photoUrl);
+    if (!dataUri) continue;
+    const key = photoUrl.slice(photoPath(farmId, '').length);
+    await drafts.put([{ key, farmId, kind: UNSENT_PHOTO.name, value: { dogId, dataUri } }]);
+  }
 }
 
 /** A dog's photo as a data URI, from this device or else from the server. */

@@ -7,6 +7,7 @@ import type { PullPage } from '@/domain/wire';
 
 import { answered, QUICK_REPLY_MS, type Link } from './link';
 import { createPager, fetchPage } from './pages';
+import { resendPhotos } from './photos';
 import { lostByServer } from './recovery';
 
 const rowsOf = (page: PullPage): TableRows =>
@@ -41,7 +42,9 @@ async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
     page = await fetchPage({ ...link, receipts: [] }, page.cursor);
     rows = [...(page.reset ? [] : rows), ...rowsOf(page)];
   }
-  await notebook.queue.addInFront(await lostByServer(link, index.names, rows, clockError));
+  const lost = await lostByServer(link, index.names, rows, clockError);
+  await resendPhotos(notebook, lost);
+  await notebook.queue.addInFront(lost);
   await notebook.cache(farmId).clear();
   link.receipts = [];
   await store(link, { manifest: null, names: [] }, rows, page);
