@@ -71,6 +71,7 @@ test('a photo taken offline reaches the team upright, small and without its posi
   await expect(text(page, '1 dog photo')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Dogs');
+  await button(page, /Luna/).click();
   const viewer = await openApp(farm, await farm.join('viewer'));
   await openTab(viewer, 'Dogs');
   await expect(text(viewer, 'L')).toBeVisible();
