@@ -10,7 +10,8 @@ type DatedRow = AnyRow & { occurredAt: number };
 export class TableView<T extends Table> extends Observable {
   private readonly chunks = new Map<string, StoredRow[]>();
   private readonly cached = new Map<string, StoredRow>();
-  private readonly shown = new Map<string, AnyRow>();
+  /** Only the rows that the queue adds or changes. */
+  private readonly overlaid = new Map<string, AnyRow>();
   private readonly timeline: Timeline<DatedRow> | null;
   private lists: { live?: AnyRow[]; all?: AnyRow[]; byId?: Map<string, AnyRow> } = {};
   private changed = false;
@@ -26,7 +27,7 @@ export class TableView<T extends Table> extends Observable {
 
   /** Deleted rows too. */
   get(id: string): Row<T> | undefined {
-    return this.shown.get(id) as Row<T> | undefined;
+    return (this.overlaid.get(id) ?? this.cached.get(id)) as Row<T> | undefined;
   }
 
   /** As the server last gave it. */
@@ -35,15 +36,21 @@ export class TableView<T extends Table> extends Observable {
   }
 
   readonly all = () =>
-    (this.lists.all ??= [...this.shown.values()]) as unknown as readonly Row<T>[];
+    (this.lists.all ??= [
+      ...[...this.cached.values()].filter(({ id }) => !this.overlaid.has(id)),
+      ...this.overlaid.values(),
+    ]) as unknown as readonly Row<T>[];
 
   readonly live = () =>
-    (this.lists.live ??= [...this.shown.values()].filter(
+    (this.lists.live ??= this.all().filter(
       (row) => row.deletedAt === null,
     )) as unknown as readonly Row<T>[];
 
   readonly byId = () =>
-    (this.lists.byId ??= new Map(this.shown)) as unknown as ReadonlyMap<string, Row<T>>;
+    (this.lists.byId ??= new Map([...this.cached, ...this.overlaid])) as unknown as ReadonlyMap<
+      string,
+      Row<T>
+    >;
 
   /** Harvests and activities only: the live rows by farm day. */
   readonly days = () => this.timeline?.days() as unknown as readonly DayRows<Row<T>>[];
@@ -52,13 +59,11 @@ export class TableView<T extends Table> extends Observable {
     const rows = incoming.map((row) => {
       const known = this.cached.get(row.id);
       // The same object for an unchanged row spares its day from being drawn again.
-      return known?.updatedAt === row.updatedAt && known.ordinal === row.ordinal ? known : row;
-    });
-    for (const row of rows) {
-      if (this.cached.get(row.id) === row) continue;
+      if (known?.updatedAt === row.updatedAt && known.ordinal === row.ordinal) return known;
       this.cached.set(row.id, row);
-      this.recompute(row.id);
-    }
+      this.layQueueOver(row.id, known, row);
+      return row;
+    });
     const earlier = this.chunks.get(name);
     this.chunks.set(name, rows);
     if (!earlier) return;
@@ -66,20 +71,14 @@ export class TableView<T extends Table> extends Observable {
     for (const row of earlier) {
       if (kept.has(row) || this.cached.get(row.id) !== row) continue;
       this.cached.delete(row.id);
-      this.recompute(row.id);
+      this.layQueueOver(row.id, row, undefined);
     }
   }
 
+  /** For when the row's queued changes are no longer the same. */
   recompute(id: string): void {
-    const before = this.shown.get(id);
-    const after = this.withQueued(id, this.cached.get(id));
-    if (before === after) return;
-    if (after) this.shown.set(id, after);
-    else this.shown.delete(id);
-    if (before?.deletedAt === null) this.timeline?.remove(before as DatedRow);
-    if (after?.deletedAt === null) this.timeline?.add(after as DatedRow);
-    this.lists = {};
-    this.changed = true;
+    const cached = this.cached.get(id);
+    this.layQueueOver(id, cached, cached);
   }
 
   /** Tells listeners once, after any number of changes. */
@@ -87,5 +86,18 @@ export class TableView<T extends Table> extends Observable {
     if (!this.changed) return;
     this.changed = false;
     this.notify();
+  }
+
+  private layQueueOver(id: string, cachedBefore: AnyRow | undefined, cached: AnyRow | undefined) {
+    const overlaidBefore = this.overlaid.get(id);
+    const before = overlaidBefore ?? cachedBefore;
+    const after = this.withQueued(id, cached);
+    if (after && after !== cached) this.overlaid.set(id, after);
+    else if (overlaidBefore) this.overlaid.delete(id);
+    if (before === after) return;
+    if (before?.deletedAt === null) this.timeline?.remove(before as DatedRow);
+    if (after?.deletedAt === null) this.timeline?.add(after as DatedRow);
+    this.lists = {};
+    this.changed = true;
   }
 }

@@ -50,12 +50,14 @@ export function unpackRows(columns: Columns): StoredRow[] {
     Array.isArray(column) ? column : column.at.map((position) => column.values[position]),
   );
   // Copies of one template share a shape, which keeps them small and quick to read.
-  const template = Object.fromEntries(names.map((name) => [name, null]));
-  return (cells[0] ?? []).map((_, index) => {
-    const row: Record<string, unknown> = { ...template };
-    for (let column = 0; column < names.length; column++) {
-      row[names[column] as string] = cells[column]?.[index];
+  const template = Object.fromEntries(names.map((name) => [name, null as unknown]));
+  const rows = (cells[0] ?? []).map(() => ({ ...template }));
+  names.forEach((name, column) => {
+    const values = cells[column] ?? [];
+    for (let index = 0; index < rows.length; index++) {
+      const value = values[index];
+      if (value !== null) (rows[index] as Record<string, unknown>)[name] = value;
     }
-    return row as StoredRow;
   });
+  return rows as StoredRow[];
 }
