@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import { createInstance, type TFunction } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
 import type { Language } from '@/domain/account';
 
@@ -19,7 +19,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: {
     en: { translation: en },
     es: { translation: es },
@@ -34,12 +34,16 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Rewords every open screen. Counts in sentences are written by `writeNumber`, like all others. */
-export function speak(language: Language, writeNumber: (value: number) => string): void {
-  i18n.services.formatter?.add('number', (value: number) => writeNumber(value));
-  void i18n.changeLanguage(language);
-}
-
 export type Translate = TFunction;
 
-export const useT = (): Translate => useTranslation().t;
+/** Sets the app's language. Counts in sentences are written by `writeNumber`, like all others. */
+export function speak(language: Language, writeNumber: (value: number) => string): Translate {
+  i18n.services.formatter?.add('number', (value: number) => writeNumber(value));
+  void i18n.changeLanguage(language);
+  return i18n.getFixedT(language);
+}
+
+/** Provided once at the root, since a subscription in every row slows a list's first draw. */
+export const TranslateContext = createContext<Translate>(i18n.t);
+
+export const useT = (): Translate => use(TranslateContext);

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ICONS, type IconName } from '@/components/icons';
-import type { Translate } from '@/core/i18n';
+import { useT, type Translate } from '@/core/i18n';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import type { FieldSet } from '@/domain/fields';
 import { byName } from '@/domain/geometry';
@@ -44,12 +42,12 @@ function listTypes(own: OwnTypes, t: Translate): Types {
 }
 
 // Every row of a list asks for the types, so they are translated once and shared.
-const listed = new WeakMap<OwnTypes, { language: string; types: Types }>();
+const listed = new WeakMap<OwnTypes, { t: Translate; types: Types }>();
 
-function sharedTypes(own: OwnTypes, language: string, t: Translate): Types {
+function sharedTypes(own: OwnTypes, t: Translate): Types {
   let known = listed.get(own);
-  if (known?.language !== language) {
-    known = { language, types: listTypes(own, t) };
+  if (known?.t !== t) {
+    known = { t, types: listTypes(own, t) };
     listed.set(own, known);
   }
   return known.types;
@@ -57,6 +55,5 @@ function sharedTypes(own: OwnTypes, language: string, t: Translate): Types {
 
 /** Built-in types first, then the farm's own by name. */
 export function useActivityTypes(): Types {
-  const { t, i18n } = useTranslation();
-  return sharedTypes(useRowsById('activityTypes'), i18n.language, t);
+  return sharedTypes(useRowsById('activityTypes'), useT());
 }

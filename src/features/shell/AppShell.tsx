@@ -25,8 +25,18 @@ const FILL = { flex: 1 };
 
 void SplashScreen.preventAutoHideAsync();
 
-export function AppShell() {
+function CannotOpen({ error }: { error: unknown }) {
   const t = useT();
+  return (
+    <Trouble
+      message={t(error instanceof NewerFormatError ? 'common.newerFormat' : 'common.cannotOpen')}
+      action={t('common.retry')}
+      onPress={resumeSession}
+    />
+  );
+}
+
+export function AppShell() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const session = useSession();
   const ready = (fontsLoaded || fontError !== null) && session.status !== 'starting';
@@ -43,17 +53,7 @@ export function AppShell() {
   return (
     <GestureHandlerRootView style={FILL}>
       <Appearance>
-        {ready && session.status === 'failed' && (
-          <Trouble
-            message={t(
-              session.error instanceof NewerFormatError
-                ? 'common.newerFormat'
-                : 'common.cannotOpen',
-            )}
-            action={t('common.retry')}
-            onPress={resumeSession}
-          />
-        )}
+        {ready && session.status === 'failed' && <CannotOpen error={session.error} />}
         {ready && session.status !== 'failed' && (
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={session.status === 'signedIn'}>

@@ -1,9 +1,9 @@
 import { useCalendars, useLocales } from 'expo-localization';
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { createFormat, FormatContext } from '@/core/format';
-import { speak } from '@/core/i18n';
+import { speak, TranslateContext } from '@/core/i18n';
 import { languageFor } from '@/core/i18n/languages';
 import { useSettings } from '@/stores/settings';
 
@@ -17,12 +17,16 @@ export function Localised({ children }: { children: ReactNode }) {
     () => createFormat({ ...locales[0], uses24hourClock }, language),
     [locales, uses24hourClock, language],
   );
+  // While rendering, so that no frame shows in the wrong language.
+  const t = useMemo(() => speak(language, format.number), [language, format]);
 
-  // Before the paint, so that no frame shows in the wrong language.
-  useLayoutEffect(() => {
-    speak(language, format.number);
+  useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
-  }, [language, format]);
+  }, [language]);
 
-  return <FormatContext value={format}>{children}</FormatContext>;
+  return (
+    <TranslateContext value={t}>
+      <FormatContext value={format}>{children}</FormatContext>
+    </TranslateContext>
+  );
 }
