@@ -1,7 +1,7 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 import { stored } from './support/harvest';
-import { CENTRE, drag, drawn, standingAt, tapMap } from './support/map';
+import { CENTRE, centreOf, drag, drawn, standingAt, tapMap } from './support/map';
 import { storedKeys } from './support/team';
 
 const point = (page, number) => page.getByRole('img', { name: `Point ${number}` });
@@ -135,7 +135,8 @@ test('a hose is drawn within its plot, changed and deleted', async ({ farm, open
   await button(page, /Plot A/).click();
   await button(page, 'Add hose').click();
   await expect(text(page, 'GPS ±5 m')).toBeVisible();
-  await tapMap(page, -76, 0);
+  const here = await centreOf(page.getByRole('img', { name: 'You are here' }));
+  await page.mouse.click(here.x - 76, here.y);
   await tapMap(page, 0, 200);
   await button(page, 'Next').click();
   await expect(text(page, /This hose runs outside Plot A/)).toBeVisible();

@@ -91,7 +91,12 @@ export const isInside = ({ width, height }: Size, { x, y }: Point) =>
 export const metresPerPixel = (camera: Camera) =>
   (EQUATOR_M * Math.cos(unproject(camera).lat * RADIANS)) / camera.scale;
 
-export function fitCamera(places: readonly LatLng[], size: Size): Camera | undefined {
+/** Centred, unless that would reach into the last `rightMargin` pixels. */
+export function fitCamera(
+  places: readonly LatLng[],
+  size: Size,
+  rightMargin = 0,
+): Camera | undefined {
   if (places.length === 0) return undefined;
   let [left, top, right, bottom] = [1, 1, 0, 0];
   for (const { x, y } of places.map(project)) {
@@ -100,11 +105,12 @@ export function fitCamera(places: readonly LatLng[], size: Size): Camera | undef
     top = Math.min(top, y);
     bottom = Math.max(bottom, y);
   }
-  const scale = FIT_SHARE * Math.min(size.width / (right - left), size.height / (bottom - top));
+  const filling = FIT_SHARE * Math.min(size.width / (right - left), size.height / (bottom - top));
+  const scale = Number.isFinite(filling) ? clamp(filling, MIN_SCALE, CLOSEST_FIT) : FIELD_SCALE;
   return {
-    x: (left + right) / 2,
+    x: Math.max((left + right) / 2, right - (size.width / 2 - rightMargin) / scale),
     y: (top + bottom) / 2,
-    scale: Number.isFinite(scale) ? clamp(scale, MIN_SCALE, CLOSEST_FIT) : FIELD_SCALE,
+    scale,
   };
 }
 

@@ -8,6 +8,8 @@ import type { MyPosition } from './useMyPosition';
 
 /** For a farm with nothing on its map yet: the truffle country of southern Europe. */
 const HOME = project({ lat: 43, lng: 4 });
+/** Keeps a fitted corner from under the zoom buttons. */
+const BESIDE_BUTTONS = 72;
 
 export interface Outlook {
   /** What the map shows until the user moves it. With nothing to fit, it follows the position. */
@@ -23,7 +25,7 @@ export function useCamera({ fit, start, position, onMove }: Outlook, size: Size)
   const hasTiles = Boolean(useTileSource());
   const [moved, setMoved] = useState(start);
   const [byHand, setByHand] = useState(false);
-  const fitted = fitCamera(fit, size);
+  const fitted = fitCamera(fit, size, BESIDE_BUTTONS);
   const following = position.following || !(moved ?? fitted);
   const resting = moved ?? fitted ?? { ...HOME, scale: hasTiles ? MIN_SCALE * 2 : FIELD_SCALE };
   const followed = following ? position.lastFix : undefined;
