@@ -5,8 +5,9 @@ input:is([type='date'], [type='time']):focus-within {
   outline-offset: -2px;
 }
 
+/* A title takes the focus only so that it is read out, and cannot be pressed. */
 h1:focus-visible {
-  outline-offset: 2px;
+  outline: none;
 }
 
 /* Inside the control and above its content, so that no card or scroll view cuts the ring off.

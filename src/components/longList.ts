@@ -4,6 +4,8 @@ export const LONG_LIST = {
   maintainVisibleContentPosition: { disabled: true },
   // The default of two rows at a time lays a screen out five times over.
   overrideProps: { initialDrawBatchSize: 12 },
+  // Lets an empty state stand in the middle.
+  contentContainerStyle: { flexGrow: 1 },
   drawDistance: 200,
   /** In screens. */
   onEndReachedThreshold: 3,

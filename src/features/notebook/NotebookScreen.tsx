@@ -27,7 +27,7 @@ import { useNotebookView } from './useNotebookView';
 import { useRevealSaved } from './useRevealSaved';
 
 /** Lets the last row scroll clear of a toast. */
-const CONTENT = { paddingBottom: 64 };
+const CONTENT = { ...LONG_LIST.contentContainerStyle, paddingBottom: 64 };
 
 function AddActivityButton({ day }: { day: Day | null }) {
   const t = useT();

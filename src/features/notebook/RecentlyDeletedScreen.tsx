@@ -9,7 +9,7 @@ import { useLive } from '@/stores/useLive';
 
 import { DeletedActivityRow, DeletedFindRow } from './DeletedRow';
 
-const CONTENT = { paddingTop: 16, paddingBottom: 64 };
+const CONTENT = { flexGrow: 1, paddingTop: 16, paddingBottom: 64 };
 
 function useDeleted<T extends 'harvests' | 'activities'>(table: T) {
   const rows = useFarm().view.table(table);
