@@ -13,7 +13,11 @@ export class TableView<T extends Table> extends Observable {
   /** Only the rows that the queue adds or changes. */
   private readonly overlaid = new Map<string, AnyRow>();
   private readonly timeline: Timeline<DatedRow> | null;
-  private lists: { live?: AnyRow[]; all?: AnyRow[]; byId?: Map<string, AnyRow> } = {};
+  private lists: {
+    all?: readonly Row<T>[];
+    live?: readonly Row<T>[];
+    byId?: ReadonlyMap<string, Row<T>>;
+  } = {};
   private changed = false;
 
   constructor(
@@ -39,18 +43,11 @@ export class TableView<T extends Table> extends Observable {
     (this.lists.all ??= [
       ...[...this.cached.values()].filter(({ id }) => !this.overlaid.has(id)),
       ...this.overlaid.values(),
-    ]) as unknown as readonly Row<T>[];
+    ] as unknown as Row<T>[]);
 
-  readonly live = () =>
-    (this.lists.live ??= this.all().filter(
-      (row) => row.deletedAt === null,
-    )) as unknown as readonly Row<T>[];
+  readonly live = () => (this.lists.live ??= this.all().filter((row) => row.deletedAt === null));
 
-  readonly byId = () =>
-    (this.lists.byId ??= new Map([...this.cached, ...this.overlaid])) as unknown as ReadonlyMap<
-      string,
-      Row<T>
-    >;
+  readonly byId = () => (this.lists.byId ??= new Map(this.all().map((row) => [row.id, row])));
 
   /** Harvests and activities only: the live rows by farm day. */
   readonly days = () => this.timeline?.days() as unknown as readonly DayRows<Row<T>>[];
