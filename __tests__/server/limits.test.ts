@@ -36,6 +36,30 @@ const from = (address, token = undefined, app = server.app) =>
       app.request(path, { ...init, headers: { ...init.headers, 'x-forwarded-for': address } }),
   });
 
+test('a pull travels compressed, for a client that can read it so', async () => {
+  const large = await createFarm(server);
+  await large.add(
+    'harvests',
+    Array.from({ length: 5100 }, () => aHarvest()),
+  );
+  for (const encoding of ['gzip', null]) {
+    const headers = {
+      Authorization: `Bearer ${large.owner.token}`,
+      'Accept-Encoding': encoding ?? 'identity',
+    };
+    let since = '';
+    for (const count of [5000, 100]) {
+      const response = await fetch(`${url}${large.path}/changes?format=columns&since=${since}`, {
+        headers,
+      });
+      expect(response.headers.get('Content-Encoding')).toBe(encoding);
+      const page = await response.json();
+      expect(page.changes.harvests.id).toHaveLength(count);
+      since = page.cursor;
+    }
+  }
+});
+
 test('a chunked body is refused at the limit, without waiting for its end', async () => {
   const body = new ReadableStream({
     start: (stream) => stream.enqueue(new Uint8Array(LIMITS.bodyBytes + 1)),

@@ -50,7 +50,7 @@ export function unpackRows(columns: Columns): StoredRow[] {
     Array.isArray(column) ? column : column.at.map((position) => column.values[position]),
   );
   // Copies of one template share a shape, which keeps them small and quick to read.
-  const template = Object.fromEntries(names.map((name) => [name, null as unknown]));
+  const template = Object.fromEntries(names.map((name) => [name, null]));
   const rows = (cells[0] ?? []).map(() => ({ ...template }));
   names.forEach((name, column) => {
     const values = cells[column] ?? [];
