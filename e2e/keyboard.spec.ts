@@ -115,6 +115,26 @@ test('the core flows work by keyboard alone', async ({ page, server, farm }) => 
   });
 });
 
+test('keys pressed the moment a field takes the focus keep their order', async ({
+  page,
+  server,
+}) => {
+  await page.goto(server.url);
+  await field(page, 'Email').fill('quick@example.com');
+  await page.evaluate(() =>
+    addEventListener('focusin', async ({ target }) => {
+      if (target.ariaLabel !== 'Code') return;
+      for (const key of '123') {
+        await Promise.resolve();
+        target.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+        document.execCommand('insertText', false, key);
+      }
+    }),
+  );
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toHaveValue('123');
+});
+
 for (const [reducedMotion, moves] of [
   ['no-preference', true],
   ['reduce', false],

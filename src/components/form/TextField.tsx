@@ -6,6 +6,7 @@ import { usePalette } from '@/core/theme';
 import { Text } from '../Text';
 import { Field, inputBox, type FieldProps } from './Field';
 import { SubmitContext } from './FormScreen';
+import { useAutoFocus } from './useAutoFocus';
 
 type InputOptions = Pick<
   TextInputProps,
@@ -29,6 +30,7 @@ interface Props extends FieldProps, InputOptions {
 export function TextField(props: Props) {
   const { label, optional, hint, error, value, onChange, unit, submits, ...options } = props;
   const { muted } = usePalette();
+  const focus = useAutoFocus(props.autoFocus === true);
   const submit = use(SubmitContext);
   return (
     <Field label={label} optional={optional} hint={hint} error={error}>
@@ -42,6 +44,7 @@ export function TextField(props: Props) {
           textAlignVertical={options.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none ${options.multiline ? 'min-h-24' : ''}`}
           {...options}
+          {...focus}
         />
         {unit ? <Text tone="muted">{unit}</Text> : null}
       </View>

@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { inputBox } from '@/components/form/Field';
+import { useAutoFocus } from '@/components/form/useAutoFocus';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
@@ -13,12 +14,13 @@ export function SearchBox({
   onChange: (text: string) => void;
 }) {
   const t = useT();
+  const focus = useAutoFocus();
   return (
     <View className="mx-4 mt-2 gap-1">
       <View className={inputBox()}>
         <Icon name="search" size={18} colour="muted" />
         <TextInput
-          autoFocus
+          {...focus}
           autoCorrect={false}
           autoCapitalize="none"
           enterKeyHint="search"
