@@ -85,6 +85,34 @@ test('a used dog is kept and a used type is archived', async () => {
   expect(await farm.rows('activityTypes')).toMatchObject([{ archived: true, deletedAt: null }]);
 });
 
+test('a batch that arrives four times at once, in any order, is applied once', async () => {
+  const farm = await createFarm(server);
+  const changes = Array.from({ length: 200 }, (_, weightG) => ({
+    id: crypto.randomUUID(),
+    table: 'harvests',
+    op: 'insert',
+    payload: aHarvest({ weightG, occurredAt: '2026-01-15T09:30:00Z' }),
+  }));
+  const batches = [changes, changes.toReversed(), [...changes, ...changes], changes.toReversed()];
+  const replies = await Promise.all(
+    batches.map((batch) => farm.owner.api('POST', `${farm.path}/changes`, { changes: batch })),
+  );
+  const weightless = changes[0].id;
+  replies.forEach(({ results }, index) => {
+    const expected = batches[index].map(({ id }) => ({
+      id,
+      status: id === weightless ? 422 : 200,
+    }));
+    expect(results).toMatchObject(expected);
+  });
+  expect(new Set(replies.map(({ receipt }) => receipt)).size).toBe(1);
+
+  const mended = { ...changes[0], payload: { ...changes[0].payload, weightG: 85 } };
+  const { results } = await farm.owner.api('POST', `${farm.path}/changes`, { changes: [mended] });
+  expect(results).toMatchObject([{ status: 422, code: 'weightRange' }]);
+  expect(await farm.rows('harvests')).toHaveLength(199);
+});
+
 test('a reader misses nothing while four members write', async () => {
   const farm = await createFarm(server);
   const reader = await openPhone(server, farm, farm.owner);

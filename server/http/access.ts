@@ -9,40 +9,63 @@ import type { SignedIn } from './context';
 import { idParam } from './input';
 import { Refusal } from './refusal';
 
-export interface FarmAccess {
+interface Caller {
   tx: Queries;
   farmId: string;
   userId: string;
+}
+
+export interface FarmAccess extends Caller {
   role: Role;
 }
 
 type FarmWork<Result> = (access: FarmAccess) => Promise<Result>;
 
 /** The policies hide what is forbidden without an error, so the API has to say 403 itself. */
-async function admit(tx: Queries, farmId: string, role: Role | null | undefined, least: Role) {
+async function admit(caller: Caller, role: Role | null | undefined, least: Role) {
+  const { tx, farmId } = caller;
   if (!role) {
     const [departure] = await tx.select().from(departures).where(eq(departures.farmId, farmId));
     throw new Refusal(403, departure?.reason ?? 'notMember');
   }
   if (ROLES.indexOf(role) > ROLES.indexOf(least)) throw new Refusal(403, 'forbidden');
-  return role;
+  return { ...caller, role };
 }
 
-/** Reads the route's farm on one snapshot, for a member with the `least` role or a higher one. */
+/** Admits a member with the `least` role or a higher one. */
+export async function enterFarm(caller: Caller, least: Role): Promise<FarmAccess> {
+  const [member] = await caller.tx
+    .select({ role: memberships.role })
+    .from(memberships)
+    .where(and(eq(memberships.farmId, caller.farmId), eq(memberships.userId, caller.userId)));
+  return admit(caller, member?.role, least);
+}
+
+/** The same, holding the farm's lock until the transaction ends. */
+export async function lockFarm(caller: Caller, least: Role): Promise<FarmAccess> {
+  const [member] = await rowsOf<{ role: Role | null }>(
+    caller.tx,
+    sql`select lock_farm(${caller.farmId}) role`,
+  );
+  return admit(caller, member?.role, least);
+}
+
+export const callerOf = (c: Context<SignedIn>) => ({
+  farmId: idParam(c, 'farmId'),
+  userId: c.get('userId'),
+});
+
+/** Reads the route's farm on one snapshot. */
 export function readFarm<Result>(
   database: Database,
   c: Context<SignedIn>,
   least: Role,
   work: FarmWork<Result>,
 ): Promise<Result> {
-  const [farmId, userId] = [idParam(c, 'farmId'), c.get('userId')];
-  return database.readAsMember(userId, async (tx) => {
-    const [member] = await tx
-      .select({ role: memberships.role })
-      .from(memberships)
-      .where(and(eq(memberships.farmId, farmId), eq(memberships.userId, userId)));
-    return work({ tx, farmId, userId, role: await admit(tx, farmId, member?.role, least) });
-  });
+  const caller = callerOf(c);
+  return database.readAsMember(caller.userId, (tx) =>
+    enterFarm({ ...caller, tx }, least).then(work),
+  );
 }
 
 /** Changes the route's farm while holding its lock. */
@@ -52,9 +75,6 @@ export function writeFarm<Result>(
   least: Role,
   work: FarmWork<Result>,
 ): Promise<Result> {
-  const [farmId, userId] = [idParam(c, 'farmId'), c.get('userId')];
-  return database.asMember(userId, async (tx) => {
-    const [member] = await rowsOf<{ role: Role | null }>(tx, sql`select lock_farm(${farmId}) role`);
-    return work({ tx, farmId, userId, role: await admit(tx, farmId, member?.role, least) });
-  });
+  const caller = callerOf(c);
+  return database.asMember(caller.userId, (tx) => lockFarm({ ...caller, tx }, least).then(work));
 }

@@ -28,12 +28,13 @@ create function me() returns uuid language sql stable as $$
   select nullif(current_setting('truffle.user_id', true), '')::uuid
 $$;
 --> statement-breakpoint
--- The caller's farms where their role is this one or a higher one.
+-- The caller's farms where their role is this one or a higher one. Every policy calls it, and
+-- only in PL/pgSQL is its plan kept between statements.
 create function farms_as(least_role member_role) returns uuid[]
-language sql stable security definer set search_path = public, pg_temp as $$
-  select coalesce(array_agg(farm_id), '{}') from memberships
-  where user_id = me() and role <= least_role
-$$;
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return array(select farm_id from memberships where user_id = me() and role <= least_role);
+end $$;
 --> statement-breakpoint
 -- Orders a farm's writers. The role is read after the wait, so it is current.
 create function lock_farm(farm uuid) returns member_role
@@ -199,7 +200,7 @@ create policy add on commits for insert to truffle_member
 --> statement-breakpoint
 alter table applied_changes enable row level security;
 --> statement-breakpoint
-grant select, insert on applied_changes to truffle_member;
+grant select, insert, update (outcome) on applied_changes to truffle_member;
 --> statement-breakpoint
 create policy own on applied_changes for all to truffle_member
   using (user_id = (select me()) and farm_id = any ((select farms_as('viewer'))::uuid[]));

@@ -5,7 +5,7 @@ import { unpackRows } from '@/domain/columns';
 import { TABLES } from '@/domain/rows';
 import { MAX_RECEIPTS, toWire } from '@/domain/wire';
 
-import { readFarm, writeFarm } from '../http/access';
+import { callerOf, enterFarm, readFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { readBody, validated } from '../http/input';
 import { largeJson } from '../http/largeJson';
@@ -41,7 +41,9 @@ export const changeRoutes = ({ database }: Services) =>
       // Taken before the wait for the farm's lock, which is no part of the device's clock error.
       const receivedAt = Date.now();
       const body = await readBody(c, pushBody);
-      return c.json(
-        await writeFarm(database, c, 'viewer', (access) => push(access, body, receivedAt)),
+      const caller = callerOf(c);
+      const reply = await database.asMember(caller.userId, async (tx) =>
+        push(await enterFarm({ ...caller, tx }, 'viewer'), body, receivedAt),
       );
+      return c.json(reply);
     });

@@ -24,13 +24,13 @@ async function store(set: WorkingSet, { table }: Request, row: AnyRow & Pick<Ser
   set.put(table, Object.assign(row, measurements(table, row)));
 }
 
-function newRow(set: WorkingSet, { table, payload, asRow }: Request, { at, writer }: Edit) {
+function newRow(set: WorkingSet, { table, rowId, payload, asRow }: Request, { at, writer }: Edit) {
   const stamps: ServerRow['stamps'] = { created: [at, writer, at] };
   // Assigned, as a spread followed by more keys is many times slower.
   return Object.assign(asRow ?? validated(SCHEMAS[table], payload), {
     // A row recovered after a restore may be one that was already deleted.
-    deletedAt: validated(deletion, payload).deletedAt,
-    id: payload.id,
+    deletedAt: 'deletedAt' in payload ? validated(deletion, payload).deletedAt : null,
+    id: rowId,
     createdBy: set.access.userId,
     updatedAt: at,
     stamps,
@@ -72,9 +72,9 @@ export async function applyChange(
   request: Request,
   edit: Edit,
 ): Promise<RememberedOutcome | null> {
-  const { table, op, payload } = request;
+  const { table, op, rowId } = request;
   if (!canCreate(set.access.role, table)) throw new Refusal(403, 'forbidden');
-  const row = set.get(table, payload.id);
+  const row = set.get(table, rowId);
   if (!row) {
     if (op !== 'insert') throw new Refusal(409, 'missingRow');
     await store(set, request, newRow(set, request, edit));

@@ -43,11 +43,11 @@ export async function addCommit({ tx, farmId }: FarmAccess, counters: Omit<Commi
 }
 
 /** Whether any of these cursors names a commit that this database does not have. */
-export async function wasRestored({ tx, farmId }: FarmAccess, head: Commit, cursors: string[]) {
+export async function wasRestored({ tx, farmId }: FarmAccess, cursors: string[], head?: Commit) {
   const earlier = cursors
     .filter(Boolean)
     .map(readCursor)
-    .filter(({ version, token }) => version > 0 && token !== head.token);
+    .filter(({ version, token }) => version > 0 && token !== head?.token);
   if (earlier.length === 0) return false;
   const versions = earlier.map(({ version }) => version);
   const known = await tx

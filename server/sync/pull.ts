@@ -23,7 +23,7 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
   const head = await latestCommit(access);
   const cursor = query.since ? readCursor(query.since) : null;
   let reset: PullPage['reset'];
-  if (await wasRestored(access, head, [query.since, ...query.receipt])) reset = 'restore';
+  if (await wasRestored(access, [query.since, ...query.receipt], head)) reset = 'restore';
   else if (cursor && cursor.scope !== scopeOf(role)) reset = 'role';
 
   const from = reset ? 0 : (cursor?.position ?? 0);

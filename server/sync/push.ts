@@ -1,37 +1,15 @@
-import { sql } from 'drizzle-orm';
-
 import { canRead } from '@/domain/roles';
 import type { ChangeResult, PushReply } from '@/domain/wire';
 
-import { rowsOf } from '../database/database';
-import { appliedChanges, type RememberedOutcome } from '../database/farmSchema';
-import type { FarmAccess } from '../http/access';
+import type { RememberedOutcome } from '../database/farmSchema';
+import { lockFarm, type FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { applyChange } from './apply';
 import { latestCommit, wasRestored, writeCursor } from './history';
+import { amend, claim, type Outcomes } from './outcomes';
 import type { PushBody } from './pushBody';
 import { referencesOf } from './rules';
-import { lookUp } from './tables';
-import { WorkingSet } from './workingSet';
-
-type Outcomes = Map<string, RememberedOutcome | null>;
-
-async function recall({ tx, farmId }: FarmAccess, ids: string[]): Promise<Outcomes> {
-  const [known] = await rowsOf<{
-    rows: { id: string; outcome: RememberedOutcome | null }[] | null;
-  }>(tx, lookUp(ids, sql`select id, outcome from ${appliedChanges} where farm_id = ${farmId}`));
-  return new Map(known?.rows?.map(({ id, outcome }) => [id, outcome]));
-}
-
-async function remember({ tx, farmId, userId }: FarmAccess, outcomes: Outcomes) {
-  if (outcomes.size === 0) return;
-  const rows = JSON.stringify([...outcomes].map(([id, outcome]) => ({ id, outcome })));
-  await tx.execute(
-    sql`insert into ${appliedChanges} (farm_id, user_id, id, outcome)
-        select ${farmId}::uuid, ${userId}::uuid, id, outcome
-        from json_to_recordset(${rows}::text::json) as applied(id uuid, outcome jsonb)`,
-  );
-}
+import { WorkingSet, type RowKey } from './workingSet';
 
 function refused(error: unknown): RememberedOutcome {
   if (!(error instanceof Refusal)) throw error;
@@ -49,45 +27,52 @@ function resultOf(
   return { id, ...result, ...(table && losing && canRead(access.role, table) && { losing }) };
 }
 
+function rowsNamed(changes: PushBody['changes']): RowKey[] {
+  const named: RowKey[] = [];
+  for (const { request } of changes) {
+    if (request instanceof Refusal) continue;
+    named.push([request.table, request.rowId], ...referencesOf(request.asRow ?? {}));
+  }
+  return named;
+}
+
+/** A farm's pushes take turns under its lock, so all that can be done before it is. */
 export async function push(
-  access: FarmAccess,
+  member: FarmAccess,
   { sentAt, deviceId, seen, changes }: PushBody,
   receivedAt: number,
 ): Promise<PushReply> {
-  const head = await latestCommit(access);
-  if (await wasRestored(access, head, seen)) throw new Refusal(409, 'restored');
-
+  if (await wasRestored(member, seen)) throw new Refusal(409, 'restored');
   const ids = changes.map(({ id }) => id);
-  const known = await recall(access, ids);
-  const fresh = changes.filter(({ id }) => !known.has(id));
+  const outcomes = await claim(member, ids);
+  const named = rowsNamed(changes.filter(({ id }) => !outcomes.has(id)));
 
-  const set = new WorkingSet(access, head);
-  await set.load(
-    fresh.flatMap(({ request }) =>
-      request instanceof Refusal
-        ? []
-        : [[request.table, request.payload.id] as const, ...referencesOf(request.asRow ?? {})],
-    ),
-  );
+  const access = await lockFarm(member, 'viewer');
+  const set = new WorkingSet(access, await latestCommit(access));
+  await set.load(named);
 
   const clockError = receivedAt - (sentAt ?? receivedAt);
-  const writer = { writer: deviceId ?? access.userId, ordered: deviceId !== undefined };
-  const outcomes: Outcomes = new Map();
-  for (const { id, request } of fresh) {
+  const [writer, ordered] = [deviceId ?? access.userId, deviceId !== undefined];
+  const setbacks: Outcomes = new Map();
+  for (const { id, request } of changes) {
     if (outcomes.has(id)) continue;
-    if (request instanceof Refusal) {
-      outcomes.set(id, refused(request));
-      continue;
+    let outcome: RememberedOutcome | null;
+    try {
+      if (request instanceof Refusal) throw request;
+      const { base, updatedAt = Infinity } = request;
+      const at = Math.max(0, Math.min(updatedAt + clockError, receivedAt));
+      outcome = await applyChange(set, request, { writer, ordered, at, base });
+    } catch (error) {
+      outcome = refused(error);
     }
-    const { base, updatedAt = Infinity } = request;
-    const at = Math.max(0, Math.min(updatedAt + clockError, receivedAt));
-    outcomes.set(id, await applyChange(set, request, { ...writer, at, base }).catch(refused));
+    outcomes.set(id, outcome);
+    if (outcome) setbacks.set(id, outcome);
   }
 
   const commit = await set.commit();
-  await remember(access, outcomes);
+  await amend(access, setbacks);
   return {
-    results: ids.map((id) => resultOf(access, id, known.get(id) ?? outcomes.get(id))),
+    results: ids.map((id) => resultOf(access, id, outcomes.get(id))),
     receipt: writeCursor(commit, 0, access.role),
   };
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '@/domain/limits';
 import { problemOf } from '@/domain/problems';
 import { SCHEMAS, TABLES } from '@/domain/rows';
 import { instant, uuid } from '@/domain/values';
-import { fromWire, MAX_RECEIPTS, OPS, readInstant } from '@/domain/wire';
+import { fromWire, MAX_RECEIPTS, OPS, readInstant, type Change } from '@/domain/wire';
 
 import { Refusal } from '../http/refusal';
 
@@ -17,23 +17,30 @@ const fields = v.custom<object>((value) => typeof value === 'object' && value !=
 const changeShape = v.object({
   table: v.picklist(TABLES),
   op: v.picklist(OPS),
-  payload: v.pipe(fields, v.transform(fromWire), v.looseObject({ id: uuid })),
-  base: v.pipe(v.nullish(fields, {}), v.transform(fromWire)),
+  payload: v.object({ id: uuid }),
+  base: v.nullish(fields, {}),
   updatedAt: v.optional(wireInstant),
 });
 
-export type Request = v.InferOutput<typeof changeShape> & {
+export interface Request extends Pick<Change, 'table' | 'op'> {
+  rowId: string;
+  payload: Fields;
+  base: Fields;
+  updatedAt: number | undefined;
   /** An insert's payload as a row, if it is a valid one. */
-  asRow?: Fields;
-};
+  asRow: Fields | undefined;
+}
 
 /** A malformed change is refused alone, and does not fail its batch. */
 function readChange(change: unknown): Request | Refusal {
   const { success, output, issues } = v.safeParse(changeShape, change);
   if (!success) return new Refusal(422, problemOf(issues[0]));
-  if (output.op !== 'insert') return output;
-  const row = v.safeParse(SCHEMAS[output.table], output.payload, { abortEarly: true });
-  return row.success ? Object.assign(output, { asRow: row.output }) : output;
+  const { table, op, updatedAt } = output;
+  const payload = fromWire((change as Change).payload);
+  const row = op === 'insert' ? v.safeParse(SCHEMAS[table], payload, { abortEarly: true }) : null;
+  const asRow = row?.success ? row.output : undefined;
+  const [rowId, base] = [output.payload.id, fromWire(output.base)];
+  return { table, op, rowId, payload, base, updatedAt, asRow };
 }
 
 export const pushBody = v.object({

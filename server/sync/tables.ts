@@ -4,7 +4,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { packColumn, type Columns, type StoredRow } from '@/domain/columns';
 import type { Table } from '@/domain/rows';
 
-import { rowsOf } from '../database/database';
+import { rowsOf, type Queries } from '../database/database';
 import * as schema from '../database/notebookSchema';
 import type { FarmAccess } from '../http/access';
 import type { Stamps } from './merge';
@@ -42,26 +42,25 @@ const recordset = (entries: Entry[], rows: ServerRow[]) =>
     ([key, column]) => `"${key}" ${isInstant(column) ? 'float8' : column.getSQLType()}`,
   )})`;
 
-/** One index probe for each id, whatever the planner believes about the table's size. */
-export const lookUp = (ids: string[], select: SQL): SQL =>
-  sql`select json_agg(found) as rows from unnest(${sql.param(ids)}::uuid[]) as wanted(id),
-      lateral (${select} and id = wanted.id limit 1) found`;
+export const idList = (ids: string[]): SQL => sql`string_to_array(${ids.join()}, ',')::uuid[]`;
 
-export async function selectRows(
-  { tx, farmId }: FarmAccess,
-  table: Table,
-  ids: string[],
-): Promise<ServerRow[]> {
-  const [result] = await rowsOf<{ rows: ServerRow[] | null }>(
+/** One index probe for each id, whatever the planner believes about the table's size. */
+export async function lookUp<Row>(tx: Queries, ids: string[], select: SQL): Promise<Row[]> {
+  const [result] = await rowsOf<{ rows: Row[] | null }>(
     tx,
-    lookUp(
-      ids,
-      sql`select ${list(columnsOf(table), (entry) => `${stored(entry)} as "${entry[0]}"`)}
-          from ${schema[table]} where farm_id = ${farmId}`,
-    ),
+    sql`select json_agg(found) as rows from unnest(${idList(ids)}) as wanted(id),
+        lateral (${select} and id = wanted.id limit 1) found`,
   );
   return result?.rows ?? [];
 }
+
+export const selectRows = ({ tx, farmId }: FarmAccess, table: Table, ids: string[]) =>
+  lookUp<ServerRow>(
+    tx,
+    ids,
+    sql`select ${list(columnsOf(table), (entry) => `${stored(entry)} as "${entry[0]}"`)}
+        from ${schema[table]} where farm_id = ${farmId}`,
+  );
 
 /** The rows last written after version `from`, up to and including `to`. */
 export async function selectColumns(

@@ -7,13 +7,23 @@ import { addCommit, type Commit } from './history';
 import type { Stamps } from './merge';
 import { insertRows, selectRows, updateRows, type ServerRow } from './tables';
 
+export type RowKey = readonly [table: Table, id: string];
+
+interface Shelf {
+  /** Null for an id that was looked up and has no row. */
+  rows: Map<string, ServerRow | null>;
+  created: Map<string, ServerRow>;
+  changed: Map<string, ServerRow>;
+}
+
 /**
  * The rows that one push touches. Changes are applied here one by one, and written in sets:
  * by then each is known to be valid, so no bad row can abort the set.
  */
 export class WorkingSet {
-  private readonly rows = new Map<string, ServerRow | null>();
-  private readonly unwritten = new Map<string, { table: Table; isNew: boolean }>();
+  private readonly shelves = Object.fromEntries(
+    TABLES.map((table) => [table, { rows: new Map(), created: new Map(), changed: new Map() }]),
+  ) as Record<Table, Shelf>;
   private readonly toRevive = new Set<string>();
   private readonly counters: Omit<Commit, 'token'>;
 
@@ -24,32 +34,31 @@ export class WorkingSet {
     this.counters = { version: head.version, rowCounts: { ...head.rowCounts } };
   }
 
-  async load(wanted: Iterable<readonly [Table, string]>): Promise<void> {
-    const missing = new Map<Table, string[]>();
-    for (const [table, id] of wanted) {
-      if (this.rows.has(table + id)) continue;
-      this.rows.set(table + id, null);
-      if (!missing.get(table)?.push(id)) missing.set(table, [id]);
-    }
-    for (const [table, ids] of missing) {
-      for (const row of await selectRows(this.access, table, ids)) {
-        this.rows.set(table + row.id, row);
-      }
+  async load(wanted: readonly RowKey[]): Promise<void> {
+    const missing = wanted.filter(([table, id]) => !this.shelves[table].rows.has(id));
+    if (missing.length === 0) return;
+    for (const table of TABLES) {
+      const ids = new Set(missing.filter((key) => key[0] === table).map(([, id]) => id));
+      if (ids.size === 0) continue;
+      const { rows } = this.shelves[table];
+      for (const id of ids) rows.set(id, null);
+      for (const row of await selectRows(this.access, table, [...ids])) rows.set(row.id, row);
     }
   }
 
   get(table: Table, id: string): ServerRow | null {
-    return this.rows.get(table + id) ?? null;
+    return this.shelves[table].rows.get(id) ?? null;
   }
 
-  put(table: Table, row: AnyRow & { stamps: Stamps }): void {
-    const key = table + row.id;
-    const existing = this.rows.get(key);
+  put(table: Table, values: AnyRow & { stamps: Stamps }): void {
+    const { rows, created, changed } = this.shelves[table];
+    const existing = rows.get(values.id);
     const { rowCounts } = this.counters;
     const ordinal = existing?.ordinal ?? rowCounts[table] ?? 0;
     if (!existing) rowCounts[table] = ordinal + 1;
-    this.rows.set(key, Object.assign(row, { ordinal, version: ++this.counters.version }));
-    if (!this.unwritten.has(key)) this.unwritten.set(key, { table, isNew: !existing });
+    const row = Object.assign(values, { ordinal, version: ++this.counters.version });
+    rows.set(row.id, row);
+    (existing && !created.has(row.id) ? changed : created).set(row.id, row);
   }
 
   /** Brings back a deleted dog or type when the push ends. */
@@ -58,16 +67,12 @@ export class WorkingSet {
   }
 
   async write(): Promise<void> {
-    const entries = [...this.unwritten];
-    this.unwritten.clear();
     for (const table of TABLES) {
-      const select = (isNew: boolean) =>
-        entries.flatMap(([key, entry]) =>
-          entry.table === table && entry.isNew === isNew ? (this.rows.get(key) ?? []) : [],
-        );
-      const [created, changed] = [select(true), select(false)];
-      if (created.length > 0) await insertRows(this.access, table, created);
-      if (changed.length > 0) await updateRows(this.access, table, changed);
+      const { created, changed } = this.shelves[table];
+      if (created.size > 0) await insertRows(this.access, table, [...created.values()]);
+      if (changed.size > 0) await updateRows(this.access, table, [...changed.values()]);
+      created.clear();
+      changed.clear();
     }
   }
 
