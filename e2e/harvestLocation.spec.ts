@@ -5,6 +5,7 @@ import {
   harvestsOf,
   inDetails,
   logFind,
+  setVisibility,
   SHED,
   spot,
   stored,
@@ -23,12 +24,6 @@ async function openForm(farm, openApp, place = spot()) {
   await expect(button(page, place ? /^Position, ±/ : /^Position, Searching/)).toBeVisible();
   return { page, plotId };
 }
-
-const setVisibility = (page, value) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, value);
 
 test('a correction in the shed moves nothing until a new position is asked for', async ({
   farm,

@@ -1,6 +1,6 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
-import { stored } from './support/harvest';
+import { setVisibility, stored } from './support/harvest';
 import { CENTRE, centreOf, drag, drawn, standingAt, tapMap } from './support/map';
 import { storedKeys } from './support/team';
 
@@ -83,6 +83,26 @@ test('a walked plot takes in its finds, which keep its name once it is deleted',
   await expect
     .poll(() => farm.rows('plots'))
     .toMatchObject([{ deletedAt: null }, { polygon: PLOT_A, deletedAt: expect.anything() }]);
+});
+
+test('a walked corner is never the place where the phone was pocketed', async ({
+  farm,
+  openApp,
+}) => {
+  const page = await openApp(farm, farm.owner, standingAt(CENTRE, 6));
+  await openTab(page, 'Map');
+  await button(page, 'Draw a plot').click();
+  await expect(text(page, 'GPS ±6 m')).toBeVisible();
+  await setVisibility(page, 'hidden');
+  await button(page, 'Add point here').click();
+  await expect(text(page, 'Your position is not known well enough yet.')).toBeVisible();
+  await expect(point(page, 1)).toBeHidden();
+
+  await page.context().setGeolocation(standingAt(PLOT_A[0], 7).geolocation);
+  await setVisibility(page, 'visible');
+  await expect(text(page, 'GPS ±7 m')).toBeVisible();
+  await button(page, 'Add point here').click();
+  await expect(point(page, 1)).toBeInViewport();
 });
 
 test('a boundary survives the app being closed, until it is saved or discarded', async ({

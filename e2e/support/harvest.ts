@@ -54,3 +54,9 @@ export const stored = (page, wanted) =>
       }),
     )
     .toContain(wanted);
+
+export const setVisibility = (page, value) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);

@@ -4,7 +4,7 @@ export interface Position extends LatLng {
   accuracyM: number | null;
 }
 
-export interface Fix extends Position {
+interface Fix extends Position {
   /** Until when the phone can be taken to be here. */
   goodUntil: number;
 }

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { now } from '@/core/clock';
 import { useRows } from '@/stores/rows';
+import { useGps } from '@/stores/useGps';
 
 import { hold, isBlank, plotIdOf, release, withFix, withNewFix, type Find } from './find';
 import { useFindCheck } from './useFindCheck';
-import { useGps } from './useGps';
 
 /** Long enough to retype a weight. After that, an erased digit was a slip and marked no hole. */
 const RETYPING_MS = 15_000;

@@ -1,39 +1,28 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { watchLocation } from '@/services/location';
-import type { Fix } from '@/services/locationTypes';
+import type { Position } from '@/services/locationTypes';
+import { useGps } from '@/stores/useGps';
 
-/** The GPS runs only once it is wanted, and while the screen is in view. */
+/** The GPS runs only once it is wanted. */
 export function useMyPosition(atOnce: boolean) {
-  const focused = useIsFocused();
-  const [attempt, setAttempt] = useState(atOnce ? 1 : 0);
+  const [wanted, setWanted] = useState(atOnce);
   const [following, setFollowing] = useState(false);
-  const [lastFix, setLastFix] = useState<Fix>();
-  const [problem, setProblem] = useState<'searching' | 'denied' | undefined>('searching');
-
-  useEffect(() => {
-    if (!attempt || !focused) return undefined;
-    const stop = watchLocation((event) => {
-      if ('fix' in event) setLastFix(event.fix);
-      setProblem('problem' in event ? event.problem : undefined);
-    });
-    return () => {
-      stop();
-      setProblem('searching');
-    };
-  }, [attempt, focused]);
+  const [lastFix, setLastFix] = useState<Position>();
+  const gps = useGps(wanted, setLastFix);
+  const problem: 'denied' | 'searching' = gps.denied ? 'denied' : 'searching';
 
   return {
-    fix: problem ? undefined : lastFix,
+    fix: gps.shown,
+    here: gps.here,
     /** Outlasts a gap in the signal, so that a map which follows it stays where it is. */
     lastFix,
-    problem: attempt > 0 ? problem : undefined,
+    problem: wanted && !gps.shown ? problem : undefined,
     following,
     follow: () => {
       setFollowing(true);
+      setWanted(true);
       // Location may have been allowed since the last try.
-      if (attempt === 0 || problem === 'denied') setAttempt(attempt + 1);
+      if (!wanted || gps.denied) gps.restart();
     },
     stopFollowing: () => setFollowing(false),
   };

@@ -7,7 +7,6 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { withoutRepeats, type LatLng } from '@/domain/geometry';
@@ -82,11 +81,10 @@ export function ShapeEditor(props: Props) {
     onChange(history.at(-1) ?? points.slice(0, -1));
   }
   function addHere() {
-    const { fix } = position;
+    const fix = position.here();
     position.follow();
     if (position.problem === 'denied') return;
-    if (!fix || fix.goodUntil < now() || (fix.accuracyM ?? 0) > LIMITS.plotAccuracyM)
-      return showToast(t('plots.noFix'));
+    if (!fix || (fix.accuracyM ?? 0) > LIMITS.plotAccuracyM) return showToast(t('plots.noFix'));
     const next = withoutRepeats([...points, { lat: fix.lat, lng: fix.lng }]);
     if (next.length > points.length) change(next);
     else showToast(t('plots.notMoved'));

@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { now } from '@/core/clock';
 import { askForLocationAgain, watchLocation } from '@/services/location';
 import type { LocationEvent, Position } from '@/services/locationTypes';
-import { usePresence } from '@/stores/presence';
+
+import { usePresence } from './presence';
 
 const SEARCHING: LocationEvent = { problem: 'searching' };
 
@@ -14,7 +15,7 @@ function freshPosition(event: LocationEvent): Position | null {
   return { lat, lng, accuracyM };
 }
 
-/** Runs the GPS while the form is in front. No fix outlives the watch that brought it. */
+/** Runs the GPS while the screen is in front. No fix outlives the watch that brought it. */
 export function useGps(wanted: boolean, onFix: (fix: Position) => void) {
   const inFront = usePresence((presence) => presence.inFront);
   const running = useIsFocused() && inFront && wanted;
