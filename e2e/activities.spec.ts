@@ -165,6 +165,33 @@ test('rainfall takes three taps from Home, and can be corrected, repeated and de
   await expect(rows).toHaveCount(1);
   await button(page, 'Undo').click();
   await expect(rows).toHaveCount(2);
+
+  await rows.first().click();
+  await deleteOpenEntry(page);
+  await startEntry(page, 'Rainfall');
+  await expect(field(page, 'Rain')).toBeFocused();
+  expect(await button(page, 'Undo').count(), 'the Log’s toast lies over the form').toBe(0);
+});
+
+test('a date that does not exist is refused, and no other is saved in its place', async ({
+  farm,
+  openApp,
+}) => {
+  const page = await openApp(farm);
+  await startEntry(page, 'Rainfall');
+  await field(page, 'Rain').fill('9');
+  const date = page.getByLabel('Date', { exact: true });
+  await date.fill('2024-02-29');
+  // The year is the third part in any order of day and month.
+  for (const key of ['Tab', 'Tab', 'ArrowUp']) await date.press(key);
+  await button(page, 'Save').click();
+  await expect(text(page, 'This is not a valid date.')).toBeVisible();
+  await expect(date).toBeFocused();
+
+  await button(page, 'Yesterday').click();
+  await button(page, 'Save').click();
+  await expectLog(page);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Yesterday']);
 });
 
 test('a treatment offers earlier values, and keeps its notes through a change of type', async ({

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ import { goBack } from '@/core/navigation';
 
 import { DialogHost } from './Dialog';
 import { Header } from './Header';
-import { ToastHost } from './Toast';
+import { hideToast, ToastHost } from './Toast';
 import { useArrival } from './useArrival';
 
 const FILL = { flex: 1 };
@@ -35,6 +35,10 @@ export function Screen({ title, kind = 'pushed', actions, dock, wide, children }
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const screen = useArrival(title, focused);
+  // The previous screen's toast would lie over a form, with an Undo that is not the form's.
+  useEffect(() => {
+    if (kind === 'modal') hideToast();
+  }, [kind]);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

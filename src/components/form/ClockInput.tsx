@@ -19,6 +19,9 @@ function asUtc({ mode, value }: ClockInputProps) {
   return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2001-01-01T${value}:00Z`);
 }
 
+/** A picker gives only whole values; see the web twin. */
+export const focusFaultyClock = (): boolean => false;
+
 export function ClockInput(props: ClockInputProps) {
   const { label, mode, value, onChange } = props;
   const t = useT();

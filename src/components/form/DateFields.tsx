@@ -15,6 +15,7 @@ interface DayProps extends FieldProps {
 
 export function DayField({ value, onChange, ...field }: DayProps) {
   const t = useT();
+  const clear = field.optional ? () => onChange(null) : undefined;
   return (
     <Field {...field}>
       <View className="flex-row items-center gap-1">
@@ -24,11 +25,10 @@ export function DayField({ value, onChange, ...field }: DayProps) {
             label={field.label}
             value={value}
             onChange={(day) => isDay(day) && onChange(day)}
+            onClear={clear}
           />
         </View>
-        {field.optional && value && (
-          <IconButton icon="x" label={t('common.clear')} onPress={() => onChange(null)} />
-        )}
+        {clear && value && <IconButton icon="x" label={t('common.clear')} onPress={clear} />}
       </View>
     </Field>
   );

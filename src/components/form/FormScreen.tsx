@@ -7,6 +7,7 @@ import { Button, IconButton } from '../Button';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 import { Screen } from '../Screen';
+import { focusFaultyClock } from './ClockInput';
 import { useFormActions } from './useFormActions';
 
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
@@ -33,7 +34,7 @@ export function FormScreen(props: Props) {
   const { finish, failure } = useFormActions(changed, onDiscard);
 
   async function save() {
-    const saved = (await onSave()) !== false;
+    const saved = !focusFaultyClock() && (await onSave()) !== false;
     if (saved) buzzSaved();
     return saved;
   }

@@ -4,4 +4,6 @@ export interface ClockInputProps {
   /** `YYYY-MM-DD` or `HH:MM`, in no time zone. */
   value: string | null;
   onChange: (value: string) => void;
+  /** Makes it optional. */
+  onClear?: (() => void) | undefined;
 }

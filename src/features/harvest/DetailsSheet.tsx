@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { focusFaultyClock } from '@/components/form/ClockInput';
 import { MomentField } from '@/components/form/DateFields';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
@@ -43,7 +44,7 @@ export function DetailsSheet({ form, isNew, openedAt, onClose }: Props) {
     <Sheet
       title={t('harvest.details')}
       onClose={onClose}
-      dock={<Button label={t('common.done')} onPress={onClose} />}
+      dock={<Button label={t('common.done')} onPress={() => focusFaultyClock() || onClose()} />}
     >
       <Page>
         <SelectField<string>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
@@ -6,7 +6,6 @@ import { Segments } from '@/components/form/Segments';
 import { useFormActions } from '@/components/form/useFormActions';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { hideToast } from '@/components/Toast';
 import { useT } from '@/core/i18n';
 import { GRADES } from '@/domain/rows';
 
@@ -54,8 +53,6 @@ export function FindScreen(props: Props) {
   const take = ({ act, leaves }: Step) => void (leaves ? finish(act) : run(act));
   const error = form.error ?? failure;
   useStayAwake();
-  // The previous screen's toast would lie over the keypad.
-  useEffect(hideToast, []);
 
   return (
     <Screen

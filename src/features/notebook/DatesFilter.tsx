@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { focusFaultyClock } from '@/components/form/ClockInput';
 import { DayField } from '@/components/form/DateFields';
 import { Page } from '@/components/Page';
 import { Sheet } from '@/components/Sheet';
@@ -49,6 +50,7 @@ export function DatesFilter({ range, onChange }: Props) {
   }
 
   function applyDraft() {
+    if (focusFaultyClock()) return;
     onChange(draft);
     setDraft(null);
   }
