@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { randomUUID } from 'node:crypto';
 
 import { button, expect, field, openTab, test, text } from './support/fixtures';
@@ -131,4 +133,27 @@ test('a find that is open in two tabs is neither lost nor doubled', async ({ far
   await button(other, 'Save and next').click();
   await expect(text(page, 'Every bag is weighed.')).toBeVisible();
   await harvestsOf(farm).toMatchObject([10, 20, 40, 62].map((weightG) => ({ weightG })));
+});
+
+test('a removed member can still save their unweighed bags as a file', async ({
+  farm,
+  openApp,
+}) => {
+  const worker = await farm.join('worker');
+  const page = await openApp(farm, worker, WITH_GPS);
+  await button(page, '+ Harvest').click();
+  await walkTo(page, spot(3, 7));
+  await button(page, 'Weigh later').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await farm.owner.api('DELETE', `${farm.path}/members/${worker.user.id}`);
+  await expect(button(page, 'Create farm')).toBeVisible();
+
+  await button(page, 'All sent').click();
+  await expect(text(page, '1 to weigh')).toBeVisible();
+  const download = page.waitForEvent('download');
+  await button(page, 'Save unsent entries as a file').click();
+  const { drafts } = JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+  expect(drafts.filter(({ kind }) => kind === 'bag')).toMatchObject([
+    { value: { position: { lat: spot(3).latitude, accuracyM: 7 } } },
+  ]);
 });

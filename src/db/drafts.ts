@@ -19,3 +19,6 @@ export const draftKind = <Value>(name: string): DraftKind<Value> => ({
   name,
   owns: (draft): draft is Draft<Value> => draft.kind === name,
 });
+
+/** Named here because the screens outside a farm count these drafts too. */
+export const BAG_KIND = 'bag';

@@ -4,7 +4,7 @@ import { ask, confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
-import { useUnsentPhotos } from '@/features/sync-status';
+import { useUnsentPhotos, useUnweighedBags } from '@/features/sync-status';
 import { ApiError } from '@/services/api';
 import { usePresence } from '@/stores/presence';
 import { deleteAccount, signOut } from '@/stores/session';
@@ -14,13 +14,12 @@ export function AccountGroup({ children }: { children?: ReactNode }) {
   const t = useT();
   const workspace = useWorkspace();
   const photos = useUnsentPhotos();
+  const bags = useUnweighedBags();
   const online = usePresence((presence) => presence.online);
 
   async function askToSignOut() {
-    const { queue, drafts } = workspace.notebook;
-    const { waiting, attention } = queue.summary();
+    const { waiting, attention } = workspace.notebook.queue.summary();
     const count = waiting + attention + photos;
-    const bags = drafts.list().filter(({ kind }) => kind === 'bag').length;
     const warnings = [
       ...(count > 0 ? [t('more.unsent', { count })] : []),
       ...(bags > 0 ? [t('more.unweighed', { count: bags })] : []),

@@ -1,4 +1,4 @@
-import { draftKind } from '@/db/drafts';
+import { BAG_KIND, draftKind } from '@/db/drafts';
 import { useDraftShelf } from '@/stores/drafts';
 import { useRows } from '@/stores/rows';
 import { useSession } from '@/stores/session';
@@ -11,7 +11,7 @@ export interface Bag extends Find {
   label: string;
 }
 
-export const BAG = draftKind<Bag>('bag');
+export const BAG = draftKind<Bag>(BAG_KIND);
 
 const initialsOf = (name: string) =>
   (name.match(/[^\s._-]+/g) ?? [])

@@ -8,7 +8,7 @@ import { useT } from '@/core/i18n';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
-import { useUnsentPhotos } from './useUnsentPhotos';
+import { useUnsentPhotos } from './useDraftCount';
 
 function useStatus() {
   const t = useT();

@@ -18,7 +18,7 @@ import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
 import { ChangeRow } from './ChangeRow';
-import { useUnsentPhotos } from './useUnsentPhotos';
+import { useUnsentPhotos, useUnweighedBags } from './useDraftCount';
 
 const isTroubled = ({ state, attempts }: PendingChange) =>
   state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
@@ -31,6 +31,8 @@ export function SyncScreen() {
   const { notebook, syncNow } = useWorkspace();
   const changes = useLive(notebook.queue, notebook.queue.list);
   const photos = useUnsentPhotos();
+  const bags = useUnweighedBags();
+  const allSent = changes.length + photos + bags === 0;
   const online = usePresence((presence) => presence.online);
   const { run, busy } = useAction();
   const troubled = changes.filter(isTroubled);
@@ -59,7 +61,7 @@ export function SyncScreen() {
       dock={
         <>
           <Notice message={online ? failing && t('sync.failing') : t('sync.offline')} />
-          {troubled.length > 0 && (
+          {!allSent && (
             <Button kind="quiet" icon="download" label={t('sync.saveFile')} onPress={saveFile} />
           )}
           {online && (
@@ -68,17 +70,25 @@ export function SyncScreen() {
         </>
       }
     >
-      {items.length + photos === 0 ? (
+      {allSent ? (
         <EmptyState icon="cloud-check" message={t('sync.nothingWaiting')} />
       ) : (
         <FlashList
           data={items}
           ListFooterComponent={
-            photos > 0 ? (
-              <View className="px-4 py-2">
+            <View className="gap-2 px-4 py-2">
+              {photos > 0 && (
                 <EntryRow icon="paw-print" title={t('sync.photos', { count: photos })} unsent />
-              </View>
-            ) : null
+              )}
+              {bags > 0 && (
+                <EntryRow
+                  icon="scale"
+                  iconColour="warning"
+                  title={t('harvest.toWeigh', { count: bags })}
+                  notes={t('harvest.bagsHint')}
+                />
+              )}
+            </View>
           }
           keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
           getItemType={(item) => typeof item}
