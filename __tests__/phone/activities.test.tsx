@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PLOT_A } from '../support/farm';
@@ -28,4 +29,24 @@ test('an irrigation of two plots survives a kill, and is shown in the Log', asyn
   await press('Search');
   await type('Search', 'irrigation plot b');
   await waitFor(() => expect(screen.getByText('1 entry · 1,200.5 L')).toBeOnTheScreen());
+});
+
+test('a save for three plots that fails half-way doubles nothing when tried again', async () => {
+  const plots = ['Plot A', 'Plot B', 'Plot C'].map((name) => ({ name, polygon: PLOT_A }));
+  const { onServer } = await launchInFarm({ rows: { plots } });
+  await press('+ Activity');
+  await press('Rainfall');
+  await type('Rain', '20');
+  for (const { name } of plots) await press(name, 'checkbox');
+  expect(await onServer('activities')).toEqual([]);
+
+  AsyncStorage.multiSet.mockImplementationOnce(async (entries) => {
+    await AsyncStorage.multiSet(entries.slice(0, 2));
+    throw new Error('I/O error');
+  });
+  await press('Save');
+  await screen.findByText(/^Not saved:/);
+  await press('Save');
+  await screen.findByText('3 entries · 20 mm');
+  expect(await onServer('activities')).toHaveLength(3);
 });

@@ -40,6 +40,8 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
   const repository = useRepository('activities');
   const sourcePlot = useRow('plots', source?.plotId);
   const savedIds = useRef<string[]>([]);
+  // A failed save may have stored some of the entries, which the next try must not double.
+  const furtherIds = useRef<string[]>([]);
   const draft = useKeptForm({
     kind: ACTIVITY_DRAFT,
     about: { typeId: type.id, sourceId: source?.id ?? null },
@@ -59,8 +61,9 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
   async function save() {
     const values = check();
     if (!values) return false;
+    while (furtherIds.current.length < plotIds.length - 1) furtherIds.current.push(newId());
     const entries = (plotIds.length > 0 ? plotIds : [null]).map((plotId, index) => ({
-      id: index === 0 ? draft.id : newId(),
+      id: furtherIds.current[index - 1] ?? draft.id,
       typeId: type.id,
       plotId,
       occurredAt,
