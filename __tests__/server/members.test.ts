@@ -56,6 +56,15 @@ test('a Manager changes one setting and leaves the rest', async () => {
   });
 });
 
+test('a time zone is read as people type it', async () => {
+  const { owner, path } = await createFarm(server);
+  const set = (timeZone) => owner.api('PATCH', path, { timeZone });
+  expect(await set(' america / new york ')).toMatchObject({ timeZone: 'America/New_York' });
+  expect(await set('Asia/Kolkata')).toMatchObject({ timeZone: 'Asia/Kolkata' });
+  for (const unknown of ['', 'Madrid', '+01:00'])
+    await expectRefusal(set(unknown), 422, 'invalidTimeZone');
+});
+
 test('the last Owner can neither leave nor step down', async () => {
   const farm = await createFarm(server);
   const own = seat(farm, farm.owner);

@@ -72,12 +72,18 @@ function zoneMemo(timeZone: string): ZoneMemo {
   return zone;
 }
 
-export function isTimeZone(name: string): boolean {
+/** The zone that `america / new york` names, or empty text for none. */
+export function timeZoneNamed(typed: string): string {
+  const name = typed
+    .trim()
+    .replace(/\s+/g, '_')
+    .replace(/_?\/_?/g, '/');
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name });
-    return true;
+    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions();
+    // Only its capitals: an engine may answer with another name for the zone.
+    return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
   } catch {
-    return false;
+    return '';
   }
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isTimeZone } from './calendar';
+import { timeZoneNamed } from './calendar';
 import { LIMITS } from './limits';
 import { ROLES, type Role } from './roles';
 import { text, uuid, wholeIn } from './values';
@@ -14,9 +14,10 @@ export const farmSettings = v.object({
   currency: v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/, 'invalidCurrency')),
   timeZone: v.pipe(
     v.string(),
-    v.trim(),
+    v.maxLength(LIMITS.name, 'invalidTimeZone'),
+    v.transform(timeZoneNamed),
     // Offsets such as +01:00 pass in Node but not on every phone.
-    v.check((name) => /^[A-Za-z][\w/+-]{0,63}$/.test(name) && isTimeZone(name), 'invalidTimeZone'),
+    v.regex(/^[A-Za-z][\w/+-]*$/, 'invalidTimeZone'),
   ),
 });
 
