@@ -101,6 +101,7 @@ test('a code can be typed after the page was closed to read the mail', async ({ 
   await button(page, 'Send code').click();
   await field(page, 'Code').waitFor();
   await page.reload();
+  await expect(text(page, /code for reader@example.com is printed in its terminal/)).toBeVisible();
   await field(page, 'Code').fill(server.codeFor(email));
   await button(page, 'Sign in').click();
   await expect(button(page, 'Create farm')).toBeVisible();

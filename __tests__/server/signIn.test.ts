@@ -100,6 +100,7 @@ test('a code sent over SMTP signs in, and a refused mail is reported', async () 
   const app = createApp({ database: server.database, mailer, settings, log });
   const api = createApi({ baseUrl: server.baseUrl, fetch: app.request });
 
+  expect(await api('GET', '/config')).toMatchObject({ sendsMail: true });
   await api('POST', '/auth/code', { email: 'mail@example.com' });
   expect(inbox).toMatchObject([{ to: 'mail@example.com' }]);
   const [code] = /^\d{6}$/m.exec(inbox[0].raw);

@@ -11,6 +11,7 @@ export function configRoutes({ settings }: Services) {
       ? { url: TILE_URL, attribution: TILE_ATTRIBUTION, maxZoom: TILE_MAX_ZOOM }
       : null,
     providers: settings.providers.map(({ id, NAME }) => ({ id, name: NAME })),
+    sendsMail: settings.SMTP_URL !== undefined,
   };
   return new Hono()
     .get('/health', (c) => c.json({ status: 'ok' }))

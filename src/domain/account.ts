@@ -71,4 +71,6 @@ export interface Session {
 export interface ServerConfig {
   tiles: { url: string; attribution: string; maxZoom: number } | null;
   providers: { id: string; name: string }[];
+  /** Otherwise sign-in codes are printed on the server's console. */
+  sendsMail: boolean;
 }

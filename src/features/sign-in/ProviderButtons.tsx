@@ -1,5 +1,4 @@
-import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,17 +6,17 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
+import type { ServerConfig } from '@/domain/account';
 import { createApi } from '@/services/api';
 import { serverUrl } from '@/services/serverUrl';
-import { configQuery } from '@/stores/queries';
 
 import { takeArrival } from './providerPage';
 import { finishSocialSignIn, startSocialSignIn } from './socialSignIn';
 
-function Buttons() {
+/** A button for each provider that the operator has set up. */
+export function ProviderButtons({ providers }: Pick<ServerConfig, 'providers'>) {
   const t = useT();
   const api = createApi({ baseUrl: serverUrl() });
-  const providers = useQuery({ ...configQuery(api), gcTime: 0 }).data?.providers ?? [];
   const { run, busy, failure } = useAction();
 
   const finishArrival = useEffectEvent(() => {
@@ -48,16 +47,5 @@ function Buttons() {
         </View>
       )}
     </>
-  );
-}
-
-/** A button for each provider that the operator has set up. */
-export function ProviderButtons() {
-  // The app's own query client belongs to a user, and there is none yet.
-  const [client] = useState(() => new QueryClient());
-  return (
-    <QueryClientProvider client={client}>
-      <Buttons />
-    </QueryClientProvider>
   );
 }

@@ -1,3 +1,5 @@
+import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
@@ -9,13 +11,20 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
+import { createApi } from '@/services/api';
+import { serverUrl } from '@/services/serverUrl';
+import { configQuery } from '@/stores/queries';
 import { useSession } from '@/stores/session';
 
 import { ProviderButtons } from './ProviderButtons';
 import { useEmailSignIn } from './useEmailSignIn';
 
-export function SignInScreen() {
+function SignInForm() {
   const t = useT();
+  const { data: config } = useQuery({
+    ...configQuery(createApi({ baseUrl: serverUrl() })),
+    gcTime: 0,
+  });
   const expired = useSession((session) => session.status === 'signedOut' && session.expired);
   const { form, sentTo, submit, startOver, busy, failure } = useEmailSignIn();
   return (
@@ -47,7 +56,9 @@ export function SignInScreen() {
               <TextField
                 key="code"
                 label={t('signIn.code')}
-                hint={t('signIn.codeSent', { email: sentTo })}
+                hint={t(config?.sendsMail === false ? 'signIn.codePrinted' : 'signIn.codeSent', {
+                  email: sentTo,
+                })}
                 inputMode="numeric"
                 autoComplete="one-time-code"
                 autoFocus
@@ -58,7 +69,7 @@ export function SignInScreen() {
             </>
           ) : (
             <>
-              <ProviderButtons />
+              <ProviderButtons providers={config?.providers ?? []} />
               <TextField
                 label={t('signIn.email')}
                 inputMode="email"
@@ -73,5 +84,15 @@ export function SignInScreen() {
         </Page>
       </SubmitContext>
     </Screen>
+  );
+}
+
+export function SignInScreen() {
+  // The app's own query client belongs to a user, and there is none yet.
+  const [client] = useState(() => new QueryClient());
+  return (
+    <QueryClientProvider client={client}>
+      <SignInForm />
+    </QueryClientProvider>
   );
 }

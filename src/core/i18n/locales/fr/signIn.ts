@@ -6,6 +6,8 @@ export const signIn: Translation['signIn'] = {
   sendCode: 'Envoyer le code',
   code: 'Code',
   codeSent: 'Nous avons envoyé un code à 6 chiffres à {{email}}. Il est valable 10 minutes.',
+  codePrinted:
+    'Ce serveur n’envoie pas d’e-mail. Le code pour {{email}} s’affiche dans son terminal.',
   signIn: 'Se connecter',
   otherEmail: 'Changer d’e-mail ou renvoyer un code',
   or: 'ou',
