@@ -30,7 +30,7 @@ export function Header({ title, exit, actions }: HeaderProps) {
           aria-level={1}
           variant={exit ? 'title' : 'tabTitle'}
           numberOfLines={2}
-          className={`flex-1 ${exit ? '' : 'pl-3'}`}
+          className={`flex-1 py-1.5 ${exit ? '' : 'pl-3'}`}
         >
           {title}
         </Text>

@@ -10,7 +10,7 @@ const MAX_DIGITS = 5;
 // The keys share the height that is left, and give some up before the form would scroll.
 const ROW = 'min-h-12 grow basis-12 flex-row gap-1';
 const KEY =
-  'flex-1 items-center justify-center rounded-control border border-line px-1 web:select-none';
+  'flex-1 items-center justify-center rounded-control border border-edge px-1 web:select-none';
 const DIGIT = `${KEY} bg-card active:bg-soft`;
 const COMMAND = `${KEY} bg-soft active:opacity-70`;
 

@@ -25,9 +25,11 @@ export function SumsLine({ days, oneType }: Props) {
     oneType && nests > 0 && t('activities.nests', { count: nests }),
     pruned > 0 && t('notebook.sums.pruned', { count: pruned }),
   ];
+  // A figure stays on one line with its unit.
+  const line = parts.filter(Boolean).join(' · ').replace(/(\d) /g, '$1\u00a0');
   return (
     <Text variant="secondary" tone="ink" aria-live="polite" className="max-w-full">
-      {parts.filter(Boolean).join(' · ')}
+      {line}
     </Text>
   );
 }
