@@ -13,7 +13,7 @@ const VALUES: Record<Job, (chance: Chance) => Values> = {
   rainfall: ({ whole }) => ({ mm: whole(2, 60) / 2 }),
   planting: ({ whole, oneOf }) => ({
     treeCount: whole(5, 40),
-    species: oneOf(['Quercus ilex', 'Quercus faginea']),
+    species: oneOf(['Holm oak', 'Portuguese oak']),
   }),
   substrateNest: ({ whole }) => ({ count: whole(8, 40) * 5 }),
   pruning: ({ whole }) => ({ treeCount: whole(20, 120) }),

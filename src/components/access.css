@@ -6,7 +6,8 @@ input:is([type='date'], [type='time']):focus-within {
 }
 
 /* A title takes the focus only so that it is read out, and cannot be pressed. */
-h1:focus-visible {
+h1:focus-visible,
+:focus-visible:has(> h2) {
   outline: none;
 }
 

@@ -14,7 +14,7 @@ export interface FieldProps {
 }
 
 export const inputBox = (error?: string) =>
-  `min-h-12 flex-row items-center gap-2 rounded-control border bg-card px-3 web:ring-brand web:has-[:focus-visible]:ring-2 ${error ? 'border-danger' : 'border-edge'}`;
+  `min-h-12 flex-row items-center gap-2 rounded-control border bg-card px-3 web:has-[:focus-visible]:ring-2 ${error ? 'border-danger web:ring-danger' : 'border-edge web:ring-brand'}`;
 
 /** Label above, error below. */
 export function Field({
