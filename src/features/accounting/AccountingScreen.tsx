@@ -1,10 +1,12 @@
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
 import { Group, GroupRow } from '@/components/Group';
+import { LONG_LIST } from '@/components/longList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
@@ -17,6 +19,8 @@ import { useFarm } from '@/stores/farm';
 import { useFarmStatus, useIsUnsent, useRow, useRows } from '@/stores/rows';
 
 import { useSeasonOfAccounts } from './useSeasonOfAccounts';
+
+const CONTENT = { ...LONG_LIST.contentContainerStyle, padding: 16, paddingTop: 0 };
 
 const centsOf = (rows: readonly Transaction[], kind: Transaction['kind']) =>
   rows.reduce((sum, row) => sum + (row.kind === kind ? row.amountCents : 0), 0);
@@ -69,11 +73,16 @@ export function AccountingScreen() {
           />
         }
       >
-        <FlatList
+        <FlashList
           data={rows}
           keyExtractor={({ id }) => id}
-          contentContainerClassName="grow gap-2 px-4 pb-4"
-          renderItem={({ item }) => <TransactionRow row={item} />}
+          {...LONG_LIST}
+          contentContainerStyle={CONTENT}
+          renderItem={({ item }) => (
+            <View className="pt-2">
+              <TransactionRow row={item} />
+            </View>
+          )}
           ListEmptyComponent={
             loading ? <Loading /> : <EmptyState icon="wallet" message={t('accounting.empty')} />
           }

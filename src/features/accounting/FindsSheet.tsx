@@ -1,9 +1,11 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { FlatList, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
+import { LONG_LIST } from '@/components/longList';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
@@ -13,6 +15,8 @@ import type { Harvest } from '@/domain/rows';
 import { gramsOf } from '@/domain/totals';
 import { useFarm } from '@/stores/farm';
 import { useDays } from '@/stores/rows';
+
+const CONTENT = { ...LONG_LIST.contentContainerStyle, padding: 16, paddingTop: 8 };
 
 interface TickProps {
   label: string;
@@ -77,7 +81,7 @@ export function FindsSheet({
   }
 
   const drawDay = ({ day, rows }: (typeof days)[number]) => (
-    <View className="overflow-hidden rounded-control border border-line bg-card">
+    <View className="mt-2 overflow-hidden rounded-control border border-line bg-card">
       <View className="flex-row items-center pr-1">
         <TickRow
           label={format.day(day)}
@@ -111,10 +115,11 @@ export function FindsSheet({
       onClose={onClose}
       dock={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <FlatList
+      <FlashList
         data={days}
         keyExtractor={({ day }) => day}
-        contentContainerClassName="grow gap-2 p-4"
+        {...LONG_LIST}
+        contentContainerStyle={CONTENT}
         renderItem={({ item }) => drawDay(item)}
         ListEmptyComponent={<EmptyState icon="truffle" message={t('accounting.noFinds')} />}
       />
