@@ -74,6 +74,26 @@ test("a find cannot name another farm's dog", async () => {
   await expect(farm.add('harvests', [aHarvest({ dogId })])).rejects.toThrow('does not have');
 });
 
+test("a sale links stored finds and those of its own batch, but no other farm's", async () => {
+  const [farm, other] = [await createFarm(server), await createFarm(server)];
+  const [stored] = await farm.add('harvests', [aHarvest()]);
+  const [foreign] = await other.add('harvests', [aHarvest()]);
+  const fresh = aHarvest({ occurredAt: '2026-01-15T09:30:00Z' });
+  const sale = { date: '2026-01-15', kind: 'income', category: 'Sales', amountCents: 1999 };
+  const selling = (harvestIds) => [
+    'transactions',
+    'insert',
+    { ...sale, id: aHarvest().id, harvestIds },
+  ];
+  const results = await pushAs(farm.owner, farm, [
+    ['harvests', 'insert', fresh],
+    selling([stored, fresh.id]),
+    selling([fresh.id]),
+    selling([stored, foreign]),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual([200, 200, 200, 409]);
+});
+
 test('a used dog is kept and a used type is archived', async () => {
   const farm = await createFarm(server);
   const { dogs, activityTypes } = await fillEveryTable(farm);

@@ -24,20 +24,19 @@ import { validated } from '../http/input';
 import { Refusal } from '../http/refusal';
 import type { Merged } from './merge';
 import { hasLiveRow } from './tables';
-import type { WorkingSet } from './workingSet';
+import type { RowKey, WorkingSet } from './workingSet';
 
 // The rules that need more than the row itself.
 
 const referenceColumns = Object.entries(REFERENCES);
 
-export function referencesOf(fields: Fields): [Table, string][] {
-  const found: [Table, string][] = [];
+/** The single rows that these fields name. */
+export function referencesOf(fields: Fields): RowKey[] {
+  const found: RowKey[] = [];
   for (const [column, table] of referenceColumns) {
-    const value = fields[column];
-    for (const id of Array.isArray(value) ? (value as unknown[]) : [value]) {
-      if (typeof id === 'string' && !(column === 'typeId' && builtInType(id)))
-        found.push([table, id]);
-    }
+    const id = fields[column];
+    if (typeof id === 'string' && !(column === 'typeId' && builtInType(id)))
+      found.push([table, id]);
   }
   return found;
 }
@@ -47,6 +46,12 @@ export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow
   await set.load(references);
   if (references.some((reference) => !set.get(...reference))) {
     throw new Refusal(409, 'missingReference');
+  }
+  for (const [column, target] of referenceColumns) {
+    const ids = row[column];
+    if (Array.isArray(ids) && !(await set.hasAll(target, ids as string[]))) {
+      throw new Refusal(409, 'missingReference');
+    }
   }
   if (table === 'activities') {
     const { typeId, values } = row as unknown as Activity;

@@ -62,6 +62,9 @@ export const selectRows = ({ tx, farmId }: FarmAccess, table: Table, ids: string
         from ${schema[table]} where farm_id = ${farmId}`,
   );
 
+export const countRows = async ({ tx, farmId }: FarmAccess, table: Table, ids: string[]) =>
+  (await lookUp(tx, ids, sql`select from ${schema[table]} where farm_id = ${farmId}`)).length;
+
 /** The rows last written after version `from`, up to and including `to`. */
 export async function selectColumns(
   { tx, farmId }: FarmAccess,

@@ -5,7 +5,7 @@ import { TABLES, type AnyRow, type Table } from '@/domain/rows';
 import type { FarmAccess } from '../http/access';
 import { addCommit, type Commit } from './history';
 import type { Stamps } from './merge';
-import { insertRows, selectRows, updateRows, type ServerRow } from './tables';
+import { countRows, insertRows, selectRows, updateRows, type ServerRow } from './tables';
 
 export type RowKey = readonly [table: Table, id: string];
 
@@ -48,6 +48,12 @@ export class WorkingSet {
 
   get(table: Table, id: string): ServerRow | null {
     return this.shelves[table].rows.get(id) ?? null;
+  }
+
+  /** Without loading them: a batch of sales can name every find of the farm. */
+  async hasAll(table: Table, ids: string[]): Promise<boolean> {
+    const unseen = ids.filter((id) => !this.get(table, id));
+    return (await countRows(this.access, table, unseen)) === unseen.length;
   }
 
   put(table: Table, values: AnyRow & { stamps: Stamps }): void {
