@@ -20,6 +20,7 @@ import { MonthCalendar } from './MonthCalendar';
 import { DayHeading, NotebookItem } from './NotebookItem';
 import { NotebookMenu } from './NotebookMenu';
 import { NothingShown } from './NothingShown';
+import { prepareSearch } from './search';
 import { SearchBox } from './SearchBox';
 import { SumsLine } from './SumsLine';
 import { useNames } from './useNames';
@@ -63,6 +64,12 @@ export function NotebookScreen() {
   const search = (query: string) => ({ filters: { ...filters, query } });
   const clear = view.filtered ? () => show({ filters: NO_FILTERS, searching: false }) : undefined;
 
+  function toggleSearch() {
+    if (searching) return show({ ...search(''), searching: false });
+    show({ searching: true, calendarDay: null });
+    void prepareSearch(view.everyDay);
+  }
+
   const header = (
     <>
       {calendarDay && (
@@ -92,13 +99,7 @@ export function NotebookScreen() {
           <IconButton
             icon={searching ? 'x' : 'search'}
             label={t(searching ? 'notebook.closeSearch' : 'common.search')}
-            onPress={() =>
-              show(
-                searching
-                  ? { ...search(''), searching: false }
-                  : { searching: true, calendarDay: null },
-              )
-            }
+            onPress={toggleSearch}
           />
           <IconButton
             icon={calendarDay ? 'notebook-text' : 'calendar-days'}
