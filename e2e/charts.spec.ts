@@ -79,7 +79,7 @@ test('the charts add up to Home and the notebook, rain included', async ({ farm,
   const page = await openInFebruary(openApp, farm);
   await expect(text(page, '0.78 kg')).toBeVisible();
   await openTab(page, 'Log');
-  await expect(text(page, /0\.78 kg.*31\.5 mm/)).toBeVisible();
+  await expect(text(page, /0\.78\skg.*31\.5\smm/)).toBeVisible();
 
   await farm.add('harvests', [aHarvest({ occurredAt: at('2025-10-31T22:30Z'), weightG: 90 })]);
   await page.reload();

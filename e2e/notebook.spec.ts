@@ -204,7 +204,7 @@ for (const [locale, delimiter, rain] of [
     ]);
     const page = await openApp(farm, farm.owner, { locale });
     await openTab(page, 'Log');
-    await text(page, /^3 entries/).waitFor();
+    await text(page, /^3\sentries/).waitFor();
     await page.context().setOffline(true);
     await choose(page, 'Plot:', plot);
 

@@ -179,5 +179,5 @@ test('a hose is drawn within its plot, changed and deleted', async ({ farm, open
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(text(page, 'No hoses drawn.')).toBeVisible();
   await button(page, 'Notebook entries').click();
-  await expect(text(page, /^1 entry/)).toBeVisible();
+  await expect(text(page, /^1\sentry/)).toBeVisible();
 });
