@@ -16,7 +16,8 @@ const LAYERS = {
   sync: ['db', 'services', 'core', 'domain'],
   stores: ['sync', 'db', 'services', 'core', 'domain'],
   components: ['core', 'domain'],
-  features: ['components', 'stores', 'sync', 'db', 'services', 'core', 'domain'],
+  parts: ['components', 'stores', 'sync', 'db', 'services', 'core', 'domain'],
+  features: ['parts', 'components', 'stores', 'sync', 'db', 'services', 'core', 'domain'],
   app: ['features', 'components', 'stores', 'core'],
   server: ['domain'],
 };
@@ -75,15 +76,15 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/features/**'],
+    files: ['src/{features,parts}/**'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             {
-              group: ['@/features/*/*', '../*'],
-              message: 'Use another feature through its index.',
+              group: ['@/features/*/*', '@/parts/*/*', '../*'],
+              message: 'Use another feature or part through its index.',
             },
           ],
         },

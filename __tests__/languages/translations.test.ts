@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createFormat } from '@/core/format';
-import { i18n, speak } from '@/core/i18n';
+import { i18n, setLanguage } from '@/core/i18n';
 import { languageFor } from '@/core/i18n/languages';
 import { LANGUAGES } from '@/domain/account';
 
@@ -59,7 +59,7 @@ test.each([
   ['it', 1_000_000, '1.000.000 di tartufi'],
   ['en', 12_500, '12.500 finds'],
 ])('counts take the plural of %s and the digits of the device', (language, count, expected) => {
-  speak(language, createFormat(region('de-DE'), language).number);
+  setLanguage(language, createFormat(region('de-DE'), language).number);
   expect(i18n.t('common.finds', { count })).toBe(expected);
 });
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { axisMarks } from '@/features/charts/series';
-import { placePins } from '@/features/map-view/pinShapes';
-import { fitCamera } from '@/features/map-view/projection';
+import { placePins } from '@/parts/map/pinShapes';
+import { fitCamera } from '@/parts/map/projection';
 import { withTap } from '@/features/plots/drawing';
 
 import { PLOT_A } from '../support/farm';

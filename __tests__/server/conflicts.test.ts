@@ -45,7 +45,7 @@ test.each(CLASHES.flatMap((clash) => [true, false].map((inOrder) => ({ ...clash,
       { state: 'conflict', lastError: { oursLost: !inOrder } },
     ]);
 
-    await preferLosing(second.notebook, second.queue.list()[0]);
+    await preferLosing(second.local, second.queue.list()[0]);
     await syncInTurn([second, first]);
     expect([weights(first), weights(second)]).toEqual([loses, loses]);
     expect(second.queue.list()).toEqual([]);

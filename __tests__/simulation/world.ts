@@ -98,7 +98,7 @@ export class World {
     const entry = { ...NEW_ROW[table](named), id, [column]: text };
     const draft = { key: id, farmId: this.farm.id, kind: table, value: entry };
     await this.attempt({ phone, table, id, column, text, isEntry: true }, async () => {
-      await phone.app.notebook.drafts.put([draft]);
+      await phone.app.local.drafts.put([draft]);
       await phone.app.write(table).create(entry);
     });
   }
@@ -137,8 +137,8 @@ export class World {
     if (phone.signedOut) phone.member = await this.server.signIn(phone.member.email);
     phone.signedOut = false;
     await phone.open();
-    const { notebook, queue, row, write } = phone.app;
-    for (const { key, kind, value } of notebook.drafts.list()) {
+    const { local, queue, row, write } = phone.app;
+    for (const { key, kind, value } of local.drafts.list()) {
       if (queue.hasInsertOf(key) || row(kind, key)) continue;
       const first = this.ledger.find(({ id }) => id === key);
       await this.attempt({ ...first }, () => write(kind).create(value));

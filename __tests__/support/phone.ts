@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { Notebook } from '@/db/notebook';
+import { LocalData } from '@/db/localData';
 import { createRepository } from '@/db/repository';
 import { createApi } from '@/services/api';
 import { createSyncer } from '@/sync/syncer';
@@ -12,22 +12,22 @@ export async function openPhone(server, farm, member, options = {}) {
   const { storage = memoryStorage(), clockErrorMs = 0, timeoutMs = 60_000 } = options;
   const { now = () => Date.now() + clockErrorMs } = options;
   const device = { storage, now, newId: randomUUID };
-  const notebook = await Notebook.open(device, member.user.id);
-  const view = notebook.openFarm(farm.id, farm.timeZone);
+  const local = await LocalData.open(device, member.user.id);
+  const view = local.openFarm(farm.id, farm.timeZone);
   await view.refresh();
   const { baseUrl, fetch } = server;
 
   const phone = {
     storage,
-    notebook,
+    local,
     view,
-    queue: notebook.queue,
+    queue: local.queue,
     online: options.online ?? true,
-    write: (table) => createRepository(notebook, view, table),
+    write: (table) => createRepository(local, view, table),
     rows: (table) => view.table(table).live(),
     row: (table, id) => view.table(table).get(id),
     sync: createSyncer({
-      notebook,
+      local,
       api: createApi({ baseUrl, fetch, timeoutMs, token: member.token }),
       isOnline: () => phone.online,
       farmIds: () => [farm.id],

@@ -51,14 +51,14 @@ test('the server takes JPEG, PNG and WebP by their content, up to the limit', as
 test('a photo outlasts a kill, a sign-out and lost replies, and is stored once', async () => {
   const { farm, dogId, phone } = await farmWithDog();
   await givePhoto(phone, farm, dogId, 'puppy');
-  await phone.notebook.clearCaches();
-  expect((await phone.restart(await farm.join('manager'))).notebook.drafts.list()).toEqual([]);
+  await phone.local.clearCaches();
+  expect((await phone.restart(await farm.join('manager'))).local.drafts.list()).toEqual([]);
 
   const reopened = await phone.restart();
   server.misbehave({ dropReply: true, when: isUpload, times: 2 });
   const runs = [await reopened.sync(), await reopened.sync(), await reopened.sync()];
   expect(runs).toEqual([false, false, true]);
-  expect(reopened.notebook.drafts.list()).toEqual([]);
+  expect(reopened.local.drafts.list()).toEqual([]);
   expect(await storedPhotos(farm)).toEqual([jpeg('puppy')]);
 });
 
@@ -73,7 +73,7 @@ test('a new photo displaces the old one, and a deleted dog keeps its own', async
   await givePhoto(phone, farm, dogId, 'grown');
   await phone.sync();
   expect((await storedPhotos(farm)).sort()).toEqual([jpeg('grown'), jpeg('other')]);
-  expect(await phone.notebook.storage.keys('photos/')).toHaveLength(2);
+  expect(await phone.local.storage.keys('photos/')).toHaveLength(2);
 });
 
 test('while a conflict offers the other photo, that photo is still there', async () => {
@@ -95,14 +95,14 @@ test('a photo once seen needs no network, and leaves with the farm', async () =>
   const photo = { farmId: farm.id, dogId, photoUrl: await givePhoto(phone, farm, dogId, 'puppy') };
   await phone.sync();
   const viewer = await farm.join('viewer');
-  const { notebook, sync } = await openPhone(server, farm, viewer);
-  const seen = await loadPhoto({ notebook, api: viewer.api }, photo);
+  const { local, sync } = await openPhone(server, farm, viewer);
+  const seen = await loadPhoto({ local, api: viewer.api }, photo);
   expect(seen).toBe(`data:image/jpeg;base64,${btoa(jpeg('puppy'))}`);
 
   await farm.owner.api('DELETE', farm.path);
-  expect(await loadPhoto({ notebook, api: viewer.api }, photo)).toBe(seen);
+  expect(await loadPhoto({ local, api: viewer.api }, photo)).toBe(seen);
   await sync();
-  await expectRefusal(loadPhoto({ notebook, api: viewer.api }, photo), 403, 'farmDeleted');
+  await expectRefusal(loadPhoto({ local, api: viewer.api }, photo), 403, 'farmDeleted');
   await farm.owner.api('POST', '/farms', { id: farm.id, name: 'Same id' });
   expect(await storedPhotos(farm)).toEqual([]);
 });

@@ -8,7 +8,6 @@ import { MAX_RECEIPTS, toWire } from '@/domain/wire';
 import { callerOf, enterFarm, readFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { readBody, validated } from '../http/input';
-import { largeJson } from '../http/largeJson';
 import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 import { pushBody } from '../sync/pushBody';
@@ -29,7 +28,7 @@ export const changeRoutes = ({ database }: Services) =>
     .get('/farms/:farmId/changes', async (c) => {
       const { format, ...query } = validated(pullQuery, c.req.query());
       const page = await readFarm(database, c, 'viewer', (access) => pull(access, query));
-      if (format === 'columns') return page.more ? largeJson(c, page) : c.json(page);
+      if (format === 'columns') return c.json(page);
       const farmId = c.req.param('farmId');
       const changes = Object.entries(page.changes).map(
         ([table, columns]) =>

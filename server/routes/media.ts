@@ -9,7 +9,7 @@ import { imageTypeOf, photoPath } from '@/domain/photos';
 import { uuid } from '@/domain/values';
 
 import { media } from '../database/farmSchema';
-import { dogs } from '../database/notebookSchema';
+import { dogs } from '../database/syncedSchema';
 import { readFarm, writeFarm, type FarmAccess } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { idParam, validated } from '../http/input';

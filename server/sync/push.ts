@@ -53,7 +53,7 @@ export async function push(
 
   const clockError = receivedAt - (sentAt ?? receivedAt);
   const [writer, ordered] = [deviceId ?? access.userId, deviceId !== undefined];
-  const setbacks: Outcomes = new Map();
+  const toAmend: Outcomes = new Map();
   for (const { id, request } of changes) {
     if (outcomes.has(id)) continue;
     let outcome: RememberedOutcome | null;
@@ -66,11 +66,11 @@ export async function push(
       outcome = refused(error);
     }
     outcomes.set(id, outcome);
-    if (outcome) setbacks.set(id, outcome);
+    if (outcome) toAmend.set(id, outcome);
   }
 
   const commit = await set.commit();
-  await amend(access, setbacks);
+  await amend(access, toAmend);
   return {
     results: ids.map((id) => resultOf(access, id, outcomes.get(id))),
     receipt: writeCursor(commit, 0, access.role),

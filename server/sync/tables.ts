@@ -5,7 +5,7 @@ import { packColumn, type Columns, type StoredRow } from '@/domain/columns';
 import type { Table } from '@/domain/rows';
 
 import { rowsOf, type Queries } from '../database/database';
-import * as schema from '../database/notebookSchema';
+import * as schema from '../database/syncedSchema';
 import type { FarmAccess } from '../http/access';
 import type { Stamps } from './merge';
 

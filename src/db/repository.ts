@@ -4,7 +4,7 @@ import { diff } from '@/domain/edits';
 import { SCHEMAS, type AnyRow, type Row, type Table, type Values } from '@/domain/rows';
 
 import type { FarmView } from './farmView';
-import type { Notebook } from './notebook';
+import type { LocalData } from './localData';
 import { overlay } from './overlay';
 import type { NewChange } from './queue';
 
@@ -28,7 +28,7 @@ export interface Repository<T extends Table> {
 }
 
 export function createRepository<T extends Table>(
-  { queue, drafts, userId }: Notebook,
+  { queue, drafts, userId }: LocalData,
   view: FarmView,
   table: T,
 ): Repository<T> {

@@ -15,7 +15,7 @@ export interface DraftShelf<Value> {
 }
 
 function useUnsaved<Value>(kind: DraftKind<Value>) {
-  const { queue, drafts: stored } = useWorkspace().notebook;
+  const { queue, drafts: stored } = useWorkspace().local;
   const { id: farmId, view } = useFarm();
   const isSaved = (id: string) =>
     queue.hasInsertOf(id) || TABLES.some((table) => view.table(table).get(id));
@@ -36,7 +36,7 @@ function useUnsaved<Value>(kind: DraftKind<Value>) {
 
 /** The open farm's drafts of one kind. Using it causes no render. */
 export function useDraftShelf<Value>(kind: DraftKind<Value>): DraftShelf<Value> {
-  const { drafts } = useWorkspace().notebook;
+  const { drafts } = useWorkspace().local;
   const farmId = useFarm().id;
   const unsaved = useUnsaved(kind);
   return {
@@ -48,6 +48,6 @@ export function useDraftShelf<Value>(kind: DraftKind<Value>): DraftShelf<Value> 
 
 /** The same drafts, kept up to date. */
 export function useDrafts<Value>(kind: DraftKind<Value>): Draft<Value>[] {
-  const { drafts } = useWorkspace().notebook;
+  const { drafts } = useWorkspace().local;
   return useUnsaved(kind)(useLive(drafts, drafts.list));
 }

@@ -46,7 +46,7 @@ export function useFarmStatus() {
 
 /** Whether any of these rows has a change that the server has not taken yet. */
 export function useIsUnsent(...rowIds: string[]): boolean {
-  const { queue } = useWorkspace().notebook;
+  const { queue } = useWorkspace().local;
   // Not `useLive`: every row of a list would be drawn again whenever its screen is covered.
   return useSyncExternalStore(queue.subscribe, () =>
     rowIds.some((id) =>
@@ -56,7 +56,7 @@ export function useIsUnsent(...rowIds: string[]): boolean {
 }
 
 export function useRepository<T extends Table>(table: T): Repository<T> {
-  return createRepository(useWorkspace().notebook, useFarm().view, table);
+  return createRepository(useWorkspace().local, useFarm().view, table);
 }
 
 /**

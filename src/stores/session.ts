@@ -78,8 +78,8 @@ export function rememberUser(user: User): Promise<void> {
 /** The device is cleared only once the server has agreed. */
 export async function deleteAccount({ api, userId }: Workspace): Promise<void> {
   await api('DELETE', '/me');
-  await leave({ expired: false }, async ({ notebook }) => {
+  await leave({ expired: false }, async ({ local }) => {
     selectFarm(userId, undefined);
-    await notebook.erase();
+    await local.erase();
   });
 }

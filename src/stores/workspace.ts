@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { now } from '@/core/clock';
-import { Notebook } from '@/db/notebook';
+import { LocalData } from '@/db/localData';
 import { storage } from '@/db/storage';
 import type { Session } from '@/domain/account';
 import { createApi, type Api } from '@/services/api';
@@ -20,7 +20,7 @@ export interface Workspace {
   userId: string;
   token: string;
   api: Api;
-  notebook: Notebook;
+  local: LocalData;
   queryClient: QueryClient;
   syncNow: () => Promise<void>;
   close(): Promise<void>;
@@ -32,19 +32,19 @@ export async function openWorkspace(
   { token, user }: Session,
   onSignedOut: () => void,
 ): Promise<Workspace> {
-  const notebook = await Notebook.open({ storage, now, newId }, user.id);
-  const { queryClient, stopSaving, forget } = await openQueryCache(notebook.storage);
+  const local = await LocalData.open({ storage, now, newId }, user.id);
+  const { queryClient, stopSaving, forget } = await openQueryCache(local.storage);
   const closing = new AbortController();
   const api = createApi({ baseUrl: serverUrl(), token, onSignedOut, signal: closing.signal });
   const schedule = new SyncSchedule(
     createSyncer({
-      notebook,
+      local,
       api,
       isOnline: () => usePresence.getState().online,
       farmIds: () => queryClient.getQueryData(farmsQuery(api).queryKey)?.map(({ id }) => id) ?? [],
     }),
   );
-  const { queue } = notebook;
+  const { queue } = local;
   const subscriptions = [
     stopSaving,
     queue.subscribe((touched) => {
@@ -62,17 +62,17 @@ export async function openWorkspace(
     userId: user.id,
     token,
     api,
-    notebook,
+    local,
     queryClient,
     syncNow: schedule.now,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       closing.abort();
       await schedule.stop();
-      notebook.close();
+      local.close();
     },
     async clearCaches() {
-      await notebook.clearCaches();
+      await local.clearCaches();
       await forget();
     },
   };

@@ -1,4 +1,4 @@
-import type { Notebook } from '@/db/notebook';
+import type { LocalData } from '@/db/localData';
 import type { PendingChange } from '@/db/queue';
 import { LIMITS } from '@/domain/limits';
 
@@ -9,7 +9,7 @@ import { QUICK_REPLY_MS, SIDE_BY_SIDE } from './link';
  * overlap, since none can depend on another. Returns or throws only when no request is left open.
  */
 export async function inBatches(
-  { queue, device }: Notebook,
+  { queue, device }: LocalData,
   changes: PendingChange[],
   send: (batch: PendingChange[]) => Promise<void>,
 ): Promise<void> {

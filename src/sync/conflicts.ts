@@ -1,13 +1,13 @@
-import type { Notebook } from '@/db/notebook';
+import type { LocalData } from '@/db/localData';
 import type { NewChange, PendingChange } from '@/db/queue';
 import { pick } from '@/domain/edits';
 
 /** Puts the losing side of a conflict back, as a new edit on top of the one that won. */
-export async function preferLosing(notebook: Notebook, notice: PendingChange): Promise<void> {
+export async function preferLosing(local: LocalData, notice: PendingChange): Promise<void> {
   const { farmId, table, payload, lastError } = notice;
   const { id } = payload;
   const losing = lastError?.losing ?? {};
-  const current = notebook.viewOf(farmId)?.table(table).getCached(id) ?? {};
+  const current = local.viewOf(farmId)?.table(table).getCached(id) ?? {};
   const change: NewChange = losing.deletedAt
     ? { farmId, table, op: 'delete', payload: { id }, base: pick(current, ['updatedAt']) }
     : {
@@ -17,6 +17,6 @@ export async function preferLosing(notebook: Notebook, notice: PendingChange): P
         payload: { ...losing, id },
         base: pick(current, Object.keys(losing)),
       };
-  await notebook.queue.add([change]);
-  await notebook.queue.remove([notice.key]);
+  await local.queue.add([change]);
+  await local.queue.remove([notice.key]);
 }

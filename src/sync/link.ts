@@ -1,4 +1,4 @@
-import type { Notebook } from '@/db/notebook';
+import type { LocalData } from '@/db/localData';
 import type { PendingChange } from '@/db/queue';
 import type { Api } from '@/services/api';
 
@@ -8,18 +8,18 @@ export const QUICK_REPLY_MS = 2000;
 
 /** One farm's line to the server. */
 export interface Link {
-  notebook: Notebook;
+  local: LocalData;
   api: Api;
   farmId: string;
   /** Of the pushes that neither a later push nor a completed pull has confirmed. */
   receipts: string[];
 }
 
-const waitingChanges = ({ notebook, farmId }: Link) =>
-  notebook.queue.list().filter((change) => change.farmId === farmId && change.state === 'waiting');
+const waitingChanges = ({ local, farmId }: Link) =>
+  local.queue.list().filter((change) => change.farmId === farmId && change.state === 'waiting');
 
 export const unanswered = (link: Link): PendingChange[] =>
-  waitingChanges(link).filter((change) => !link.notebook.queue.answerTo(change));
+  waitingChanges(link).filter((change) => !link.local.queue.answerTo(change));
 
 export const answered = (link: Link): PendingChange[] =>
-  waitingChanges(link).filter((change) => link.notebook.queue.answerTo(change));
+  waitingChanges(link).filter((change) => link.local.queue.answerTo(change));

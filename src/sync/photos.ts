@@ -1,4 +1,4 @@
-import type { Notebook } from '@/db/notebook';
+import type { LocalData } from '@/db/localData';
 import { UNSENT_PHOTO } from '@/db/photos';
 import type { NewChange } from '@/db/queue';
 import { imageTypeOf, photoPath } from '@/domain/photos';
@@ -16,7 +16,7 @@ function toDataUri(bytes: Uint8Array) {
 }
 
 /** Sends the photos that wait. False when one has to be tried again. */
-export async function uploadPhotos({ drafts, queue, photos }: Notebook, api: Api) {
+export async function uploadPhotos({ drafts, queue, photos }: LocalData, api: Api) {
   let allSent = true;
   for (const draft of drafts.list().filter((one) => UNSENT_PHOTO.owns(one))) {
     const { key, farmId, value } = draft;
@@ -38,7 +38,7 @@ export async function uploadPhotos({ drafts, queue, photos }: Notebook, api: Api
 }
 
 /** Lines up again the photos that these changes name, where this device has a copy. */
-export async function resendPhotos({ drafts, photos }: Notebook, changes: NewChange[]) {
+export async function resendPhotos({ drafts, photos }: LocalData, changes: NewChange[]) {
   for (const { farmId, table, payload } of changes) {
     const { id: dogId, photoUrl } = payload;
     if (table !== 'dogs' || typeof photoUrl !== 'string') continue;
@@ -51,7 +51,7 @@ export async function resendPhotos({ drafts, photos }: Notebook, changes: NewCha
 
 /** A dog's photo as a data URI, from this device or else from the server. */
 export async function loadPhoto(
-  { notebook: { photos }, api }: { notebook: Notebook; api: Api },
+  { local: { photos }, api }: { local: LocalData; api: Api },
   { farmId, dogId, photoUrl }: { farmId: string; dogId: string; photoUrl: string },
 ): Promise<string> {
   const kept = await photos.read(farmId, dogId, photoUrl);

@@ -17,24 +17,24 @@ const rowsOf = (page: PullPage): TableRows =>
   });
 
 async function store(link: Link, index: CacheIndex, rows: TableRows, page: PullPage) {
-  const { notebook, farmId } = link;
-  const written = await notebook
+  const { local, farmId } = link;
+  const written = await local
     .cache(farmId)
     .add(index, rows, { cursor: page.cursor, complete: !page.more })
     .catch((error: unknown) => {
-      notebook.viewOf(farmId)?.markIncomplete();
+      local.viewOf(farmId)?.markIncomplete();
       throw error;
     });
-  await notebook.viewOf(farmId)?.refresh(written);
+  await local.viewOf(farmId)?.refresh(written);
   return written.index;
 }
 
 /** Replaces a cache that may hold what the server has lost, once that is safe in the queue. */
 async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
-  const { notebook, farmId } = link;
-  const clockError = Date.parse(first.now) - notebook.device.now();
+  const { local, farmId } = link;
+  const clockError = Date.parse(first.now) - local.device.now();
   // The server's word that it has these may date from before the restore.
-  notebook.queue.setAnswers(answered(link).map((change) => [change, undefined]));
+  local.queue.setAnswers(answered(link).map((change) => [change, undefined]));
 
   let page = first;
   let rows = rowsOf(page);
@@ -43,20 +43,20 @@ async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
     rows = [...(page.reset ? [] : rows), ...rowsOf(page)];
   }
   const lost = await lostByServer(link, index.names, rows, clockError);
-  await resendPhotos(notebook, lost);
-  await notebook.queue.addInFront(lost);
-  await notebook.cache(farmId).clear();
+  await resendPhotos(local, lost);
+  await local.queue.addInFront(lost);
+  await local.cache(farmId).clear();
   link.receipts = [];
   await store(link, { manifest: null, names: [] }, rows, page);
 }
 
 /** Brings the cache up to date. True when it was rebuilt, which may have queued changes. */
 export async function pullChanges(link: Link): Promise<boolean> {
-  const cache = link.notebook.cache(link.farmId);
+  const cache = link.local.cache(link.farmId);
   let index = await cache.index();
-  const askedAt = link.notebook.device.now();
+  const askedAt = link.local.device.now();
   let page = await fetchPage(link, index.manifest?.cursor ?? '');
-  const pageAfter = createPager(link, link.notebook.device.now() - askedAt < QUICK_REPLY_MS);
+  const pageAfter = createPager(link, link.local.device.now() - askedAt < QUICK_REPLY_MS);
   for (;;) {
     if (page.reset === 'restore' || (!index.manifest && index.names.length > 0)) {
       await rebuild(link, index, page);

@@ -15,22 +15,22 @@ const refusedWith = (change: PendingChange, code: ProblemCode): PendingChange =>
   lastError: { code },
 });
 
-export const refuse = ({ notebook }: Link, changes: PendingChange[], code: ProblemCode) =>
-  notebook.queue.replace(changes.map((change) => refusedWith(change, code)));
+export const refuse = ({ local }: Link, changes: PendingChange[], code: ProblemCode) =>
+  local.queue.replace(changes.map((change) => refusedWith(change, code)));
 
-const countAttempt = ({ notebook }: Link, changes: PendingChange[], { code }: ApiError) =>
-  notebook.queue.replace(
+const countAttempt = ({ local }: Link, changes: PendingChange[], { code }: ApiError) =>
+  local.queue.replace(
     changes
       .filter(({ attempts }) => attempts < FLAG_AFTER_ATTEMPTS)
       .map((change) => ({ ...change, attempts: change.attempts + 1, lastError: { code } })),
   );
 
 async function send(link: Link, batch: PendingChange[], cursor: string) {
-  const { notebook, api, farmId } = link;
+  const { local, api, farmId } = link;
   const { receipts } = link;
   const reply = await api<Partial<PushReply>>('POST', `/farms/${farmId}/changes`, {
-    sentAt: new Date(notebook.device.now()).toISOString(),
-    deviceId: notebook.deviceId,
+    sentAt: new Date(local.device.now()).toISOString(),
+    deviceId: local.deviceId,
     seen: [cursor, ...receipts],
     changes: batch.map(({ id, table, op, payload, base, updatedAt }) =>
       toWire({ id, table, op, updatedAt, payload: toWire(payload), base: base && toWire(base) }),
@@ -47,8 +47,8 @@ async function send(link: Link, batch: PendingChange[], cursor: string) {
   // The server took this push, so it still had the ones that it names.
   const unconfirmed = link.receipts.filter((receipt) => !receipts.includes(receipt));
   if (reply.receipt) link.receipts = [...unconfirmed, reply.receipt];
-  notebook.queue.setAnswers(taken);
-  await notebook.queue.replace(refused);
+  local.queue.setAnswers(taken);
+  await local.queue.replace(refused);
 }
 
 const mentions = (change: PendingChange, rowIds: Set<unknown>) =>
@@ -58,7 +58,7 @@ const mentions = (change: PendingChange, rowIds: Set<unknown>) =>
 
 /** Sends what waits, oldest first. False when a change that the server chokes on is left over. */
 export async function pushChanges(link: Link, cursor: string): Promise<boolean> {
-  const { queue } = link.notebook;
+  const { queue } = link.local;
   const waiting = unanswered(link);
   const stuckRows = new Set<unknown>();
   const failedAlone = new Set<string>();
@@ -93,7 +93,7 @@ export async function pushChanges(link: Link, cursor: string): Promise<boolean> 
   }
 
   try {
-    await inBatches(link.notebook, waiting, sendOrSplit);
+    await inBatches(link.local, waiting, sendOrSplit);
   } catch (error) {
     if (error instanceof ApiError && (error.status === 0 || error.status >= 500)) {
       const tried = new Set(waiting.map(({ key }) => key).filter((key) => !failedAlone.has(key)));

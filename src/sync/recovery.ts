@@ -29,7 +29,7 @@ function repairs(table: Table, ours: StoredRow, theirs: StoredRow | undefined): 
 
 /** The changes that give a restored server back the user's own rows, as this device has them. */
 export async function lostByServer(
-  { notebook, farmId }: Link,
+  { local, farmId }: Link,
   chunkNames: string[],
   onServer: TableRows,
   clockError: number,
@@ -41,8 +41,8 @@ export async function lostByServer(
     if (pages.length === 0) continue;
     const theirs = new Map(pages.flatMap(([, rows]) => rows).map((row) => [row.id, row]));
     const names = chunkNames.filter((name) => tableOfChunk(name) === table);
-    for (const ours of [...(await notebook.cache(farmId).read(names)).values()].flat()) {
-      if (ours.createdBy !== notebook.userId || notebook.queue.hasInsertOf(ours.id)) continue;
+    for (const ours of [...(await local.cache(farmId).read(names)).values()].flat()) {
+      if (ours.createdBy !== local.userId || local.queue.hasInsertOf(ours.id)) continue;
       // On this device's clock, as the server expects, so that the edit keeps its place in time.
       const updatedAt = ours.updatedAt - clockError;
       for (const repair of repairs(table, ours, theirs.get(ours.id))) {

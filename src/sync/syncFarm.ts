@@ -8,7 +8,7 @@ import { pushChanges, refuse } from './push';
 
 /** Drops changes that the cache now reflects. A conflict stays, as a notice, until it is seen. */
 async function settle(link: Link, changes: PendingChange[]) {
-  const { queue, drafts } = link.notebook;
+  const { queue, drafts } = link.local;
   const notices: PendingChange[] = [];
   const done: string[] = [];
   for (const change of changes) {
@@ -27,7 +27,7 @@ async function settle(link: Link, changes: PendingChange[]) {
 }
 
 async function exchange(link: Link): Promise<boolean> {
-  const { manifest } = await link.notebook.cache(link.farmId).index();
+  const { manifest } = await link.local.cache(link.farmId).index();
   const allSent = await pushChanges(link, manifest?.cursor ?? '').catch((error: unknown) => {
     // The pull will say so too, and recover.
     if (error instanceof ApiError && error.code === 'restored') return false;
@@ -45,13 +45,13 @@ export async function syncFarm(link: Link): Promise<boolean> {
     return await exchange(link);
   } catch (error) {
     if (!(error instanceof ApiError) || error.status !== 403) throw error;
-    const { notebook, farmId } = link;
+    const { local, farmId } = link;
     await refuse(link, unanswered(link), error.code);
     // A server that merely does not know us may be an old backup, so the cache stays.
     if (error.code === 'memberRemoved' || error.code === 'farmDeleted') {
-      await notebook.photos.clear(farmId);
-      await notebook.cache(farmId).clear();
-      await notebook.viewOf(farmId)?.refresh();
+      await local.photos.clear(farmId);
+      await local.cache(farmId).clear();
+      await local.viewOf(farmId)?.refresh();
       await settle(link, answered(link));
     }
     return true;

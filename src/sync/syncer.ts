@@ -1,4 +1,4 @@
-import type { Notebook } from '@/db/notebook';
+import type { LocalData } from '@/db/localData';
 import { ApiError, type Api } from '@/services/api';
 
 import type { Link } from './link';
@@ -6,7 +6,7 @@ import { uploadPhotos } from './photos';
 import { syncFarm } from './syncFarm';
 
 interface Setup {
-  notebook: Notebook;
+  local: LocalData;
   api: Api;
   isOnline: () => boolean;
   farmIds: () => string[];
@@ -15,17 +15,17 @@ interface Setup {
 /** Syncs all the user's farms once. Resolves to whether all went well, and never rejects. */
 export type Syncer = () => Promise<boolean>;
 
-export function createSyncer({ notebook, api, isOnline, farmIds }: Setup): Syncer {
+export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
   const links = new Map<string, Link>();
 
   async function syncAll() {
-    await notebook.catchUp();
-    const waiting = notebook.queue.list().filter(({ state }) => state === 'waiting');
+    await local.catchUp();
+    const waiting = local.queue.list().filter(({ state }) => state === 'waiting');
     const queued = waiting.map(({ farmId }) => farmId);
     let allWell = true;
     // A farm that left the list is asked too: only its answer can say that we were removed.
-    for (const farmId of new Set([...queued, ...farmIds(), ...(await notebook.cachedFarmIds())])) {
-      const link = links.get(farmId) ?? { notebook, api, farmId, receipts: [] };
+    for (const farmId of new Set([...queued, ...farmIds(), ...(await local.cachedFarmIds())])) {
+      const link = links.get(farmId) ?? { local, api, farmId, receipts: [] };
       links.set(farmId, link);
       try {
         if (!(await syncFarm(link))) allWell = false;
@@ -35,9 +35,9 @@ export function createSyncer({ notebook, api, isOnline, farmIds }: Setup): Synce
         allWell = false;
       }
     }
-    return (await uploadPhotos(notebook, api)) && allWell;
+    return (await uploadPhotos(local, api)) && allWell;
   }
 
   // Without a network nothing is attempted, so nothing counts as a failure.
-  return async () => !isOnline() || notebook.storage.exclusively(syncAll).catch(() => false);
+  return async () => !isOnline() || local.storage.exclusively(syncAll).catch(() => false);
 }

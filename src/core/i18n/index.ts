@@ -37,7 +37,7 @@ void i18n.init({
 export type Translate = TFunction;
 
 /** Sets the app's language. Counts in sentences are written by `writeNumber`, like all others. */
-export function speak(language: Language, writeNumber: (value: number) => string): Translate {
+export function setLanguage(language: Language, writeNumber: (value: number) => string): Translate {
   i18n.services.formatter?.add('number', (value: number) => writeNumber(value));
   void i18n.changeLanguage(language);
   return i18n.getFixedT(language);

@@ -4,7 +4,7 @@ import { ask, confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
-import { useUnsentPhotos, useUnweighedBags } from '@/features/sync-status';
+import { useUnsentPhotos, useUnweighedBags } from '@/parts/sync';
 import { ApiError } from '@/services/api';
 import { usePresence } from '@/stores/presence';
 import { deleteAccount, signOut } from '@/stores/session';
@@ -18,7 +18,7 @@ export function AccountGroup({ children }: { children?: ReactNode }) {
   const online = usePresence((presence) => presence.online);
 
   async function askToSignOut() {
-    const { waiting, attention } = workspace.notebook.queue.summary();
+    const { waiting, attention } = workspace.local.queue.summary();
     const count = waiting + attention + photos;
     const warnings = [
       ...(count > 0 ? [t('more.unsent', { count })] : []),

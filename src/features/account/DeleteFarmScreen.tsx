@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
-import { Allowed } from '@/features/farm-parts';
+import { Allowed } from '@/parts/farm';
 import { OfflineNotice } from '@/features/farms';
 import { useFarm } from '@/stores/farm';
 import { farmsQuery } from '@/stores/queries';

@@ -12,7 +12,7 @@ import { pick, sameIn } from '@/domain/edits';
 import { farmSettings, type Farm } from '@/domain/farm';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
-import { Allowed } from '@/features/farm-parts';
+import { Allowed } from '@/parts/farm';
 import { OfflineNotice, SeasonAndCurrencyFields, useEnterFarm } from '@/features/farms';
 import { useFarm } from '@/stores/farm';
 import { useWorkspace } from '@/stores/workspace';

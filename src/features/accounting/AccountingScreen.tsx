@@ -14,7 +14,7 @@ import { useT } from '@/core/i18n';
 import { isWithin } from '@/domain/calendar';
 import { manages } from '@/domain/roles';
 import type { Transaction } from '@/domain/rows';
-import { Allowed, IncompleteNotice, SeasonStepper, useDayLabel } from '@/features/farm-parts';
+import { Allowed, IncompleteNotice, SeasonStepper, useDayLabel } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useFarmStatus, useIsUnsent, useRow, useRows } from '@/stores/rows';
 

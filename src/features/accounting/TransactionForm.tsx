@@ -12,7 +12,7 @@ import { parseNumber } from '@/domain/numbers';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, TRANSACTION_KINDS, type Transaction, type Values } from '@/domain/rows';
-import { Absent, Allowed, PlotField, useDeleteWithUndo } from '@/features/farm-parts';
+import { Absent, Allowed, PlotField, useDeleteWithUndo } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository } from '@/stores/rows';

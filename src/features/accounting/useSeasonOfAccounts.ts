@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 
 import { isDay, seasonOf } from '@/domain/calendar';
 import type { Transaction } from '@/domain/rows';
-import { useSeason } from '@/features/farm-parts';
+import { useSeason } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useWorkspace } from '@/stores/workspace';
 
 /** The season in view. It follows a transaction saved into another, which would seem lost. */
 export function useSeasonOfAccounts(transactions: readonly Transaction[]) {
-  const { queue } = useWorkspace().notebook;
+  const { queue } = useWorkspace().local;
   const { seasonStartMonth } = useFarm();
   const season = useSeason(transactions.map(({ date }) => ({ day: date })));
   const { choose } = season;

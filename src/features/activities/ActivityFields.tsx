@@ -1,6 +1,6 @@
 import { TextField } from '@/components/form/TextField';
 import { useT } from '@/core/i18n';
-import { PlotField } from '@/features/farm-parts';
+import { PlotField } from '@/parts/farm';
 
 import { inputName } from './formValues';
 import { PlotsField } from './PlotsField';

@@ -11,7 +11,7 @@ import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { dayOf } from '@/domain/calendar';
 import { canChange, canCreate } from '@/domain/roles';
-import { Absent, useDeleteWithUndo } from '@/features/farm-parts';
+import { Absent, useDeleteWithUndo } from '@/parts/farm';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 

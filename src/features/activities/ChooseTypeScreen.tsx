@@ -11,7 +11,7 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { isDay } from '@/domain/calendar';
 import { canCreate, manages } from '@/domain/roles';
-import { Allowed } from '@/features/farm-parts';
+import { Allowed } from '@/parts/farm';
 import { useDrafts } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 

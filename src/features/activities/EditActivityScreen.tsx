@@ -6,7 +6,7 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Editing } from '@/db/repository';
 import { canChange } from '@/domain/roles';
-import { Absent, Allowed } from '@/features/farm-parts';
+import { Absent, Allowed } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 

@@ -13,7 +13,7 @@ import { returnToTab } from '@/core/navigation';
 import { dayOf, instantAt, isDay, timeOf } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
 import type { Activity } from '@/domain/rows';
-import { Absent, Allowed, useKeptForm } from '@/features/farm-parts';
+import { Absent, Allowed, useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow } from '@/stores/rows';

@@ -5,7 +5,7 @@ import { MomentField } from '@/components/form/DateFields';
 import { Notice } from '@/components/Notice';
 import { useT } from '@/core/i18n';
 import { addDays, dayOf, instantAt, timeOf } from '@/domain/calendar';
-import { useDayLabel } from '@/features/farm-parts';
+import { useDayLabel } from '@/parts/farm';
 import { useFarm, useToday } from '@/stores/farm';
 
 interface Props {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useT } from '@/core/i18n';
 import { manages } from '@/domain/roles';
-import { Absent, Allowed } from '@/features/farm-parts';
+import { Absent, Allowed } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useT } from '@/core/i18n';
 import { manages } from '@/domain/roles';
-import { Allowed } from '@/features/farm-parts';
+import { Allowed } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useRepository } from '@/stores/rows';

@@ -8,7 +8,7 @@ import { toastFailure } from '@/components/Toast';
 import { useT } from '@/core/i18n';
 import type { ActivityType } from '@/domain/rows';
 import { useActivityTypes } from '@/features/activities';
-import { useDeleteWithUndo } from '@/features/farm-parts';
+import { useDeleteWithUndo } from '@/parts/farm';
 import { useDays, useRepository } from '@/stores/rows';
 
 export function TypeRow({ type }: { type: ActivityType }) {

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { byName } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
-import { Allowed } from '@/features/farm-parts';
+import { Allowed } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useRows } from '@/stores/rows';
 

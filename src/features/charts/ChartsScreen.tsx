@@ -7,7 +7,7 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { seasonLabel, seasonOf } from '@/domain/calendar';
 import { daysWithin, gramsOf } from '@/domain/totals';
-import { IncompleteNotice, SeasonStepper, useSeason } from '@/features/farm-parts';
+import { IncompleteNotice, SeasonStepper, useSeason } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useDays, useFarmStatus } from '@/stores/rows';
 

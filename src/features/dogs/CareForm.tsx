@@ -10,7 +10,7 @@ import { problemTexts } from '@/core/problemText';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { CARE_KINDS, SCHEMAS, type CareEvent, type Values } from '@/domain/rows';
-import { Absent, Allowed, useDeleteWithUndo } from '@/features/farm-parts';
+import { Absent, Allowed, useDeleteWithUndo } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository, useRow } from '@/stores/rows';

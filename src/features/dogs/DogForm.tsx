@@ -14,7 +14,7 @@ import { photoPath } from '@/domain/photos';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Dog, type Values } from '@/domain/rows';
-import { Absent, Allowed } from '@/features/farm-parts';
+import { Absent, Allowed } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useDraftShelf } from '@/stores/drafts';
 import { useFarm, useToday } from '@/stores/farm';

@@ -13,7 +13,7 @@ import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
 import type { Dog } from '@/domain/rows';
-import { Absent, useDayLabel, useDeleteWithUndo } from '@/features/farm-parts';
+import { Absent, useDayLabel, useDeleteWithUndo } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
 

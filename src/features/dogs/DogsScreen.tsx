@@ -8,8 +8,8 @@ import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
 import { byName } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
-import { TabScreen } from '@/features/farm-parts';
-import { useSyncRefresh } from '@/features/sync-status';
+import { TabScreen } from '@/parts/farm';
+import { useSyncRefresh } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
 import { useFarmStatus, useRows } from '@/stores/rows';
 

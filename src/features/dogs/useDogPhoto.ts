@@ -15,7 +15,7 @@ const LAST_RETRY_MS = 60_000;
 
 /** The dog's photo, if this device has it or can get it, and whether its upload is behind. */
 export function useDogPhoto(dog: Dog | undefined) {
-  const { notebook, api } = useWorkspace();
+  const { local, api } = useWorkspace();
   const farmId = useFarm().id;
   const online = usePresence((presence) => presence.online);
   const [dogId, photoUrl] = [dog?.id, dog?.photoUrl];
@@ -31,7 +31,7 @@ export function useDogPhoto(dog: Dog | undefined) {
     let wanted = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const attempt = (retryMs: number) =>
-      void loadPhoto({ notebook, api }, { farmId, dogId, photoUrl }).then(
+      void loadPhoto({ local, api }, { farmId, dogId, photoUrl }).then(
         (found) => wanted && setLoaded({ photoUrl, dataUri: found }),
         () => {
           if (!wanted || !online) return;
@@ -43,7 +43,7 @@ export function useDogPhoto(dog: Dog | undefined) {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [notebook, api, farmId, dogId, photoUrl, dataUri, online]);
+  }, [local, api, farmId, dogId, photoUrl, dataUri, online]);
 
   return { dataUri, unsent: unsent !== undefined, uploadFailed: unsent?.value.failed === true };
 }

@@ -8,7 +8,7 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { AccountGroup } from '@/features/account';
-import { SyncIndicator } from '@/features/sync-status';
+import { SyncIndicator } from '@/parts/sync';
 import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 

@@ -13,7 +13,7 @@ import { useT } from '@/core/i18n';
 import { problemText } from '@/core/problemText';
 import { byName } from '@/domain/geometry';
 import { SPECIES, speciesKeyOf } from '@/domain/species';
-import { PlotField } from '@/features/farm-parts';
+import { PlotField } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useRows } from '@/stores/rows';
 

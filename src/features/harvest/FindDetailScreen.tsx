@@ -13,8 +13,8 @@ import { goBack } from '@/core/navigation';
 import { LIMITS } from '@/domain/limits';
 import { canChange } from '@/domain/roles';
 import { speciesKeyOf } from '@/domain/species';
-import { Absent, useDeleteWithUndo } from '@/features/farm-parts';
-import { SpotMap } from '@/features/map-view';
+import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { SpotMap } from '@/parts/map';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useRow } from '@/stores/rows';
 import { useLive } from '@/stores/useLive';
@@ -26,7 +26,7 @@ import { listed, useFindWords } from './useFindWords';
 const WORST_FIRST = ['attention', 'waiting'] as const;
 
 function useSyncState(id: string) {
-  const { queue } = useWorkspace().notebook;
+  const { queue } = useWorkspace().local;
   return useLive(queue, () => {
     const states = queue.forRow(id).map((change) => queue.statusOf(change));
     return WORST_FIRST.find((state) => states.includes(state)) ?? 'sent';

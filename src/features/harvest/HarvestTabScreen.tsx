@@ -11,14 +11,8 @@ import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
 import { daysWithin, harvestTotal } from '@/domain/totals';
-import {
-  IncompleteNotice,
-  SeasonStepper,
-  TabScreen,
-  useDayLabel,
-  useSeason,
-} from '@/features/farm-parts';
-import { useSyncRefresh } from '@/features/sync-status';
+import { IncompleteNotice, SeasonStepper, TabScreen, useDayLabel, useSeason } from '@/parts/farm';
+import { useSyncRefresh } from '@/parts/sync';
 import { useDrafts } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useDays, useFarmStatus } from '@/stores/rows';

@@ -5,7 +5,7 @@ import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
 import { gramsOf } from '@/domain/totals';
-import { Allowed, useDayLabel } from '@/features/farm-parts';
+import { Allowed, useDayLabel } from '@/parts/farm';
 import { useFarm, useToday } from '@/stores/farm';
 import { useDays } from '@/stores/rows';
 

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/Button';
 import { ask } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
 import { LIMITS } from '@/domain/limits';
-import { PinPicker } from '@/features/map-view';
+import { PinPicker } from '@/parts/map';
 import { openLocationSettings } from '@/services/location';
 import { useRow } from '@/stores/rows';
 

@@ -10,7 +10,7 @@ import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { canCreate } from '@/domain/roles';
-import { Allowed } from '@/features/farm-parts';
+import { Allowed } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 
 import { FindScreen } from './FindScreen';

@@ -4,7 +4,7 @@ import { dayOf } from '@/domain/calendar';
 import type { Values } from '@/domain/rows';
 import { speciesKeyOf } from '@/domain/species';
 import type { HarvestTotal } from '@/domain/totals';
-import { useDayLabel } from '@/features/farm-parts';
+import { useDayLabel } from '@/parts/farm';
 import type { Position } from '@/services/locationTypes';
 import { useFarm } from '@/stores/farm';
 

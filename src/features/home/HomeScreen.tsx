@@ -6,9 +6,9 @@ import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
 import { CareDue } from '@/features/dogs';
-import { TabScreen } from '@/features/farm-parts';
+import { TabScreen } from '@/parts/farm';
 import { AddHarvestButton, BagsToWeigh } from '@/features/harvest';
-import { useSyncRefresh } from '@/features/sync-status';
+import { useSyncRefresh } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
 
 import { LatestEntries } from './LatestEntries';

@@ -5,7 +5,7 @@ import { EmptyState, Loading } from '@/components/EmptyState';
 import { Heading } from '@/components/Group';
 import { useT } from '@/core/i18n';
 import { ActivityRow } from '@/features/activities';
-import { useDayLabel } from '@/features/farm-parts';
+import { useDayLabel } from '@/parts/farm';
 import { FindsSummaryRow } from '@/features/harvest';
 import { useDays, useFarmStatus } from '@/stores/rows';
 

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { daysWithin, harvestTotal } from '@/domain/totals';
-import { IncompleteNotice, useSeason } from '@/features/farm-parts';
+import { IncompleteNotice, useSeason } from '@/parts/farm';
 import { useDays, useFarmStatus } from '@/stores/rows';
 
 export function SeasonCard() {

@@ -14,7 +14,7 @@ import {
   useMyPosition,
   type Camera,
   type Frame,
-} from '@/features/map-view';
+} from '@/parts/map';
 import { useFarmStatus, useRows } from '@/stores/rows';
 
 import { Heat } from './Heat';

@@ -2,7 +2,7 @@ import { G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/core/theme';
 import type { LatLng } from '@/domain/geometry';
-import { circlePath, gridOf, isInside, toScreen, type Frame } from '@/features/map-view';
+import { circlePath, gridOf, isInside, toScreen, type Frame } from '@/parts/map';
 
 const CELL = 14;
 /** Shares of the fullest cell. The bands overlap, so denser ground comes out stronger. */

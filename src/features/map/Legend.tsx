@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { usePalette } from '@/core/theme';
 import { GRADES } from '@/domain/rows';
-import { pinPath } from '@/features/map-view';
+import { pinPath } from '@/parts/map';
 
 import { BAND_OPACITY, BANDS } from './Heat';
 

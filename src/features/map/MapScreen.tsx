@@ -11,9 +11,9 @@ import type { LatLng } from '@/domain/geometry';
 import { canCreate } from '@/domain/roles';
 import type { Harvest } from '@/domain/rows';
 import { daysWithin } from '@/domain/totals';
-import { SeasonStepper, TabScreen, useSeason } from '@/features/farm-parts';
+import { SeasonStepper, TabScreen, useSeason } from '@/parts/farm';
 import { AddHarvestButton } from '@/features/harvest';
-import type { Camera } from '@/features/map-view';
+import type { Camera } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useDays } from '@/stores/rows';
 

@@ -1,7 +1,7 @@
 import { Text } from '@/components/Text';
 import type { LatLng } from '@/domain/geometry';
 import type { Plot } from '@/domain/rows';
-import { isInside, Marker, toScreen, type Frame } from '@/features/map-view';
+import { isInside, Marker, toScreen, type Frame } from '@/parts/map';
 
 const BOX = { width: 132, height: 48 };
 /** Names of plots narrower than this would only cover each other. */

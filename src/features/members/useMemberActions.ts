@@ -10,7 +10,7 @@ import { useTeamRequest } from './useTeamRequest';
 export function useMemberActions() {
   const t = useT();
   const farm = useFarm();
-  const { notebook, syncNow } = useWorkspace();
+  const { local, syncNow } = useWorkspace();
   const request = useTeamRequest();
 
   async function remove({ userId, displayName: name }: Member) {
@@ -47,7 +47,7 @@ export function useMemberActions() {
   }
 
   async function leave() {
-    const { queue } = notebook;
+    const { queue } = local;
     const countUnsent = () =>
       queue.list().filter(({ farmId, state }) => farmId === farm.id && state === 'waiting').length;
     if (countUnsent() > 0) await syncNow();

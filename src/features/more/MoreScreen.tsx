@@ -5,7 +5,7 @@ import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
 import { canCreate, manages } from '@/domain/roles';
 import { AccountGroup, DisplayNameRow } from '@/features/account';
-import { TabScreen } from '@/features/farm-parts';
+import { TabScreen } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 
 import { DisplayGroup } from './DisplayGroup';

@@ -12,7 +12,7 @@ import { dayOf } from '@/domain/calendar';
 import { canChange } from '@/domain/roles';
 import type { Activity, Harvest } from '@/domain/rows';
 import { useActivityLook } from '@/features/activities';
-import { useDayLabel } from '@/features/farm-parts';
+import { useDayLabel } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow } from '@/stores/rows';
 

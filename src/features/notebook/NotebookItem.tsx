@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Heading } from '@/components/Group';
 import type { Day } from '@/domain/calendar';
 import { ActivityRow } from '@/features/activities';
-import { useDayLabel } from '@/features/farm-parts';
+import { useDayLabel } from '@/parts/farm';
 import { FindRow, FindsSummaryRow } from '@/features/harvest';
 
 import type { ListItem } from './listItems';

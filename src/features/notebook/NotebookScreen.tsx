@@ -9,8 +9,8 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Day } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
-import { IncompleteNotice, TabScreen } from '@/features/farm-parts';
-import { useSyncRefresh } from '@/features/sync-status';
+import { IncompleteNotice, TabScreen } from '@/parts/farm';
+import { useSyncRefresh } from '@/parts/sync';
 import { useFarm, useToday } from '@/stores/farm';
 
 import { FilterBar } from './FilterBar';
@@ -20,7 +20,6 @@ import { MonthCalendar } from './MonthCalendar';
 import { DayHeading, NotebookItem } from './NotebookItem';
 import { NotebookMenu } from './NotebookMenu';
 import { NothingShown } from './NothingShown';
-import { prepareSearch } from './search';
 import { SearchBox } from './SearchBox';
 import { SumsLine } from './SumsLine';
 import { useNames } from './useNames';
@@ -67,7 +66,6 @@ export function NotebookScreen() {
   function toggleSearch() {
     if (searching) return show({ ...search(''), searching: false });
     show({ searching: true, calendarDay: null });
-    void prepareSearch(view.everyDay);
   }
 
   const header = (

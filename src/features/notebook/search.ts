@@ -1,8 +1,5 @@
 import { searchText } from '@/core/searchText';
-import { nextTurn } from '@/core/serial';
 import type { Activity, Harvest } from '@/domain/rows';
-
-import type { NotebookDay } from './days';
 
 /** Stands among the activity types' ids, in the type filter and in `Names`. */
 export const HARVEST_TYPE = 'harvest';
@@ -48,16 +45,6 @@ function digestOf(entries: readonly Entry[]): Digest {
     digests.set(entries, digest);
   }
   return digest;
-}
-
-const DAYS_A_TURN = 200;
-
-/** Digests the days while the user reaches for the first key. */
-export async function prepareSearch(days: readonly NotebookDay[]): Promise<void> {
-  for (const [index, { finds, activities }] of days.entries()) {
-    if (index % DAYS_A_TURN === 0) await nextTurn();
-    for (const entries of [finds, activities]) if (entries.length > 0) digestOf(entries);
-  }
 }
 
 function searchFor(term: string, names: Names) {

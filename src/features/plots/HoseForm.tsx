@@ -10,8 +10,8 @@ import { leavesPlot, lengthM, withoutRepeats } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Hose, type Plot } from '@/domain/rows';
-import { Absent, Allowed, useDeleteWithUndo, useKeptForm } from '@/features/farm-parts';
-import { Lines } from '@/features/map-view';
+import { Absent, Allowed, useDeleteWithUndo, useKeptForm } from '@/parts/farm';
+import { Lines } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRow, useRows } from '@/stores/rows';
 

@@ -10,8 +10,8 @@ import { distinctCorners, polygonProblem } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Plot } from '@/domain/rows';
-import { Absent, Allowed, useKeptForm } from '@/features/farm-parts';
-import { isCamera, Lines, type Camera } from '@/features/map-view';
+import { Absent, Allowed, useKeptForm } from '@/parts/farm';
+import { isCamera, Lines, type Camera } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRows } from '@/stores/rows';
 

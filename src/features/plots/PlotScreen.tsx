@@ -9,8 +9,8 @@ import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
 import { daysWithin, gramsOf } from '@/domain/totals';
-import { Absent, IncompleteNotice, useDeleteWithUndo, useSeason } from '@/features/farm-parts';
-import { Lines, StillMap } from '@/features/map-view';
+import { Absent, IncompleteNotice, useDeleteWithUndo, useSeason } from '@/parts/farm';
+import { Lines, StillMap } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useDays, useRow, useRows } from '@/stores/rows';
 

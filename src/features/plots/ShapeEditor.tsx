@@ -19,7 +19,7 @@ import {
   Vertex,
   type Camera,
   type Frame,
-} from '@/features/map-view';
+} from '@/parts/map';
 
 import { withTap } from './drawing';
 

@@ -6,7 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Text } from '@/components/Text';
 import { toastFailure } from '@/components/Toast';
 import { useT } from '@/core/i18n';
-import { Lines, StillMap } from '@/features/map-view';
+import { Lines, StillMap } from '@/parts/map';
 
 import { ShapeEditor, type Shape } from './ShapeEditor';
 

@@ -12,8 +12,8 @@ import { useWorkspace } from '@/stores/workspace';
 import { stackOptions } from './stackOptions';
 
 function OpenFarm({ farm }: { farm: Farm }) {
-  const { api, notebook, userId } = useWorkspace();
-  const latest = notebook.openFarm(farm.id, farm.timeZone);
+  const { api, local, userId } = useWorkspace();
+  const latest = local.openFarm(farm.id, farm.timeZone);
   const opening = useSyncExternalStore(latest.subscribe, () => latest.status() === 'opening');
   // A new time zone opens the farm afresh. The earlier view stays meanwhile, and so do open forms.
   const [view, setView] = useState<FarmView | null>(null);

@@ -3,7 +3,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { createFormat, FormatContext } from '@/core/format';
-import { speak, TranslateContext } from '@/core/i18n';
+import { setLanguage, TranslateContext } from '@/core/i18n';
 import { languageFor } from '@/core/i18n/languages';
 import { useSettings } from '@/stores/settings';
 
@@ -18,7 +18,7 @@ export function Localised({ children }: { children: ReactNode }) {
     [locales, uses24hourClock, language],
   );
   // While rendering, so that no frame shows in the wrong language.
-  const t = useMemo(() => speak(language, format.number), [language, format]);
+  const t = useMemo(() => setLanguage(language, format.number), [language, format]);
 
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;

@@ -5,8 +5,6 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 
-import { useTabsDrawnAhead } from './useTabsDrawnAhead';
-
 const TABS = [
   { route: 'index', label: 'home', icon: 'house' },
   { route: 'log', label: 'log', icon: 'notebook-text' },
@@ -54,11 +52,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabsLayout() {
-  const drawnAhead = useTabsDrawnAhead();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} options={{ lazy: !drawnAhead.includes(route) }} />
+        <Tabs.Screen key={route} name={route} />
       ))}
     </Tabs>
   );

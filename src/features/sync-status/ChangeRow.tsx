@@ -36,14 +36,14 @@ const FINAL = [
 
 function Remedies({ change }: { change: PendingChange }) {
   const t = useT();
-  const { notebook, syncNow } = useWorkspace();
-  const { queue } = notebook;
+  const { local, syncNow } = useWorkspace();
+  const { queue } = local;
   const { state, op, table, payload, farmId, lastError } = change;
   const correctable =
     state === 'refused' &&
     op !== 'delete' &&
     !FINAL.includes(lastError?.code ?? '') &&
-    notebook.viewOf(farmId);
+    local.viewOf(farmId);
 
   async function discard() {
     const question = { title: t('sync.discardTitle'), message: t('sync.discardMessage') };

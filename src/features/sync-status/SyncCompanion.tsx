@@ -10,11 +10,11 @@ const FARM_LIST_POLL_MS = 15_000;
 
 /** Keeps the farm list and roles fresh, syncs when they change, and raises conflicts. */
 export function SyncCompanion() {
-  const { api, notebook, syncNow } = useWorkspace();
+  const { api, local, syncNow } = useWorkspace();
   const { data: farms } = useQuery({ ...farmsQuery(api), refetchInterval: FARM_LIST_POLL_MS });
   useEffect(() => void syncNow(), [farms, syncNow]);
 
-  const { queue } = notebook;
+  const { queue } = local;
   const conflict = useSyncExternalStore(queue.subscribe, () =>
     queue.summary().attention > 0
       ? queue.list().find(({ state }) => state === 'conflict')

@@ -18,7 +18,7 @@ import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
 import { ChangeRow } from './ChangeRow';
-import { useUnsentPhotos, useUnweighedBags } from './useDraftCount';
+import { useUnsentPhotos, useUnweighedBags } from '@/parts/sync';
 
 const isTroubled = ({ state, attempts }: PendingChange) =>
   state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
@@ -28,8 +28,8 @@ const section = (heading: string, changes: PendingChange[]) =>
 
 export function SyncScreen() {
   const t = useT();
-  const { notebook, syncNow } = useWorkspace();
-  const changes = useLive(notebook.queue, notebook.queue.list);
+  const { local, syncNow } = useWorkspace();
+  const changes = useLive(local.queue, local.queue.list);
   const photos = useUnsentPhotos();
   const bags = useUnweighedBags();
   const allSent = changes.length + photos + bags === 0;
@@ -49,7 +49,7 @@ export function SyncScreen() {
       op,
       ...toWire(payload),
     }));
-    const text = JSON.stringify({ unsent, drafts: notebook.drafts.list() }, null, 2);
+    const text = JSON.stringify({ unsent, drafts: local.drafts.list() }, null, 2);
     offerFile({ name: 'unsent-entries.json', mimeType: 'application/json', text }).catch(
       toastFailure,
     );

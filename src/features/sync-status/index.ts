@@ -1,4 +1,1 @@
 export { SyncCompanion } from './SyncCompanion';
-export { SyncIndicator } from './SyncIndicator';
-export { useUnsentPhotos, useUnweighedBags } from './useDraftCount';
-export { useSyncRefresh } from './useSyncRefresh';

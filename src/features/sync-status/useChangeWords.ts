@@ -28,11 +28,11 @@ const UNSHOWN = ['id', 'key', 'icon', 'photoUrl', 'lng', 'accuracyM', 'kind'];
 export function useChangeWords() {
   const t = useT();
   const format = useFormat();
-  const { api, notebook } = useWorkspace();
+  const { api, local } = useWorkspace();
   const { data: farms } = useQuery(farmsQuery(api));
 
   const rowIn = (farmId: string, table: Table, id: unknown) =>
-    notebook.viewOf(farmId)?.table(table).get(String(id)) as Fields | undefined;
+    local.viewOf(farmId)?.table(table).get(String(id)) as Fields | undefined;
 
   function word(farmId: string, column: string, fields: Fields): string | undefined {
     const value = fields[column];
@@ -63,7 +63,7 @@ export function useChangeWords() {
   return {
     /** The change's farm, unless it is the open one. */
     elsewhere({ farmId }: PendingChange): string[] {
-      const farm = farms?.find(({ id }) => id === farmId && !notebook.viewOf(id));
+      const farm = farms?.find(({ id }) => id === farmId && !local.viewOf(id));
       return farm ? [t('sync.inFarm', { farm: farm.name })] : [];
     },
     subject({ farmId, table, payload }: PendingChange): string {

@@ -13,7 +13,7 @@ import { useChangeWords } from './useChangeWords';
 /** Shows a conflict once. It waits for a tab or the Sync screen, so it never breaks into a form. */
 export function useConflictPrompt(conflict: PendingChange | undefined): void {
   const t = useT();
-  const { notebook } = useWorkspace();
+  const { local } = useWorkspace();
   const words = useChangeWords();
   const segments: string[] = useSegments();
   const atRest = segments.includes('(tabs)') || segments.includes('sync');
@@ -33,7 +33,7 @@ export function useConflictPrompt(conflict: PendingChange | undefined): void {
         { label: t('sync.useLosing'), value: true },
       ],
     });
-    await (preferred ? preferLosing(notebook, notice) : notebook.queue.discard(notice));
+    await (preferred ? preferLosing(local, notice) : local.queue.discard(notice));
   });
 
   useEffect(() => {

@@ -13,14 +13,14 @@ import { Measured } from './Measured';
 import { MovingLayer } from './MovingLayer';
 import { toPlace, zoomed, type Camera, type Frame, type Size } from './projection';
 import { ScaleBar } from './ScaleBar';
-import { useCamera, type Outlook } from './useCamera';
+import { useCamera, type InitialView } from './useCamera';
 import { OVERSCAN, useMapGestures } from './useMapGestures';
 import { useBrowserInput } from './useBrowserInput';
 
 const CENTRE = { x: 0, y: 0 };
 const ME = { width: 24, height: 24 };
 
-interface Props extends Outlook {
+interface Props extends InitialView {
   onTap: (place: LatLng, frame: Frame) => void;
   /** SVG elements. */
   draw: (frame: Frame) => ReactNode;

@@ -5,7 +5,7 @@ import { useWorkspace } from '@/stores/workspace';
 
 /** Across all the user's farms, and those that they have left. */
 function useDraftCount(kind: string): number {
-  const { drafts } = useWorkspace().notebook;
+  const { drafts } = useWorkspace().local;
   return useLive(drafts, () => drafts.list().filter((draft) => draft.kind === kind).length);
 }
 

@@ -14,7 +14,7 @@ const PHOTOS = 'photos/';
 const DEVICE_ID = 'device';
 
 /** Everything that one user keeps on this device. */
-export class Notebook {
+export class LocalData {
   readonly queue: Queue;
   readonly drafts: Records<Draft>;
   readonly photos: PhotoCache;
@@ -30,9 +30,9 @@ export class Notebook {
     storage: Storage,
   ) {
     this.storage = storage;
-    const precious = { ...storage, write: this.writeMakingRoom };
-    this.queue = new Queue({ ...device, storage: within(precious, QUEUE) });
-    this.drafts = new Records(within(precious, DRAFTS));
+    const makingRoom = { ...storage, write: this.writeMakingRoom };
+    this.queue = new Queue({ ...device, storage: within(makingRoom, QUEUE) });
+    this.drafts = new Records(within(makingRoom, DRAFTS));
     this.photos = new PhotoCache(within(storage, PHOTOS));
     // What is missed here is read again before the next sync.
     this.stopFollowingTabs = storage.onOutsideChange(
@@ -40,15 +40,15 @@ export class Notebook {
     );
   }
 
-  static async open(device: Device, userId: string): Promise<Notebook> {
+  static async open(device: Device, userId: string): Promise<LocalData> {
     await ensureFormat(device.storage);
     const storage = within(device.storage, `user/${userId}/`);
     const [known] = await storage.read([DEVICE_ID]);
     const deviceId = known ?? device.newId();
     if (!known) await storage.write([[DEVICE_ID, deviceId]]);
-    const notebook = new Notebook(device, userId, deviceId, storage);
-    await Promise.all([notebook.queue.reload(), notebook.drafts.reload()]);
-    return notebook;
+    const local = new LocalData(device, userId, deviceId, storage);
+    await Promise.all([local.queue.reload(), local.drafts.reload()]);
+    return local;
   }
 
   cache(farmId: string): FarmCache {

@@ -1,5 +1,5 @@
 import { Screen, type ScreenProps } from '@/components/Screen';
-import { SyncIndicator } from '@/features/sync-status';
+import { SyncIndicator } from '@/parts/sync';
 
 interface Props extends Omit<ScreenProps, 'kind'> {
   /** The actions leave no room for the sync state's words. */

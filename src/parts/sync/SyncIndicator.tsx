@@ -12,7 +12,7 @@ import { useUnsentPhotos } from './useDraftCount';
 
 function useStatus() {
   const t = useT();
-  const { queue } = useWorkspace().notebook;
+  const { queue } = useWorkspace().local;
   const { waiting: changes, attention } = useLive(queue, queue.summary);
   const waiting = changes + useUnsentPhotos();
   if (attention > 0) {

@@ -11,7 +11,7 @@ const HOME = project({ lat: 43, lng: 4 });
 /** Keeps a fitted corner from under the zoom buttons. */
 const BESIDE_BUTTONS = 72;
 
-export interface Outlook {
+export interface InitialView {
   /** What the map shows until the user moves it. With nothing to fit, it follows the position. */
   fit: readonly LatLng[];
   /** Where to open instead. */
@@ -21,7 +21,7 @@ export interface Outlook {
   onMove?: (camera: Camera | undefined) => void;
 }
 
-export function useCamera({ fit, start, position, onMove }: Outlook, size: Size) {
+export function useCamera({ fit, start, position, onMove }: InitialView, size: Size) {
   const hasTiles = Boolean(useTileSource());
   const [moved, setMoved] = useState(start);
   const [byHand, setByHand] = useState(false);

@@ -1,0 +1,3 @@
+export { SyncIndicator } from './SyncIndicator';
+export { useUnsentPhotos, useUnweighedBags } from './useDraftCount';
+export { useSyncRefresh } from './useSyncRefresh';
