@@ -93,6 +93,20 @@ module.exports = defineConfig([
   },
   {
     files: APP,
+    ignores: ['src/components/Tappable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Pressable|Button|Touchable.*)$/]',
+          message: 'Use Tappable, which ignores a second tap.',
+        },
+      ],
+    },
+  },
+  {
+    files: APP,
     ignores: ['src/core/clock.ts'],
     rules: {
       'no-restricted-properties': [

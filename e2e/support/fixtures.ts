@@ -26,6 +26,38 @@ export async function signIn(page, server, email) {
   await button(page, 'Sign in').click();
 }
 
+/** Runs in the page. A script clicks faster than any hand, so its clicks are dated a second apart. */
+function spaceOutClicks() {
+  let time = 0;
+  function date(event) {
+    time += window.nextClickAfterMs ?? 1000;
+    delete window.nextClickAfterMs;
+    Object.defineProperty(event, 'timeStamp', { value: time });
+  }
+  addEventListener('click', date, true);
+}
+
+/** Taps twice on one spot, as a glove does. The second tap lands on whatever is there by then. */
+export async function doubleTap(control) {
+  const page = control.page();
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await control.boundingBox();
+  await control.click();
+  await page.waitForTimeout(150);
+  // Dated a quarter of a second after the first, however slow the machine is.
+  await page.evaluate(() => (window.nextClickAfterMs = 250));
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.evaluate(() => delete window.nextClickAfterMs);
+}
+
+/** Returns the page's uncaught errors, as they come. */
+async function watch(context) {
+  const errors = [];
+  context.on('weberror', (event) => errors.push(event.error()));
+  await context.addInitScript(spaceOutClicks);
+  return errors;
+}
+
 export const test = base.extend({
   /** Settings for the server, as in `test.use({ serverEnv: { TILE_URL } })`. */
   serverEnv: [{}, { scope: 'worker', option: true }],
@@ -41,14 +73,21 @@ export const test = base.extend({
 
   farm: async ({ server }, provide) => provide(await createFarm(server)),
 
-  /** Opens a browser of its own, signed in to a farm's Home. Any uncaught error fails the test. */
+  /** Any uncaught error fails the test, here and in `openApp`. */
+  context: async ({ context }, provide) => {
+    const errors = await watch(context);
+    await provide(context);
+    expect(errors).toEqual([]);
+  },
+
+  /** Opens a browser of its own, signed in to a farm's Home. */
   openApp: async ({ browser, server }, provide) => {
     const contexts = [];
     const errors = [];
     await provide(async (farm, member = farm.owner, options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      context.on('weberror', (event) => errors.push(event.error()));
+      errors.push(await watch(context));
       const page = await context.newPage();
       await signIn(page, server, member.email);
       await button(page, new RegExp(farm.name)).click();
@@ -57,6 +96,6 @@ export const test = base.extend({
     });
     server.behave();
     for (const context of contexts) await context.close();
-    expect(errors).toEqual([]);
+    expect(errors.flat()).toEqual([]);
   },
 });

@@ -1,9 +1,8 @@
-import { Pressable } from 'react-native';
-
 import type { Colour } from '@/core/theme';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const KINDS = {
@@ -29,17 +28,17 @@ interface Props {
 export function Button({ label, onPress, kind = 'primary', icon, disabled, className }: Props) {
   const { box, tone } = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-1 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className ?? ''}`}
     >
       {icon && <Icon name={icon} size={20} colour={tone} />}
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -49,18 +48,22 @@ interface IconButtonProps {
   onPress: () => unknown;
   colour?: Colour;
   disabled?: boolean;
+  /** For a stepper; see `Tappable`. */
+  repeats?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, colour = 'ink', disabled }: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { label, icon, onPress, colour = 'ink', disabled, repeats } = props;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
+      repeats={repeats}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`size-12 items-center justify-center rounded-control active:bg-soft ${disabled ? 'opacity-30' : ''}`}
     >
       <Icon name={icon} colour={colour} />
-    </Pressable>
+    </Tappable>
   );
 }

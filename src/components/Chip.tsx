@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -25,11 +26,11 @@ export function Chip({
 }: Props) {
   const tone = selected ? 'onbrand' : 'ink';
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={accessibleName}
       aria-checked={role === 'checkbox' ? selected : undefined}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-12 min-w-12 justify-center active:opacity-70"
     >
       <View
@@ -40,7 +41,7 @@ export function Chip({
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

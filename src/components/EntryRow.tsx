@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useT } from '@/core/i18n';
 import type { Colour } from '@/core/theme';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const MAX_CHIPS = 4;
@@ -29,10 +30,10 @@ export function EntryRow(props: Props) {
   const { icon, iconColour = 'brand', title, aside, notes, unsent, expanded, onPress } = props;
   const t = useT();
   const chips = (props.chips ?? []).filter(Boolean).slice(0, MAX_CHIPS);
-  const Box = onPress ? Pressable : View;
+  const Box = onPress ? Tappable : View;
   return (
     <Box
-      {...(onPress && { role: 'button', 'aria-expanded': expanded, onPress: () => onPress() })}
+      {...(onPress && { role: 'button', 'aria-expanded': expanded, onPress })}
       className={`min-h-16 flex-row gap-3 rounded-control border border-line bg-card p-3 ${onPress ? 'active:opacity-70' : ''}`}
     >
       {typeof icon === 'string' ? (

@@ -1,8 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export function Heading({ children, aside }: { children: string; aside?: string | undefined }) {
@@ -41,10 +42,10 @@ interface RowProps {
 }
 
 export function GroupRow({ label, value, icon, danger, onPress }: RowProps) {
-  const Box = onPress ? Pressable : View;
+  const Box = onPress ? Tappable : View;
   return (
     <Box
-      {...(onPress && { role: 'button', onPress: () => onPress() })}
+      {...(onPress && { role: 'button', onPress })}
       className={`min-h-14 flex-row items-center gap-3 px-4 py-2 ${onPress ? 'active:bg-soft' : ''}`}
     >
       {icon && <Icon name={icon} colour={danger ? 'danger' : 'brand'} />}

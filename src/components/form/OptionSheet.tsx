@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useT } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
 
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import type { Option } from './Segments';
 import { TextField } from './TextField';
@@ -50,7 +51,7 @@ export function OptionSheet<Value>({
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 p-4"
         renderItem={({ item: { value, label, detail } }) => (
-          <Pressable
+          <Tappable
             role={dock ? 'checkbox' : 'radio'}
             aria-checked={chosen.includes(value)}
             onPress={() => onPick(value)}
@@ -61,7 +62,7 @@ export function OptionSheet<Value>({
               {detail ? <Text variant="secondary">{detail}</Text> : null}
             </View>
             {chosen.includes(value) && <Icon name="check" />}
-          </Pressable>
+          </Tappable>
         )}
       />
     </Sheet>

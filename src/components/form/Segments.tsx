@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 export interface Option<Value> {
@@ -28,7 +29,7 @@ export function Segments<Value>({ label, options, value, onChange, tight }: Prop
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
@@ -38,7 +39,7 @@ export function Segments<Value>({ label, options, value, onChange, tight }: Prop
             <Text variant="label" tone={chosen ? 'onbrand' : 'ink'}>
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 
 import { useT } from '@/core/i18n';
 
 import { Icon } from '../Icon';
 import type { IconName } from '../icons';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { Field, inputBox, type FieldProps } from './Field';
 import { OptionSheet } from './OptionSheet';
@@ -23,7 +23,7 @@ export function Opener({ label, shown, onPress, icon = 'chevron-down', error }: 
   const t = useT();
   const value = shown ?? t('common.choose');
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t('common.labelled', { label, value })}
       onPress={onPress}
@@ -33,7 +33,7 @@ export function Opener({ label, shown, onPress, icon = 'chevron-down', error }: 
         {value}
       </Text>
       <Icon name={icon} size={18} colour="muted" />
-    </Pressable>
+    </Tappable>
   );
 }
 

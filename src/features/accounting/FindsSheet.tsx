@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { LONG_LIST } from '@/components/longList';
 import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
@@ -27,7 +28,7 @@ interface TickProps {
 
 function TickRow({ label, detail, checked, onPress }: TickProps) {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={checked}
       onPress={onPress}
@@ -42,7 +43,7 @@ function TickRow({ label, detail, checked, onPress }: TickProps) {
         <Text>{label}</Text>
         <Text variant="secondary">{detail}</Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
@@ -26,7 +27,7 @@ function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
   const unfinished = useDrafts(ACTIVITY_DRAFT).some(({ value }) => value.typeId === type.id);
   const params = { type: type.id, ...(day && { day }) };
   return (
-    <Pressable
+    <Tappable
       role="button"
       // The form takes the grid's place, so that closing it returns to the list.
       onPress={() => router.replace({ pathname: '/activities/new', params })}
@@ -41,7 +42,7 @@ function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
           {t('activities.unfinished')}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { useT } from '@/core/i18n';
 
 const CHOICES = [
@@ -34,7 +35,7 @@ export function IconField({
     <Field label={t('types.icon')}>
       <View role="radiogroup" aria-label={t('types.icon')} className="flex-row flex-wrap gap-2">
         {CHOICES.map((icon) => (
-          <Pressable
+          <Tappable
             key={icon}
             role="radio"
             aria-label={t(`types.icons.${icon}`)}
@@ -43,7 +44,7 @@ export function IconField({
             className={`h-12 min-w-12 grow basis-1/6 items-center justify-center rounded-control border active:opacity-70 ${icon === value ? 'border-brand bg-brand' : 'border-line bg-card'}`}
           >
             <Icon name={icon} colour={icon === value ? 'onbrand' : 'brand'} />
-          </Pressable>
+          </Tappable>
         ))}
       </View>
     </Field>

@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/icons';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) {
   const tone = warns ? 'warning' : 'ink';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={[name, fact, dog, hint].filter(Boolean).join(', ')}
       onPress={onPress}
@@ -53,6 +54,6 @@ export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) 
         ) : null}
       </View>
       <Icon name="chevron-right" size={18} colour="muted" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 
@@ -23,14 +24,15 @@ interface Props {
 export function Keypad({ onType, corner }: Props) {
   const t = useT();
   const key = (digit: string) => (
-    <Pressable
+    <Tappable
+      repeats
       key={digit}
       role="button"
       className={DIGIT}
       onPress={() => onType((weight) => (weight + digit).slice(0, MAX_DIGITS))}
     >
       <Text variant="large">{digit}</Text>
-    </Pressable>
+    </Tappable>
   );
   return (
     <View className="max-h-[400px] grow gap-1">
@@ -41,23 +43,24 @@ export function Keypad({ onType, corner }: Props) {
       ))}
       <View className={ROW}>
         {corner ? (
-          <Pressable role="button" className={COMMAND} onPress={corner.onPress}>
+          <Tappable role="button" className={COMMAND} onPress={corner.onPress}>
             <Text variant="label" tone="brand" className="text-center">
               {corner.label}
             </Text>
-          </Pressable>
+          </Tappable>
         ) : (
           <View className={`${KEY} opacity-0`} />
         )}
         {key('0')}
-        <Pressable
+        <Tappable
+          repeats
           role="button"
           aria-label={t('harvest.erase')}
           className={COMMAND}
           onPress={() => onType((weight) => weight.slice(0, -1))}
         >
           <Icon name="delete" size={26} />
-        </Pressable>
+        </Tappable>
       </View>
     </View>
   );

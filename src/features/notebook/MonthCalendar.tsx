@@ -1,6 +1,7 @@
 import { useCalendars } from 'expo-localization';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
@@ -30,7 +31,7 @@ function DayCell({ day, entries, chosen, isToday, onPress }: CellProps) {
   const marks = KINDS.filter((kind) => entries?.[kind].length);
   const name = [format.day(day, 'long'), ...marks.map((kind) => t(`notebook.calendar.${kind}`))];
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={chosen}
       aria-label={name.join(', ')}
@@ -45,7 +46,7 @@ function DayCell({ day, entries, chosen, isToday, onPress }: CellProps) {
           <View key={kind} className={`${MARKS[kind]} ${chosen ? 'bg-onbrand' : 'bg-brand'}`} />
         ))}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
 import { OptionSheet } from '@/components/form/OptionSheet';
 import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
@@ -30,11 +31,12 @@ export function MonthTitle({ everyDay, chosen, onChoose }: Props) {
   return (
     <View className="flex-row items-center justify-between">
       <IconButton
+        repeats
         icon="chevron-left"
         label={t('notebook.calendar.earlier')}
         onPress={() => onChoose(addMonths(chosen, -1))}
       />
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('common.labelled', { label, value: monthName(chosen) })}
         onPress={() => setTargets(latestOfEachMonth([today, ...everyDay.map(({ day }) => day)]))}
@@ -44,8 +46,9 @@ export function MonthTitle({ everyDay, chosen, onChoose }: Props) {
           {monthName(chosen)}
         </Text>
         <Icon name="chevron-down" size={18} colour="muted" />
-      </Pressable>
+      </Tappable>
       <IconButton
+        repeats
         icon="chevron-right"
         label={t('notebook.calendar.later')}
         onPress={() => onChoose(addMonths(chosen, 1))}

@@ -1,7 +1,8 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 
@@ -28,7 +29,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const selected = state.routes[state.index]?.name === route;
           const tone = selected ? 'brand' : 'muted';
           return (
-            <Pressable
+            <Tappable
               key={route}
               role="tab"
               aria-selected={selected}
@@ -43,7 +44,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.15}>
                 {t(`common.tabs.${label}`)}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

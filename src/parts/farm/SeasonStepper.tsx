@@ -35,6 +35,7 @@ export function SeasonStepper({ season, seasons, label, choose }: ReturnType<typ
       className="flex-row items-center justify-between"
     >
       <IconButton
+        repeats
         icon="chevron-left"
         label={t('common.earlierSeason')}
         disabled={!earlier}
@@ -44,6 +45,7 @@ export function SeasonStepper({ season, seasons, label, choose }: ReturnType<typ
         {label}
       </Text>
       <IconButton
+        repeats
         icon="chevron-right"
         label={t('common.laterSeason')}
         disabled={!later}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
@@ -34,7 +34,7 @@ export function SyncIndicator({ brief }: { brief?: boolean | undefined }) {
   const format = useFormat();
   const { label, count, icon, tone } = useStatus();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => router.push('/sync')}
@@ -46,6 +46,6 @@ export function SyncIndicator({ brief }: { brief?: boolean | undefined }) {
           {brief ? format.number(count) : label}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
