@@ -1,10 +1,13 @@
+import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
-import { areaM2, leavesPlot, lengthM, plotAt } from '@/domain/geometry';
+import { crossingOf } from '@/domain/crossing';
+import { areaM2, holesProblem, lengthM, plotAt, strayPoint } from '@/domain/geometry';
 import { SCHEMAS } from '@/domain/rows';
 
 import { PLOT_A } from '../support/farm';
+import { at, box } from '../support/ground';
 
 const [a, b, c, d] = PLOT_A;
 const draw = (polygon) => v.safeParse(SCHEMAS.plots, { name: 'A', polygon });
@@ -60,5 +63,49 @@ test.each([
   ['18 m past a side', { lat: 40.1404, lng: -0.82021 }, true],
   ['in line with a side, 85 m beyond its end', { lat: 40.14, lng: -0.821 }, true],
 ])('a hose that ends %s', (_, end, leaves) => {
-  expect(leavesPlot([{ lat: 40.1404, lng: -0.8194 }, end], PLOT_A)).toBe(leaves);
+  expect(Boolean(strayPoint([{ lat: 40.1404, lng: -0.8194 }, end], PLOT_A))).toBe(leaves);
+});
+
+test('a hose between the tips of an L is outside it, though both its ends are inside', () => {
+  const ell = [at(0, 0), at(200, 0), at(200, 40), at(40, 40), at(40, 200), at(0, 200)];
+  expect(strayPoint([at(190, 20), at(20, 190)], ell)).toBeDefined();
+  expect(strayPoint([at(190, 20), at(20, 20), at(20, 190)], ell)).toBeUndefined();
+});
+
+test('a hole counts for the area and for finding the plot', () => {
+  const plot = { name: 'A', polygon: box(0, 0, 100, 100), holes: [box(40, 40, 60, 60)] };
+  expect(areaM2(plot.polygon, plot.holes)).toBeCloseTo(9600, -1);
+  expect(plotAt([plot], { ...at(50, 50), accuracyM: 5 })).toBeUndefined();
+  expect(plotAt([plot], { ...at(30, 50), accuracyM: 5 })).toBe(plot);
+});
+
+test.each([
+  ['two holes apart', [box(10, 10, 20, 20), box(40, 40, 60, 60)], null],
+  ['a hole that touches a corner', [[at(0, 0), at(20, 10), at(10, 20)]], null],
+  ['a hole across the boundary', [box(90, 40, 110, 60)], 'strayHole'],
+  ['a hole outside', [box(140, 40, 160, 60)], 'strayHole'],
+  ['a hole in a hole', [box(10, 10, 90, 90), box(40, 40, 60, 60)], 'strayHole'],
+  ['the same hole twice', [box(40, 40, 60, 60), box(40, 40, 60, 60)], 'strayHole'],
+  ['a hole of two corners', [[at(10, 10), at(20, 20)]], 'tooFewVertices'],
+])('%s', (_, holes, problem) => {
+  expect(holesProblem({ polygon: box(0, 0, 100, 100), holes })).toBe(problem);
+});
+
+test('a crossing is found exactly when two sides that are not neighbours meet', () => {
+  const cell = fc.record({ lat: fc.nat(12), lng: fc.nat(12) });
+  const rings = fc.uniqueArray(cell, { minLength: 4, maxLength: 7, selector: JSON.stringify });
+  const meet = (p, q, r, s) => {
+    const whole = (s.lat - r.lat) * (q.lng - p.lng) - (s.lng - r.lng) * (q.lat - p.lat);
+    const share = (from, to) =>
+      ((to.lng - from.lng) * (p.lat - r.lat) - (to.lat - from.lat) * (p.lng - r.lng)) / whole;
+    return [share(r, s), share(p, q)].every((part) => part >= 0 && part <= 1);
+  };
+  const property = fc.property(rings, (ring) => {
+    const after = (index) => ring[(index + 1) % ring.length];
+    const crosses = ring.some((p, i) =>
+      ring.some((r, j) => j > i + 1 && after(j) !== p && meet(p, after(i), r, after(j))),
+    );
+    expect(Boolean(crossingOf([ring]))).toBe(crosses);
+  });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });

@@ -1,8 +1,8 @@
 import { area } from '@turf/area';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
-import { kinks } from '@turf/kinks';
 
+import { crossingOf } from './crossing';
 import { LIMITS } from './limits';
 import type { ProblemCode } from './problems';
 
@@ -11,16 +11,27 @@ export interface LatLng {
   lng: number;
 }
 
+type Ring = readonly LatLng[];
+
+/** A plot's ground: what its boundary encloses, less its holes. */
+export interface Land {
+  polygon: Ring;
+  holes?: readonly Ring[] | null | undefined;
+}
+
 /** Below a hand's breadth across, a shape is a line drawn with rounding errors. */
 const MIN_MEAN_WIDTH_M = 0.05;
 
 /** Under trees, both the boundary and the hose may have been walked several metres off. */
 const HOSE_MARGIN_M = 15;
+/** A hose is checked this often along its length, and less often if it is kilometres long. */
+const HOSE_STEP_M = 2;
+const MOST_HOSE_STEPS = 2000;
 
 const toPosition = ({ lat, lng }: LatLng) => [lng, lat];
 const samePoint = (a: LatLng, b: LatLng | undefined) => a.lat === b?.lat && a.lng === b.lng;
-const closed = (corners: readonly LatLng[]) => [...corners, ...corners.slice(0, 1)];
-const toPolygon = (corners: readonly LatLng[]) => ({
+const closed = (corners: Ring) => [...corners, ...corners.slice(0, 1)];
+const toPolygon = (corners: Ring) => ({
   type: 'Polygon' as const,
   coordinates: [closed(corners).map(toPosition)],
 });
@@ -36,8 +47,12 @@ export function distinctCorners(ring: readonly LatLng[]): LatLng[] {
 }
 
 /** By spherical excess, on the mean Earth radius. */
-export const areaM2 = (corners: readonly LatLng[]): number =>
-  corners.length < 3 ? 0 : area(toPolygon(corners));
+export const areaM2 = (corners: Ring, holes?: Land['holes']): number =>
+  corners.length < 3
+    ? 0
+    : (holes ?? []).reduce((rest, hole) => rest - areaM2(hole), area(toPolygon(corners)));
+
+export const ringsOf = ({ polygon, holes }: Land): Ring[] => [polygon, ...(holes ?? [])];
 
 export const distanceM = (from: LatLng, to: LatLng): number =>
   distance(toPosition(from), toPosition(to), { units: 'meters' });
@@ -45,24 +60,39 @@ export const distanceM = (from: LatLng, to: LatLng): number =>
 export const lengthM = (path: readonly LatLng[]): number =>
   path.reduce((sum, point, index) => sum + distanceM(path[index - 1] ?? point, point), 0);
 
-const isFlat = (corners: readonly LatLng[]) =>
+const isFlat = (corners: Ring) =>
   areaM2(corners) < (lengthM(closed(corners)) / 2) * MIN_MEAN_WIDTH_M;
 
-export function polygonProblem(corners: readonly LatLng[]): ProblemCode | null {
+export function polygonProblem(corners: Ring): ProblemCode | null {
   if (corners.length < 3) return 'tooFewVertices';
   if (corners.length > LIMITS.vertices) return 'tooManyVertices';
   // A symmetric bow-tie has no area either, so crossing is the first thing to name.
-  if (corners.length > 3 && kinks(toPolygon(corners)).features.length > 0) return 'crossedPolygon';
+  if (crossingOf([corners])) return 'crossedPolygon';
   return isFlat(corners) ? 'flatPolygon' : null;
 }
 
 const polygons = new WeakMap<object, ReturnType<typeof toPolygon>>();
 
 /** A new plot is held against every find of the farm, so its polygon is built once. */
-function contains(corners: readonly LatLng[], point: LatLng): boolean {
+function encloses(corners: Ring, point: LatLng): boolean {
   const polygon = polygons.get(corners) ?? toPolygon(corners);
   polygons.set(corners, polygon);
   return booleanPointInPolygon(toPosition(point), polygon);
+}
+
+export const contains = ({ polygon, holes }: Land, point: LatLng): boolean =>
+  encloses(polygon, point) && !holes?.some((hole) => encloses(hole, point));
+
+/** For a boundary that has no `polygonProblem`. The holes share one allowance of corners. */
+export function holesProblem(land: Land): ProblemCode | null {
+  const holes = land.holes ?? [];
+  if (holes.length === 0) return null;
+  if (holes.some((hole) => hole.length < 3)) return 'tooFewVertices';
+  if (holes.flat().length > LIMITS.vertices) return 'tooManyVertices';
+  const liesIn = (ring: Ring, hole: Ring) => hole.every((corner) => encloses(ring, corner));
+  const strays = (hole: Ring, index: number) =>
+    !liesIn(land.polygon, hole) || holes.some((other, at) => at !== index && liesIn(other, hole));
+  return crossingOf(ringsOf(land)) || holes.some(strays) ? 'strayHole' : null;
 }
 
 /** To the closest point of a side, on a plane, which is exact enough across a farm. */
@@ -74,11 +104,24 @@ export function distanceToSideM(point: LatLng, from: LatLng, to: LatLng): number
   return distanceM(point, { lat: from.lat + share * north, lng: from.lng + share * east });
 }
 
-/** Whether a hose leaves its plot by more than GPS error explains. */
-export const leavesPlot = (path: readonly LatLng[], corners: readonly LatLng[]): boolean =>
-  path.some(
+/** The path's own points, and others along its sides. */
+function pointsAlong(path: Ring): LatLng[] {
+  const stepM = Math.max(HOSE_STEP_M, lengthM(path) / MOST_HOSE_STEPS);
+  return path.flatMap((to, index) => {
+    const from = path[index - 1] ?? to;
+    const steps = Math.max(1, Math.ceil(distanceM(from, to) / stepM));
+    return Array.from({ length: steps }, (_, step) => ({
+      lat: from.lat + ((step + 1) / steps) * (to.lat - from.lat),
+      lng: from.lng + ((step + 1) / steps) * (to.lng - from.lng),
+    }));
+  });
+}
+
+/** The first point at which a hose is farther outside a boundary than GPS error explains. */
+export const strayPoint = (path: Ring, corners: Ring): LatLng | undefined =>
+  pointsAlong(path).find(
     (point) =>
-      !contains(corners, point) &&
+      !encloses(corners, point) &&
       corners.every(
         (corner, index) =>
           distanceToSideM(point, corners.at(index - 1) ?? corner, corner) > HOSE_MARGIN_M,
@@ -89,10 +132,10 @@ export const byName = (a: { name: string }, b: { name: string }): number =>
   a.name.localeCompare(b.name, 'en', { numeric: true, sensitivity: 'base' });
 
 /** The plot that a position lies in: the first by name where plots overlap. */
-export function plotAt<Plot extends { name: string; polygon: LatLng[] }>(
+export function plotAt<Plot extends Land & { name: string }>(
   plots: readonly Plot[],
   position: LatLng & { accuracyM: number | null },
 ): Plot | undefined {
   if ((position.accuracyM ?? 0) > LIMITS.plotAccuracyM) return undefined;
-  return plots.filter((plot) => contains(plot.polygon, position)).sort(byName)[0];
+  return plots.filter((plot) => contains(plot, position)).sort(byName)[0];
 }

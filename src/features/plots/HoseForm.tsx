@@ -6,7 +6,7 @@ import { useT } from '@/core/i18n';
 import { problemText, problemTexts } from '@/core/problemText';
 import { draftKind } from '@/db/drafts';
 import type { Editing } from '@/db/repository';
-import { leavesPlot, lengthM, withoutRepeats } from '@/domain/geometry';
+import { lengthM, strayPoint, withoutRepeats } from '@/domain/geometry';
 import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Hose, type Plot } from '@/domain/rows';
@@ -54,7 +54,7 @@ function HoseForm({ title, plot, editing }: Props) {
   function pathProblem() {
     if (withoutRepeats(path).length < 2) return problemText(t, 'tooFewPoints');
     // A hose that a redrawn boundary has left outside can still be renamed.
-    if (path === hose?.path || !leavesPlot(path, plot.polygon)) return undefined;
+    if (path === hose?.path || !strayPoint(path, plot.polygon)) return undefined;
     return t('plots.hoses.outside', { name: plot.name });
   }
 
