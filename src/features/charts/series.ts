@@ -9,7 +9,7 @@ import {
   type DayRange,
 } from '@/domain/calendar';
 import type { Activity, Harvest } from '@/domain/rows';
-import { gramsOf, rainOfDay } from '@/domain/totals';
+import { gramsOf, rainOf } from '@/domain/totals';
 
 export function sumBy<Item, Key>(
   items: readonly Item[],
@@ -55,7 +55,7 @@ export function rainAndGramsPerMonth(
   { from }: DayRange,
 ) {
   const grams = sumBy(harvestDays, firstOfMonth, ({ rows }) => gramsOf(rows));
-  const rain = sumBy(activityDays, firstOfMonth, ({ rows }) => rainOfDay(rows));
+  const rain = sumBy(activityDays, firstOfMonth, (day) => rainOf([day])?.mm ?? 0);
   const months = Array.from({ length: 12 }, (_, index) => {
     const month = makeDay(yearOf(from), monthOf(from) + index, 1);
     return { month, grams: grams.get(month) ?? 0, mm: rain.get(month) ?? 0 };

@@ -1,5 +1,5 @@
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
-import { gramsOf, rainOfDay } from '@/domain/totals';
+import { gramsOf, rainOf } from '@/domain/totals';
 
 import type { NotebookDay } from './days';
 
@@ -12,7 +12,7 @@ export function sumsOf(days: readonly NotebookDay[]) {
   const sums = { grams: 0, litres: 0, minutes: 0, rainMm: 0, planted: 0, nests: 0, pruned: 0 };
   for (const { finds, activities } of days) {
     if (finds.length > 0) sums.grams += gramsOf(finds);
-    sums.rainMm += rainOfDay(activities);
+    sums.rainMm += rainOf([{ rows: activities }])?.mm ?? 0;
     for (const { typeId, values } of activities) {
       if (typeId === IRRIGATION.id) {
         sums.litres += Number(values.litres ?? 0);

@@ -1,0 +1,50 @@
+import {
+  addDays,
+  daysBetween,
+  makeDay,
+  seasonOf,
+  seasonRange,
+  type Day,
+  type DayRange,
+  type Season,
+} from '../calendar';
+import { groupBy } from './groups';
+
+/** From the earliest to the latest, oldest first, with the empty ones between them. */
+export function seasonsSpanning(seasons: readonly Season[]): Season[] {
+  if (seasons.length === 0) return [];
+  const first = seasons.reduce((a, b) => Math.min(a, b));
+  const last = seasons.reduce((a, b) => Math.max(a, b));
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Newest first. A season without entries between two others is there, empty. */
+export function daysBySeason<Group extends { day: Day }>(
+  days: readonly Group[],
+  startMonth: number,
+): { season: Season; days: Group[] }[] {
+  const groups = groupBy(days, ({ day }) => seasonOf(day, startMonth));
+  return seasonsSpanning([...groups.keys()])
+    .reverse()
+    .map((season) => ({ season, days: groups.get(season) ?? [] }));
+}
+
+/** A season from its start to the date that `today` has in its own. */
+export function seasonUpTo(today: Day, season: Season, startMonth: number): DayRange {
+  const [year = 0, month = 1, date = 1] = today.split('-').map(Number);
+  const sameYear = year - (seasonOf(today, startMonth) - season);
+  const [same, lastOfMonth] = [makeDay(sameYear, month, date), makeDay(sameYear, month + 1, 0)];
+  // 29 February is the 28th in other years.
+  return {
+    from: seasonRange(season, startMonth).from,
+    to: same < lastOfMonth ? same : lastOfMonth,
+  };
+}
+
+/** Weeks count from the season's first day, so that they compare from one season to the next. */
+export function weekOf(day: Day, startMonth: number): DayRange {
+  const season = seasonRange(seasonOf(day, startMonth), startMonth);
+  const from = addDays(day, -(daysBetween(season.from, day) % 7));
+  const to = addDays(from, 6);
+  return { from, to: to < season.to ? to : season.to };
+}

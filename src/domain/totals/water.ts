@@ -1,0 +1,157 @@
+import { BUILT_IN_TYPES } from '../builtInTypes';
+import { makeDay, monthOf, type Day, type DayRange, type Season } from '../calendar';
+import type { Activity } from '../rows';
+import { groupBy, ratio, sumOf, type DayOf } from './groups';
+import { squareMetresOf, type Land } from './harvest';
+
+const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES;
+
+type Logged = Pick<Activity, 'typeId' | 'plotId' | 'values'>;
+type WateredPlot = Land & { flowLitresPerHour?: number | null };
+
+const numberAt = ({ values }: Logged, key: string) => {
+  const value = values[key];
+  return typeof value === 'number' ? value : null;
+};
+
+/** A day's readings, added up for each plot. Those without a plot stand under null. */
+function readingsOf(activities: readonly Logged[]): Map<string | null, number> {
+  const readings = new Map<string | null, number>();
+  for (const one of activities) {
+    if (one.typeId !== RAINFALL.id) continue;
+    readings.set(one.plotId, (readings.get(one.plotId) ?? 0) + (numberAt(one, 'mm') ?? 0));
+  }
+  return readings;
+}
+
+/** A plot's own gauge, or else the reading that names no plot, which holds for the whole farm. */
+const readingFor = (readings: Map<string | null, number>, plotId: string | null) =>
+  readings.get(plotId) ?? readings.get(null);
+
+/**
+ * The farm's rain, or null if none was logged. One shower falls on every plot, so a day's
+ * readings are averaged across plots, and the days are added up.
+ */
+export function rainOf(days: readonly { rows: readonly Logged[] }[]) {
+  const daily = days.map(({ rows }) => readingsOf(rows)).filter(({ size }) => size > 0);
+  if (daily.length === 0) return null;
+  const places = new Set(daily.flatMap((readings) => [...readings.keys()]));
+  return {
+    mm: sumOf(daily, (readings) => sumOf([...readings.values()], (mm) => mm) / readings.size),
+    isAverage: daily.some((readings) => new Set(readings.values()).size > 1),
+    byPlot: [...places].map((plotId) => ({
+      plotId,
+      mm: sumOf(daily, (readings) => readingFor(readings, plotId) ?? 0),
+    })),
+  };
+}
+
+/** As typed, or through the plot's area or its flow rate. A millimetre is a litre a square metre. */
+function litresOf(irrigation: Logged, plot: WateredPlot | undefined): number | null {
+  const [litres, mm, minutes] = ['litres', 'mm', 'minutes'].map((key) => numberAt(irrigation, key));
+  if (litres != null) return litres;
+  if (mm != null && plot) return mm * squareMetresOf(plot);
+  return minutes != null && plot?.flowLitresPerHour
+    ? (minutes / 60) * plot.flowLitresPerHour
+    : null;
+}
+
+function millimetresOf(irrigation: Logged, plot: WateredPlot): number | null {
+  const litres = litresOf(irrigation, plot);
+  return (
+    numberAt(irrigation, 'mm') ?? (litres === null ? null : ratio(litres, squareMetresOf(plot)))
+  );
+}
+
+/** `leftOut` counts the entries whose litres cannot be known. */
+export function irrigationOf(
+  activities: readonly Logged[],
+  plots: ReadonlyMap<string, WateredPlot>,
+) {
+  const irrigations = activities.filter(({ typeId }) => typeId === IRRIGATION.id);
+  const litres = irrigations.map((one) => litresOf(one, plots.get(one.plotId ?? '')));
+  return {
+    entries: irrigations.length,
+    litres: sumOf(litres, (amount) => amount ?? 0),
+    leftOut: litres.filter((amount) => amount === null).length,
+  };
+}
+
+/** Null stands for nothing logged, which is not the same as no water. */
+export interface Water {
+  rainMm: number | null;
+  irrigationMm: number | null;
+  /** Irrigations in minutes only, on a plot without a flow rate. */
+  unmeasured: number;
+}
+
+const plus = (a: number | null, b: number | null) => (a === null ? b : a + (b ?? 0));
+
+export const sumWater = (parts: readonly Water[]): Water =>
+  parts.reduce(
+    (sum, part) => ({
+      rainMm: plus(sum.rainMm, part.rainMm),
+      irrigationMm: plus(sum.irrigationMm, part.irrigationMm),
+      unmeasured: sum.unmeasured + part.unmeasured,
+    }),
+    { rainMm: null, irrigationMm: null, unmeasured: 0 },
+  );
+
+export const millimetresIn = ({ rainMm, irrigationMm }: Water) => plus(rainMm, irrigationMm);
+
+export type WaterDay = Water & { day: Day };
+
+function waterOfDay({ day, rows }: DayOf<Logged>, plot: WateredPlot): WaterDay | null {
+  const rainMm = readingFor(readingsOf(rows), plot.id) ?? null;
+  const amounts = rows
+    .filter((one) => one.typeId === IRRIGATION.id && one.plotId === plot.id)
+    // Minutes are water even where they cannot be converted, unless there are none.
+    .map((one) => millimetresOf(one, plot) ?? (numberAt(one, 'minutes') === 0 ? 0 : null));
+  if (rainMm === null && amounts.length === 0) return null;
+  const unmeasured = amounts.filter((mm) => mm === null).length;
+  return { day, rainMm, irrigationMm: amounts.reduce(plus, null), unmeasured };
+}
+
+/** The days on which rain or irrigation was logged for a plot. */
+export const waterDays = (days: readonly DayOf<Logged>[], plot: WateredPlot): WaterDay[] =>
+  days.map((day) => waterOfDay(day, plot)).filter((water) => water !== null);
+
+/** `days` run newest first. A reading of 0 mm is no water. */
+export function lastWatered(days: readonly DayOf<Logged>[], plot: WateredPlot, today: Day) {
+  for (const day of days) {
+    const water = day.day <= today && waterOfDay(day, plot);
+    if (water && (millimetresIn(water) || water.unmeasured)) return water;
+  }
+  return null;
+}
+
+/** Several plots' water as one figure, each plot weighing as much as its area. */
+export function waterOver(days: readonly DayOf<Logged>[], plots: readonly WateredPlot[]): Water {
+  const area = sumOf(plots, squareMetresOf);
+  const each = plots.map((plot) => {
+    const { irrigationMm, unmeasured } = sumWater(waterDays(days, plot));
+    const spread = irrigationMm === null ? null : (irrigationMm * squareMetresOf(plot)) / area;
+    return { rainMm: null, irrigationMm: spread, unmeasured };
+  });
+  return { ...sumWater(each), rainMm: rainOf(days)?.mm ?? null };
+}
+
+export type Hemisphere = 'north' | 'south';
+
+export function hemisphereOf(plots: readonly Pick<Land, 'polygon'>[]): Hemisphere {
+  const sides = groupBy(plots, ({ polygon }) => (polygon[0]?.lat ?? 0) < 0);
+  return (sides.get(true)?.length ?? 0) > plots.length / 2 ? 'south' : 'north';
+}
+
+const SUMMER_STARTS = { north: 6, south: 12 };
+const MIDWINTER = { north: 1, south: 7 };
+
+export const isSummer = (day: Day, hemisphere: Hemisphere): boolean =>
+  (monthOf(day) - SUMMER_STARTS[hemisphere] + 12) % 12 < 3;
+
+/** The summer that fed a season's crop: the last one before the winter that the season holds. */
+export function summerBefore(season: Season, startMonth: number, hemisphere: Hemisphere): DayRange {
+  const year = (MIDWINTER[hemisphere] < startMonth ? season + 1 : season) - 1;
+  const month = SUMMER_STARTS[hemisphere];
+  return { from: makeDay(year, month, 1), to: makeDay(year, month + 3, 0) };
+}
