@@ -1,60 +1,54 @@
 import type { LatLng } from './geometry';
 
-interface Side {
-  ring: number;
-  from: LatLng;
-  to: LatLng;
-  west: number;
-  east: number;
-  south: number;
-  north: number;
+/** Longitudes and latitudes in turn, with the first corner again at the end. */
+function packed(corners: readonly LatLng[]): Float64Array {
+  const numbers = new Float64Array(2 * corners.length + 2);
+  corners.forEach(({ lat, lng }, index) => {
+    numbers[2 * index] = lng;
+    numbers[2 * index + 1] = lat;
+  });
+  return numbers.copyWithin(-2, 0, 2);
 }
 
-const sidesOf = (corners: readonly LatLng[], ring: number): Side[] =>
-  corners.map((from, index) => {
-    const to = corners[index + 1] ?? corners[0] ?? from;
-    return {
-      ring,
-      from,
-      to,
-      west: Math.min(from.lng, to.lng),
-      east: Math.max(from.lng, to.lng),
-      south: Math.min(from.lat, to.lat),
-      north: Math.max(from.lat, to.lat),
-    };
-  });
-
-/** Positive to the left of a side, negative to its right. */
-const offset = ({ from, to }: Side, { lat, lng }: LatLng) =>
-  (to.lng - from.lng) * (lat - from.lat) - (to.lat - from.lat) * (lng - from.lng);
-
-function meeting(a: Side, b: Side): LatLng | undefined {
-  const start = offset(b, a.from);
-  const end = offset(b, a.to);
-  if (start * end > 0 || start === end || a.to === b.from || b.to === a.from) return undefined;
-  const across = offset(a, b.from) * offset(a, b.to);
-  // Official maps let a hole touch another ring, but no ring may touch itself.
-  if (across > 0 || (a.ring !== b.ring && across * start * end === 0)) return undefined;
-  const share = start / (start - end);
-  return {
-    lat: a.from.lat + share * (a.to.lat - a.from.lat),
-    lng: a.from.lng + share * (a.to.lng - a.from.lng),
-  };
+/** Where one side of `ring` meets a side of `other` that is not its neighbour. */
+function meeting(ring: Float64Array, side: number, other: Float64Array): LatLng | undefined {
+  const [x, y] = [ring[side] ?? 0, ring[side + 1] ?? 0];
+  const [east, north] = [(ring[side + 2] ?? 0) - x, (ring[side + 3] ?? 0) - y];
+  const isOwn = ring === other;
+  const end = other.length - (isOwn && side === 0 ? 2 : 0);
+  let before = NaN;
+  for (let at = isOwn ? side + 4 : 0; at < end; at += 2) {
+    const toX = (other[at] ?? 0) - x;
+    const toY = (other[at + 1] ?? 0) - y;
+    // Positive to the left of the side, so a change of sign is a step across its line.
+    const offset = east * toY - north * toX;
+    if (before * offset <= 0 && before !== offset) {
+      const fromX = (other[at - 2] ?? 0) - x;
+      const fromY = (other[at - 1] ?? 0) - y;
+      const share = (fromX * toY - fromY * toX) / (offset - before);
+      // Official maps let a hole touch another ring, but no ring may touch itself.
+      const touches = before * offset * share * (1 - share) === 0;
+      if (share >= 0 && share <= 1 && (isOwn || !touches)) {
+        return { lat: y + share * north, lng: x + share * east };
+      }
+    }
+    before = offset;
+  }
+  return undefined;
 }
 
 /**
  * A point where the rings cross themselves or each other. The server asks this of every plot in a
- * push, so it sweeps from west to east and stops at the first.
+ * push, so it works on plain numbers and stops at the first.
  */
 export function crossingOf(rings: readonly (readonly LatLng[])[]): LatLng | undefined {
-  const sides = rings.flatMap(sidesOf).sort((a, b) => a.west - b.west);
-  for (const [index, side] of sides.entries()) {
-    for (let next = index + 1; next < sides.length; next++) {
-      const other = sides[next];
-      if (!other || other.west > side.east) break;
-      if (other.south > side.north || other.north < side.south) continue;
-      const point = meeting(side, other);
-      if (point) return point;
+  const all = rings.map(packed);
+  for (const [index, ring] of all.entries()) {
+    for (const other of all.slice(index)) {
+      for (let side = 0; side < ring.length - 2; side += 2) {
+        const point = meeting(ring, side, other);
+        if (point) return point;
+      }
     }
   }
   return undefined;
