@@ -33,12 +33,6 @@ export const farmId = () =>
     .notNull()
     .references(() => farms.id, { onDelete: 'cascade' });
 
-/**
- * For the tables that grow by thousands, where a foreign key's check of each row is a quarter of
- * a push. The policies admit only rows of a live farm, and a trigger deletes them with it.
- */
-export const uncheckedFarmId = () => uuid('farm_id').notNull();
-
 export const memberships = pgTable(
   'memberships',
   {
@@ -95,7 +89,7 @@ export type RememberedOutcome = Omit<ChangeResult, 'id'> & { table?: Table };
 export const appliedChanges = pgTable(
   'applied_changes',
   {
-    farmId: uncheckedFarmId(),
+    farmId: farmId(),
     id: uuid('id').notNull(),
     userId: uuid('user_id').notNull(),
     /** Null for a plain success. */

@@ -5,6 +5,7 @@ import { Pool } from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
 import { guard, type Database } from './database';
 import { repairAccess } from './repairAccess';
+import { applyTableAccess } from './tableAccess';
 
 const MIGRATION_LOCK = 7_878_787;
 
@@ -26,6 +27,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await drizzle(client).transaction(repairAccess);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await applyTableAccess(drizzle(client));
   } finally {
     client.release(true);
   }

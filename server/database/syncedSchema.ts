@@ -17,14 +17,17 @@ import {
 import { BUILT_IN_ID_PREFIX } from '@/domain/builtInTypes';
 
 import { instant } from './accountSchema';
-import { farmId, uncheckedFarmId } from './farmSchema';
+import { farmId } from './farmSchema';
 
 const syncColumns = () => ({
   farmId: farmId(),
   id: uuid('id').notNull(),
   createdBy: uuid('created_by').notNull(),
   updatedAt: instant('updated_at').notNull(),
+  editedAt: instant('edited_at'),
   deletedAt: instant('deleted_at'),
+  deletedBy: uuid('deleted_by'),
+  undone: boolean('undone'),
   ordinal: integer('ordinal').notNull(),
   /** The farm's counter at the last write. */
   version: integer('version').notNull(),
@@ -58,6 +61,10 @@ export const plots = pgTable(
     areaM2: doublePrecision('area_m2').notNull(),
     treeCount: integer('tree_count'),
     plantingYear: integer('planting_year'),
+    holes: jsonb('holes'),
+    reference: text('reference'),
+    hostSpecies: text('host_species'),
+    flowLitresPerHour: doublePrecision('flow_litres_per_hour'),
   },
   syncKeys,
 );
@@ -106,7 +113,6 @@ export const activities = pgTable(
   'activities',
   {
     ...syncColumns(),
-    farmId: uncheckedFarmId(),
     typeId: uuid('type_id').notNull(),
     /** Built-in types have no row, so the foreign key needs a column without them. */
     customTypeId: uuid('custom_type_id').generatedAlwaysAs(
@@ -115,6 +121,7 @@ export const activities = pgTable(
     plotId: uuid('plot_id'),
     occurredAt: instant('occurred_at').notNull(),
     values: jsonb('values').notNull(),
+    tree: text('tree'),
     notes: text('notes'),
   },
   (table) => [
@@ -128,10 +135,9 @@ export const harvests = pgTable(
   'harvests',
   {
     ...syncColumns(),
-    farmId: uncheckedFarmId(),
     occurredAt: instant('occurred_at').notNull(),
     weightG: integer('weight_g').notNull(),
-    grade: text('grade').notNull(),
+    grade: text('grade'),
     species: text('species').notNull(),
     lat: doublePrecision('lat'),
     lng: doublePrecision('lng'),
@@ -139,6 +145,10 @@ export const harvests = pgTable(
     plotId: uuid('plot_id'),
     dogId: uuid('dog_id'),
     tree: text('tree'),
+    count: integer('count'),
+    inNest: boolean('in_nest'),
+    isTotal: boolean('is_total'),
+    isShared: boolean('is_shared'),
     notes: text('notes'),
   },
   (table) => [
@@ -172,6 +182,8 @@ export const transactions = pgTable(
     amountCents: integer('amount_cents').notNull(),
     description: text('description'),
     plotId: uuid('plot_id'),
+    buyer: text('buyer'),
+    weightG: integer('weight_g'),
     harvestIds: uuid('harvest_ids').array(),
   },
   (table) => [...syncKeys(table), withinFarm('transactions_plot', table, table.plotId, plots)],

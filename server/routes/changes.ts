@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import * as v from 'valibot';
 
 import { unpackRows } from '@/domain/columns';
-import { TABLES } from '@/domain/rows';
+import { TABLES, type Table } from '@/domain/rows';
 import { MAX_RECEIPTS, toWire } from '@/domain/wire';
 
 import { callerOf, enterFarm, readFarm } from '../http/access';
@@ -32,7 +32,10 @@ export const changeRoutes = ({ database }: Services) =>
       const farmId = c.req.param('farmId');
       const changes = Object.entries(page.changes).map(
         ([table, columns]) =>
-          [table, unpackRows(columns).map((row) => ({ ...toWire(row), farmId }))] as const,
+          [
+            table,
+            unpackRows(table as Table, columns).map((row) => ({ ...toWire(row), farmId })),
+          ] as const,
       );
       return c.json({ ...page, changes: Object.fromEntries(changes) });
     })

@@ -6,7 +6,7 @@ import { farmSettings, newFarm } from '@/domain/farm';
 
 import type { Queries } from '../database/database';
 import { farms, memberships } from '../database/farmSchema';
-import { writeFarm } from '../http/access';
+import { callerOf, enterFarm, writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { readBody } from '../http/input';
 import { Refusal } from '../http/refusal';
@@ -48,8 +48,11 @@ export const farmRoutes = ({ database }: Services) =>
       return c.json(farm);
     })
     .delete('/farms/:farmId', async (c) => {
-      await writeFarm(database, c, 'owner', ({ tx, farmId }) =>
-        tx.delete(farms).where(eq(farms.id, farmId)),
-      );
+      const caller = callerOf(c);
+      // Not under the farm's lock: a push that waits for it already holds the farm by a key.
+      await database.asMember(caller.userId, async (tx) => {
+        await enterFarm({ ...caller, tx }, 'owner');
+        await tx.delete(farms).where(eq(farms.id, caller.farmId));
+      });
       return c.body(null, 204);
     });

@@ -30,6 +30,9 @@ function newRow(set: WorkingSet, { table, rowId, payload, asRow }: Request, { at
   return Object.assign(asRow ?? validated(SCHEMAS[table], payload), {
     // A row recovered after a restore may be one that was already deleted.
     deletedAt: 'deletedAt' in payload ? validated(deletion, payload).deletedAt : null,
+    deletedBy: null,
+    undone: null,
+    editedAt: null,
     id: rowId,
     createdBy: set.access.userId,
     updatedAt: at,

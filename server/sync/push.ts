@@ -31,7 +31,7 @@ function rowsNamed(changes: PushBody['changes']): RowKey[] {
   const named: RowKey[] = [];
   for (const { request } of changes) {
     if (request instanceof Refusal) continue;
-    named.push([request.table, request.rowId], ...referencesOf(request.asRow ?? {}));
+    named.push([request.table, request.rowId], ...referencesOf(request.table, request.asRow ?? {}));
   }
   return named;
 }

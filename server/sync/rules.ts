@@ -28,26 +28,24 @@ import type { RowKey, WorkingSet } from './workingSet';
 
 // The rules that need more than the row itself.
 
-const referenceColumns = Object.entries(REFERENCES);
-
 /** The single rows that these fields name. */
-export function referencesOf(fields: Fields): RowKey[] {
+export function referencesOf(table: Table, fields: Fields): RowKey[] {
   const found: RowKey[] = [];
-  for (const [column, table] of referenceColumns) {
+  for (const [column, target] of REFERENCES[table]) {
     const id = fields[column];
     if (typeof id === 'string' && !(column === 'typeId' && builtInType(id)))
-      found.push([table, id]);
+      found.push([target, id]);
   }
   return found;
 }
 
 export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow) {
-  const references = referencesOf(row);
+  const references = referencesOf(table, row);
   await set.load(references);
   if (references.some((reference) => !set.get(...reference))) {
     throw new Refusal(409, 'missingReference');
   }
-  for (const [column, target] of referenceColumns) {
+  for (const [column, target] of REFERENCES[table]) {
     const ids = row[column];
     if (Array.isArray(ids) && !(await set.hasAll(target, ids as string[]))) {
       throw new Refusal(409, 'missingReference');

@@ -6,6 +6,7 @@ import type { Table } from '@/domain/rows';
 
 import { rowsOf, type Queries } from '../database/database';
 import * as schema from '../database/syncedSchema';
+import { FIXED_COLUMNS, INTERNAL_COLUMNS } from '../database/tableAccess';
 import type { FarmAccess } from '../http/access';
 import type { Stamps } from './merge';
 
@@ -14,9 +15,6 @@ import type { Stamps } from './merge';
 export type ServerRow = StoredRow & { version: number; stamps: Stamps };
 
 type Entry = [key: string, column: PgColumn];
-
-const INTERNAL = ['version', 'stamps'];
-const FIXED = ['id', 'createdBy', 'ordinal'];
 
 const columnsOf = (table: Table): Entry[] =>
   Object.entries<PgColumn>(getTableColumns(schema[table])).filter(
@@ -71,7 +69,7 @@ export async function selectColumns(
   table: Table,
   { from, to }: { from: number; to: number },
 ): Promise<Columns> {
-  const entries = columnsOf(table).filter(([key]) => !INTERNAL.includes(key));
+  const entries = columnsOf(table).filter(([key]) => !INTERNAL_COLUMNS.includes(key));
   const [cells] = await rowsOf<Record<string, unknown[] | null>>(
     tx,
     sql`select ${list(entries, (entry) => `json_agg(${stored(entry)}) as "${entry[0]}"`)}
@@ -91,7 +89,7 @@ export async function insertRows({ tx, farmId }: FarmAccess, table: Table, rows:
 
 export async function updateRows({ tx, farmId }: FarmAccess, table: Table, rows: ServerRow[]) {
   const entries = columnsOf(table);
-  const changeable = entries.filter(([key]) => !FIXED.includes(key));
+  const changeable = entries.filter(([key]) => !FIXED_COLUMNS.includes(key));
   const updated = await rowsOf(
     tx,
     sql`update ${schema[table]} as existing

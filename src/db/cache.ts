@@ -1,19 +1,7 @@
 import { packRows, unpackRows, type Columns, type StoredRow } from '@/domain/columns';
-import type { Table } from '@/domain/rows';
+import { declarationOf, type Table } from '@/domain/rows';
 
 import type { Device } from './device';
-
-/** Rows to a chunk, so that the longest rows allowed stay under Android's 2 MB a value. */
-const CHUNK_ROWS: Record<Table, number> = {
-  plots: 100,
-  hoses: 100,
-  activityTypes: 25,
-  dogs: 250,
-  activities: 100,
-  harvests: 250,
-  careEvents: 200,
-  transactions: 25,
-};
 
 const MANIFEST = 'cursor';
 
@@ -36,23 +24,22 @@ export type Chunks = Map<string, StoredRow[]>;
 
 export const tableOfChunk = (name: string) => name.slice(0, name.indexOf('/')) as Table;
 
-/** The two tables that grow without bound. */
-export const isBulky = (name: string): boolean => /^(harvests|activities)\//.test(name);
+export const isBulky = (name: string): boolean => declarationOf(tableOfChunk(name)).large === true;
 
 function intoChunks(tables: TableRows): Chunks {
   const chunks: Chunks = new Map();
   for (const [table, rows] of tables) {
     for (const row of rows) {
-      const name = `${table}/${Math.floor(row.ordinal / CHUNK_ROWS[table])}`;
+      const name = `${table}/${Math.floor(row.ordinal / declarationOf(table).rowsPerChunk)}`;
       if (!chunks.get(name)?.push(row)) chunks.set(name, [row]);
     }
   }
   return chunks;
 }
 
-function parseChunk(text: string | null | undefined): StoredRow[] | null {
+function parseChunk(name: string, text: string | null | undefined): StoredRow[] | null {
   try {
-    return text ? unpackRows(JSON.parse(text) as Columns) : null;
+    return text ? unpackRows(tableOfChunk(name), JSON.parse(text) as Columns) : null;
   } catch {
     return null;
   }
@@ -76,7 +63,7 @@ export class FarmCache {
     const texts = await this.device.storage.read(names);
     return new Map(
       names.flatMap((name, index) => {
-        const rows = parseChunk(texts[index]);
+        const rows = parseChunk(name, texts[index]);
         return rows ? [[name, rows] as const] : [];
       }),
     );

@@ -1,4 +1,4 @@
-import type { AnyRow } from '@/domain/rows';
+import { BLANK_ROWS, type AnyRow } from '@/domain/rows';
 
 import type { PendingChange } from './queue';
 
@@ -8,10 +8,13 @@ export function overlay(
   changes: readonly PendingChange[],
   userId: string,
 ): AnyRow | undefined {
-  return changes.reduce((row, { op, payload, updatedAt }) => {
-    if (op === 'insert')
-      return row ?? { createdBy: userId, updatedAt, deletedAt: null, ...payload };
+  return changes.reduce((row, { table, op, payload, updatedAt }) => {
+    if (op === 'insert') {
+      return row ?? ({ ...BLANK_ROWS[table], createdBy: userId, updatedAt, ...payload } as AnyRow);
+    }
     if (!row) return row;
-    return op === 'delete' ? { ...row, deletedAt: updatedAt } : { ...row, ...payload };
+    if (op === 'delete') return { ...row, ...payload, deletedAt: updatedAt, deletedBy: userId };
+    const edits = Object.keys(payload).some((column) => column !== 'id' && column !== 'deletedAt');
+    return { ...row, ...payload, ...(edits && { editedAt: updatedAt }) };
   }, cached);
 }

@@ -24,6 +24,8 @@ export interface Repository<T extends Table> {
   update(rows: Row<T> | readonly Row<T>[], values: Partial<Values<T>>): Promise<void>;
   edit(id: string): Editing<T> | undefined;
   remove(...ids: string[]): Promise<void>;
+  /** Takes back entries that were just saved. They are not listed as deleted. */
+  undo(...ids: string[]): Promise<void>;
   restore(...ids: string[]): Promise<void>;
 }
 
@@ -43,6 +45,11 @@ export function createRepository<T extends Table>(
     return edit
       ? [{ ...target, op: 'update', payload: { ...edit.payload, id }, base: edit.base }]
       : [];
+  }
+
+  function deletion(payload: NewChange['payload']): NewChange {
+    const base = { updatedAt: rows.getCached(payload.id)?.updatedAt ?? null };
+    return { ...target, op: 'delete', payload, base };
   }
 
   return {
@@ -70,13 +77,8 @@ export function createRepository<T extends Table>(
         },
       };
     },
-    remove: (...ids) =>
-      queue.add(
-        ids.map((id) => {
-          const base = { updatedAt: rows.getCached(id)?.updatedAt ?? null };
-          return { ...target, op: 'delete', payload: { id }, base };
-        }),
-      ),
+    remove: (...ids) => queue.add(ids.map((id) => deletion({ id }))),
+    undo: (...ids) => queue.add(ids.map((id) => deletion({ id, undone: true }))),
     restore: (...ids) =>
       queue.add(
         ids.map((id) => {

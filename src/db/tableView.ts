@@ -1,5 +1,5 @@
 import type { StoredRow } from '@/domain/columns';
-import type { AnyRow, Row, Table } from '@/domain/rows';
+import { declarationOf, type AnyRow, type Row, type Table } from '@/domain/rows';
 
 import { Observable } from './observable';
 import { Timeline, type DayRows } from './timeline';
@@ -26,7 +26,7 @@ export class TableView<T extends Table> extends Observable {
     private readonly withQueued: (id: string, cached: AnyRow | undefined) => AnyRow | undefined,
   ) {
     super();
-    this.timeline = table === 'harvests' || table === 'activities' ? new Timeline(timeZone) : null;
+    this.timeline = declarationOf(table).large ? new Timeline(timeZone) : null;
   }
 
   /** Deleted rows too. */
@@ -49,7 +49,7 @@ export class TableView<T extends Table> extends Observable {
 
   readonly byId = () => (this.lists.byId ??= new Map(this.all().map((row) => [row.id, row])));
 
-  /** Harvests and activities only: the live rows by farm day. */
+  /** Large tables only: the live rows by farm day. */
   readonly days = () => this.timeline?.days() as unknown as readonly DayRows<Row<T>>[];
 
   setChunk(name: string, incoming: StoredRow[]): void {

@@ -1,4 +1,4 @@
-import type { AnyRow } from './rows';
+import { BLANK_ROWS, fieldsOf, TABLES, type AnyRow, type Table } from './rows';
 
 /** Each value, or the distinct values and the position of each row's value among them. */
 type Column = unknown[] | { values: unknown[]; at: number[] };
@@ -9,16 +9,13 @@ export type Columns = Record<string, Column>;
 /** A row as pulled. `ordinal` counts a table's rows in the order they were created. */
 export type StoredRow = AnyRow & { ordinal: number };
 
+const REPETITIVE_KINDS = ['text', 'species', 'choice', 'flag', 'reference'];
+
 const REPETITIVE = new Set([
-  'createdBy',
-  'plotId',
-  'dogId',
-  'typeId',
-  'grade',
-  'species',
-  'tree',
-  'notes',
-  'deletedAt',
+  ...['createdBy', 'deletedAt', 'deletedBy'],
+  ...TABLES.flatMap(fieldsOf).flatMap(([name, { kind }]) =>
+    REPETITIVE_KINDS.includes(kind) ? name : [],
+  ),
 ]);
 
 export function packColumn(name: string, cells: unknown[]): Column {
@@ -44,13 +41,16 @@ export function packRows(rows: readonly StoredRow[]): Columns {
   return columns;
 }
 
-export function unpackRows(columns: Columns): StoredRow[] {
+export function unpackRows(table: Table, columns: Columns): StoredRow[] {
   const names = Object.keys(columns);
   const cells = Object.values(columns).map((column) =>
     Array.isArray(column) ? column : column.at.map((position) => column.values[position]),
   );
   // Copies of one template share a shape, which keeps them small and quick to read.
-  const template = Object.fromEntries(names.map((name) => [name, null]));
+  const template = {
+    ...BLANK_ROWS[table],
+    ...Object.fromEntries(names.map((name) => [name, null])),
+  };
   const rows = (cells[0] ?? []).map(() => ({ ...template }));
   names.forEach((name, column) => {
     const values = cells[column] ?? [];

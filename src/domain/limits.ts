@@ -4,6 +4,7 @@ export const LIMITS = {
   shortText: 200,
   notes: 2000,
   weightG: 2000,
+  totalWeightG: 1_000_000,
   /** Heavier finds are rare enough to be a slip of the thumb. */
   confirmWeightG: 500,
   warnAccuracyM: 25,

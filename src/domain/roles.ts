@@ -1,16 +1,19 @@
-import type { Table } from './rows';
+import { ROLES, type Role } from './declaration';
+import { declarationOf, type Table } from './rows';
 
-export const ROLES = ['owner', 'manager', 'worker', 'viewer'] as const;
-export type Role = (typeof ROLES)[number];
+export { ROLES, type Role };
+
+export const isAtLeast = (role: Role, least: Role): boolean =>
+  ROLES.indexOf(role) <= ROLES.indexOf(least);
 
 /** Plots, dogs, types, accounts and farm settings. */
-export const manages = (role: Role): boolean => role === 'owner' || role === 'manager';
+export const manages = (role: Role): boolean => isAtLeast(role, 'manager');
 
 export const canRead = (role: Role, table: Table): boolean =>
-  table !== 'transactions' || manages(role);
+  isAtLeast(role, declarationOf(table).readers);
 
 export const canCreate = (role: Role, table: Table): boolean =>
-  manages(role) || (role === 'worker' && (table === 'harvests' || table === 'activities'));
+  isAtLeast(role, declarationOf(table).writers);
 
 export const canChange = (
   member: { role: Role; userId: string },

@@ -1,127 +1,76 @@
 import * as v from 'valibot';
 
-import { customFields, fieldValues } from './fields';
-import { distinctCorners, polygonProblem, withoutRepeats } from './geometry';
-import { LIMITS } from './limits';
-import { day, instant, numberIn, optionalText, orNull, text, uuid, wholeIn } from './values';
+import type { FieldDeclaration, TableDeclaration } from './declaration';
+import { DECLARATIONS, type GRADES } from './tables';
 
-export const GRADES = ['extra', 'first', 'second', 'broken'] as const;
-export const CARE_KINDS = ['vaccination', 'treatment', 'vet', 'other'] as const;
-export const TRANSACTION_KINDS = ['income', 'expense'] as const;
+// What follows from the declarations in tables.ts.
 
+export { CARE_KINDS, GRADES, TRANSACTION_KINDS } from './tables';
 export type Grade = (typeof GRADES)[number];
 
-const latitude = numberIn(-90, 90);
-const longitude = numberIn(-180, 180);
-const points = v.pipe(
-  v.array(v.object({ lat: latitude, lng: longitude })),
-  // One more than the limit, for a ring that repeats its first corner.
-  v.maxLength(LIMITS.vertices + 1, 'tooManyVertices'),
-);
-const notes = optionalText(LIMITS.notes);
+type Declarations = typeof DECLARATIONS;
 
-const plots = v.object({
-  name: text(LIMITS.name),
-  polygon: v.pipe(
-    points,
-    v.transform((ring) => distinctCorners(ring)),
-    v.rawCheck(({ dataset, addIssue }) => {
-      const message = dataset.typed && polygonProblem(dataset.value);
-      if (message) addIssue({ message });
-    }),
+export type Table = keyof Declarations;
+export const TABLES = Object.keys(DECLARATIONS) as Table[];
+
+export type LargeTable = {
+  [T in Table]: Declarations[T] extends { large: true } ? T : never;
+}[Table];
+
+type ShownIn<Fields> = {
+  [Column in keyof Fields]: Fields[Column] extends { kind: 'hidden' } ? never : Column;
+}[keyof Fields];
+
+/** The columns that need a label. */
+export type ShownColumn = { [T in Table]: ShownIn<Declarations[T]['fields']> }[Table];
+
+export const declarationOf = (table: Table): TableDeclaration => DECLARATIONS[table];
+
+export const byTable = <Value>(make: (table: Table) => Value) =>
+  Object.fromEntries(TABLES.map((table) => [table, make(table)])) as Record<Table, Value>;
+
+export const fieldsOf = (table: Table): [column: string, field: FieldDeclaration][] =>
+  Object.entries(declarationOf(table).fields);
+
+export const writableColumns = (table: Table): string[] => Object.keys(DECLARATIONS[table].fields);
+
+/** Each table's columns that name a row of another. */
+export const REFERENCES = byTable((table) =>
+  fieldsOf(table).flatMap(([column, { refersTo }]) =>
+    refersTo ? [[column, refersTo as Table] as const] : [],
   ),
-  treeCount: orNull(wholeIn(0, LIMITS.trees)),
-  plantingYear: orNull(wholeIn(1800, 2199)),
-});
-
-const hoses = v.object({
-  plotId: uuid,
-  label: text(LIMITS.name),
-  path: v.pipe(
-    points,
-    v.transform((path) => withoutRepeats(path)),
-    v.minLength(2, 'tooFewPoints'),
-    v.maxLength(LIMITS.vertices, 'tooManyVertices'),
-  ),
-  dripperSpacingCm: orNull(wholeIn(1, 10_000)),
-});
-
-const activityTypes = v.object({
-  key: v.nullish(text(LIMITS.name), 'custom'),
-  name: text(LIMITS.name),
-  icon: text(LIMITS.name),
-  fields: v.nullish(customFields, []),
-  archived: v.nullish(v.boolean(), false),
-});
-
-const dogs = v.object({
-  name: text(LIMITS.name),
-  birthDate: orNull(day),
-  breed: optionalText(LIMITS.name),
-  chipId: optionalText(LIMITS.name),
-  active: v.nullish(v.boolean(), true),
-  // Only a path on this server, so a row cannot make a phone contact anyone else.
-  photoUrl: orNull(v.pipe(v.string(), v.regex(/^\/farms\/[\da-f-]{36}\/media\/[\da-f-]{36}$/))),
-});
-
-const activities = v.object({
-  typeId: uuid,
-  plotId: orNull(uuid),
-  occurredAt: instant,
-  values: v.nullish(fieldValues, {}),
-  notes,
-});
-
-const harvests = v.pipe(
-  v.object({
-    occurredAt: instant,
-    weightG: v.pipe(numberIn(1, LIMITS.weightG, 'weightRange'), v.integer('wholeGrams')),
-    grade: v.picklist(GRADES),
-    species: text(LIMITS.name),
-    lat: orNull(latitude),
-    lng: orNull(longitude),
-    accuracyM: orNull(numberIn(0, 40_000_000)),
-    plotId: orNull(uuid),
-    dogId: orNull(uuid),
-    tree: optionalText(LIMITS.name),
-    notes,
-  }),
-  v.check(({ lat, lng }) => (lat === null) === (lng === null), 'halfPosition'),
 );
 
-const careEvents = v.object({
-  dogId: uuid,
-  kind: v.picklist(CARE_KINDS),
-  date: day,
-  product: optionalText(LIMITS.shortText),
-  notes,
-  nextDueDate: orNull(day),
-});
-
-const transactions = v.object({
-  date: day,
-  kind: v.picklist(TRANSACTION_KINDS),
-  category: text(LIMITS.name),
-  amountCents: wholeIn(1, LIMITS.amountCents, 'amountRange'),
-  description: notes,
-  plotId: orNull(uuid),
-  harvestIds: orNull(v.pipe(v.array(uuid), v.maxLength(LIMITS.linkedHarvests, 'tooMany'))),
-});
-
-/** What a member may write in each table. A table comes after those that it refers to. */
-export const SCHEMAS = {
-  plots,
-  hoses,
-  activityTypes,
-  dogs,
-  activities,
-  harvests,
-  careEvents,
-  transactions,
+type SchemasOf<Fields> = {
+  -readonly [Column in keyof Fields]: Fields[Column] extends { schema: v.GenericSchema }
+    ? Fields[Column]['schema']
+    : never;
 };
 
-export type Table = keyof typeof SCHEMAS;
-export const TABLES = Object.keys(SCHEMAS) as Table[];
+function schemaOf(table: Table) {
+  const { rules = [] } = declarationOf(table);
+  const row = v.object(
+    Object.fromEntries(fieldsOf(table).map(([key, { schema }]) => [key, schema])),
+  );
+  return v.pipe(
+    row,
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed || dataset.issues) return;
+      const input = dataset.value;
+      for (const rule of rules) {
+        if (rule.holds(input)) continue;
+        const [key] = rule.fields;
+        const place = { type: 'object', origin: 'value', input, key, value: input[key] } as const;
+        addIssue({ message: rule.code, path: [place] });
+      }
+    }),
+  );
+}
+
+/** What a member may write in each table. */
+export const SCHEMAS = byTable(schemaOf) as unknown as {
+  [T in Table]: v.ObjectSchema<SchemasOf<Declarations[T]['fields']>, undefined>;
+};
 
 export type Values<T extends Table> = v.InferOutput<(typeof SCHEMAS)[T]>;
 
@@ -130,8 +79,30 @@ export interface RowHeader {
   id: string;
   createdBy: string;
   updatedAt: number;
+  /** When one of its fields was last changed. */
+  editedAt: number | null;
   deletedAt: number | null;
+  deletedBy: string | null;
+  /** Its author took it back straight after saving it, which is no deletion to tell of. */
+  undone: boolean | null;
 }
+
+export const HEADER_COLUMNS = [
+  ...['id', 'createdBy', 'updatedAt', 'editedAt', 'deletedAt', 'deletedBy', 'undone'],
+  'ordinal',
+] as const;
+
+/** Every column of a pulled row. */
+export const columnsOf = (table: Table): string[] => [
+  ...HEADER_COLUMNS,
+  ...writableColumns(table),
+  ...(declarationOf(table).serverSets ?? []),
+];
+
+/** A row stored by an earlier release lacks the later fields, which read as null. */
+export const BLANK_ROWS = byTable((table) =>
+  Object.fromEntries([...HEADER_COLUMNS, ...writableColumns(table)].map((key) => [key, null])),
+);
 
 export type Row<T extends Table> = Values<T> & RowHeader;
 
@@ -146,13 +117,3 @@ export type Activity = Row<'activities'>;
 export type Harvest = Row<'harvests'>;
 export type CareEvent = Row<'careEvents'>;
 export type Transaction = Row<'transactions'>;
-
-/** Columns that name a row of another table. */
-export const REFERENCES: Record<string, Table> = {
-  plotId: 'plots',
-  dogId: 'dogs',
-  typeId: 'activityTypes',
-  harvestIds: 'harvests',
-};
-
-export const writableColumns = (table: Table): string[] => Object.keys(SCHEMAS[table].entries);

@@ -3,7 +3,7 @@ import type { Columns } from './columns';
 import type { Fields } from './edits';
 import type { ProblemCode } from './problems';
 import type { Role } from './roles';
-import type { Table } from './rows';
+import { fieldsOf, TABLES, type Table } from './rows';
 
 export const OPS = ['insert', 'update', 'delete'] as const;
 
@@ -47,7 +47,10 @@ export interface PullPage {
 }
 
 /** Milliseconds in the app and the server, ISO 8601 on the wire. */
-export const INSTANT_COLUMNS = ['occurredAt', 'updatedAt', 'deletedAt'];
+const INSTANT_COLUMNS = new Set([
+  ...['updatedAt', 'editedAt', 'deletedAt'],
+  ...TABLES.flatMap(fieldsOf).flatMap(([name, { kind }]) => (kind === 'instant' ? name : [])),
+]);
 
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 

@@ -1,7 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 
 import { createRepository, type Editing, type Repository } from '@/db/repository';
-import type { Row, Table } from '@/domain/rows';
+import type { LargeTable, Row, Table } from '@/domain/rows';
 
 import { useFarm } from './farm';
 import { useLive } from './useLive';
@@ -10,8 +10,8 @@ import { useWorkspace } from './workspace';
 // The open farm's rows, unsent changes included. Every value is immutable, and keeps its
 // identity until it changes.
 
-/** Harvests and activities are read by day or by id, never as one long list. */
-type SmallTable = Exclude<Table, 'harvests' | 'activities'>;
+/** A large table is read by day or by id, never as one long list. */
+type SmallTable = Exclude<Table, LargeTable>;
 
 const useTable = <T extends Table>(table: T) => useFarm().view.table(table);
 
@@ -28,7 +28,7 @@ export function useRowsById<T extends SmallTable>(table: T) {
 }
 
 /** Newest day first. A day keeps its identity until one of its rows changes. */
-export function useDays<T extends 'harvests' | 'activities'>(table: T) {
+export function useDays<T extends LargeTable>(table: T) {
   const rows = useTable(table);
   return useLive(rows, rows.days);
 }

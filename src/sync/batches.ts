@@ -1,6 +1,7 @@
 import type { LocalData } from '@/db/localData';
 import type { PendingChange } from '@/db/queue';
 import { LIMITS } from '@/domain/limits';
+import { declarationOf, REFERENCES } from '@/domain/rows';
 
 import { QUICK_REPLY_MS, SIDE_BY_SIDE } from './link';
 
@@ -15,8 +16,12 @@ export async function inBatches(
 ): Promise<void> {
   const standsAlone = ({ op, table, payload }: PendingChange) =>
     op === 'insert' &&
-    (table === 'harvests' || table === 'activities') &&
-    queue.forRow(payload.id).length === 1;
+    declarationOf(table).large === true &&
+    queue.forRow(payload.id).length === 1 &&
+    REFERENCES[table].every(
+      ([column, target]) =>
+        !declarationOf(target).large || !queue.hasInsertOf(String(payload[column])),
+    );
   const open: Promise<void>[] = [];
   let lineIsQuick = false;
 

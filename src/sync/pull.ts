@@ -13,7 +13,7 @@ import { lostByServer } from './recovery';
 const rowsOf = (page: PullPage): TableRows =>
   TABLES.flatMap((table): TableRows => {
     const columns = page.changes[table];
-    return columns ? [[table, unpackRows(columns)]] : [];
+    return columns ? [[table, unpackRows(table, columns)]] : [];
   });
 
 async function store(link: Link, index: CacheIndex, rows: TableRows, page: PullPage) {
@@ -66,7 +66,9 @@ export async function pullChanges(link: Link): Promise<boolean> {
     // The next pages travel while this one is stored.
     const next = pageAfter(page);
     if (next) await nextTurn();
-    if (!canRead(page.role, 'transactions')) index = await cache.dropTable(index, 'transactions');
+    for (const table of TABLES) {
+      if (!canRead(page.role, table)) index = await cache.dropTable(index, table);
+    }
     index = await store(link, index, rowsOf(page), page);
     if (!next) return false;
     page = await next;

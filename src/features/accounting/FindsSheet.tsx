@@ -101,7 +101,7 @@ export function FindsSheet({
         rows.map((find) => (
           <View key={find.id} className="flex-row border-t border-line pl-6">
             <TickRow
-              label={`${format.grams(find.weightG)} · ${t(`common.grades.${find.grade}`)}`}
+              label={`${format.grams(find.weightG)} · ${t(`common.grades.${find.grade ?? 'none'}`)}`}
               detail={format.time(find.occurredAt, timeZone)}
               {...tick([find])}
             />

@@ -15,7 +15,7 @@ import { Absent, useDeleteWithUndo } from '@/parts/farm';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
-import { describeValues } from './describeValues';
+import { describeValues } from '@/core/describeValues';
 import { useActivityTypes } from './useActivityTypes';
 
 export function ActivityScreen() {

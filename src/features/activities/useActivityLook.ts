@@ -3,7 +3,7 @@ import { useT } from '@/core/i18n';
 import type { Activity } from '@/domain/rows';
 import { useRow } from '@/stores/rows';
 
-import { describeValues } from './describeValues';
+import { describeValues } from '@/core/describeValues';
 import { useActivityTypes } from './useActivityTypes';
 
 /** Leaves the last of a row's four chips to the plot. */

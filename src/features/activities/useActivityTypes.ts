@@ -1,4 +1,5 @@
 import { ICONS, type IconName } from '@/components/icons';
+import { translatedType } from '@/core/describeValues';
 import { useT, type Translate } from '@/core/i18n';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import type { FieldSet } from '@/domain/fields';
@@ -23,12 +24,7 @@ const iconNamed = (name: string) => (Object.hasOwn(ICONS, name) ? (name as IconN
 
 function listTypes(own: OwnTypes, t: Translate): Types {
   const builtIn = BUILT_IN_TYPES.map((type) => ({
-    ...type,
-    name: t(`activities.builtIn.${type.key}`),
-    fields: type.fields.map((field) => ({
-      ...field,
-      label: t(`activities.fields.${field.label}`),
-    })),
+    ...translatedType(type, t),
     offered: true,
     deleted: false,
   }));

@@ -67,7 +67,9 @@ export function FindDetailScreen() {
       <Page>
         <View>
           <Text variant="figure">{format.grams(find.weightG)}</Text>
-          <Text>{listed(t(`common.grades.${find.grade}`), words.species(find.species))}</Text>
+          <Text>
+            {listed(t(`common.grades.${find.grade ?? 'none'}`), words.species(find.species))}
+          </Text>
           <Text variant="secondary">
             {listed(words.when(find.occurredAt), speciesKeyOf(find.species) && find.species)}
           </Text>

@@ -19,10 +19,10 @@ export function FindRow({ find }: { find: Harvest }) {
   return (
     <EntryRow
       icon="truffle"
-      iconColour={find.grade}
+      iconColour={find.grade ?? 'muted'}
       title={format.grams(find.weightG)}
       aside={format.time(find.occurredAt, timeZone)}
-      chips={[t(`common.grades.${find.grade}`), plot?.name, dog?.name, find.tree]}
+      chips={[t(`common.grades.${find.grade ?? 'none'}`), plot?.name, dog?.name, find.tree]}
       notes={find.notes}
       unsent={useIsUnsent(find.id)}
       onPress={() => router.push({ pathname: '/finds/[id]', params: { id: find.id } })}

@@ -139,7 +139,7 @@ export const positionOf = ({ lat, lng, accuracyM }: Harvest): Position | null =>
   lat === null || lng === null ? null : { lat, lng, accuracyM };
 
 export const findOf = (row: Harvest): Find => ({
-  ...blankFind(row.id, row),
+  ...blankFind(row.id, { ...row, grade: row.grade ?? 'first' }),
   weight: String(row.weightG),
   tree: row.tree ?? '',
   notes: row.notes ?? '',

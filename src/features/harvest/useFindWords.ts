@@ -50,7 +50,7 @@ export function useFindWords() {
       detail:
         harvest.lat === null
           ? t('harvest.withoutPosition')
-          : listed(t(`common.grades.${harvest.grade}`), position(harvest)),
+          : listed(t(`common.grades.${harvest.grade ?? 'none'}`), position(harvest)),
       warns: harvest.lat === null,
     }),
     bagged: (label: string): Receipt => ({

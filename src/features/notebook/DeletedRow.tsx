@@ -68,7 +68,7 @@ export function DeletedFindRow({ find }: { find: Harvest }) {
       entry={find}
       icon="truffle"
       title={format.grams(find.weightG)}
-      chips={[t(`common.grades.${find.grade}`), plot?.name, find.tree]}
+      chips={[t(`common.grades.${find.grade ?? 'none'}`), plot?.name, find.tree]}
     />
   );
 }

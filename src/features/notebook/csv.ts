@@ -39,7 +39,7 @@ function findColumns({ t, names }: CsvContext): Column[] {
   const grades = t('common.grades', { returnObjects: true });
   return [
     column(t('notebook.export.weight'), (find) => find.weightG),
-    column(t('harvest.grade'), (find) => grades[find.grade]),
+    column(t('harvest.grade'), (find) => find.grade && grades[find.grade]),
     column(t('harvest.species'), (find) => find.species),
     column(t('common.dog'), (find) => find.dogId && names.get(find.dogId)),
     column(t('harvest.tree'), (find) => find.tree),

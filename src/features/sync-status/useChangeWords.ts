@@ -38,7 +38,9 @@ export function useChangeWords() {
     const value = fields[column];
     const { timeZone = 'UTC', currency = DEFAULT_CURRENCY } =
       farms?.find(({ id }) => id === farmId) ?? {};
-    const referred = REFERENCES[column];
+    const referred = Object.values(REFERENCES)
+      .flat()
+      .find(([name]) => name === column)?.[1];
     const builtIn = BUILT_IN_TYPES.find(({ id }) => id === value);
     const grade = column === 'grade' && GRADES.find((known) => known === value);
     if (value === null || value === undefined || UNSHOWN.includes(column)) return undefined;

@@ -11,7 +11,7 @@ const CASING = 1.3;
 
 interface PinsProps {
   frame: Frame;
-  finds: readonly (LatLng & { grade: Grade })[];
+  finds: readonly (LatLng & { grade: Grade | null })[];
 }
 
 /** Two paths a grade, a casing and a fill, since a season has thousands of finds. */

@@ -7,7 +7,7 @@ import { Lines } from './Lines';
 import { Pins } from './Pins';
 import { StillMap } from './StillMap';
 
-export function SpotMap({ point, grade }: { point: LatLng; grade: Grade }) {
+export function SpotMap({ point, grade }: { point: LatLng; grade: Grade | null }) {
   const t = useT();
   const outlines = useRows('plots').map(({ polygon }) => polygon);
   return (

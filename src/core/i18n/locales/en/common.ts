@@ -50,7 +50,7 @@ export const common = {
   newerFormat: 'The notebook on this device was written by a newer version. Update the app.',
   tabs: { home: 'Home', log: 'Log', map: 'Map', harvest: 'Harvest', dogs: 'Dogs', more: 'More' },
   roles: { owner: 'Owner', manager: 'Manager', worker: 'Worker', viewer: 'Viewer' },
-  grades: { extra: 'Extra', first: 'First', second: 'Second', broken: 'Broken' },
+  grades: { extra: 'Extra', first: 'First', second: 'Second', broken: 'Broken', none: 'Ungraded' },
   finds_one: '{{count, number}} find',
   finds_other: '{{count, number}} finds',
   unsent: 'Not sent yet',

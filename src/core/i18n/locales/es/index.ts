@@ -6,6 +6,7 @@ import { charts } from './charts';
 import { common } from './common';
 import { dogs } from './dogs';
 import { farms } from './farms';
+import { fields } from './fields';
 import { harvest } from './harvest';
 import { home } from './home';
 import { map } from './map';
@@ -26,6 +27,7 @@ export const es: Translation = {
   common,
   dogs,
   farms,
+  fields,
   harvest,
   home,
   map,

@@ -1,6 +1,14 @@
-import type { Format } from '@/core/format';
-import type { Translate } from '@/core/i18n';
+import type { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import type { FieldDefinition, FieldSet, FieldValues } from '@/domain/fields';
+
+import type { Format } from './format';
+import type { Translate } from './i18n';
+
+export const translatedType = (type: (typeof BUILT_IN_TYPES)[number], t: Translate) => ({
+  ...type,
+  name: t(`activities.builtIn.${type.key}`),
+  fields: type.fields.map((field) => ({ ...field, label: t(`activities.fields.${field.label}`) })),
+});
 
 export interface DescribedValue {
   key: string;

@@ -1,0 +1,52 @@
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { Role } from '@/domain/roles';
+import { columnsOf, declarationOf, TABLES, type Table } from '@/domain/rows';
+
+import type { Queries } from './database';
+import * as schema from './syncedSchema';
+
+/** Nobody may change whose a row is. */
+export const FIXED_COLUMNS = ['id', 'createdBy', 'ordinal'];
+/** The server's own record of a row's writes, which no pull carries. */
+export const INTERNAL_COLUMNS = ['version', 'stamps'];
+
+// The sub-select makes PostgreSQL ask once for a statement, not once for a row.
+const hasRole = (least: Role) => `farm_id = any ((select farms_as('${least}'))::uuid[])`;
+
+function statementsFor(table: Table): string[] {
+  const name = getTableName(schema[table]);
+  const columns: Record<string, PgColumn> = getTableColumns(schema[table]);
+  const changeable = [...columnsOf(table), ...INTERNAL_COLUMNS]
+    .filter((key) => !FIXED_COLUMNS.includes(key))
+    .map((key) => `"${columns[key]?.name ?? key}"`);
+  const { readers, writers } = declarationOf(table);
+  const isOwn = `${hasRole(writers)} and created_by = (select me())`;
+  const policies = {
+    read: `for select to truffle_member using (${hasRole(readers)})`,
+    add: `for insert to truffle_member with check (${isOwn})`,
+    edit: `for update to truffle_member using (${hasRole('manager')} or ${isOwn})`,
+  };
+  return [
+    `alter table ${name} enable row level security`,
+    `revoke all on ${name} from truffle_member`,
+    `grant select, insert, update (${changeable.join()}) on ${name} to truffle_member`,
+    ...Object.entries(policies).flatMap(([policy, rule]) => [
+      `drop policy if exists ${policy} on ${name}`,
+      `create policy ${policy} on ${name} ${rule}`,
+    ]),
+  ];
+}
+
+/**
+ * Makes the synced tables' grants and policies follow their declarations. Each table has a
+ * transaction of its own, so that this cannot deadlock with another server's pushes.
+ */
+export async function applyTableAccess(connection: Queries): Promise<void> {
+  for (const table of TABLES) {
+    await connection.transaction(async (tx) => {
+      for (const statement of statementsFor(table)) await tx.execute(sql.raw(statement));
+    });
+  }
+}

@@ -1,0 +1,2 @@
+-- Foreign keys delete these rows with their farm.
+drop function before_farm_delete cascade;

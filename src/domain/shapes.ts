@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+
+import { distinctCorners, polygonProblem, withoutRepeats } from './geometry';
+import { LIMITS } from './limits';
+import { numberIn } from './values';
+
+export const latitude = numberIn(-90, 90);
+export const longitude = numberIn(-180, 180);
+
+const points = v.pipe(
+  v.array(v.object({ lat: latitude, lng: longitude })),
+  // One more than the limit, for a ring that repeats its first corner.
+  v.maxLength(LIMITS.vertices + 1, 'tooManyVertices'),
+);
+
+export const polygon = v.pipe(
+  points,
+  v.transform((ring) => distinctCorners(ring)),
+  v.rawCheck(({ dataset, addIssue }) => {
+    const message = dataset.typed && polygonProblem(dataset.value);
+    if (message) addIssue({ message });
+  }),
+);
+
+export const holes = v.pipe(
+  v.array(polygon),
+  // With these a chunk of the cache still fits Android's 2 MB.
+  v.check((rings) => rings.flat().length <= LIMITS.vertices, 'tooManyVertices'),
+);
+
+export const path = v.pipe(
+  points,
+  v.transform((line) => withoutRepeats(line)),
+  v.minLength(2, 'tooFewPoints'),
+  v.maxLength(LIMITS.vertices, 'tooManyVertices'),
+);

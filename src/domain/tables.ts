@@ -1,0 +1,189 @@
+import * as v from 'valibot';
+
+import type { TableDeclaration } from './declaration';
+import { customFields, fieldValues } from './fields';
+import { LIMITS } from './limits';
+import { holes, latitude, longitude, path, polygon } from './shapes';
+import { day, instant, numberIn, optionalText, orNull, text, uuid, wholeIn } from './values';
+
+export const GRADES = ['extra', 'first', 'second', 'broken'] as const;
+export const CARE_KINDS = ['vaccination', 'treatment', 'vet', 'other'] as const;
+export const TRANSACTION_KINDS = ['income', 'expense'] as const;
+
+const name = { kind: 'text', schema: text(LIMITS.name) } as const;
+const shortName = { kind: 'text', schema: optionalText(LIMITS.name) } as const;
+const notes = { kind: 'text', schema: optionalText(LIMITS.notes) } as const;
+const occurredAt = { kind: 'instant', schema: instant } as const;
+const flag = { kind: 'flag', schema: orNull(v.boolean()) } as const;
+const plotId = { kind: 'reference', refersTo: 'plots', schema: orNull(uuid) } as const;
+const dogId = { kind: 'reference', refersTo: 'dogs', schema: orNull(uuid) } as const;
+const position = {
+  lat: { kind: 'position', schema: orNull(latitude) },
+  lng: { kind: 'hidden', mergesWith: 'lat', schema: orNull(longitude) },
+  accuracyM: { kind: 'hidden', mergesWith: 'lat', schema: orNull(numberIn(0, 40_000_000)) },
+} as const;
+const wholePosition = {
+  fields: ['lat', 'lng'],
+  code: 'halfPosition',
+  holds: ({ lat, lng }: Record<string, unknown>) => (lat === null) === (lng === null),
+} as const;
+
+const MANAGED = { readers: 'viewer', writers: 'manager' } as const;
+const LOGGED = { readers: 'viewer', writers: 'worker', large: true } as const;
+
+/** Every synced table, each after those that it refers to. */
+export const DECLARATIONS = {
+  plots: {
+    ...MANAGED,
+    since: 1,
+    rowsPerChunk: 100,
+    knownBy: ['name'],
+    serverSets: ['areaM2'],
+    fields: {
+      name,
+      polygon: { kind: 'shape', schema: polygon },
+      holes: { kind: 'hidden', mergesWith: 'polygon', schema: orNull(holes), since: 2 },
+      treeCount: { kind: 'number', schema: orNull(wholeIn(0, LIMITS.trees)) },
+      plantingYear: { kind: 'year', schema: orNull(wholeIn(1800, 2199)) },
+      reference: { ...shortName, since: 2 },
+      hostSpecies: { ...shortName, since: 2 },
+      flowLitresPerHour: {
+        kind: 'number',
+        unit: 'L/h',
+        schema: orNull(numberIn(1, 1_000_000)),
+        since: 2,
+      },
+    },
+  },
+  hoses: {
+    ...MANAGED,
+    since: 1,
+    rowsPerChunk: 100,
+    knownBy: ['label', 'plotId'],
+    serverSets: ['lengthM'],
+    fields: {
+      plotId: { ...plotId, schema: uuid },
+      label: name,
+      path: { kind: 'shape', schema: path },
+      dripperSpacingCm: { kind: 'number', unit: 'cm', schema: orNull(wholeIn(1, 10_000)) },
+    },
+  },
+  activityTypes: {
+    ...MANAGED,
+    since: 1,
+    rowsPerChunk: 25,
+    knownBy: ['name'],
+    fields: {
+      key: { kind: 'hidden', schema: v.nullish(text(LIMITS.name), 'custom') },
+      name,
+      icon: { kind: 'hidden', schema: text(LIMITS.name) },
+      fields: { kind: 'fieldList', mergesByKey: true, schema: v.nullish(customFields, []) },
+      archived: { kind: 'flag', schema: v.nullish(v.boolean(), false) },
+    },
+  },
+  dogs: {
+    ...MANAGED,
+    since: 1,
+    rowsPerChunk: 250,
+    knownBy: ['name'],
+    fields: {
+      name,
+      birthDate: { kind: 'day', schema: orNull(day) },
+      breed: shortName,
+      chipId: shortName,
+      active: { kind: 'flag', schema: v.nullish(v.boolean(), true) },
+      photoUrl: {
+        kind: 'photo',
+        // Only a path on this server, so a row cannot make a phone contact anyone else.
+        schema: orNull(v.pipe(v.string(), v.regex(/^\/farms\/[\da-f-]{36}\/media\/[\da-f-]{36}$/))),
+      },
+    },
+  },
+  activities: {
+    ...LOGGED,
+    since: 1,
+    rowsPerChunk: 100,
+    knownBy: ['typeId', 'occurredAt'],
+    fields: {
+      typeId: { kind: 'reference', refersTo: 'activityTypes', schema: uuid },
+      plotId,
+      occurredAt,
+      values: { kind: 'values', mergesByKey: true, schema: v.nullish(fieldValues, {}) },
+      tree: { ...shortName, since: 2 },
+      notes,
+    },
+  },
+  harvests: {
+    ...LOGGED,
+    since: 1,
+    rowsPerChunk: 250,
+    knownBy: ['weightG', 'occurredAt'],
+    fields: {
+      occurredAt,
+      weightG: {
+        kind: 'grams',
+        schema: v.pipe(numberIn(1, LIMITS.totalWeightG, 'weightRange'), v.integer('wholeGrams')),
+      },
+      grade: { kind: 'choice', words: 'common.grades', schema: orNull(v.picklist(GRADES)) },
+      species: { ...name, kind: 'species' },
+      ...position,
+      plotId,
+      dogId,
+      tree: shortName,
+      count: { kind: 'number', schema: orNull(wholeIn(1, 1_000_000)), since: 2 },
+      inNest: { ...flag, since: 2 },
+      isTotal: { ...flag, since: 2 },
+      isShared: { ...flag, since: 2 },
+      notes,
+    },
+    rules: [
+      wholePosition,
+      {
+        fields: ['weightG', 'isTotal'],
+        code: 'weightRange',
+        holds: ({ weightG, isTotal }) => isTotal === true || Number(weightG) <= LIMITS.weightG,
+      },
+      {
+        fields: ['lat', 'isTotal'],
+        code: 'invalid',
+        holds: ({ lat, isTotal }) => isTotal !== true || lat === null,
+      },
+    ],
+  },
+  careEvents: {
+    ...MANAGED,
+    since: 1,
+    rowsPerChunk: 200,
+    knownBy: ['kind', 'dogId', 'date'],
+    fields: {
+      dogId: { ...dogId, schema: uuid },
+      kind: { kind: 'choice', words: 'dogs.kinds', schema: v.picklist(CARE_KINDS) },
+      date: { kind: 'day', schema: day },
+      product: { kind: 'text', schema: optionalText(LIMITS.shortText) },
+      notes,
+      nextDueDate: { kind: 'day', schema: orNull(day) },
+    },
+  },
+  transactions: {
+    readers: 'manager',
+    writers: 'manager',
+    since: 1,
+    rowsPerChunk: 25,
+    knownBy: ['category', 'amountCents', 'date'],
+    fields: {
+      date: { kind: 'day', schema: day },
+      kind: { kind: 'choice', words: 'accounting.kinds', schema: v.picklist(TRANSACTION_KINDS) },
+      category: name,
+      amountCents: { kind: 'money', schema: wholeIn(1, LIMITS.amountCents, 'amountRange') },
+      description: notes,
+      plotId,
+      buyer: { ...shortName, since: 2 },
+      weightG: { kind: 'grams', schema: orNull(wholeIn(1, LIMITS.totalWeightG)), since: 2 },
+      harvestIds: {
+        kind: 'reference',
+        refersTo: 'harvests',
+        schema: orNull(v.pipe(v.array(uuid), v.maxLength(LIMITS.linkedHarvests, 'tooMany'))),
+      },
+    },
+  },
+} as const satisfies Record<string, TableDeclaration>;
