@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Language } from '@/domain/account';
 import { makeDay, utcMidnightOf, wallClockOf, type Day } from '@/domain/calendar';
+import { numberToText, parseNumber, type NumberKind } from '@/domain/numbers';
 
 const DAY_STYLES = {
   long: { weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' },
@@ -39,6 +40,8 @@ function dateLocale({ languageTag, languageCode }: Region, language: Language): 
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+const otherMark = (mark: string) => (mark === '.' ? ',' : '.');
+
 /** Numbers and money follow the device's locale; dates too, but in the app's language. */
 export function createFormat(region: Region, language: Language) {
   const { languageTag, decimalSeparator, uses24hourClock } = region;
@@ -52,11 +55,38 @@ export function createFormat(region: Region, language: Language) {
   );
   const clock: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
   if (typeof uses24hourClock === 'boolean') clock.hourCycle = uses24hourClock ? 'h23' : 'h12';
+
+  const decimalMark = decimalSeparator ?? '.';
+  // An iPhone's number format can be set apart from its region, and Intl follows the region.
+  const swapped =
+    numbers('plain', {}).format(0.5).includes(otherMark(decimalMark)) && /[.,]/.test(decimalMark);
+  const inOwnMarks = (text: string) =>
+    swapped ? text.replace(/\d[\d.,]*\d/g, (digits) => digits.replace(/[.,]/g, otherMark)) : text;
   const number = (value: number, maxDecimals = 6, minDecimals = 0) =>
-    numbers(`${minDecimals}-${maxDecimals}`, {
-      minimumFractionDigits: minDecimals,
-      maximumFractionDigits: maxDecimals,
-    }).format(value);
+    inOwnMarks(
+      numbers(`${minDecimals}-${maxDecimals}`, {
+        minimumFractionDigits: minDecimals,
+        maximumFractionDigits: maxDecimals,
+      }).format(value),
+    );
+  const groupMark = /[.,]/.exec(number(1_000_000))?.[0] ?? ' ';
+
+  /** The currency's own decimals, or two if the amount has cents that those would hide. */
+  function moneyDecimals(cents: number, currency: string): number {
+    const own = numbers(currency, { style: 'currency', currency }).resolvedOptions();
+    return Math.max(own.maximumFractionDigits ?? 2, cents % 100 === 0 ? 0 : 2);
+  }
+  function money(cents: number, currency: string): string {
+    const decimals = moneyDecimals(cents, currency);
+    const formatter = numbers(`${currency} ${decimals}`, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+    return inOwnMarks(formatter.format(cents / 100));
+  }
+
   const day = (value: Day, style: keyof typeof DAY_STYLES = 'medium') => {
     const text = dates(style, DAY_STYLES[style]).format(utcMidnightOf(value));
     // A month that stands alone is a title or an option, never part of a sentence.
@@ -64,17 +94,21 @@ export function createFormat(region: Region, language: Language) {
   };
 
   return {
-    decimalMark: decimalSeparator ?? '.',
+    decimalMark,
+    /** Reads what the user typed. Money comes back in cents. */
+    read: (text: string, kind: NumberKind) => parseNumber(text, kind, decimalMark, groupMark),
+    /** A stored number, or none, to be edited in a form. */
+    numberInput: (value: number | null | undefined) =>
+      typeof value === 'number' ? numberToText(value, decimalMark) : '',
+    moneyInput: (cents: number, currency: string) =>
+      (cents / 100).toFixed(Math.min(2, moneyDecimals(cents, currency))).replace('.', decimalMark),
     number,
     day,
     grams: (grams: number) => `${number(grams)} g`,
     // Rounded in whole numbers: 1,005 g is 1.01 kg, though 1.005 as a float lies below the half.
     kilograms: (grams: number) => `${number(Math.round(grams / 10) / 100, 2, 2)} kg`,
     metres: (metres: number) => `${number(metres, 0)} m`,
-    money: (cents: number, currency: string) =>
-      numbers(currency, { style: 'currency', currency, minimumFractionDigits: 2 }).format(
-        cents / 100,
-      ),
+    money,
     monthName: (month: number) => day(makeDay(2001, month, 1), 'month'),
     time: (instant: number, timeZone: string) =>
       dates('time', clock).format(wallClockOf(instant, timeZone)),

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '@/core/i18n';
 
 import { Notice } from '../Notice';
+import { RevealContext } from '../Page';
 import { Text } from '../Text';
+import { RefusalsContext } from './formContexts';
 
 export interface FieldProps {
   label: string;
@@ -16,6 +18,18 @@ export interface FieldProps {
 export const inputBox = (error?: string) =>
   `min-h-12 flex-row items-center gap-2 rounded-control border bg-card px-3 web:has-[:focus-visible]:ring-2 ${error ? 'border-danger web:ring-danger' : 'border-edge web:ring-brand'}`;
 
+/** Scrolls to the view when it has an error, and again whenever a save is refused. */
+function useShownWhenAtFault(error: string | undefined) {
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  const refusals = use(RefusalsContext);
+  const show = useEffectEvent(() => view.current && reveal?.(view.current));
+  useEffect(() => {
+    if (error) show();
+  }, [error, refusals]);
+  return view;
+}
+
 /** Label above, error below. */
 export function Field({
   label,
@@ -25,8 +39,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const t = useT();
+  const view = useShownWhenAtFault(error);
   return (
-    <View className="gap-1.5">
+    <View ref={view} collapsable={false} className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="label">{label}</Text>
         {optional && <Text variant="caption">{t('common.optional')}</Text>}

@@ -5,6 +5,7 @@ import { useT } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
 
 import { Icon } from '../Icon';
+import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -33,18 +34,28 @@ export function OptionSheet<Value>({
 }: Props<Value>) {
   const t = useT();
   const [query, setQuery] = useState('');
-  const wanted = searchText(query.trim());
+  const words = searchText(query).split(' ');
+  const matching = options.filter(({ label, detail = '' }) => {
+    const text = searchText(`${label} ${detail}`);
+    return words.every((word) => text.includes(word));
+  });
   return (
     <Sheet title={title} onClose={onClose} dock={dock}>
       {options.length > SEARCH_ABOVE && (
-        <View className="px-4 pt-4">
-          <TextField label={t('common.search')} value={query} onChange={setQuery} />
+        <View className="gap-2 px-4 pt-4">
+          <TextField
+            label={t('common.search')}
+            autoCorrect={false}
+            value={query}
+            onChange={setQuery}
+          />
+          <Notice message={matching.length === 0 && t('input.noMatch')} />
         </View>
       )}
       <FlatList
         role={dock ? 'group' : 'radiogroup'}
         aria-label={title}
-        data={options.filter(({ label }) => searchText(label).includes(wanted))}
+        data={matching}
         extraData={chosen}
         initialNumToRender={SEARCH_ABOVE}
         keyExtractor={({ value }) => String(value)}

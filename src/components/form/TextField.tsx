@@ -5,7 +5,7 @@ import { usePalette } from '@/core/theme';
 
 import { Text } from '../Text';
 import { Field, inputBox, type FieldProps } from './Field';
-import { SubmitContext } from './FormScreen';
+import { SubmitContext } from './formContexts';
 import { useAutoFocus } from './useAutoFocus';
 
 type InputOptions = Pick<

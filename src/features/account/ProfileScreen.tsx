@@ -1,11 +1,9 @@
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
-import { problemTexts } from '@/core/problemText';
 import { profile, type User } from '@/domain/account';
-import { checkForm } from '@/domain/problems';
 import { OfflineNotice } from '@/features/farms';
+import { useKeptForm } from '@/parts/farm';
 import { rememberUser } from '@/stores/session';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -13,22 +11,20 @@ import { useDisplayName } from './useDisplayName';
 
 export function ProfileScreen() {
   const t = useT();
-  const { api, queryClient } = useWorkspace();
-  const form = useFormValues({ displayName: useDisplayName() });
+  const { api, queryClient, userId } = useWorkspace();
+  const displayName = useDisplayName();
+  const form = useKeptForm({ kind: 'profile', edits: userId, fresh: () => ({ displayName }) });
 
   async function save() {
-    const { values, problems } = checkForm(profile, form.values);
-    if (problems) {
-      form.setErrors(problemTexts(t, problems));
-      return false;
-    }
+    const values = form.check(profile);
+    if (!values) return false;
     await rememberUser(await api<User>('PATCH', '/me', values));
     void queryClient.invalidateQueries({ queryKey: ['members'] });
     return true;
   }
 
   return (
-    <FormScreen title={t('account.title')} changed={form.changed} onSave={save}>
+    <FormScreen title={t('account.title')} form={form} onSave={save}>
       <OfflineNotice />
       <TextField
         label={t('account.displayName')}

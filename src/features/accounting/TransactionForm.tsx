@@ -1,19 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { confirmUnlikely } from '@/components/form/confirmUnlikely';
 import { DayField } from '@/components/form/DateFields';
 import { Segments } from '@/components/form/Segments';
 import { FormScreen } from '@/components/form/FormScreen';
+import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { problemTexts, typedNumberText } from '@/core/problemText';
-import { parseNumber } from '@/domain/numbers';
-import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, TRANSACTION_KINDS, type Transaction, type Values } from '@/domain/rows';
-import { Absent, Allowed, PlotField, useDeleteWithUndo } from '@/parts/farm';
-import { newId } from '@/services/ids';
+import {
+  Absent,
+  Allowed,
+  PlotField,
+  useDeleteWithUndo,
+  useDoubts,
+  useKeptForm,
+} from '@/parts/farm';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository } from '@/stores/rows';
 
@@ -22,43 +26,43 @@ import { HarvestLinksField } from './HarvestLinksField';
 interface Props {
   title: string;
   row?: Transaction;
-  store: (values: Values<'transactions'>) => Promise<void>;
+  store: (values: Values<'transactions'>, id: string) => Promise<void>;
 }
 
 function TransactionForm({ title, row, store }: Props) {
   const t = useT();
-  const { decimalMark } = useFormat();
+  const format = useFormat();
+  const doubts = useDoubts();
   const { currency } = useFarm();
   const today = useToday();
   const deleteWithUndo = useDeleteWithUndo('transactions');
-  const form = useFormValues({
-    kind: row?.kind ?? 'income',
-    date: row?.date ?? today,
-    category: row?.category ?? '',
-    amount: row ? (row.amountCents / 100).toFixed(2).replace('.', decimalMark) : '',
-    description: row?.description ?? '',
-    plotId: row?.plotId ?? null,
-    harvestIds: row?.harvestIds ?? [],
+  const form = useKeptForm({
+    kind: 'transaction',
+    edits: row?.id,
+    fresh: () => ({
+      kind: row?.kind ?? 'income',
+      date: row?.date ?? today,
+      category: row?.category ?? '',
+      amountCents: row ? format.moneyInput(row.amountCents, currency) : '',
+      description: row?.description ?? '',
+      plotId: row?.plotId ?? null,
+      harvestIds: row?.harvestIds ?? [],
+    }),
   });
-  const { kind, date, amount, harvestIds } = form.values;
+  const { kind, date, harvestIds } = form.values;
 
   async function save() {
-    const typed = parseNumber(amount, 'cents', decimalMark);
-    const { values, problems } = checkForm(SCHEMAS.transactions, {
-      ...form.values,
-      amountCents: typed.problem ? null : typed.value,
-      harvestIds: kind === 'income' && harvestIds.length > 0 ? harvestIds : null,
-    });
-    if (!problems) return store(values);
-    const errors = problemTexts(t, problems);
-    form.setErrors({ ...errors, amount: typedNumberText(t, typed) ?? errors.amountCents });
-    return false;
+    const linked = kind === 'income' && harvestIds.length > 0 ? harvestIds : null;
+    const input = { ...form.values, harvestIds: linked };
+    const values = form.check(SCHEMAS.transactions, input, { amountCents: 'cents' });
+    if (!values || !(await confirmUnlikely(doubts.day(date, row?.date)))) return false;
+    return store(values, form.id);
   }
 
   return (
     <FormScreen
       title={title}
-      changed={form.changed}
+      form={form}
       onSave={save}
       onDelete={row && (() => deleteWithUndo(row.id, { title: t('accounting.deleteTitle') }))}
     >
@@ -70,11 +74,11 @@ function TransactionForm({ title, row, store }: Props) {
         }))}
         {...form.field('kind')}
       />
-      <TextField
+      <NumberField
         label={t('accounting.amount')}
         unit={currency}
-        inputMode="decimal"
-        {...form.field('amount')}
+        kind="cents"
+        {...form.field('amountCents')}
       />
       <TextField label={t('accounting.category')} {...form.field('category')} />
       <DayField
@@ -101,7 +105,7 @@ export function NewTransactionScreen() {
     <Allowed when={manages(useFarm().role)} title={title}>
       <TransactionForm
         title={title}
-        store={(values) => transactions.create({ ...values, id: newId() })}
+        store={(values, id) => transactions.create({ ...values, id })}
       />
     </Allowed>
   );

@@ -1,29 +1,32 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { FormScreen } from '@/components/form/FormScreen';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Editing } from '@/db/repository';
 import { canChange } from '@/domain/roles';
-import { Absent, Allowed } from '@/parts/farm';
+import { Absent, Allowed, useKeptForm } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 
 import { ActivityFields } from './ActivityFields';
-import { inputsOf, type ActivityFormValues } from './formValues';
+import { ACTIVITY_DRAFT, inputsOf, type ActivityFormValues } from './formValues';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 import { useCheckedForm } from './useCheckedForm';
 
 function EditActivityForm({ type, editing }: { type: TypeInfo; editing: Editing<'activities'> }) {
   const format = useFormat();
   const { row } = editing;
-  const form = useFormValues<ActivityFormValues>(() => ({
-    ...inputsOf(row.values, format.decimalMark),
-    occurredAt: row.occurredAt,
-    plotIds: row.plotId ? [row.plotId] : [],
-    notes: row.notes ?? '',
-  }));
+  const form = useKeptForm({
+    kind: ACTIVITY_DRAFT.name,
+    edits: row.id,
+    fresh: (): ActivityFormValues => ({
+      ...inputsOf(row.values, format.decimalMark),
+      occurredAt: row.occurredAt,
+      plotIds: row.plotId ? [row.plotId] : [],
+      notes: row.notes ?? '',
+    }),
+  });
   const { check, fault } = useCheckedForm(type, form);
 
   async function save() {
@@ -34,7 +37,7 @@ function EditActivityForm({ type, editing }: { type: TypeInfo; editing: Editing<
   }
 
   return (
-    <FormScreen title={type.name} changed={form.changed} onSave={save}>
+    <FormScreen title={type.name} form={form} onSave={save}>
       <ActivityFields type={type} form={form} fault={fault} isNew={false} />
     </FormScreen>
   );

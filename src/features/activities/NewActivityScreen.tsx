@@ -1,11 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useRef } from 'react';
 
-import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Notice } from '@/components/Notice';
-import { showToast, toastFailure } from '@/components/Toast';
+import { showToast } from '@/components/Toast';
 import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
@@ -30,10 +27,9 @@ interface Props {
   day: string | undefined;
   /** The entry that "Log again" copies. */
   source: Activity | undefined;
-  onStartOver: () => void;
 }
 
-function NewActivityForm({ type, day, source, onStartOver }: Props) {
+function NewActivityForm({ type, day, source }: Props) {
   const t = useT();
   const format = useFormat();
   const { timeZone } = useFarm();
@@ -42,8 +38,8 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
   const savedIds = useRef<string[]>([]);
   // A failed save may have stored some of the entries, which the next try must not double.
   const furtherIds = useRef<string[]>([]);
-  const draft = useKeptForm({
-    kind: ACTIVITY_DRAFT,
+  const form = useKeptForm({
+    kind: ACTIVITY_DRAFT.name,
     about: { typeId: type.id, sourceId: source?.id ?? null },
     // A copy gives way only to its own draft, as when the page is reloaded.
     resumes: ({ typeId, sourceId }) => typeId === type.id && (!source || sourceId === source.id),
@@ -54,7 +50,6 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
       notes: source?.notes ?? '',
     }),
   });
-  const { form } = draft;
   const { check, fault } = useCheckedForm(type, form);
   const { plotIds, occurredAt, notes } = form.values;
 
@@ -63,7 +58,7 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
     if (!values) return false;
     while (furtherIds.current.length < plotIds.length - 1) furtherIds.current.push(newId());
     const entries = (plotIds.length > 0 ? plotIds : [null]).map((plotId, index) => ({
-      id: furtherIds.current[index - 1] ?? draft.id,
+      id: furtherIds.current[index - 1] ?? form.id,
       typeId: type.id,
       plotId,
       occurredAt,
@@ -71,7 +66,6 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
       notes,
     }));
     await repository.create(...entries);
-    draft.discard().catch(() => undefined);
     savedIds.current = entries.map(({ id }) => id);
     showToast(t('activities.saved', { count: entries.length }));
     return true;
@@ -89,24 +83,12 @@ function NewActivityForm({ type, day, source, onStartOver }: Props) {
   return (
     <FormScreen
       title={type.name}
-      changed={draft.changed}
+      form={form}
       onSave={save}
       afterSave={showInLog}
-      onDiscard={() => draft.discard().catch(toastFailure)}
+      resumedMessage={t('activities.resumed', { day: format.day(dayOf(occurredAt, timeZone)) })}
       actions={<ChangeTypeButton typeId={type.id} onChange={changeType} />}
     >
-      {draft.resumed && (
-        <View className="gap-2 rounded-control bg-soft p-3">
-          <Notice
-            message={t('activities.resumed', { day: format.day(dayOf(occurredAt, timeZone)) })}
-          />
-          <Button
-            kind="outline"
-            label={t('activities.startOver')}
-            onPress={() => draft.discard().then(onStartOver, toastFailure)}
-          />
-        </View>
-      )}
       <ActivityFields type={type} form={form} fault={fault} isNew />
     </FormScreen>
   );
@@ -118,18 +100,11 @@ export function NewActivityScreen() {
   const params = useLocalSearchParams<{ type?: string; day?: string; copy?: string }>();
   const type = useActivityTypes().get(params.type ?? '');
   const source = useRow('activities', params.copy);
-  const [attempt, setAttempt] = useState(0);
   if (!params.type) return <ChooseTypeScreen />;
   if (!type || (params.copy && !source)) return <Absent title={t('activities.title')} />;
   return (
     <Allowed when={canCreate(role, 'activities')} title={type.name}>
-      <NewActivityForm
-        key={attempt}
-        type={type}
-        day={params.day}
-        source={source}
-        onStartOver={() => setAttempt(attempt + 1)}
-      />
+      <NewActivityForm type={type} day={params.day} source={source} />
     </Allowed>
   );
 }

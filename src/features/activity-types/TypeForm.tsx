@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues, type FieldErrors } from '@/components/form/useFormValues';
+import type { FieldErrors } from '@/components/form/useFormValues';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/Toast';
 import { useT } from '@/core/i18n';
@@ -12,6 +12,7 @@ import { LIMITS } from '@/domain/limits';
 import { problemOf, type Problem } from '@/domain/problems';
 import { SCHEMAS, type ActivityType, type Values } from '@/domain/rows';
 import { useActivityTypes } from '@/features/activities';
+import { useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
 
 import { FieldEditor } from './FieldEditor';
@@ -33,11 +34,15 @@ const sameName = (a: string, b: string) => a.trim().toLowerCase() === b.trim().t
 export function TypeForm({ title, saved, onSave }: Props) {
   const t = useT();
   const types = useActivityTypes();
-  const form = useFormValues(() => ({
-    name: saved?.name ?? '',
-    icon: saved?.icon ?? 'shapes',
-    fields: fieldInputsOf(saved?.fields ?? []),
-  }));
+  const form = useKeptForm({
+    kind: 'type',
+    edits: saved?.id,
+    fresh: () => ({
+      name: saved?.name ?? '',
+      icon: saved?.icon ?? 'shapes',
+      fields: fieldInputsOf(saved?.fields ?? []),
+    }),
+  });
   const { fields } = form.values;
 
   function setFields(next: FieldInput[]) {
@@ -80,7 +85,7 @@ export function TypeForm({ title, saved, onSave }: Props) {
   }
 
   return (
-    <FormScreen title={title} changed={form.changed} onSave={save}>
+    <FormScreen title={title} form={form} onSave={save}>
       <TextField label={t('common.name')} autoFocus={!saved} {...form.field('name')} />
       <IconField {...form.field('icon')} />
       {fields.map((field, index) => (

@@ -1,17 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { confirmUnlikely } from '@/components/form/confirmUnlikely';
 import { DayField } from '@/components/form/DateFields';
 import { Segments } from '@/components/form/Segments';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
-import { problemTexts } from '@/core/problemText';
-import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { CARE_KINDS, SCHEMAS, type CareEvent, type Values } from '@/domain/rows';
-import { Absent, Allowed, useDeleteWithUndo } from '@/parts/farm';
-import { newId } from '@/services/ids';
+import { Absent, Allowed, useDeleteWithUndo, useDoubts, useKeptForm } from '@/parts/farm';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository, useRow } from '@/stores/rows';
 
@@ -19,7 +16,7 @@ interface Props {
   title: string;
   dogId: string;
   event?: CareEvent;
-  store: (values: Values<'careEvents'>) => Promise<void>;
+  store: (values: Values<'careEvents'>, id: string) => Promise<void>;
 }
 
 function CareForm({ title, dogId, event, store }: Props) {
@@ -27,28 +24,35 @@ function CareForm({ title, dogId, event, store }: Props) {
   const { role } = useFarm();
   const today = useToday();
   const deleteWithUndo = useDeleteWithUndo('careEvents');
-  const form = useFormValues({
-    kind: event?.kind ?? 'vaccination',
-    date: event?.date ?? today,
-    product: event?.product ?? '',
-    notes: event?.notes ?? '',
-    nextDueDate: event?.nextDueDate ?? null,
+  const doubts = useDoubts();
+  const form = useKeptForm({
+    kind: 'care',
+    edits: event?.id,
+    about: { dogId },
+    fresh: () => ({
+      kind: event?.kind ?? 'vaccination',
+      date: event?.date ?? today,
+      product: event?.product ?? '',
+      notes: event?.notes ?? '',
+      nextDueDate: event?.nextDueDate ?? null,
+    }),
   });
 
   async function save() {
-    const { values, problems } = checkForm(SCHEMAS.careEvents, { ...form.values, dogId });
-    if (problems) form.setErrors(problemTexts(t, problems));
-    else if (values.nextDueDate && values.nextDueDate < values.date)
+    const values = form.check(SCHEMAS.careEvents, { ...form.values, dogId });
+    if (!values) return false;
+    if (values.nextDueDate && values.nextDueDate < values.date) {
       form.setErrors({ nextDueDate: t('dogs.dueBeforeDate') });
-    else return store(values);
-    return false;
+      return false;
+    }
+    return (await confirmUnlikely(doubts.day(values.date, event?.date))) && store(values, form.id);
   }
 
   return (
     <Allowed when={manages(role)} title={title}>
       <FormScreen
         title={title}
-        changed={form.changed}
+        form={form}
         onSave={save}
         onDelete={event && (() => deleteWithUndo(event.id, { title: t('dogs.deleteCareTitle') }))}
       >
@@ -79,7 +83,7 @@ export function NewCareScreen() {
     <CareForm
       title={t('dogs.addCare')}
       dogId={dog.id}
-      store={(values) => events.create({ ...values, id: newId() })}
+      store={(values, id) => events.create({ ...values, id })}
     />
   );
 }

@@ -1,20 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { DayField } from '@/components/form/DateFields';
 import { Field } from '@/components/form/Field';
 import { Segments } from '@/components/form/Segments';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
-import { problemTexts } from '@/core/problemText';
 import { UNSENT_PHOTO } from '@/db/photos';
 import { photoPath } from '@/domain/photos';
-import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Dog, type Values } from '@/domain/rows';
-import { Absent, Allowed } from '@/parts/farm';
+import { Absent, Allowed, useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useDraftShelf } from '@/stores/drafts';
 import { useFarm, useToday } from '@/stores/farm';
@@ -33,15 +29,19 @@ function DogForm({ title, dog, store }: Props) {
   const { id: farmId, role } = useFarm();
   const today = useToday();
   const unsentPhotos = useDraftShelf(UNSENT_PHOTO);
-  const [dogId] = useState(() => dog?.id ?? newId());
-  const form = useFormValues({
-    name: dog?.name ?? '',
-    photo: undefined as PhotoChoice,
-    breed: dog?.breed ?? '',
-    chipId: dog?.chipId ?? '',
-    birthDate: dog?.birthDate ?? null,
-    active: dog?.active ?? true,
+  const form = useKeptForm({
+    kind: 'dog',
+    edits: dog?.id,
+    fresh: () => ({
+      name: dog?.name ?? '',
+      photo: undefined as PhotoChoice,
+      breed: dog?.breed ?? '',
+      chipId: dog?.chipId ?? '',
+      birthDate: dog?.birthDate ?? null,
+      active: dog?.active ?? true,
+    }),
   });
+  const dogId = form.id;
 
   /** The photo is stored first, so that a dog never names one that is nowhere. */
   async function storeWithPhoto(values: Values<'dogs'>, dataUri: string | null) {
@@ -54,17 +54,18 @@ function DogForm({ title, dog, store }: Props) {
 
   async function save() {
     const { photo } = form.values;
-    const { values, problems } = checkForm(SCHEMAS.dogs, { ...dog, ...form.values });
-    if (problems) form.setErrors(problemTexts(t, problems));
-    else if (values.birthDate && values.birthDate > today)
+    const values = form.check(SCHEMAS.dogs, { ...dog, ...form.values });
+    if (!values) return false;
+    if (values.birthDate && values.birthDate > today) {
       form.setErrors({ birthDate: t('dogs.bornInFuture') });
-    else return photo === undefined ? store(values, dogId) : storeWithPhoto(values, photo);
-    return false;
+      return false;
+    }
+    return photo === undefined ? store(values, dogId) : storeWithPhoto(values, photo);
   }
 
   return (
     <Allowed when={manages(role)} title={title}>
-      <FormScreen title={title} changed={form.changed} onSave={save}>
+      <FormScreen title={title} form={form} onSave={save}>
         <TextField label={t('common.name')} autoFocus={!dog} {...form.field('name')} />
         <PortraitPicker dog={dog} name={form.values.name} {...form.field('photo')} />
         <TextField label={t('dogs.breed')} optional {...form.field('breed')} />

@@ -1,8 +1,8 @@
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
 import { INVITE_LENGTH, tidyInviteCode, type Farm } from '@/domain/farm';
+import { useKeptForm } from '@/parts/farm';
 import { ApiError } from '@/services/api';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -13,7 +13,7 @@ export function JoinFarmScreen() {
   const t = useT();
   const { api } = useWorkspace();
   const { adopt, openHome } = useEnterFarm();
-  const form = useFormValues({ code: '' });
+  const form = useKeptForm({ kind: 'invite', fresh: () => ({ code: '' }) });
 
   function refuse() {
     form.setErrors({ code: t('problems.inviteNotValid') });
@@ -34,7 +34,7 @@ export function JoinFarmScreen() {
     <FormScreen
       title={t('farms.accept')}
       saveLabel={t('farms.accept')}
-      changed={form.changed}
+      form={form}
       onSave={join}
       afterSave={openHome}
     >

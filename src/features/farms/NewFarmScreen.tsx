@@ -2,11 +2,9 @@ import { getCalendars } from 'expo-localization';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormValues } from '@/components/form/useFormValues';
 import { useT } from '@/core/i18n';
-import { problemTexts } from '@/core/problemText';
 import { DEFAULT_CURRENCY, DEFAULT_SEASON_START_MONTH, newFarm, type Farm } from '@/domain/farm';
-import { checkForm } from '@/domain/problems';
+import { useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -18,21 +16,21 @@ export function NewFarmScreen() {
   const t = useT();
   const { api } = useWorkspace();
   const { adopt, openHome } = useEnterFarm();
-  const form = useFormValues(() => ({
-    // Chosen once, so that trying again after a lost reply makes no second farm.
-    id: newId(),
-    name: '',
-    seasonStartMonth: DEFAULT_SEASON_START_MONTH,
-    currency: DEFAULT_CURRENCY,
-    timeZone: getCalendars()[0].timeZone,
-  }));
+  const form = useKeptForm({
+    kind: 'farm',
+    fresh: () => ({
+      // Chosen once, so that trying again after a lost reply makes no second farm.
+      id: newId(),
+      name: '',
+      seasonStartMonth: DEFAULT_SEASON_START_MONTH,
+      currency: DEFAULT_CURRENCY,
+      timeZone: getCalendars()[0].timeZone,
+    }),
+  });
 
   async function create() {
-    const { values, problems } = checkForm(newFarm, form.values);
-    if (problems) {
-      form.setErrors(problemTexts(t, problems));
-      return false;
-    }
+    const values = form.check(newFarm);
+    if (!values) return false;
     return adopt(await api<Farm>('POST', '/farms', values));
   }
 
@@ -40,7 +38,7 @@ export function NewFarmScreen() {
     <FormScreen
       title={t('farms.create')}
       saveLabel={t('farms.create')}
-      changed={form.changed}
+      form={form}
       onSave={create}
       afterSave={openHome}
     >

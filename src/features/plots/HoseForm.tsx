@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { problemText, problemTexts } from '@/core/problemText';
-import { draftKind } from '@/db/drafts';
+import { problemText } from '@/core/problemText';
 import type { Editing } from '@/db/repository';
 import { lengthM, strayPoint, withoutRepeats } from '@/domain/geometry';
-import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Hose, type Plot } from '@/domain/rows';
 import { Absent, Allowed, useDeleteWithUndo, useKeptForm } from '@/parts/farm';
@@ -15,7 +14,6 @@ import { Lines } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRow, useRows } from '@/stores/rows';
 
-import { optionalCount } from './optionalCount';
 import { ShapeForm } from './ShapeForm';
 
 const formOf = (hose: Hose | undefined) => ({
@@ -23,8 +21,6 @@ const formOf = (hose: Hose | undefined) => ({
   label: hose?.label ?? '',
   dripperSpacingCm: String(hose?.dripperSpacingCm ?? ''),
 });
-
-const HOSE_DRAFT = draftKind<{ plotId: string; form: ReturnType<typeof formOf> }>('hose');
 
 interface Props {
   title: string;
@@ -38,14 +34,13 @@ function HoseForm({ title, plot, editing }: Props) {
   const hoses = useRepository('hoses');
   const deleteHose = useDeleteWithUndo('hoses');
   const hose = editing?.row;
-  const draft = useKeptForm({
-    kind: HOSE_DRAFT,
-    about: hose ? null : { plotId: plot.id },
-    resumes: ({ plotId }) => plotId === plot.id,
+  const form = useKeptForm({
+    kind: 'hose',
+    edits: hose?.id,
+    about: { plotId: plot.id },
     fresh: () => formOf(hose),
   });
-  const { form } = draft;
-  const id = hose?.id ?? draft.id;
+  const { id } = form;
   const { path } = form.values;
   const others = useRows('hoses')
     .filter((other) => other.plotId === plot.id && other.id !== id)
@@ -59,16 +54,9 @@ function HoseForm({ title, plot, editing }: Props) {
   }
 
   async function save() {
-    const spacing = optionalCount(form.values.dripperSpacingCm, format.decimalMark);
-    const { values, problems } = checkForm(SCHEMAS.hoses, {
-      ...form.values,
-      plotId: plot.id,
-      dripperSpacingCm: spacing.value,
-    });
-    if (!values || spacing.problem) {
-      form.setErrors(problemTexts(t, { dripperSpacingCm: spacing.problem, ...problems }));
-      return false;
-    }
+    const input = { ...form.values, plotId: plot.id };
+    const values = form.check(SCHEMAS.hoses, input, { dripperSpacingCm: 'count' });
+    if (!values) return false;
     return editing ? editing.save(values) : hoses.create({ ...values, id });
   }
 
@@ -89,18 +77,18 @@ function HoseForm({ title, plot, editing }: Props) {
         ),
       }}
       title={title}
-      draft={draft}
+      form={form}
       onSave={save}
       onDelete={
         hose && (() => deleteHose(id, { title: t('common.deleteNamed', { name: hose.label }) }))
       }
     >
       <TextField label={t('plots.hoses.label')} {...form.field('label')} />
-      <TextField
+      <NumberField
         label={t('plots.hoses.spacing')}
         optional
         unit="cm"
-        inputMode="numeric"
+        kind="count"
         {...form.field('dripperSpacingCm')}
       />
     </ShapeForm>

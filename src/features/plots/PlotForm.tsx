@@ -1,21 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { confirmUnlikely } from '@/components/form/confirmUnlikely';
+import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { problemText, problemTexts } from '@/core/problemText';
-import { draftKind } from '@/db/drafts';
+import { problemText } from '@/core/problemText';
 import type { Editing } from '@/db/repository';
 import { distinctCorners, polygonProblem } from '@/domain/geometry';
-import { checkForm } from '@/domain/problems';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Plot } from '@/domain/rows';
-import { Absent, Allowed, useKeptForm } from '@/parts/farm';
+import { Absent, Allowed, useDoubts, useKeptForm } from '@/parts/farm';
 import { isCamera, Lines, type Camera } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRows } from '@/stores/rows';
 
-import { optionalCount } from './optionalCount';
 import { ShapeForm } from './ShapeForm';
 import { useAreaText } from './useAreaText';
 import { useAssignFinds } from './useAssignFinds';
@@ -27,8 +25,6 @@ const formOf = (plot: Plot | undefined) => ({
   plantingYear: String(plot?.plantingYear ?? ''),
 });
 
-const PLOT_DRAFT = draftKind<{ form: ReturnType<typeof formOf> }>('plot');
-
 interface Props {
   title: string;
   editing?: Editing<'plots'>;
@@ -37,38 +33,26 @@ interface Props {
 
 function PlotForm({ title, editing, start }: Props) {
   const t = useT();
-  const { decimalMark } = useFormat();
   const areaText = useAreaText();
   const plots = useRepository('plots');
   const offerToAssign = useAssignFinds();
   const plot = editing?.row;
-  const draft = useKeptForm({
-    kind: PLOT_DRAFT,
-    about: plot ? null : {},
-    resumes: () => true,
-    fresh: () => formOf(plot),
-  });
-  const { form } = draft;
-  const id = plot?.id ?? draft.id;
+  const doubts = useDoubts();
+  const form = useKeptForm({ kind: 'plot', edits: plot?.id, fresh: () => formOf(plot) });
+  const { id } = form;
   const others = useRows('plots')
     .filter((other) => other.id !== id)
     .map(({ polygon }) => polygon);
   const { polygon } = form.values;
 
   async function save() {
-    const trees = optionalCount(form.values.treeCount, decimalMark);
-    const year = optionalCount(form.values.plantingYear, decimalMark);
-    const { values, problems } = checkForm(SCHEMAS.plots, {
-      ...form.values,
-      treeCount: trees.value,
-      plantingYear: year.value,
+    const values = form.check(SCHEMAS.plots, form.values, {
+      treeCount: 'count',
+      plantingYear: 'count',
     });
-    if (!values || trees.problem || year.problem) {
-      form.setErrors(
-        problemTexts(t, { treeCount: trees.problem, plantingYear: year.problem, ...problems }),
-      );
-      return false;
-    }
+    if (!values) return false;
+    const doubt = doubts.plantingYear(values.plantingYear, plot?.plantingYear);
+    if (!(await confirmUnlikely(doubt))) return false;
     await (editing ? editing.save(values) : plots.create({ ...values, id }));
     return offerToAssign({ ...values, id });
   }
@@ -76,7 +60,7 @@ function PlotForm({ title, editing, start }: Props) {
   return (
     <ShapeForm
       title={title}
-      draft={draft}
+      form={form}
       onSave={save}
       shape={{
         kind: 'plot',
@@ -90,17 +74,17 @@ function PlotForm({ title, editing, start }: Props) {
       }}
     >
       <TextField label={t('common.name')} {...form.field('name')} />
-      <TextField
+      <NumberField
         label={t('plots.treeCount')}
         optional
-        inputMode="numeric"
+        kind="count"
         {...form.field('treeCount')}
       />
-      <TextField
+      <NumberField
         label={t('plots.plantingYear')}
         hint={t('plots.yearHint')}
         optional
-        inputMode="numeric"
+        kind="count"
         {...form.field('plantingYear')}
       />
     </ShapeForm>

@@ -4,40 +4,39 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Text } from '@/components/Text';
-import { toastFailure } from '@/components/Toast';
 import { useT } from '@/core/i18n';
 import { Lines, StillMap } from '@/parts/map';
 
 import { ShapeEditor, type Shape } from './ShapeEditor';
 
-interface Props extends Omit<ComponentProps<typeof FormScreen>, 'changed' | 'onDiscard'> {
+interface Props extends ComponentProps<typeof FormScreen> {
   shape: Shape;
-  draft: { changed: boolean; resumed: boolean; discard: () => Promise<void> };
 }
 
 /**
  * Two steps, the drawing and then the fields, since a map inside a scrolling form is too small to
  * draw on and fights it for every swipe. A saved shape opens on its fields.
  */
-export function ShapeForm({ shape, draft, children, ...form }: Props) {
+export function ShapeForm({ shape, children, ...screen }: Props) {
   const t = useT();
   const { kind, points } = shape;
-  const [drawing, setDrawing] = useState(points.length === 0 || draft.resumed);
-  const [resumedPoints] = useState(draft.resumed && points);
-  const leaving = { changed: draft.changed, onDiscard: () => draft.discard().catch(toastFailure) };
+  const { changed, resumed, discard } = screen.form;
+  const [drawing, setDrawing] = useState(points.length === 0 || resumed !== undefined);
+  const [resumedPoints] = useState(resumed && points);
   if (drawing) {
     return (
       <ShapeEditor
         {...shape}
-        {...leaving}
-        title={form.title}
+        changed={changed}
+        onDiscard={discard}
+        title={screen.title}
         justResumed={points === resumedPoints}
         onDone={() => setDrawing(false)}
       />
     );
   }
   return (
-    <FormScreen {...form} {...leaving}>
+    <FormScreen {...screen}>
       {children}
       <View className="gap-2">
         <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { Button } from '@/components/Button';
-import { SubmitContext } from '@/components/form/FormScreen';
+import { SubmitContext } from '@/components/form/formContexts';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';

@@ -5,4 +5,5 @@ export { SeasonStepper, useSeason } from './SeasonStepper';
 export { TabScreen } from './TabScreen';
 export { useDayLabel } from './useDayLabel';
 export { useDeleteWithUndo } from './useDeleteWithUndo';
+export { useDoubts } from './useDoubts';
 export { useKeptForm } from './useKeptForm';

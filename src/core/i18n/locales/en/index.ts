@@ -10,6 +10,7 @@ import { farms } from './farms';
 import { fields } from './fields';
 import { harvest } from './harvest';
 import { home } from './home';
+import { input } from './input';
 import { map } from './map';
 import { members } from './members';
 import { more } from './more';
@@ -30,6 +31,7 @@ export const en = {
   fields,
   harvest,
   home,
+  input,
   map,
   members,
   more,
