@@ -1,4 +1,5 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { buzzWarning } from '@/core/haptics';
@@ -15,24 +16,43 @@ interface Question<Answer> {
   answers: { label: string; value: Answer; kind?: ButtonKind }[];
 }
 
-type Open = Question<unknown> & { settle: (answer: unknown) => void };
+type Open = Question<unknown> & { id: number; resolve: (answer: unknown) => void };
 
-const useQuestions = create<{ waiting: Open[] }>(() => ({ waiting: [] }));
+interface Questions {
+  waiting: Open[];
+  /** The first question's answer, held back while its dialog closes. */
+  closing: { answer: unknown } | null;
+  /** The places that can show a dialog, topmost last. */
+  hosts: string[];
+}
 
-/** Resolves to the answer chosen, or to undefined when dismissed by Back or Escape. */
+const useQuestions = create<Questions>(() => ({ waiting: [], closing: null, hosts: [] }));
+let lastId = 0;
+
+/**
+ * Resolves to the answer chosen, or to undefined when dismissed by Back or Escape. It waits until
+ * the dialog has gone, since iOS drops a sheet or picker that is presented before then.
+ */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
   return new Promise((resolve) => {
-    const open: Open = {
-      ...question,
-      settle(answer) {
-        useQuestions.setState(({ waiting }) => ({
-          waiting: waiting.filter((one) => one !== open),
-        }));
-        resolve(answer as Answer | undefined);
-      },
-    };
+    const open = { ...question, id: ++lastId, resolve } as Open;
     useQuestions.setState(({ waiting }) => ({ waiting: [...waiting, open] }));
   });
+}
+
+function deliverAnswer() {
+  const { waiting, closing } = useQuestions.getState();
+  if (!closing) return;
+  useQuestions.setState({ waiting: waiting.slice(1), closing: null });
+  waiting[0]?.resolve(closing.answer);
+}
+
+function settle(id: number, answer: unknown) {
+  const { waiting, closing } = useQuestions.getState();
+  if (closing || waiting[0]?.id !== id) return;
+  useQuestions.setState({ closing: { answer } });
+  // Only iOS needs, and reports, the end of the dismissal.
+  if (Platform.OS !== 'ios') deliverAnswer();
 }
 
 interface Confirmation {
@@ -55,16 +75,34 @@ export async function confirm({ action, cancel, destructive, ...text }: Confirma
   return answer === true;
 }
 
-/** Drawn by the screen in view, since iOS shows a modal only from the topmost one. */
-export function DialogHost() {
-  const question = useQuestions(({ waiting }) => waiting[0]);
-  return question ? <Dialog {...question} /> : null;
+/** Each screen and sheet has one, since iOS shows a modal only from the topmost of them. */
+export function DialogHost({ inSheet = false }: { inSheet?: boolean }) {
+  const host = useId();
+  useEffect(() => {
+    useQuestions.setState(({ hosts }) => ({
+      hosts: inSheet ? [...hosts, host] : [host, ...hosts],
+    }));
+    return () =>
+      useQuestions.setState(({ hosts }) => ({ hosts: hosts.filter((other) => other !== host) }));
+  }, [host, inSheet]);
+  const question = useQuestions(({ waiting, hosts }) => hosts.at(-1) === host && waiting[0]);
+  return question ? <Dialog key={question.id} {...question} /> : null;
 }
 
-function Dialog({ title, message, answers, settle }: Open) {
-  useBrowserBack(() => settle(undefined));
+function Dialog({ id, title, message, answers }: Open) {
+  const visible = useQuestions(({ closing }) => !closing);
+  const dismiss = () => settle(id, undefined);
+  useBrowserBack(dismiss);
+  // A dialog whose screen goes away under it reports no dismissal.
+  useEffect(() => deliverAnswer, []);
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => settle(undefined)}>
+    <Modal
+      transparent
+      visible={visible}
+      aria-label={title}
+      onRequestClose={dismiss}
+      onDismiss={deliverAnswer}
+    >
       <Themed className="flex-1">
         <View className="flex-1 items-center justify-center bg-scrim px-6 py-12">
           <ScrollView
@@ -80,7 +118,7 @@ function Dialog({ title, message, answers, settle }: Open) {
             {message ? <Text tone="muted">{message}</Text> : null}
             <View className="gap-2 pt-1">
               {answers.map(({ label, value, kind = 'outline' }) => (
-                <Button key={label} label={label} kind={kind} onPress={() => settle(value)} />
+                <Button key={label} label={label} kind={kind} onPress={() => settle(id, value)} />
               ))}
             </View>
           </ScrollView>

@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DialogHost } from './Dialog';
 import { Header } from './Header';
 import { Themed } from './Themed';
 import { useBrowserBack } from './useBrowserBack';
@@ -50,6 +51,7 @@ export function Sheet({ title, onClose, dock, children }: Props) {
           </View>
         </KeyboardAvoidingView>
       </Themed>
+      <DialogHost inSheet />
     </Modal>
   );
 }

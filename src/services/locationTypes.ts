@@ -9,7 +9,10 @@ interface Fix extends Position {
   goodUntil: number;
 }
 
-export type LocationEvent = { fix: Fix } | { problem: 'denied' | 'searching' };
+/** `denied` is this app's permission, `off` the whole phone's switch, `failed` the receiver. */
+export type LocationProblem = 'searching' | 'denied' | 'off' | 'failed';
+
+export type LocationEvent = { fix: Fix } | { problem: LocationProblem };
 
 /** Asks for permission, then reports until the returned function is called. */
 export type WatchLocation = (listener: (event: LocationEvent) => void) => () => void;

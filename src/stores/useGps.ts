@@ -12,7 +12,9 @@ const SEARCHING: LocationEvent = { problem: 'searching' };
 function freshPosition(event: LocationEvent): Position | null {
   if (!('fix' in event) || event.fix.goodUntil <= now()) return null;
   const { lat, lng, accuracyM } = event.fix;
-  return { lat, lng, accuracyM };
+  // A receiver without a position may report 0, 0, and iOS a negative accuracy.
+  const isVoid = (lat === 0 && lng === 0) || (accuracyM ?? 0) < 0;
+  return isVoid ? null : { lat, lng, accuracyM };
 }
 
 /** Runs the GPS while the screen is in front. No fix outlives the watch that brought it. */
@@ -23,7 +25,7 @@ export function useGps(wanted: boolean, onFix: (fix: Position) => void) {
   const [round, setRound] = useState(0);
   const heard = useEffectEvent((event: LocationEvent) => {
     const position = freshPosition(event);
-    if (position || 'problem' in event) setLatest(event);
+    setLatest(position || 'problem' in event ? event : SEARCHING);
     if (position) onFix(position);
   });
 
@@ -44,6 +46,8 @@ export function useGps(wanted: boolean, onFix: (fix: Position) => void) {
 
   return {
     shown: 'fix' in latest ? latest.fix : null,
+    /** Why there is no position. */
+    problem: 'problem' in latest ? latest.problem : null,
     denied: 'problem' in latest && latest.problem === 'denied',
     here: () => freshPosition(latest),
     restart: () => {

@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { Platform } from 'react-native';
 
 import { createApi } from '@/services/api';
 import { keychain } from '@/services/keychain';
 import { serverUrl } from '@/services/serverUrl';
 import { useSession } from '@/stores/session';
 import { selectFarm } from '@/stores/settings';
+
+import { announceAppState } from './appState';
+import { clockPicker } from './fakeClockPicker';
+import { gps } from './fakeGps';
 
 configure({ asyncUtilTimeout: 90_000 });
 
@@ -23,11 +27,16 @@ export const type = async (label, text) =>
 export const launch = () => render(<ExpoRoot context={getMockContext('./app')} location="/" />);
 
 /** `background` when the phone goes into a pocket, `active` when it comes out. */
-export const setAppState = (state) =>
-  act(() => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls)
-      if (event === 'change') listener(state);
-  });
+export const setAppState = (state) => act(() => announceAppState(state));
+
+/** Answers the system's date or time picker, once a field has opened it. */
+export async function pickOnClock(date) {
+  await waitFor(() => expect(clockPicker.props).not.toBeNull());
+  clockPicker.turn(date);
+  act(clockPicker.confirm);
+  if (Platform.OS === 'ios') fireEvent.press(screen.getAllByRole('button', { name: 'Done' })[0]);
+  clockPicker.props = null;
+}
 
 export async function kill() {
   const { workspace } = useSession.getState();
@@ -67,6 +76,7 @@ beforeEach(() => {
 afterEach(async () => {
   await useSession.getState().workspace?.close();
   useSession.setState({ status: 'starting' }, true);
+  gps.reset();
   await keychain.clear();
   await AsyncStorage.clear();
 });

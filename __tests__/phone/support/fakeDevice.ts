@@ -20,7 +20,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => require('./fakeClockPicker').library);
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakeModal').library);
+jest.mock('react-native-webview', () => require('./fakeWebView').library);
 jest.mock('expo-location', () => require('./fakeGps').expoLocation);
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-GB', languageCode: 'en', decimalSeparator: '.' }];

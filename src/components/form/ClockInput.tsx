@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { use, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { use, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { now } from '@/core/clock';
@@ -29,11 +29,27 @@ export function ClockInput(props: ClockInputProps) {
   const scheme = use(SchemeContext);
   const [picking, setPicking] = useState<Date | null>(null);
   const close = () => setPicking(null);
+  // Android's dialog outlives the render that opened it, and the form may change meanwhile.
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => {
+    latestOnChange.current = onChange;
+  });
 
   function choose(picked: Date) {
     close();
     const text = picked.toISOString();
-    onChange(mode === 'date' ? text.slice(0, 10) : text.slice(11, 16));
+    latestOnChange.current(mode === 'date' ? text.slice(0, 10) : text.slice(11, 16));
+  }
+
+  function open() {
+    if (Platform.OS !== 'android') return setPicking(asUtc(props));
+    // As a component, Android's picker jumps back to its first value on every render.
+    DateTimePickerAndroid.open({
+      mode,
+      value: asUtc(props),
+      timeZoneName: 'UTC',
+      onValueChange: (_, date) => choose(date),
+    });
   }
 
   const time = value ? format.time(asUtc(props).getTime(), 'UTC') : undefined;
@@ -44,12 +60,9 @@ export function ClockInput(props: ClockInputProps) {
         label={label}
         shown={isDay(value) ? format.day(value) : time}
         icon={mode === 'date' ? 'calendar-days' : 'clock'}
-        onPress={() => setPicking(asUtc(props))}
+        onPress={open}
       />
-      {picker && Platform.OS === 'android' && (
-        <DateTimePicker {...picker} onValueChange={(_, date) => choose(date)} onDismiss={close} />
-      )}
-      {picker && Platform.OS === 'ios' && (
+      {picker && (
         <Sheet
           title={label}
           onClose={close}

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import type { DOMProps } from 'expo/dom';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -9,17 +8,8 @@ import { configQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 
 import type { Frame } from './projection';
-import TileLayer from './TileLayer';
+import { TileLayer } from './TileLayer';
 import { tilesFor } from './tiles';
-
-const WEBVIEW: DOMProps = {
-  // That is, use react-native-webview.
-  useExpoDOMWebView: false,
-  scrollEnabled: false,
-  // iOS would push the tiles clear of the notch, and so away from the geometry.
-  contentInsetAdjustmentBehavior: 'never',
-  style: { flex: 1, backgroundColor: 'transparent' },
-};
 
 export const useTileSource = () => useQuery(configQuery(useWorkspace().api)).data?.tiles;
 
@@ -29,7 +19,7 @@ const Imagery = memo(function Imagery(frame: Frame) {
   if (!source) return null;
   return (
     <>
-      <TileLayer tiles={tilesFor(frame, source)} dom={WEBVIEW} />
+      <TileLayer tiles={tilesFor(frame, source)} />
       {/* A veil in the theme's colour, since pins and lines get lost among sunlit trees. */}
       <View className="absolute inset-0 bg-page opacity-30" />
     </>

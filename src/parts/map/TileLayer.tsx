@@ -1,31 +1,64 @@
-'use dom';
-
-import type { DOMProps } from 'expo/dom';
+import { useEffect, useRef, useState } from 'react';
+import { WebView } from 'react-native-webview';
 
 import type { Tile } from './tiles';
 
-/** Hides the hairlines that rounding leaves between tiles. */
-const OVERLAP = 0.5;
+// Tiles are backgrounds, which leave no broken-image mark, and overlap to hide hairlines.
+const PAGE = {
+  html: `<!doctype html>
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
+<style>
+  body { position: fixed; inset: 0; margin: 0; overflow: hidden }
+  div { position: absolute; background-size: 100% 100% }
+</style>
+<body>
+<script>
+  let shown = new Map();
+  function showTiles(tiles) {
+    const before = shown;
+    shown = new Map();
+    for (const { url, left, top, size } of tiles) {
+      const tile = before.get(url) || document.body.appendChild(document.createElement('div'));
+      before.delete(url);
+      shown.set(url, tile);
+      tile.style.left = left + 'px';
+      tile.style.top = top + 'px';
+      tile.style.width = tile.style.height = size + 0.5 + 'px';
+      tile.style.backgroundImage = 'url(' + JSON.stringify(url) + ')';
+    }
+    for (const tile of before.values()) tile.remove();
+  }
+</script>`,
+};
 
-/** Runs in a webview on phones, so it is given tile addresses and nothing that a user wrote. */
-export default function TileLayer({ tiles }: { tiles: Tile[]; dom?: DOMProps }) {
+const CLEAR = { flex: 1, backgroundColor: 'transparent' };
+
+/**
+ * A fixed page that is told its tiles once it has loaded. It is no DOM component, because on
+ * Android react-native-webview hands one its props after the page has looked for them.
+ */
+export function TileLayer({ tiles }: { tiles: Tile[] }) {
+  const webView = useRef<WebView>(null);
+  const [loads, setLoads] = useState(0);
+  // The system ends a webview's process when memory runs short.
+  const [deaths, setDeaths] = useState(0);
+  const replace = () => setDeaths((count) => count + 1);
+  useEffect(() => {
+    if (loads > 0) webView.current?.injectJavaScript(`showTiles(${JSON.stringify(tiles)}); true`);
+  }, [tiles, loads]);
   return (
-    <div style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}>
-      {tiles.map(({ url, left, top, size }) => (
-        // A background, since one that fails to load leaves no broken-image mark.
-        <div
-          key={url}
-          style={{
-            position: 'absolute',
-            left,
-            top,
-            width: size + OVERLAP,
-            height: size + OVERLAP,
-            backgroundImage: `url(${JSON.stringify(url)})`,
-            backgroundSize: '100% 100%',
-          }}
-        />
-      ))}
-    </div>
+    <WebView
+      key={deaths}
+      ref={webView}
+      source={PAGE}
+      originWhitelist={['about:*']}
+      style={CLEAR}
+      scrollEnabled={false}
+      // iOS would push the tiles clear of the notch, and so away from the geometry.
+      contentInsetAdjustmentBehavior="never"
+      onLoadEnd={() => setLoads((count) => count + 1)}
+      onContentProcessDidTerminate={replace}
+      onRenderProcessGone={replace}
+    />
   );
 }

@@ -15,6 +15,8 @@ import { map } from './map';
 import { members } from './members';
 import { more } from './more';
 import { notebook } from './notebook';
+import { phone } from './phone';
+import { photos } from './photos';
 import { plots } from './plots';
 import { signIn } from './signIn';
 import { sync } from './sync';
@@ -36,6 +38,8 @@ export const en = {
   members,
   more,
   notebook,
+  phone,
+  photos,
   plots,
   signIn,
   sync,

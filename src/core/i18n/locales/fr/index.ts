@@ -14,6 +14,8 @@ import { map } from './map';
 import { members } from './members';
 import { more } from './more';
 import { notebook } from './notebook';
+import { phone } from './phone';
+import { photos } from './photos';
 import { plots } from './plots';
 import { problems } from './problems';
 import { signIn } from './signIn';
@@ -36,6 +38,8 @@ export const fr: Translation = {
   members,
   more,
   notebook,
+  phone,
+  photos,
   plots,
   problems,
   signIn,
