@@ -37,6 +37,7 @@ export function generateFarm(size: FarmSize): FarmRows {
     hoses: land.flatMap(({ hoses }) => hoses),
     ...kennel,
     ...generateWork(plan, land, size.activities),
+    digs: [],
     harvests,
     transactions: generateAccounts(plan, harvests),
   };

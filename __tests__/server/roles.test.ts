@@ -94,7 +94,7 @@ describe('through sync', () => {
     const push = async (member, op, payload) =>
       (await pushAs(member, farm, [[table, op, payload]]))[0].status;
     const newRow = () => ({ ...ownersRows[table], id: randomUUID() });
-    const writers = ['harvests', 'activities'].includes(table) ? WRITERS : MANAGERS;
+    const writers = ['digs', 'harvests', 'activities'].includes(table) ? WRITERS : MANAGERS;
 
     const read = (member) =>
       member.api('GET', `${farm.path}/changes?table=${table}`).then(() => 200);

@@ -19,6 +19,14 @@ export function oneOfEach() {
     },
     dogs: { id: dogId, name: 'Luna', birthDate: '2021-03-01' },
     activities: { id: randomUUID(), typeId, plotId, occurredAt, values: { ph: 7.9 } },
+    digs: {
+      id: randomUUID(),
+      occurredAt,
+      label: 'K7',
+      species: harvest.species,
+      plotId,
+      ...position,
+    },
     harvests: harvest,
     careEvents: { id: randomUUID(), dogId, kind: 'vet', date: '2026-01-15' },
     transactions: {

@@ -131,30 +131,57 @@ export const activities = pgTable(
   ],
 );
 
+const holeColumns = () => ({
+  occurredAt: instant('occurred_at').notNull(),
+  grade: text('grade'),
+  species: text('species').notNull(),
+  lat: doublePrecision('lat'),
+  lng: doublePrecision('lng'),
+  accuracyM: doublePrecision('accuracy_m'),
+  plotId: uuid('plot_id'),
+  dogId: uuid('dog_id'),
+  tree: text('tree'),
+  count: integer('count'),
+  inNest: boolean('in_nest'),
+  notes: text('notes'),
+});
+
+export const digs = pgTable(
+  'digs',
+  {
+    ...syncColumns(),
+    ...holeColumns(),
+    label: text('label'),
+    condition: text('condition'),
+    notedG: integer('noted_g'),
+  },
+  (table) => [
+    ...syncKeys(table),
+    withinFarm('digs_plot', table, table.plotId, plots),
+    withinFarm('digs_dog', table, table.dogId, dogs),
+  ],
+);
+
 export const harvests = pgTable(
   'harvests',
   {
     ...syncColumns(),
-    occurredAt: instant('occurred_at').notNull(),
+    ...holeColumns(),
     weightG: integer('weight_g').notNull(),
-    grade: text('grade'),
-    species: text('species').notNull(),
-    lat: doublePrecision('lat'),
-    lng: doublePrecision('lng'),
-    accuracyM: doublePrecision('accuracy_m'),
-    plotId: uuid('plot_id'),
-    dogId: uuid('dog_id'),
-    tree: text('tree'),
-    count: integer('count'),
-    inNest: boolean('in_nest'),
     isTotal: boolean('is_total'),
     isShared: boolean('is_shared'),
-    notes: text('notes'),
+    digId: uuid('dig_id'),
+    weighingId: uuid('weighing_id'),
+    dugBy: uuid('dug_by'),
   },
   (table) => [
     ...syncKeys(table),
     withinFarm('harvests_plot', table, table.plotId, plots),
     withinFarm('harvests_dog', table, table.dogId, dogs),
+    withinFarm('harvests_dig', table, table.digId, digs),
+    index()
+      .on(table.digId)
+      .where(sql`dig_id is not null`),
   ],
 );
 

@@ -36,6 +36,8 @@ export const PROBLEMS = {
   unknownOption: 'Choose one of the options.',
   litresOrMinutes: 'Give litres, minutes or both.',
   fieldInUse: 'A saved field keeps its kind and unit.',
+  alreadyWeighed:
+    'This bag has already been weighed. The first weight counts, and this one does not.',
   dogHasHarvests: 'This dog has harvests. Set it inactive instead.',
   missingRow: 'The server does not have this entry.',
   missingReference: 'This names a plot, dog, type or find that the farm does not have.',

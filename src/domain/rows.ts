@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
 import type { FieldDeclaration, TableDeclaration } from './declaration';
-import { DECLARATIONS, type GRADES } from './tables';
+import { DECLARATIONS, type CONDITIONS, type GRADES } from './tables';
 
 // What follows from the declarations in tables.ts.
 
-export { CARE_KINDS, GRADES, TRANSACTION_KINDS } from './tables';
+export { CARE_KINDS, CONDITIONS, GRADES, TRANSACTION_KINDS } from './tables';
 export type Grade = (typeof GRADES)[number];
+export type Condition = (typeof CONDITIONS)[number];
 
 type Declarations = typeof DECLARATIONS;
 
@@ -114,6 +115,7 @@ export type Hose = Row<'hoses'>;
 export type ActivityType = Row<'activityTypes'>;
 export type Dog = Row<'dogs'>;
 export type Activity = Row<'activities'>;
+export type Dig = Row<'digs'>;
 export type Harvest = Row<'harvests'>;
 export type CareEvent = Row<'careEvents'>;
 export type Transaction = Row<'transactions'>;

@@ -7,6 +7,7 @@ import { holes, latitude, longitude, path, polygon } from './shapes';
 import { day, instant, numberIn, optionalText, orNull, text, uuid, wholeIn } from './values';
 
 export const GRADES = ['extra', 'first', 'second', 'broken'] as const;
+export const CONDITIONS = ['rotten', 'unripe'] as const;
 export const CARE_KINDS = ['vaccination', 'treatment', 'vet', 'other'] as const;
 export const TRANSACTION_KINDS = ['income', 'expense'] as const;
 
@@ -22,6 +23,14 @@ const position = {
   lng: { kind: 'hidden', mergesWith: 'lat', schema: orNull(longitude) },
   accuracyM: { kind: 'hidden', mergesWith: 'lat', schema: orNull(numberIn(0, 40_000_000)) },
 } as const;
+const grade = {
+  kind: 'choice',
+  words: 'common.grades',
+  schema: orNull(v.picklist(GRADES)),
+} as const;
+const species = { ...name, kind: 'species' } as const;
+const count = { kind: 'number', schema: orNull(wholeIn(1, 1_000_000)) } as const;
+const hiddenId = { kind: 'hidden', schema: orNull(uuid) } as const;
 const wholePosition = {
   fields: ['lat', 'lng'],
   code: 'halfPosition',
@@ -113,6 +122,34 @@ export const DECLARATIONS = {
       notes,
     },
   },
+  // A hole that has no weight: a bag for the scale, or with a `condition` a truffle that was no good.
+  digs: {
+    ...LOGGED,
+    since: 2,
+    rowsPerChunk: 250,
+    knownBy: ['label', 'condition', 'occurredAt'],
+    fields: {
+      occurredAt,
+      label: shortName,
+      condition: {
+        kind: 'choice',
+        words: 'fields.conditions',
+        schema: orNull(v.picklist(CONDITIONS)),
+      },
+      // Typed before it was bagged. It is offered at the scale, and counts in no sum.
+      notedG: { kind: 'grams', schema: orNull(wholeIn(1, LIMITS.totalWeightG)) },
+      grade,
+      species,
+      ...position,
+      plotId,
+      dogId,
+      tree: shortName,
+      count,
+      inNest: flag,
+      notes,
+    },
+    rules: [wholePosition],
+  },
   harvests: {
     ...LOGGED,
     since: 1,
@@ -124,16 +161,20 @@ export const DECLARATIONS = {
         kind: 'grams',
         schema: v.pipe(numberIn(1, LIMITS.totalWeightG, 'weightRange'), v.integer('wholeGrams')),
       },
-      grade: { kind: 'choice', words: 'common.grades', schema: orNull(v.picklist(GRADES)) },
-      species: { ...name, kind: 'species' },
+      grade,
+      species,
       ...position,
       plotId,
       dogId,
       tree: shortName,
-      count: { kind: 'number', schema: orNull(wholeIn(1, 1_000_000)), since: 2 },
+      count: { ...count, since: 2 },
       inNest: { ...flag, since: 2 },
       isTotal: { ...flag, since: 2 },
       isShared: { ...flag, since: 2 },
+      digId: { ...hiddenId, refersTo: 'digs', since: 2 },
+      weighingId: { ...hiddenId, since: 2 },
+      // The server sets it from the dig. A phone does too, so that it shows before it is sent.
+      dugBy: { ...hiddenId, since: 2 },
       notes,
     },
     rules: [

@@ -19,6 +19,7 @@ const EDIT_ROUTES = {
   activityTypes: '/types/[id]/edit',
   dogs: '/dogs/[id]/edit',
   activities: '/activities/[id]/edit',
+  digs: '/finds/[id]/edit',
   harvests: '/finds/[id]/edit',
   careEvents: '/care/[id]/edit',
   transactions: '/accounting/[id]/edit',

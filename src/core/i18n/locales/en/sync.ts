@@ -36,6 +36,7 @@ export const sync = {
     activityTypes: 'Activity type',
     dogs: 'Dog',
     activities: 'Activity',
+    digs: 'Dig',
     harvests: 'Harvest',
     careEvents: 'Dog care',
     transactions: 'Transaction',

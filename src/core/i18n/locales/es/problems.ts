@@ -37,6 +37,7 @@ export const problems: Translation['problems'] = {
   unknownOption: 'Elige una de las opciones.',
   litresOrMinutes: 'Indica litros, minutos o ambos.',
   fieldInUse: 'Un campo guardado conserva su tipo y su unidad.',
+  alreadyWeighed: 'Esta bolsa ya se ha pesado. Cuenta el primer peso, no este.',
   dogHasHarvests: 'Este perro tiene trufas anotadas. Márcalo como inactivo.',
   missingRow: 'El servidor no tiene este apunte.',
   missingReference: 'Menciona una parcela, un perro, un tipo o una trufa que la finca no tiene.',

@@ -43,6 +43,7 @@ export const sync: Translation['sync'] = {
     activityTypes: 'Tipo de labor',
     dogs: 'Perro',
     activities: 'Labor',
+    digs: 'Pozo',
     harvests: 'Trufa',
     careEvents: 'Cuidado del perro',
     transactions: 'Movimiento',

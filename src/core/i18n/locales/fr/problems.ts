@@ -37,6 +37,7 @@ export const problems: Translation['problems'] = {
   unknownOption: 'Choisissez l’une des options.',
   litresOrMinutes: 'Indiquez les litres, les minutes ou les deux.',
   fieldInUse: 'Un champ enregistré garde son type et son unité.',
+  alreadyWeighed: 'Ce sachet a déjà été pesé. C’est la première pesée qui compte, pas celle-ci.',
   dogHasHarvests: 'Des truffes sont notées pour ce chien. Rendez-le plutôt inactif.',
   missingRow: 'Le serveur n’a pas cette saisie.',
   missingReference:

@@ -43,6 +43,7 @@ export const sync: Translation['sync'] = {
     activityTypes: 'Type d’activité',
     dogs: 'Chien',
     activities: 'Activité',
+    digs: 'Trou',
     harvests: 'Truffe',
     careEvents: 'Soin du chien',
     transactions: 'Opération',

@@ -35,6 +35,7 @@ export const problems: Translation['problems'] = {
   unknownOption: 'Scegli una delle opzioni.',
   litresOrMinutes: 'Indica i litri, i minuti o entrambi.',
   fieldInUse: 'Un campo salvato conserva tipo e unità.',
+  alreadyWeighed: 'Questo sacchetto è già stato pesato. Vale il primo peso, non questo.',
   dogHasHarvests: 'Questo cane ha tartufi registrati. Rendilo invece inattivo.',
   missingRow: 'Il server non ha questa voce.',
   missingReference: 'Cita un appezzamento, un cane, un tipo o un tartufo che la tartufaia non ha.',

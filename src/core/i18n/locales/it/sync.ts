@@ -42,6 +42,7 @@ export const sync: Translation['sync'] = {
     activityTypes: 'Tipo di attività',
     dogs: 'Cane',
     activities: 'Attività',
+    digs: 'Buca',
     harvests: 'Tartufo',
     careEvents: 'Cura del cane',
     transactions: 'Movimento',
