@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { Language } from '@/domain/account';
-import { makeDay, utcMidnightOf, wallClockOf, type Day } from '@/domain/calendar';
+import { makeDay, utcMidnightOf, wallClockOf, type Day, type DayRange } from '@/domain/calendar';
 import { numberToText, parseNumber, type NumberKind } from '@/domain/numbers';
 
 const DAY_STYLES = {
@@ -105,8 +105,13 @@ export function createFormat(region: Region, language: Language) {
     number,
     day,
     grams: (grams: number) => `${number(grams)} g`,
-    // Rounded in whole numbers: 1,005 g is 1.01 kg, though 1.005 as a float lies below the half.
-    kilograms: (grams: number) => `${number(Math.round(grams / 10) / 100, 2, 2)} kg`,
+    /** Two decimals would hide a light weight, so under `gramsBelow` its grams stand beside. */
+    kilograms(grams: number, gramsBelow = 10) {
+      // Rounded in whole numbers: 1,005 g is 1.01 kg, though 1.005 as a float lies below the half.
+      const text = `${number(Math.round(grams / 10) / 100, 2, 2)} kg`;
+      return grams > 0 && grams < gramsBelow ? `${text} (${number(grams)} g)` : text;
+    },
+    days: ({ from, to }: DayRange) => (from === to ? day(from) : `${day(from)} – ${day(to)}`),
     metres: (metres: number) => `${number(metres, 0)} m`,
     money,
     monthName: (month: number) => day(makeDay(2001, month, 1), 'month'),

@@ -6,13 +6,12 @@ import { ChipRow } from '@/components/Chip';
 import { useT } from '@/core/i18n';
 import { byName } from '@/domain/geometry';
 import { useActivityTypes } from '@/features/activities';
+import { DatesFilter, FilterButton } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { membersQuery } from '@/stores/queries';
 import { useRowsById } from '@/stores/rows';
 import { useWorkspace } from '@/stores/workspace';
 
-import { DatesFilter } from './DatesFilter';
-import { FilterButton } from './FilterButton';
 import { NO_PLOT, type Filters } from './filters';
 import { HARVEST_TYPE } from './search';
 

@@ -5,20 +5,24 @@ import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { seasonLabel, seasonOf, seasonRange, type Day, type Season } from '@/domain/calendar';
+import { seasonsSpanning } from '@/domain/totals';
 import { useFarm, useToday } from '@/stores/farm';
 
-/** A chosen season, this one at first. It steps between the seasons of `entries`, and this one. */
-export function useSeason(entries: readonly { day: Day }[]) {
+/**
+ * A chosen season: `first` to begin with, or else this one. It steps through every season that
+ * `entries` and this one span, the empty ones too.
+ */
+export function useSeason(entries: readonly { day: Day }[], first?: Season) {
   const { seasonStartMonth } = useFarm();
   const current = seasonOf(useToday(), seasonStartMonth);
   const [chosen, choose] = useState<Season>();
-  const season = chosen ?? current;
+  const season = chosen ?? first ?? current;
   const withEntries = entries.map(({ day }) => seasonOf(day, seasonStartMonth));
   return {
     season,
     choose,
     /** Oldest first. */
-    seasons: [...new Set([current, season, ...withEntries])].sort((a, b) => a - b),
+    seasons: seasonsSpanning([current, season, ...withEntries]),
     label: seasonLabel(season, seasonStartMonth),
     range: seasonRange(season, seasonStartMonth),
   };

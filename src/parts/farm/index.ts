@@ -1,3 +1,5 @@
+export { DatesFilter, RangeFields, useDatePresets } from './DatesFilter';
+export { FilterButton } from './FilterButton';
 export { Absent, Allowed } from './gates';
 export { IncompleteNotice } from './IncompleteNotice';
 export { PlotField } from './PlotField';

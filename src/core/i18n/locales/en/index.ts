@@ -6,6 +6,7 @@ import { activities } from './activities';
 import { charts } from './charts';
 import { common } from './common';
 import { dogs } from './dogs';
+import { exporting } from './exporting';
 import { farms } from './farms';
 import { fields } from './fields';
 import { harvest } from './harvest';
@@ -19,8 +20,10 @@ import { phone } from './phone';
 import { photos } from './photos';
 import { plots } from './plots';
 import { signIn } from './signIn';
+import { summary } from './summary';
 import { sync } from './sync';
 import { types } from './types';
+import { water } from './water';
 
 export const en = {
   account,
@@ -29,6 +32,7 @@ export const en = {
   charts,
   common,
   dogs,
+  exporting,
   farms,
   fields,
   harvest,
@@ -42,7 +46,9 @@ export const en = {
   photos,
   plots,
   signIn,
+  summary,
   sync,
   types,
+  water,
   problems: PROBLEMS,
 };

@@ -5,6 +5,7 @@ import { activities } from './activities';
 import { charts } from './charts';
 import { common } from './common';
 import { dogs } from './dogs';
+import { exporting } from './exporting';
 import { farms } from './farms';
 import { fields } from './fields';
 import { harvest } from './harvest';
@@ -19,8 +20,10 @@ import { photos } from './photos';
 import { plots } from './plots';
 import { problems } from './problems';
 import { signIn } from './signIn';
+import { summary } from './summary';
 import { sync } from './sync';
 import { types } from './types';
+import { water } from './water';
 
 export const fr: Translation = {
   account,
@@ -29,6 +32,7 @@ export const fr: Translation = {
   charts,
   common,
   dogs,
+  exporting,
   farms,
   fields,
   harvest,
@@ -43,6 +47,8 @@ export const fr: Translation = {
   plots,
   problems,
   signIn,
+  summary,
   sync,
   types,
+  water,
 };

@@ -5,18 +5,25 @@ import { OptionSheet } from '@/components/form/OptionSheet';
 import type { Option } from '@/components/form/Segments';
 import { useT } from '@/core/i18n';
 
-interface Props {
+interface Props<Value> {
   label: string;
   /** The option that turns the filter off. */
   anyLabel: string;
-  options: readonly Option<string>[];
-  value: string | null;
+  options: readonly Option<Value>[];
+  value: Value | null;
   /** On the chip instead of the chosen option's label. */
   shown?: string | undefined;
-  onChange: (value: string | null) => void;
+  onChange: (value: Value | null) => void;
 }
 
-export function FilterButton({ label, anyLabel, options, value, shown, onChange }: Props) {
+export function FilterButton<Value>({
+  label,
+  anyLabel,
+  options,
+  value,
+  shown,
+  onChange,
+}: Props<Value>) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const chosen = shown ?? options.find((option) => option.value === value)?.label;
@@ -29,7 +36,7 @@ export function FilterButton({ label, anyLabel, options, value, shown, onChange 
         onPress={() => setOpen(true)}
       />
       {open && (
-        <OptionSheet<string | null>
+        <OptionSheet<Value | null>
           title={label}
           options={[{ value: null, label: anyLabel }, ...options]}
           chosen={[value]}

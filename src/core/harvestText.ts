@@ -1,0 +1,13 @@
+import type { HarvestTotal } from '@/domain/totals';
+
+import type { Format } from './format';
+import type { Translate } from './i18n';
+
+/** "12 finds · 1 basket total": a basket weighed whole is never called a find. */
+export function findsText({ count, totals = 0 }: HarvestTotal, t: Translate): string {
+  const finds = count > 0 || totals === 0 ? [t('common.finds', { count })] : [];
+  return [...finds, ...(totals > 0 ? [t('summary.baskets', { count: totals })] : [])].join(' · ');
+}
+
+export const harvestText = (total: HarvestTotal, t: Translate, format: Format): string =>
+  `${findsText(total, t)} · ${format.kilograms(total.grams)}`;

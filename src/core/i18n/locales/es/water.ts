@@ -1,0 +1,38 @@
+import type { Translation } from '../../translation';
+
+export const water: Translation['water'] = {
+  title: 'Agua',
+  noPlots: 'Dibuja una parcela en el mapa y aquí verás su lluvia y su riego en milímetros.',
+  notLogged: 'sin anotar',
+  rain: 'Lluvia',
+  irrigation: 'Riego',
+  total: 'Total',
+  millimetres: '{{amount}} mm',
+  sinceLast: 'Desde la última lluvia o riego',
+  longestDry: 'Más tiempo sin agua',
+  days_one: '{{count, number}} día',
+  days_many: '{{count, number}} de días',
+  days_other: '{{count, number}} días',
+  period: 'Periodo',
+  weeks_one: '{{count, number}} semana',
+  weeks_many: '{{count, number}} de semanas',
+  weeks_other: '{{count, number}} semanas',
+  lastSummer: 'Verano {{year}}',
+  byWeek: 'Milímetros por semana',
+  byDay: 'Agua por día',
+  wetDays_one: 'Agua en {{count, number}} día',
+  wetDays_many: 'Agua en {{count, number}} de días',
+  wetDays_other: 'Agua en {{count, number}} días',
+  under: 'menos de {{amount}} mm',
+  from: '{{amount}} mm o más',
+  minutesOnly: 'solo minutos',
+  unmeasured:
+    '* No incluye los riegos anotados solo en minutos. Indica el caudal de la parcela para contarlos.',
+  legend:
+    'Un guion indica que no hay nada anotado. La lluvia sin parcela cuenta para todas; el riego sin parcela, para ninguna.',
+  summerAndCrop: 'Cada cosecha junto al verano anterior',
+  summerIs: 'Verano: {{from}} – {{to}}. El agua va en milímetros.',
+  summerBefore: 'Agua del verano anterior',
+  kgPerHectare: 'kg/ha',
+  entries: 'Ver los apuntes',
+};

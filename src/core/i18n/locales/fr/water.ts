@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+
+export const water: Translation['water'] = {
+  title: 'Eau',
+  noPlots:
+    'Dessinez une parcelle sur la carte pour voir ici sa pluie et son arrosage en millimètres.',
+  notLogged: 'non noté',
+  rain: 'Pluie',
+  irrigation: 'Arrosage',
+  total: 'Total',
+  millimetres: '{{amount}} mm',
+  sinceLast: 'Depuis la dernière pluie ou le dernier arrosage',
+  longestDry: 'Sans eau depuis le plus longtemps',
+  days_one: '{{count, number}} jour',
+  days_many: '{{count, number}} de jours',
+  days_other: '{{count, number}} jours',
+  period: 'Période',
+  weeks_one: '{{count, number}} semaine',
+  weeks_many: '{{count, number}} de semaines',
+  weeks_other: '{{count, number}} semaines',
+  lastSummer: 'Été {{year}}',
+  byWeek: 'Millimètres par semaine',
+  byDay: 'Eau par jour',
+  wetDays_one: 'De l’eau sur {{count, number}} jour',
+  wetDays_many: 'De l’eau sur {{count, number}} de jours',
+  wetDays_other: 'De l’eau sur {{count, number}} jours',
+  under: 'moins de {{amount}} mm',
+  from: '{{amount}} mm ou plus',
+  minutesOnly: 'minutes seules',
+  unmeasured:
+    '* Sans les arrosages notés en minutes seules. Indiquez le débit de la parcelle pour les compter.',
+  legend:
+    'Un tiret signifie que rien n’a été noté. La pluie sans parcelle compte pour toutes ; l’arrosage sans parcelle, pour aucune.',
+  summerAndCrop: 'Chaque récolte face à l’été qui la précède',
+  summerIs: 'Été : {{from}} – {{to}}. L’eau est en millimètres.',
+  summerBefore: 'Eau de l’été précédent',
+  kgPerHectare: 'kg/ha',
+  entries: 'Voir les saisies',
+};

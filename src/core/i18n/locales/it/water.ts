@@ -1,0 +1,38 @@
+import type { Translation } from '../../translation';
+
+export const water: Translation['water'] = {
+  title: 'Acqua',
+  noPlots: 'Disegna un appezzamento sulla mappa e qui vedrai pioggia e irrigazione in millimetri.',
+  notLogged: 'non registrato',
+  rain: 'Pioggia',
+  irrigation: 'Irrigazione',
+  total: 'Totale',
+  millimetres: '{{amount}} mm',
+  sinceLast: 'Dall’ultima pioggia o irrigazione',
+  longestDry: 'Da più tempo senz’acqua',
+  days_one: '{{count, number}} giorno',
+  days_many: '{{count, number}} di giorni',
+  days_other: '{{count, number}} giorni',
+  period: 'Periodo',
+  weeks_one: '{{count, number}} settimana',
+  weeks_many: '{{count, number}} di settimane',
+  weeks_other: '{{count, number}} settimane',
+  lastSummer: 'Estate {{year}}',
+  byWeek: 'Millimetri a settimana',
+  byDay: 'Acqua al giorno',
+  wetDays_one: 'Acqua in {{count, number}} giorno',
+  wetDays_many: 'Acqua in {{count, number}} di giorni',
+  wetDays_other: 'Acqua in {{count, number}} giorni',
+  under: 'meno di {{amount}} mm',
+  from: '{{amount}} mm o più',
+  minutesOnly: 'solo minuti',
+  unmeasured:
+    '* Escluse le irrigazioni registrate solo in minuti. Indica la portata dell’appezzamento per contarle.',
+  legend:
+    'Un trattino indica che non è stato registrato nulla. La pioggia senza appezzamento vale per tutti; l’irrigazione senza appezzamento, per nessuno.',
+  summerAndCrop: 'Ogni raccolto accanto all’estate precedente',
+  summerIs: 'Estate: {{from}} – {{to}}. L’acqua è in millimetri.',
+  summerBefore: 'Acqua dell’estate precedente',
+  kgPerHectare: 'kg/ha',
+  entries: 'Vedi le voci',
+};
