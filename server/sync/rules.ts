@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { builtInType } from '@/domain/builtInTypes';
 import type { Fields } from '@/domain/edits';
 import {
-  changesMeaning,
+  changesKind,
   customFields,
   keepRetired,
   valueProblems,
@@ -74,7 +74,7 @@ export function measurements(table: Table, row: AnyRow): Fields {
 /** Whichever side's fields win, the other's stay as retired: entries may already use them. */
 export function keepEveryField(type: AnyRow, wanted: Fields, merged: Merged): void {
   const [stored, incoming] = [type.fields, wanted.fields] as [CustomField[], CustomField[]];
-  if (stored.some((before) => incoming.some((after) => changesMeaning(before, after)))) {
+  if (stored.some((before) => incoming.some((after) => changesKind(before, after)))) {
     throw new Refusal(409, 'fieldInUse');
   }
   const winning = merged.writes.find((write) => 'fields' in write);

@@ -27,15 +27,19 @@ export const BUILT_IN_TYPES = [
     icon: 'droplets',
     fields: [
       number('litres', 1_000_000, { unit: 'L' }),
-      number('minutes', 44_640, { unit: 'min' }),
+      number('minutes', 44_640, { unit: 'min', perPlot: 'same' }),
+      {
+        ...number('mm', 500, { unit: 'mm', perPlot: 'same', likelyMax: 100 }),
+        label: 'waterDepth',
+      },
     ],
-    anyOf: { keys: ['litres', 'minutes'], code: 'litresOrMinutes' },
+    anyOf: { keys: ['litres', 'minutes', 'mm'], code: 'litresOrMinutes' },
   },
   {
     id: `${BUILT_IN_ID_PREFIX}02`,
     key: 'rainfall',
     icon: 'cloud-rain',
-    fields: [number('mm', 500, { unit: 'mm', required: true })],
+    fields: [number('mm', 500, { unit: 'mm', required: true, perPlot: 'same', likelyMax: 250 })],
   },
   {
     id: `${BUILT_IN_ID_PREFIX}03`,
@@ -60,12 +64,18 @@ export const BUILT_IN_TYPES = [
     key: 'treatment',
     icon: 'spray-can',
     fields: [
-      words('product', { required: true }),
-      number('dose', 1_000_000, { unitField: 'unit' }),
+      words('product', {
+        required: true,
+        fills: ['authorisationNumber', 'dose', 'unit', 'target'],
+      }),
+      number('dose', 1_000_000, { unitField: 'unit', total: 'average' }),
       words('unit', { usual: 'doseUnits' }),
       words('target'),
-      words('authorisationNumber'),
-      number('areaHa', 100_000, { unit: 'ha' }),
+      words('authorisationNumber', { secondary: true }),
+      number('areaHa', 100_000, { unit: 'ha', perPlot: 'area', secondary: true }),
+      words('applicator', { fills: ['licenceNumber'], secondary: true }),
+      words('licenceNumber', { secondary: true }),
+      words('equipment', { secondary: true }),
     ],
   },
 ] as const satisfies readonly BuiltInType[];

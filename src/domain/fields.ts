@@ -6,6 +6,8 @@ import { storableText, text } from './values';
 
 export const FIELD_KINDS = ['number', 'text', 'choice'] as const;
 
+export const TOTAL_METHODS = ['sum', 'average'] as const;
+
 const NUMBER_BOUND = 1e12;
 
 const fieldKey = v.pipe(
@@ -27,6 +29,7 @@ const customField = v.pipe(
     label: text(LIMITS.name),
     kind: v.picklist(FIELD_KINDS),
     unit: v.exactOptional(text(20)),
+    total: v.exactOptional(v.picklist(TOTAL_METHODS)),
     options: optionList(LIMITS.options),
     retiredOptions: optionList(LIMITS.optionsEver),
     retired: v.exactOptional(v.boolean()),
@@ -42,6 +45,14 @@ export interface FieldDefinition extends CustomField {
   whole?: boolean;
   min?: number;
   max?: number;
+  /** A larger number is allowed, but is questioned. */
+  likelyMax?: number;
+  /** With several plots: the same on each, as a depth of water is, or else each plot's own area. */
+  perPlot?: 'same' | 'area';
+  /** The fields that an earlier value of this one brings with it. */
+  fills?: readonly string[];
+  /** Stands below the plots and the date. */
+  secondary?: boolean;
   /** What a whole number counts, so that it can read "40 trees". */
   counts?: 'trees' | 'nests';
   /** The text field in which this number's unit is typed. */
@@ -49,6 +60,10 @@ export interface FieldDefinition extends CustomField {
   /** A list of values to offer besides the farm's earlier ones. */
   usual?: 'hostTrees' | 'doseUnits';
 }
+
+/** Unless the type says otherwise, a reading without a unit, such as pH, does not add up. */
+export const totalMethodOf = ({ total, unit, counts }: FieldDefinition) =>
+  total ?? (unit || counts ? 'sum' : 'average');
 
 export interface FieldSet {
   fields: readonly FieldDefinition[];
@@ -125,8 +140,8 @@ export function valueProblems({ fields, anyOf }: FieldSet, values: FieldValues):
   return problems;
 }
 
-export const changesMeaning = (before: CustomField, after: CustomField): boolean =>
-  before.key === after.key && (before.kind !== after.kind || before.unit !== after.unit);
+export const changesKind = (before: CustomField, after: CustomField): boolean =>
+  before.key === after.key && before.kind !== after.kind;
 
 /** `wanted`, with every field and option that only `earlier` has kept as retired. */
 export function keepRetired(

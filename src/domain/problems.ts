@@ -34,8 +34,8 @@ export const PROBLEMS = {
   optionsNeeded: 'A choice needs at least one option.',
   unknownField: 'This type has no such field.',
   unknownOption: 'Choose one of the options.',
-  litresOrMinutes: 'Give litres, minutes or both.',
-  fieldInUse: 'A saved field keeps its kind and unit.',
+  litresOrMinutes: 'Give the water, the minutes or both.',
+  fieldInUse: 'A saved field keeps its kind.',
   alreadyWeighed:
     'This bag has already been weighed. The first weight counts, and this one does not.',
   dogHasHarvests: 'This dog has harvests. Set it inactive instead.',

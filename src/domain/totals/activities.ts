@@ -1,4 +1,4 @@
-import type { FieldDefinition, FieldSet } from '../fields';
+import { totalMethodOf, type FieldDefinition, type FieldSet } from '../fields';
 import type { Activity } from '../rows';
 import { groupBy, sumOf } from './groups';
 
@@ -11,11 +11,6 @@ export interface FieldTotal {
   entries: number;
 }
 
-/** A reading such as pH has no unit, and a dose is a rate: neither adds up. */
-function methodOf(field: FieldDefinition & { total?: FieldTotal['method'] }) {
-  return field.total ?? (field.unit || field.counts ? 'sum' : 'average');
-}
-
 /** Each number field over entries of one type. Values in different units never mix. */
 export function fieldTotals(
   { fields }: FieldSet,
@@ -25,7 +20,7 @@ export function fieldTotals(
     .filter(({ kind }) => kind === 'number')
     .flatMap((field) => {
       const { key, unitField } = field;
-      const method = methodOf(field);
+      const method = totalMethodOf(field);
       const filled = activities.filter(({ values }) => typeof values[key] === 'number');
       const byUnit = groupBy(filled, ({ values }) =>
         unitField ? values[unitField]?.toString() : field.unit,

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
+import { Field } from '@/components/form/Field';
 import { Segments } from '@/components/form/Segments';
 import { TextField } from '@/components/form/TextField';
 import { Heading } from '@/components/Group';
 import { useT } from '@/core/i18n';
-import { FIELD_KINDS } from '@/domain/fields';
+import { FIELD_KINDS, TOTAL_METHODS, totalMethodOf } from '@/domain/fields';
 
-import type { FieldInput } from './fieldInputs';
+import { fieldOf, type FieldInput } from './fieldInputs';
 
 interface Props {
   title: string;
@@ -43,7 +44,19 @@ export function FieldEditor({ title, field, autoFocus, errorOf, onChange, onRemo
         value={field.kind}
         onChange={(kind) => onChange({ ...field, kind })}
       />
-      {field.kind === 'number' && <TextField optional autoCapitalize="none" {...input('unit')} />}
+      {field.kind === 'number' && (
+        <>
+          <TextField optional autoCapitalize="none" {...input('unit')} />
+          <Field label={t('types.total')}>
+            <Segments
+              label={t('types.total')}
+              options={TOTAL_METHODS.map((value) => ({ value, label: t(`types.${value}`) }))}
+              value={totalMethodOf(fieldOf(field))}
+              onChange={(total) => onChange({ ...field, total })}
+            />
+          </Field>
+        </>
+      )}
       {field.kind === 'choice' && (
         <TextField multiline hint={t('types.optionsHint')} {...input('options')} />
       )}

@@ -1,9 +1,6 @@
-import { useState } from 'react';
-
 import { useT } from '@/core/i18n';
 import { manages } from '@/domain/roles';
 import { Allowed } from '@/parts/farm';
-import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useRepository } from '@/stores/rows';
 
@@ -13,10 +10,12 @@ export function NewTypeScreen() {
   const t = useT();
   const { role } = useFarm();
   const repository = useRepository('activityTypes');
-  const [id] = useState(newId);
   return (
     <Allowed when={manages(role)} title={t('types.add')}>
-      <TypeForm title={t('types.add')} onSave={(values) => repository.create({ ...values, id })} />
+      <TypeForm
+        title={t('types.add')}
+        onSave={(values, id) => repository.create({ ...values, id })}
+      />
     </Allowed>
   );
 }

@@ -5,9 +5,9 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import type { FieldErrors } from '@/components/form/useFormValues';
 import { Notice } from '@/components/Notice';
-import { showToast } from '@/components/Toast';
+import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { problemText } from '@/core/problemText';
+import { issueText } from '@/core/problemText';
 import { LIMITS } from '@/domain/limits';
 import { problemOf, type Problem } from '@/domain/problems';
 import { SCHEMAS, type ActivityType, type Values } from '@/domain/rows';
@@ -15,14 +15,18 @@ import { useActivityTypes } from '@/features/activities';
 import { useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
 
+import { askAboutUnits } from './askAboutUnits';
 import { FieldEditor } from './FieldEditor';
-import { fieldInputsOf, fieldsToSave, type FieldInput } from './fieldInputs';
+import { fieldInputsOf, fieldOf, fieldsToSave, unitChanges, type FieldInput } from './fieldInputs';
 import { IconField } from './IconField';
 
 interface Props {
   title: string;
   saved?: ActivityType;
-  onSave: (values: Pick<Values<'activityTypes'>, 'name' | 'icon' | 'fields'>) => Promise<void>;
+  onSave: (
+    values: Pick<Values<'activityTypes'>, 'name' | 'icon' | 'fields'>,
+    id: string,
+  ) => Promise<void>;
 }
 
 /** The input under which a problem is shown, such as `fields.0.label`. */
@@ -33,14 +37,16 @@ const sameName = (a: string, b: string) => a.trim().toLowerCase() === b.trim().t
 
 export function TypeForm({ title, saved, onSave }: Props) {
   const t = useT();
+  const format = useFormat();
   const types = useActivityTypes();
+  const savedFields = saved?.fields ?? [];
   const form = useKeptForm({
     kind: 'type',
     edits: saved?.id,
     fresh: () => ({
       name: saved?.name ?? '',
       icon: saved?.icon ?? 'shapes',
-      fields: fieldInputsOf(saved?.fields ?? []),
+      fields: fieldInputsOf(savedFields),
     }),
   });
   const { fields } = form.values;
@@ -66,22 +72,26 @@ export function TypeForm({ title, saved, onSave }: Props) {
     return errors;
   }
 
-  async function save() {
+  /** The values to store, or null once the form shows what is wrong with them. */
+  function check(newUnits: readonly string[]) {
     const result = v.safeParse(SCHEMAS.activityTypes, {
       ...form.values,
-      fields: fieldsToSave(fields, saved?.fields ?? [], newId),
+      fields: fieldsToSave(fields.map(fieldOf), savedFields, newUnits, newId),
     });
     const errors = repeatedNames();
-    if (result.success && Object.keys(errors).length === 0) {
-      const { name, icon } = result.output;
-      return onSave({ name, icon, fields: result.output.fields });
-    }
-    for (const problem of result.issues?.map(problemOf) ?? []) {
-      errors[inputAtFault(problem)] ??= problemText(t, problem.code);
+    for (const issue of result.issues ?? []) {
+      errors[inputAtFault(problemOf(issue))] ??= issueText(t, format, issue);
     }
     form.setErrors(errors);
-    showToast(t('types.notSaved'));
-    return false;
+    return result.success && Object.keys(errors).length === 0 ? result.output : null;
+  }
+
+  async function save() {
+    if (!check([])) return false;
+    const newUnits = await askAboutUnits(unitChanges(fields.map(fieldOf), savedFields), t);
+    const values = newUnits && check(newUnits);
+    if (!values) return false;
+    return onSave({ name: values.name, icon: values.icon, fields: values.fields }, form.id);
   }
 
   return (

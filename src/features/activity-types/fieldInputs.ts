@@ -1,7 +1,7 @@
-import { changesMeaning, keepRetired, type CustomField } from '@/domain/fields';
+import { changesKind, keepRetired, type CustomField } from '@/domain/fields';
 
 /** A field as it is typed, with one option on each line. */
-export interface FieldInput extends Pick<CustomField, 'key' | 'label' | 'kind'> {
+export interface FieldInput extends Pick<CustomField, 'key' | 'label' | 'kind' | 'total'> {
   unit: string;
   options: string;
 }
@@ -9,15 +9,16 @@ export interface FieldInput extends Pick<CustomField, 'key' | 'label' | 'kind'> 
 export const fieldInputsOf = (fields: readonly CustomField[]): FieldInput[] =>
   fields
     .filter(({ retired }) => !retired)
-    .map(({ key, label, kind, unit = '', options = [] }) => ({
+    .map(({ key, label, kind, total, unit = '', options = [] }) => ({
       key,
       label,
       kind,
+      ...(total && { total }),
       unit,
       options: options.join('\n'),
     }));
 
-function fieldOf({ key, label, kind, unit, options }: FieldInput): CustomField {
+export function fieldOf({ key, label, kind, total, unit, options }: FieldInput): CustomField {
   const lines = options
     .split('\n')
     .map((line) => line.trim())
@@ -27,23 +28,34 @@ function fieldOf({ key, label, kind, unit, options }: FieldInput): CustomField {
     label,
     kind,
     ...(kind === 'number' && unit.trim() && { unit: unit.trim() }),
+    ...(kind === 'number' && total && { total }),
     ...(kind === 'choice' && { options: [...new Set(lines)] }),
   };
 }
 
+export interface UnitChange {
+  before: CustomField;
+  after: CustomField;
+}
+
+export const unitChanges = (fields: readonly CustomField[], saved: readonly CustomField[]) =>
+  fields.flatMap((after): UnitChange[] => {
+    const before = saved.find(({ key }) => key === after.key);
+    return before?.kind === after.kind && before.unit !== after.unit ? [{ before, after }] : [];
+  });
+
 /**
- * The fields to store: those typed, in their order, then the retired ones.
- * A new kind or unit makes a new field, so that 5 cm in an old entry never reads as 5 m.
+ * The fields to store: those typed, in their order, then the retired ones. A new kind, or one of
+ * the `newUnits`, makes a new field, so that 5 cm in an old entry never reads as 5 m.
  */
 export function fieldsToSave(
-  inputs: readonly FieldInput[],
+  fields: readonly CustomField[],
   saved: readonly CustomField[],
+  newUnits: readonly string[],
   newKey: () => string,
 ): CustomField[] {
-  const wanted = inputs
-    .map(fieldOf)
-    .map((field) =>
-      saved.some((before) => changesMeaning(before, field)) ? { ...field, key: newKey() } : field,
-    );
+  const isNew = (field: CustomField) =>
+    newUnits.includes(field.key) || saved.some((before) => changesKind(before, field));
+  const wanted = fields.map((field) => (isNew(field) ? { ...field, key: newKey() } : field));
   return keepRetired(wanted, saved);
 }

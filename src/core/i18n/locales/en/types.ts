@@ -18,7 +18,6 @@ export const types = {
   options: 'Options',
   optionsHint: 'One on each line.',
   keepsOld: 'Earlier entries keep their values when a field is changed or removed.',
-  notSaved: 'Not saved. Check the marked fields.',
   delete: 'Delete {{name}}',
   archive: 'Archive',
   archiveTitle: 'Archive {{name}}?',
@@ -41,4 +40,12 @@ export const types = {
     shovel: 'Shovel',
     truffle: 'Truffle',
   },
+  total: 'In summaries',
+  sum: 'Summed',
+  average: 'Averaged',
+  unitChanged: 'The unit of {{label}} has changed',
+  unitQuestion:
+    'With a correction, an earlier entry of {{was}} will read {{is}}. With a new unit, earlier entries keep the old one.',
+  unitCorrected: 'It is a correction',
+  unitNew: 'It is a new unit',
 } as const;

@@ -21,7 +21,6 @@ export const types: Translation['types'] = {
   options: 'Opciones',
   optionsHint: 'Una por línea.',
   keepsOld: 'Los apuntes anteriores conservan sus valores aunque cambies o quites un campo.',
-  notSaved: 'No se ha guardado. Revisa los campos marcados.',
   delete: 'Eliminar {{name}}',
   archive: 'Archivar',
   archiveTitle: '¿Archivar {{name}}?',
@@ -45,4 +44,12 @@ export const types: Translation['types'] = {
     shovel: 'Pala',
     truffle: 'Trufa',
   },
+  total: 'En los resúmenes',
+  sum: 'Se suma',
+  average: 'Se hace la media',
+  unitChanged: 'Ha cambiado la unidad de {{label}}',
+  unitQuestion:
+    'Si es una corrección, un apunte anterior de {{was}} pasará a decir {{is}}. Si es una unidad nueva, los apuntes anteriores conservan la antigua.',
+  unitCorrected: 'Es una corrección',
+  unitNew: 'Es una unidad nueva',
 };

@@ -20,7 +20,6 @@ export const types: Translation['types'] = {
   options: 'Options',
   optionsHint: 'Une par ligne.',
   keepsOld: 'Les anciennes saisies gardent leurs valeurs quand un champ est modifié ou retiré.',
-  notSaved: 'Non enregistré. Vérifiez les champs signalés.',
   delete: 'Supprimer {{name}}',
   archive: 'Archiver',
   archiveTitle: 'Archiver {{name}} ?',
@@ -43,4 +42,12 @@ export const types: Translation['types'] = {
     shovel: 'Pelle',
     truffle: 'Truffe',
   },
+  total: 'Dans les bilans',
+  sum: 'Somme',
+  average: 'Moyenne',
+  unitChanged: 'L’unité de {{label}} a changé',
+  unitQuestion:
+    'Avec une correction, une ancienne saisie de {{was}} affichera {{is}}. Avec une nouvelle unité, les anciennes saisies gardent l’ancienne.',
+  unitCorrected: 'C’est une correction',
+  unitNew: 'C’est une nouvelle unité',
 };

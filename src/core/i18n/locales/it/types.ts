@@ -20,7 +20,6 @@ export const types: Translation['types'] = {
   options: 'Opzioni',
   optionsHint: 'Una per riga.',
   keepsOld: 'Le voci precedenti conservano i loro valori se un campo viene modificato o rimosso.',
-  notSaved: 'Non salvato. Controlla i campi segnalati.',
   delete: 'Elimina {{name}}',
   archive: 'Archivia',
   archiveTitle: 'Archiviare {{name}}?',
@@ -43,4 +42,12 @@ export const types: Translation['types'] = {
     shovel: 'Pala',
     truffle: 'Tartufo',
   },
+  total: 'Nei riepiloghi',
+  sum: 'Somma',
+  average: 'Media',
+  unitChanged: 'L’unità di {{label}} è cambiata',
+  unitQuestion:
+    'Con una correzione, una voce precedente di {{was}} diventerà {{is}}. Con una nuova unità, le voci precedenti mantengono quella vecchia.',
+  unitCorrected: 'È una correzione',
+  unitNew: 'È una nuova unità',
 };
