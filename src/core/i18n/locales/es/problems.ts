@@ -63,6 +63,13 @@ export const problems: Translation['problems'] = {
   notJson: 'El cuerpo debe ser JSON.',
   notAnImage: 'Una foto debe ser una imagen JPEG, PNG o WebP.',
   notFound: 'Aquí no hay nada.',
+  databaseDown: 'El servidor no llega a su base de datos. Inténtalo en un momento.',
+  serverFull: 'El disco del servidor está lleno. Avisa a quien lo administra.',
+  noNewFarms: 'Este servidor no permite crear fincas con tu cuenta. Pide una invitación.',
+  tooManyFarms: 'Ya has creado tantas fincas como permite este servidor.',
+  photosFull: 'Esta finca ha agotado su espacio para fotos. Avisa a quien administra el servidor.',
+  farmFull:
+    'Esta finca ya tiene tantas anotaciones como permite el servidor. Avisa a quien lo administra.',
   serverError: 'El servidor ha tenido un problema. Inténtalo en un momento.',
   unreachable: 'No se puede conectar con el servidor. Inténtalo cuando tengas cobertura.',
   storageFailed:

@@ -65,6 +65,15 @@ export const problems: Translation['problems'] = {
   notJson: 'Le corps doit être du JSON.',
   notAnImage: 'Une photo doit être une image JPEG, PNG ou WebP.',
   notFound: 'Il n’y a rien ici.',
+  databaseDown: 'Le serveur ne joint pas sa base de données. Réessayez dans un instant.',
+  serverFull: 'Le disque du serveur est plein. Prévenez la personne qui le gère.',
+  noNewFarms:
+    'Ce serveur ne permet pas à votre compte de créer une exploitation. Demandez une invitation.',
+  tooManyFarms: 'Vous avez créé autant d’exploitations que ce serveur le permet.',
+  photosFull:
+    'Cette exploitation n’a plus de place pour les photos. Prévenez la personne qui gère le serveur.',
+  farmFull:
+    'Cette exploitation a autant de saisies que le serveur le permet. Prévenez la personne qui le gère.',
   serverError: 'Le serveur a eu un problème. Réessayez dans un instant.',
   unreachable: 'Le serveur est injoignable. Réessayez quand vous aurez du réseau.',
   storageFailed:
