@@ -16,8 +16,9 @@ import { meRoutes } from './routes/me';
 import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
 import { signInRoutes } from './routes/signIn';
+import { tileRoutes } from './routes/tiles';
 
-const SIGNED_IN_PATHS = ['/me', '/farms/*', '/invites/*'];
+const SIGNED_IN_PATHS = ['/me', '/farms/*', '/invites/*', '/tiles/*'];
 
 const ROUTES = [
   configRoutes,
@@ -28,6 +29,7 @@ const ROUTES = [
   inviteRoutes,
   changeRoutes,
   mediaRoutes,
+  tileRoutes,
 ];
 
 export function createApp(services: Services, webRoot?: string): Hono {

@@ -18,6 +18,8 @@ Settings are environment variables:
   TILE_URL          Map tiles, with {z}, {x} and {y}
   TILE_ATTRIBUTION  Credit shown on the map
   TILE_MAX_ZOOM     Deepest zoom of the tiles (default 19)
+  TILE_RATE         Most tiles asked of the service in a second (default 20)
+  TILE_STORE        no, if the service forbids storing its tiles (default yes)
 
 For each OpenID Connect sign-in provider, with a word of your own as <ID>:
   OIDC_<ID>_ISSUER         Such as https://accounts.google.com

@@ -43,6 +43,8 @@ const schema = v.pipe(
     ),
     TILE_ATTRIBUTION: v.optional(v.string(), ''),
     TILE_MAX_ZOOM: v.optional(whole(1, 24), '19'),
+    TILE_RATE: v.optional(whole(1, 1000), '20'),
+    TILE_STORE: v.optional(v.picklist(['yes', 'no'], 'must be yes or no'), 'yes'),
   }),
   v.check(
     (settings) => !settings.PUBLIC_URL || Boolean(settings.SMTP_URL),

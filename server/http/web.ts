@@ -4,14 +4,15 @@ import { secureHeaders } from 'hono/secure-headers';
 
 import type { Settings } from '../settings';
 
-export const securityHeaders = ({ TILE_URL, PUBLIC_URL }: Settings) =>
+/** No setting may shape the policy: a service worker keeps the one that it was installed with. */
+export const securityHeaders = ({ PUBLIC_URL }: Settings) =>
   secureHeaders({
     contentSecurityPolicy: {
       defaultSrc: ["'self'"],
       // react-native-web writes its styles inline.
       styleSrc: ["'self'", "'unsafe-inline'"],
-      // A dog's photo is fetched with the token, or not yet uploaded, so it shows from memory.
-      imgSrc: ["'self'", 'data:', 'blob:', ...(TILE_URL ? [new URL(TILE_URL).origin] : [])],
+      // Photos and tiles are fetched with the token, so they show from memory.
+      imgSrc: ["'self'", 'data:', 'blob:'],
       connectSrc: ["'self'", 'data:', 'blob:'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],

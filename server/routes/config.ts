@@ -2,14 +2,26 @@ import { Hono } from 'hono';
 
 import type { ServerConfig } from '@/domain/account';
 
+import { digest } from '../auth/secrets';
 import type { Services } from '../http/context';
+import type { Settings } from '../settings';
+
+function tileConfig(settings: Settings): ServerConfig['tiles'] {
+  const { TILE_URL, TILE_ATTRIBUTION, TILE_MAX_ZOOM, TILE_STORE } = settings;
+  if (!TILE_URL) return null;
+  // Not the whole address: a new key must not cost every phone its stored map.
+  const service = digest(`${new URL(TILE_URL).origin} ${TILE_ATTRIBUTION}`).slice(0, 12);
+  return {
+    url: '/tiles/{z}/{x}/{y}',
+    attribution: TILE_ATTRIBUTION,
+    maxZoom: TILE_MAX_ZOOM,
+    storeAs: TILE_STORE === 'yes' ? service : null,
+  };
+}
 
 export function configRoutes({ settings }: Services) {
-  const { TILE_URL, TILE_ATTRIBUTION, TILE_MAX_ZOOM } = settings;
   const config: ServerConfig = {
-    tiles: TILE_URL
-      ? { url: TILE_URL, attribution: TILE_ATTRIBUTION, maxZoom: TILE_MAX_ZOOM }
-      : null,
+    tiles: tileConfig(settings),
     providers: settings.providers.map(({ id, NAME }) => ({ id, name: NAME })),
     sendsMail: settings.SMTP_URL !== undefined,
   };

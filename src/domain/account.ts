@@ -69,7 +69,13 @@ export interface Session {
 
 /** What the operator has set up, from `GET /config`. */
 export interface ServerConfig {
-  tiles: { url: string; attribution: string; maxZoom: number } | null;
+  tiles: {
+    url: string;
+    attribution: string;
+    maxZoom: number;
+    /** Names the service that stored tiles came from. Null if they may not be stored. */
+    storeAs: string | null;
+  } | null;
   providers: { id: string; name: string }[];
   /** Otherwise sign-in codes are printed on the server's console. */
   sendsMail: boolean;
