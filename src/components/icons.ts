@@ -37,11 +37,13 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Minus from 'lucide-react-native/icons/minus';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
@@ -114,11 +116,13 @@ export const ICONS = {
   'map-pin': MapPin,
   'map-pin-off': MapPinOff,
   minus: Minus,
+  'navigation-2': Navigation2,
   'notebook-text': NotebookText,
   'paw-print': PawPrint,
   pencil: Pencil,
   pill: Pill,
   plus: Plus,
+  'redo-2': Redo2,
   'rotate-ccw': RotateCcw,
   ruler: Ruler,
   scale: Scale,
