@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createApi } from '@/services/api';
-import { serverUrl } from '@/services/serverUrl';
+import { presetServer } from '@/services/serverUrl';
 
 import { launchInFarm, press, type } from './support/app';
 
@@ -30,7 +30,7 @@ test('a dog with a photo and a sale reach the server, and an invite is made', as
   await press('Save');
   await screen.findByRole('button', { name: /Luna/ });
   const [{ photoUrl }] = await onServer('dogs');
-  const photo = await createApi({ baseUrl: serverUrl(), token: member.token })('GET', photoUrl);
+  const photo = await createApi({ baseUrl: presetServer(), token: member.token })('GET', photoUrl);
   expect(Buffer.from(photo).toString('base64')).toBe(mockJpeg);
 
   await press('More', 'tab');

@@ -1,11 +1,13 @@
-import { createStore, delMany, getMany, promisifyRequest } from 'idb-keyval';
+import { delMany, getMany, promisifyRequest } from 'idb-keyval';
+
+import { openStore } from '@/core/indexedDb';
 
 import type { Storage } from './device';
 
 // IndexedDB, because AsyncStorage on the web is localStorage, which is full at 5 MB.
 const NAME = 'truffle-notebook';
 const TABLE = 'values';
-const store = createStore(NAME, TABLE);
+const store = openStore(NAME, TABLE);
 const otherTabs = new BroadcastChannel(NAME);
 
 export const storage: Storage = {

@@ -1,13 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { serverUrl } from './serverUrl';
+const ASK_AGAIN_MS = 5000;
 
 /** Reports whether the device has a network. Only a request can tell if the server is there. */
 export function watchNetwork(listener: (connected: boolean) => void): () => void {
   // Left alone, netinfo would probe a third party's address.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl()}/health`,
-    reachabilityShouldRun: () => false,
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let connected = true;
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+    connected = isConnected !== false;
+    listener(connected);
   });
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  // The network can return without an event, and nothing is sent until we know.
+  const timer = setInterval(() => connected || void NetInfo.refresh(), ASK_AGAIN_MS);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
 }

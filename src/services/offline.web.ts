@@ -4,3 +4,9 @@ export function prepareForOffline(): void {
   if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
   navigator.storage?.persist().catch(() => undefined);
 }
+
+/** Safari erases a tab's data after 7 days without use, but not that of a Home Screen app. */
+export async function mayStorageBeCleared(): Promise<boolean> {
+  if (window.matchMedia('(display-mode: standalone)').matches) return false;
+  return !(await navigator.storage?.persisted().catch(() => false));
+}

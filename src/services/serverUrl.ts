@@ -1,14 +1,15 @@
 import Constants from 'expo-constants';
 
-const SECURE = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
+import { readServerAddress } from '@/domain/addresses';
 
-/** Where the API is. In development, that is the machine which serves the bundle. */
-export function serverUrl(): string {
+/** The server that a build offers first. In development, the machine which serves the bundle. */
+export function presetServer(): string | null {
   const configured = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
   if (__DEV__) {
     const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
     return configured ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8787}`;
   }
-  if (configured && SECURE.test(configured)) return configured;
-  throw new Error('Build the app with EXPO_PUBLIC_API_URL set to an https address.');
+  return configured?.includes('://') && readServerAddress(configured).server ? configured : null;
 }
+
+export const CAN_CHOOSE_SERVER: boolean = true;

@@ -1,2 +1,4 @@
 /** The web app is served by the API. */
-export const serverUrl = (): string => window.location.origin;
+export const presetServer = (): string => window.location.origin;
+
+export const CAN_CHOOSE_SERVER = false;

@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Scheme } from '@/core/theme';
 import { storage } from '@/db/storage';
 import type { Language } from '@/domain/account';
+import { presetServer } from '@/services/serverUrl';
 
 interface Settings {
   theme: Scheme | 'system';
@@ -12,11 +13,22 @@ interface Settings {
   farmOf: Partial<Record<string, string>>;
   /** Kept, because a phone may close the app while its user reads the mail. */
   awaitedCode: { email: string; sentAt: number } | null;
+  /** The server to sign in to, where it is not the build's own. */
+  server: string | null;
+  /** From a link that was opened before signing in. */
+  invite: { server: string; code: string } | null;
 }
 
 export const useSettings = create<Settings>()(
   persist(
-    (): Settings => ({ theme: 'system', language: 'system', farmOf: {}, awaitedCode: null }),
+    (): Settings => ({
+      theme: 'system',
+      language: 'system',
+      farmOf: {},
+      awaitedCode: null,
+      server: null,
+      invite: null,
+    }),
     {
       name: 'settings',
       skipHydration: true,
@@ -32,3 +44,16 @@ export const useSettings = create<Settings>()(
 
 export const selectFarm = (userId: string, farmId: string | undefined): void =>
   void useSettings.setState(({ farmOf }) => ({ farmOf: { ...farmOf, [userId]: farmId } }));
+
+/** Sets where the next sign-in goes, and the invite to accept after it. */
+export const chooseServer = (server: string, code: string | null): void =>
+  void useSettings.setState((before) => ({
+    server: server === presetServer() ? null : server,
+    invite: code ? { server, code } : before.invite,
+    awaitedCode: server === (before.server ?? presetServer()) ? before.awaitedCode : null,
+  }));
+
+export const useAwaitedInvite = (server: string): string | null =>
+  useSettings(({ invite }) => (invite?.server === server ? invite.code : null));
+
+export const forgetInvite = (): void => void useSettings.setState({ invite: null });

@@ -3,11 +3,11 @@ import { createContext, use } from 'react';
 
 import { now } from '@/core/clock';
 import { LocalData } from '@/db/localData';
+import { storageFor } from '@/db/serverStorage';
 import { storage } from '@/db/storage';
 import type { Session } from '@/domain/account';
 import { createApi, type Api } from '@/services/api';
 import { newId } from '@/services/ids';
-import { serverUrl } from '@/services/serverUrl';
 import { SyncSchedule } from '@/sync/schedule';
 import { createSyncer } from '@/sync/syncer';
 
@@ -15,27 +15,34 @@ import { usePresence } from './presence';
 import { farmsQuery } from './queries';
 import { openQueryCache } from './queryCache';
 
+/** A token is kept with the address that gave it, and is sent to no other. */
+export type ServerSession = Session & { server: string };
+
 /** A signed-in user's data, line to the server and sync. */
 export interface Workspace {
   userId: string;
+  server: string;
   token: string;
   api: Api;
   local: LocalData;
   queryClient: QueryClient;
   syncNow: () => Promise<void>;
+  /** Syncs only if something waits to be sent. */
+  sendWaiting: () => Promise<void>;
   close(): Promise<void>;
   /** After `close`: removes all that the server also has. */
   clearCaches(): Promise<void>;
 }
 
 export async function openWorkspace(
-  { token, user }: Session,
+  { server, token, user }: ServerSession,
   onSignedOut: () => void,
 ): Promise<Workspace> {
-  const local = await LocalData.open({ storage, now, newId }, user.id);
+  const place = await storageFor(storage, server, user.id);
+  const local = await LocalData.open({ storage: place, now, newId }, user.id);
   const { queryClient, stopSaving, forget } = await openQueryCache(local.storage);
   const closing = new AbortController();
-  const api = createApi({ baseUrl: serverUrl(), token, onSignedOut, signal: closing.signal });
+  const api = createApi({ baseUrl: server, token, onSignedOut, signal: closing.signal });
   const schedule = new SyncSchedule(
     createSyncer({
       local,
@@ -45,6 +52,10 @@ export async function openWorkspace(
     }),
   );
   const { queue } = local;
+  async function sendWaiting() {
+    if (queue.list().some(({ state }) => state === 'waiting')) await schedule.now();
+  }
+  if (!usePresence.getState().inFront) schedule.setActive(false);
   const subscriptions = [
     stopSaving,
     queue.subscribe((touched) => {
@@ -55,16 +66,19 @@ export async function openWorkspace(
     usePresence.subscribe((presence, before) => {
       if (presence.inFront !== before.inFront) schedule.setActive(presence.inFront);
       else if (presence.online && !before.online) void schedule.now();
+      if (before.inFront && !presence.inFront) void sendWaiting();
     }),
   ];
 
   return {
     userId: user.id,
+    server,
     token,
     api,
     local,
     queryClient,
     syncNow: schedule.now,
+    sendWaiting,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       closing.abort();

@@ -1,22 +1,24 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { storage } from '@/db/storage';
 import { createApi } from '@/services/api';
 import { keychain } from '@/services/keychain';
-import { serverUrl } from '@/services/serverUrl';
+import { presetServer } from '@/services/serverUrl';
 import { useSession } from '@/stores/session';
-import { selectFarm } from '@/stores/settings';
+import { selectFarm, useSettings } from '@/stores/settings';
 
 import { announceAppState } from './appState';
 import { clockPicker } from './fakeClockPicker';
+import { disk } from './fakeDisk';
 import { gps } from './fakeGps';
+import { radio } from './fakeRadio';
 
 configure({ asyncUtilTimeout: 90_000 });
 
-export const testServer = createApi({ baseUrl: serverUrl() });
+export const testServer = createApi({ baseUrl: presetServer() });
 
 export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -24,7 +26,8 @@ export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** The real routes on whatever the fake phone holds. Not renderRouter, which fakes the timers. */
-export const launch = () => render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+export const launch = (location = '/') =>
+  render(<ExpoRoot context={getMockContext('./app')} location={location} />);
 
 /** `background` when the phone goes into a pocket, `active` when it comes out. */
 export const setAppState = (state) => act(() => announceAppState(state));
@@ -42,6 +45,7 @@ export async function kill() {
   const { workspace } = useSession.getState();
   screen.unmount();
   await workspace?.close();
+  disk.restart();
   useSession.setState({ status: 'starting' }, true);
 }
 
@@ -55,7 +59,7 @@ export async function launchInFarm({ role = 'owner', rows = {}, settings = {} } 
   await screen.findByRole('tab', { name: 'Home' });
   const sync = () => act(() => useSession.getState().workspace.syncNow());
   await sync();
-  const api = createApi({ baseUrl: serverUrl(), token: member.token });
+  const api = createApi({ baseUrl: presetServer(), token: member.token });
   return {
     farm,
     member,
@@ -77,6 +81,9 @@ afterEach(async () => {
   await useSession.getState().workspace?.close();
   useSession.setState({ status: 'starting' }, true);
   gps.reset();
+  disk.reset();
+  radio.reset();
+  useSettings.setState({ server: null, invite: null, awaitedCode: null });
   await keychain.clear();
-  await AsyncStorage.clear();
+  await storage.remove(await storage.keys(''));
 });

@@ -2,24 +2,13 @@
 
 // Only the phone is faked: its storage, keychain, radio, GPS and random numbers.
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakeDisk').asyncStorage);
+jest.mock('@react-native-community/netinfo', () => require('./fakeRadio').netInfo);
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
-    deleteItemAsync: async (key) => void items.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => require('./fakeKeychain').secureStore);
 jest.mock('@react-native-community/datetimepicker', () => require('./fakeClockPicker').library);
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakeModal').library);
 jest.mock('react-native-webview', () => require('./fakeWebView').library);
@@ -52,6 +41,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The presets replace fetch with one that needs a native module.
 global.fetch = (url, { method, headers, body, signal } = {}) =>
   new Promise((resolve, reject) => {
+    if (!require('./fakeRadio').radio.carries(url, headers)) return reject(new Error('No network'));
     // No kept connections: the server may close one while Jest is busy compiling a screen.
     const options = { method, headers, agent: false };
     const request = require('node:http').request(url, options, async (response) => {

@@ -1,9 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useT } from '@/core/i18n';
-import { INVITE_LENGTH, tidyInviteCode, type Farm } from '@/domain/farm';
+import { readInviteCode } from '@/domain/addresses';
+import type { Farm } from '@/domain/farm';
 import { useKeptForm } from '@/parts/farm';
 import { ApiError } from '@/services/api';
+import { forgetInvite } from '@/stores/settings';
 import { useWorkspace } from '@/stores/workspace';
 
 import { OfflineNotice } from './OfflineNotice';
@@ -13,7 +18,15 @@ export function JoinFarmScreen() {
   const t = useT();
   const { api } = useWorkspace();
   const { adopt, openHome } = useEnterFarm();
-  const form = useKeptForm({ kind: 'invite', fresh: () => ({ code: '' }) });
+  const linked = useLocalSearchParams<{ code?: string }>().code;
+  const form = useKeptForm({
+    kind: 'invite',
+    about: linked ? { linked } : {},
+    fresh: () => ({ code: linked ?? '' }),
+  });
+  useEffect(() => {
+    if (linked) forgetInvite();
+  }, [linked]);
 
   function refuse() {
     form.setErrors({ code: t('problems.inviteNotValid') });
@@ -21,9 +34,9 @@ export function JoinFarmScreen() {
   }
 
   async function join() {
-    const code = tidyInviteCode(form.values.code);
+    const code = readInviteCode(form.values.code);
     // A slip of the thumb should not use up one of the server's few tries.
-    if (code.length !== INVITE_LENGTH) return refuse();
+    if (!code) return refuse();
     return api<Farm>('POST', '/invites/accept', { code }).then(adopt, (error: unknown) => {
       if (error instanceof ApiError && error.code === 'inviteNotValid') return refuse();
       throw error;
@@ -44,7 +57,7 @@ export function JoinFarmScreen() {
         hint={t('farms.inviteHint')}
         autoCapitalize="characters"
         autoCorrect={false}
-        autoFocus
+        autoFocus={!linked}
         submits
         {...form.field('code')}
       />

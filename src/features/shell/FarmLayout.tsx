@@ -6,7 +6,7 @@ import type { FarmView } from '@/db/farmView';
 import type { Farm } from '@/domain/farm';
 import { FarmContext } from '@/stores/farm';
 import { configQuery, farmsQuery, membersQuery } from '@/stores/queries';
-import { useSettings } from '@/stores/settings';
+import { useAwaitedInvite, useSettings } from '@/stores/settings';
 import { useWorkspace } from '@/stores/workspace';
 
 import { stackOptions } from './stackOptions';
@@ -30,9 +30,11 @@ function OpenFarm({ farm }: { farm: Farm }) {
 }
 
 export function FarmLayout() {
-  const { api, userId } = useWorkspace();
+  const { api, server, userId } = useWorkspace();
+  const code = useAwaitedInvite(server);
   const farmId = useSettings(({ farmOf }) => farmOf[userId]);
   const { data: farms } = useQuery(farmsQuery(api));
   const farm = farms?.find(({ id }) => id === farmId);
+  if (code) return <Redirect href={{ pathname: '/join-farm', params: { code } }} />;
   return farm ? <OpenFarm key={farm.id} farm={farm} /> : <Redirect href="/choose-farm" />;
 }

@@ -6,9 +6,11 @@ import { useSession } from '@/stores/session';
 import { WorkspaceContext } from '@/stores/workspace';
 
 import { stackOptions } from './stackOptions';
+import { useResetNotice } from './useResetNotice';
 
 export function UserLayout() {
   const session = useSession();
+  useResetNotice();
   if (session.status !== 'signedIn') return null;
   return (
     <WorkspaceContext value={session.workspace}>

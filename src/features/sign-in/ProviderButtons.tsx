@@ -7,21 +7,20 @@ import { Text } from '@/components/Text';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import type { ServerConfig } from '@/domain/account';
-import { createApi } from '@/services/api';
-import { serverUrl } from '@/services/serverUrl';
 
 import { takeArrival } from './providerPage';
 import { finishSocialSignIn, startSocialSignIn } from './socialSignIn';
 
+type Props = Pick<ServerConfig, 'providers'> & { server: string };
+
 /** A button for each provider that the operator has set up. */
-export function ProviderButtons({ providers }: Pick<ServerConfig, 'providers'>) {
+export function ProviderButtons({ server, providers }: Props) {
   const t = useT();
-  const api = createApi({ baseUrl: serverUrl() });
   const { run, busy, failure } = useAction();
 
   const finishArrival = useEffectEvent(() => {
     const arrival = takeArrival();
-    if (arrival) void run(() => finishSocialSignIn(api, arrival));
+    if (arrival) void run(() => finishSocialSignIn(server, arrival));
   });
   useEffect(() => finishArrival(), []);
 
@@ -34,7 +33,7 @@ export function ProviderButtons({ providers }: Pick<ServerConfig, 'providers'>) 
           kind="outline"
           label={t('signIn.continueWith', { provider: name })}
           disabled={busy}
-          onPress={() => run(() => startSocialSignIn(api, id))}
+          onPress={() => run(() => startSocialSignIn(server, id))}
         />
       ))}
       {providers.length > 0 && (

@@ -1,98 +1,83 @@
-import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { AppIcon } from '@/components/AppIcon';
 import { Button } from '@/components/Button';
-import { SubmitContext } from '@/components/form/formContexts';
 import { TextField } from '@/components/form/TextField';
-import { Notice } from '@/components/Notice';
-import { Page } from '@/components/Page';
-import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
+import { hostOf } from '@/domain/addresses';
 import { createApi } from '@/services/api';
-import { serverUrl } from '@/services/serverUrl';
+import { CAN_CHOOSE_SERVER, presetServer } from '@/services/serverUrl';
 import { configQuery } from '@/stores/queries';
-import { useSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
 
+import { InviteNotice } from './InviteNotice';
 import { ProviderButtons } from './ProviderButtons';
+import { ServerStep } from './ServerStep';
+import { SignInFrame } from './SignInFrame';
+import { useAndroidBack } from './useAndroidBack';
 import { useEmailSignIn } from './useEmailSignIn';
 
-function SignInForm() {
+function SignInForm({ server, changeServer }: { server: string; changeServer: () => void }) {
   const t = useT();
-  const { data: config } = useQuery({
-    ...configQuery(createApi({ baseUrl: serverUrl() })),
-    gcTime: 0,
-  });
-  const expired = useSession((session) => session.status === 'signedOut' && session.expired);
-  const { form, sentTo, submit, startOver, busy, failure } = useEmailSignIn();
+  // The app's own query client belongs to a user, and there is none yet.
+  const [client] = useState(() => new QueryClient());
+  const { data: config } = useQuery(
+    { ...configQuery(createApi({ baseUrl: server })), gcTime: 0 },
+    client,
+  );
+  const { form, sentTo, mailIsSlow, submit, startOver, ...action } = useEmailSignIn(server);
+  const sent = config?.sendsMail === false ? 'signIn.codePrinted' : 'signIn.codeSent';
   return (
-    <Screen
-      kind="root"
-      title={t('common.appName')}
-      dock={
-        <>
-          <Notice tone="danger" message={failure} />
-          <Button
-            label={t(sentTo ? 'signIn.signIn' : 'signIn.sendCode')}
-            disabled={busy}
-            onPress={submit}
-          />
-        </>
-      }
+    <SignInFrame
+      action={t(sentTo ? 'signIn.signIn' : 'signIn.sendCode')}
+      submit={submit}
+      {...action}
     >
-      <SubmitContext value={submit}>
-        <Page>
-          <View className="items-center gap-3 px-4 py-2">
-            <AppIcon />
-            <Text tone="muted" className="text-center">
-              {t('signIn.tagline')}
-            </Text>
-          </View>
-          <Notice message={expired && t('signIn.expired')} />
-          {sentTo ? (
-            <>
-              <TextField
-                key="code"
-                label={t('signIn.code')}
-                hint={t(config?.sendsMail === false ? 'signIn.codePrinted' : 'signIn.codeSent', {
-                  email: sentTo,
-                })}
-                inputMode="numeric"
-                autoComplete="one-time-code"
-                autoFocus
-                submits
-                {...form.field('code')}
-              />
-              <Button kind="quiet" label={t('signIn.otherEmail')} onPress={startOver} />
-            </>
-          ) : (
-            <>
-              <ProviderButtons providers={config?.providers ?? []} />
-              <TextField
-                label={t('signIn.email')}
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
-                submits
-                {...form.field('email')}
-              />
-            </>
+      {sentTo ? (
+        <>
+          <TextField
+            key="code"
+            label={t('signIn.code')}
+            hint={t(mailIsSlow ? 'phone.mailIsSlow' : sent, { email: sentTo })}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
+            submits
+            {...form.field('code')}
+          />
+          <Button kind="quiet" label={t('signIn.otherEmail')} onPress={startOver} />
+        </>
+      ) : (
+        <>
+          <InviteNotice server={server} />
+          {CAN_CHOOSE_SERVER && (
+            <Text variant="strong">{t('phone.server.current', { host: hostOf(server) })}</Text>
           )}
-        </Page>
-      </SubmitContext>
-    </Screen>
+          <ProviderButtons server={server} providers={config?.providers ?? []} />
+          <TextField
+            label={t('signIn.email')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            submits
+            {...form.field('email')}
+          />
+          {CAN_CHOOSE_SERVER && (
+            <Button kind="quiet" label={t('phone.server.change')} onPress={changeServer} />
+          )}
+        </>
+      )}
+    </SignInFrame>
   );
 }
 
 export function SignInScreen() {
-  // The app's own query client belongs to a user, and there is none yet.
-  const [client] = useState(() => new QueryClient());
-  return (
-    <QueryClientProvider client={client}>
-      <SignInForm />
-    </QueryClientProvider>
-  );
+  const server = useSettings((settings) => settings.server) ?? presetServer();
+  const [changing, setChanging] = useState(false);
+  const done = () => setChanging(false);
+  useAndroidBack(changing, done);
+  if (!server || changing) return <ServerStep current={server} onDone={done} />;
+  return <SignInForm key={server} server={server} changeServer={() => setChanging(true)} />;
 }

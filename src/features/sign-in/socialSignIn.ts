@@ -1,7 +1,7 @@
 import { AuthRequest } from 'expo-auth-session';
 
 import type { Session } from '@/domain/account';
-import { ApiError, type Api } from '@/services/api';
+import { ApiError, createApi } from '@/services/api';
 import { signIn } from '@/stores/session';
 
 import { returnAddress, visitProvider } from './providerPage';
@@ -13,17 +13,20 @@ const notConfirmed = () => new ApiError(401, 'signInFailed');
 const authRequest = (provider: string, state?: string) =>
   new AuthRequest({ clientId: provider, redirectUri: returnAddress(), ...(state && { state }) });
 
-export async function finishSocialSignIn(api: Api, { attempt, url }: Arrival): Promise<void> {
+export async function finishSocialSignIn(server: string, { attempt, url }: Arrival): Promise<void> {
   const { provider, state, codeVerifier } = attempt;
   const result = authRequest(provider, state).parseReturnUrl(url);
   if (result.type !== 'success') throw notConfirmed();
   const { code, iss, provider: answeredBy } = result.params;
   // One provider's code must never be handed to another.
   if (!code || answeredBy !== provider) throw notConfirmed();
-  await signIn(await api<Session>('POST', '/auth/social', { provider, code, codeVerifier, iss }));
+  const api = createApi({ baseUrl: server });
+  const session = await api<Session>('POST', '/auth/social', { provider, code, codeVerifier, iss });
+  await signIn({ ...session, server });
 }
 
-export async function startSocialSignIn(api: Api, provider: string): Promise<void> {
+export async function startSocialSignIn(server: string, provider: string): Promise<void> {
+  const api = createApi({ baseUrl: server });
   const request = authRequest(provider);
   const { state, codeChallenge, redirectUri } = await request.getAuthRequestConfigAsync();
   const { url } = await api<{ url: string }>('POST', '/auth/social/start', {
@@ -36,5 +39,5 @@ export async function startSocialSignIn(api: Api, provider: string): Promise<voi
   const arrival = await visitProvider(url, attempt).catch(() => {
     throw new ApiError(0, 'providerDown');
   });
-  if (arrival) await finishSocialSignIn(api, arrival);
+  if (arrival) await finishSocialSignIn(server, arrival);
 }

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useFormValues } from '@/components/form/useFormValues';
 import { useAction } from '@/components/useAction';
@@ -9,9 +8,10 @@ import { problemTexts } from '@/core/problemText';
 import { CODE_MINUTES, codeRequest, type Session } from '@/domain/account';
 import { checkForm } from '@/domain/problems';
 import { createApi } from '@/services/api';
-import { serverUrl } from '@/services/serverUrl';
 import { signIn } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+
+import { useAndroidBack } from './useAndroidBack';
 
 function awaitedAddress(): string | null {
   const { awaitedCode } = useSettings.getState();
@@ -21,10 +21,11 @@ function awaitedAddress(): string | null {
 
 const forgetCode = () => useSettings.setState({ awaitedCode: null });
 
-export function useEmailSignIn() {
+export function useEmailSignIn(server: string) {
   const t = useT();
-  const api = createApi({ baseUrl: serverUrl() });
+  const api = createApi({ baseUrl: server });
   const [sentTo, setSentTo] = useState(awaitedAddress);
+  const [mailIsSlow, setMailIsSlow] = useState(false);
   const form = useFormValues({ email: sentTo ?? '', code: '' });
   const { run, busy, failure } = useAction();
 
@@ -32,15 +33,7 @@ export function useEmailSignIn() {
     if (!sentTo) forgetCode();
   }, [sentTo]);
 
-  // The code step is not a screen of its own, so Android's Back would leave the app.
-  useEffect(() => {
-    if (!sentTo || Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSentTo(null);
-      return true;
-    });
-    return () => listener.remove();
-  }, [sentTo]);
+  useAndroidBack(sentTo !== null, () => setSentTo(null));
 
   async function sendCode() {
     const { values, problems } = checkForm(codeRequest, {
@@ -48,7 +41,8 @@ export function useEmailSignIn() {
       language: i18n.language,
     });
     if (problems) return form.setErrors(problemTexts(t, problems));
-    await api('POST', '/auth/code', values);
+    const reply = await api<{ stillSending: true } | undefined>('POST', '/auth/code', values);
+    setMailIsSlow(reply?.stillSending ?? false);
     form.change({ code: '' });
     setSentTo(values.email);
     useSettings.setState({ awaitedCode: { email: values.email, sentAt: now() } });
@@ -59,12 +53,13 @@ export function useEmailSignIn() {
     if (!code.trim()) return form.setErrors({ code: t('problems.required') });
     const session = await api<Session>('POST', '/auth/verify', { email: sentTo, code });
     forgetCode();
-    await signIn(session);
+    await signIn({ ...session, server });
   }
 
   return {
     form,
     sentTo,
+    mailIsSlow,
     busy,
     failure,
     submit: () => void run(sentTo ? verify : sendCode),

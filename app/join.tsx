@@ -1,0 +1,1 @@
+export { InviteLinkScreen as default } from '@/features/sign-in/InviteLinkScreen';

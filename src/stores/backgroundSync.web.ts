@@ -1,0 +1,2 @@
+// A browser runs nothing of a closed tab.
+export {};
