@@ -9,6 +9,8 @@ import { presetServer } from '@/services/serverUrl';
 interface Settings {
   theme: Scheme | 'system';
   language: Language | 'system';
+  /** The unit in which the last irrigation was typed. */
+  waterInput: 'litres' | 'cubicMetres' | 'mm';
   /** The farm that each user last had open. */
   farmOf: Partial<Record<string, string>>;
   /** Kept, because a phone may close the app while its user reads the mail. */
@@ -24,6 +26,7 @@ export const useSettings = create<Settings>()(
     (): Settings => ({
       theme: 'system',
       language: 'system',
+      waterInput: 'litres',
       farmOf: {},
       awaitedCode: null,
       server: null,

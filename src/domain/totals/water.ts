@@ -47,7 +47,7 @@ export function rainOf(days: readonly { rows: readonly Logged[] }[]) {
 }
 
 /** As typed, or through the plot's area or its flow rate. A millimetre is a litre a square metre. */
-function litresOf(irrigation: Logged, plot: WateredPlot | undefined): number | null {
+export function litresOf(irrigation: Logged, plot: WateredPlot | undefined): number | null {
   const [litres, mm, minutes] = ['litres', 'mm', 'minutes'].map((key) => numberAt(irrigation, key));
   if (litres != null) return litres;
   if (mm != null && plot) return mm * squareMetresOf(plot);
@@ -56,7 +56,7 @@ function litresOf(irrigation: Logged, plot: WateredPlot | undefined): number | n
     : null;
 }
 
-function millimetresOf(irrigation: Logged, plot: WateredPlot): number | null {
+export function millimetresOf(irrigation: Logged, plot: WateredPlot): number | null {
   const litres = litresOf(irrigation, plot);
   return (
     numberAt(irrigation, 'mm') ?? (litres === null ? null : ratio(litres, squareMetresOf(plot)))

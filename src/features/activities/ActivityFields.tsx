@@ -1,73 +1,80 @@
+import { View } from 'react-native';
+
 import { TextField } from '@/components/form/TextField';
+import { fieldLabel } from '@/core/describe';
 import { useT } from '@/core/i18n';
 import { PlotField } from '@/parts/farm';
 
-import { inputName } from './formValues';
+import { inputName, isAsked } from './formValues';
+import { PlotAmounts } from './PlotAmounts';
 import { PlotsField } from './PlotsField';
-import type { TypeInfo } from './useActivityTypes';
-import type { ActivityForm, Fault } from './useCheckedForm';
+import type { ActivityForm } from './useActivityForm';
 import { ValueField } from './ValueField';
+import { isIrrigation } from './water';
+import { WaterFields } from './WaterFields';
 import { WhenField } from './WhenField';
 
 interface Props {
-  type: TypeInfo;
-  form: ActivityForm;
-  fault: Fault | null;
-  isNew: boolean;
+  activity: ActivityForm;
+  /** A copy opens filled in, so it leads with the plots that it will be saved on. */
+  mode: 'new' | 'copy' | 'edit';
 }
 
-export function ActivityFields({ type, form, fault, isNew }: Props) {
+export function ActivityFields({ activity, mode }: Props) {
   const t = useT();
+  const { type, form } = activity;
+  const { plotIds, tree } = form.values;
   const fields = type.fields.filter(
-    ({ key, retired }) => !retired || inputName(key) in form.values,
+    (field) =>
+      isAsked(field, form.values) && (!field.retired || inputName(field.key) in form.values),
   );
-  const eitherOr = type.anyOf?.keys ?? [];
-  const textOf = (key: string) => form.values[inputName(key)] ?? '';
-
-  // An input at fault is mounted anew with the focus, which scrolls it into view.
-  const keyOf = (input: string) => (input === fault?.input ? `${input} ${fault.attempt}` : input);
-  const focused = fault?.input ?? (isNew && fields[0] && inputName(fields[0].key));
-
-  function changeValue(key: string, text: string) {
-    form.change({ [inputName(key)]: text });
-    // "Give litres, minutes or both" stands under the first, and typing in either answers it.
-    const [first] = eitherOr;
-    if (first && first !== key && eitherOr.includes(key) && !textOf(first).trim())
-      form.change({ [inputName(first)]: '' });
-  }
+  const inputs = (secondary: boolean) =>
+    fields
+      .filter((field) => Boolean(field.secondary) === secondary)
+      .map((field) => (
+        <ValueField
+          key={field.key}
+          activity={activity}
+          field={field}
+          autoFocus={mode === 'new' && field === fields[0]}
+        />
+      ));
+  const plots = (
+    <View className="gap-2">
+      {mode === 'edit' ? (
+        <PlotField
+          value={plotIds[0] ?? null}
+          onChange={(id) => form.change({ plotIds: id ? [id] : [] })}
+        />
+      ) : (
+        <PlotsField {...form.field('plotIds')} />
+      )}
+      <PlotAmounts activity={activity} />
+    </View>
+  );
 
   return (
     <>
-      {fields.map((field) => (
-        <ValueField
-          key={keyOf(inputName(field.key))}
-          typeId={type.id}
-          field={field}
-          label={field.label}
-          optional={!field.required && !eitherOr.includes(field.key)}
-          autoFocus={focused === inputName(field.key)}
-          value={textOf(field.key)}
-          error={form.errors[inputName(field.key)]}
-          onChange={(text) => changeValue(field.key, text)}
-        />
-      ))}
-      {isNew ? (
-        <PlotsField {...form.field('plotIds')} />
+      {mode === 'copy' && plots}
+      {isIrrigation(type) ? (
+        <WaterFields activity={activity} autoFocus={mode === 'new'} />
       ) : (
-        <PlotField
-          value={form.values.plotIds[0] ?? null}
-          onChange={(id) => form.change({ plotIds: id ? [id] : [] })}
+        inputs(false)
+      )}
+      {mode !== 'copy' && plots}
+      <WhenField {...form.field('occurredAt')} />
+      {inputs(true)}
+      {(tree !== '' || plotIds.length < 2) && (
+        <TextField
+          label={fieldLabel(t, 'tree')}
+          hint={t('activities.treeHint')}
+          optional
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.field('tree')}
         />
       )}
-      <WhenField {...form.field('occurredAt')} />
-      <TextField
-        key={keyOf('notes')}
-        autoFocus={focused === 'notes'}
-        label={t('common.notes')}
-        optional
-        multiline
-        {...form.field('notes')}
-      />
+      <TextField label={t('common.notes')} optional multiline {...form.field('notes')} />
     </>
   );
 }

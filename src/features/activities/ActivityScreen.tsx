@@ -6,6 +6,8 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { fieldLabel } from '@/core/describe';
+import { describeValues } from '@/core/describeValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
@@ -15,7 +17,6 @@ import { Absent, useDeleteWithUndo } from '@/parts/farm';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
-import { describeValues } from '@/core/describeValues';
 import { useActivityTypes } from './useActivityTypes';
 
 export function ActivityScreen() {
@@ -76,6 +77,7 @@ export function ActivityScreen() {
             value={format.time(activity.occurredAt, farm.timeZone)}
           />
           <GroupRow label={t('common.plot')} value={plot?.name ?? t('common.noPlot')} />
+          {activity.tree ? <GroupRow label={fieldLabel(t, 'tree')} value={activity.tree} /> : null}
           <GroupRow label={t('common.author')} value={authorName(activity.createdBy)} />
         </Group>
         {activity.notes ? (

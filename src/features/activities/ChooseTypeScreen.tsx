@@ -22,10 +22,13 @@ import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 /** Below this width, or in larger text, a third of it is too narrow for “Trattamento”. */
 const THREE_COLUMNS_FROM = 375;
 
-function Tile({ type, day }: { type: TypeInfo; day: string | undefined }) {
+/** What the form is opened with. */
+type Preset = Partial<Record<'day' | 'plot' | 'tree', string>>;
+
+function Tile({ type, preset }: { type: TypeInfo; preset: Preset }) {
   const t = useT();
   const unfinished = useDrafts(ACTIVITY_DRAFT).some(({ value }) => value.typeId === type.id);
-  const params = { type: type.id, ...(day && { day }) };
+  const params = { ...preset, type: type.id };
   return (
     <Tappable
       role="button"
@@ -50,7 +53,8 @@ export function ChooseTypeScreen() {
   const t = useT();
   const format = useFormat();
   const { role } = useFarm();
-  const { day } = useLocalSearchParams<{ day?: string }>();
+  const preset = useLocalSearchParams<Preset>();
+  const { day } = preset;
   const types = [...useActivityTypes().values()].filter(({ offered }) => offered);
   const { width, fontScale } = useWindowDimensions();
   const columns = width / fontScale >= THREE_COLUMNS_FROM ? [0, 1, 2] : [0, 1];
@@ -69,7 +73,7 @@ export function ChooseTypeScreen() {
                   const type = types[start + column];
                   return (
                     <View key={column} className="flex-1">
-                      {type && <Tile type={type} day={day} />}
+                      {type && <Tile type={type} preset={preset} />}
                     </View>
                   );
                 })}

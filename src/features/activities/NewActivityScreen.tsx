@@ -13,28 +13,55 @@ import type { Activity } from '@/domain/rows';
 import { Absent, Allowed, useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
-import { useRepository, useRow } from '@/stores/rows';
+import { useDays, useRepository, useRow, useRowsById } from '@/stores/rows';
+import { useSettings } from '@/stores/settings';
 
 import { ActivityFields } from './ActivityFields';
 import { ChangeTypeButton } from './ChangeTypeButton';
 import { ChooseTypeScreen } from './ChooseTypeScreen';
 import { ACTIVITY_DRAFT, inputsOf, stillOffered, type ActivityFormValues } from './formValues';
+import { wholeWork } from './severalPlots';
+import { useActivityForm } from './useActivityForm';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
-import { useCheckedForm } from './useCheckedForm';
+import { isIrrigation, waterInputFor } from './water';
+
+type Params = Partial<Record<'type' | 'day' | 'copy' | 'plot' | 'tree', string>>;
 
 interface Props {
   type: TypeInfo;
-  day: string | undefined;
+  params: Params;
   /** The entry that "Log again" copies. */
   source: Activity | undefined;
 }
 
-function NewActivityForm({ type, day, source }: Props) {
+function useFreshValues({ type, params: { day, plot, tree }, source }: Props) {
+  const format = useFormat();
+  const { timeZone } = useFarm();
+  const days = useDays('activities');
+  const plots = useRowsById('plots');
+  return (): ActivityFormValues => {
+    const sourceDay = source && days.find((one) => one.day === dayOf(source.occurredAt, timeZone));
+    const { plotIds, values, shared } = source
+      ? wholeWork(type, source, sourceDay?.rows ?? [])
+      : { plotIds: plot ? [plot] : [], values: {}, shared: false };
+    return {
+      ...inputsOf(stillOffered(type, values), format),
+      occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
+      plotIds: plotIds.filter((id) => plots.get(id)?.deletedAt === null),
+      shared,
+      waterInput: waterInputFor(values, useSettings.getState().waterInput),
+      tree: tree ?? source?.tree ?? '',
+      notes: source?.notes ?? '',
+    };
+  };
+}
+
+function NewActivityForm(props: Props) {
+  const { type, source } = props;
   const t = useT();
   const format = useFormat();
   const { timeZone } = useFarm();
   const repository = useRepository('activities');
-  const sourcePlot = useRow('plots', source?.plotId);
   const savedIds = useRef<string[]>([]);
   // A failed save may have stored some of the entries, which the next try must not double.
   const furtherIds = useRef<string[]>([]);
@@ -43,29 +70,21 @@ function NewActivityForm({ type, day, source }: Props) {
     about: { typeId: type.id, sourceId: source?.id ?? null },
     // A copy gives way only to its own draft, as when the page is reloaded.
     resumes: ({ typeId, sourceId }) => typeId === type.id && (!source || sourceId === source.id),
-    fresh: (): ActivityFormValues => ({
-      ...inputsOf(stillOffered(type, source?.values ?? {}), format.decimalMark),
-      occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
-      plotIds: sourcePlot?.deletedAt === null ? [sourcePlot.id] : [],
-      notes: source?.notes ?? '',
-    }),
+    fresh: useFreshValues(props),
   });
-  const { check, fault } = useCheckedForm(type, form);
-  const { plotIds, occurredAt, notes } = form.values;
+  const activity = useActivityForm(type, form);
+  const { occurredAt, waterInput } = form.values;
 
   async function save() {
-    const values = check();
-    if (!values) return false;
-    while (furtherIds.current.length < plotIds.length - 1) furtherIds.current.push(newId());
-    const entries = (plotIds.length > 0 ? plotIds : [null]).map((plotId, index) => ({
+    const checked = await activity.entries();
+    if (!checked) return false;
+    while (furtherIds.current.length < checked.length - 1) furtherIds.current.push(newId());
+    const entries = checked.map((entry, index) => ({
+      ...entry,
       id: furtherIds.current[index - 1] ?? form.id,
-      typeId: type.id,
-      plotId,
-      occurredAt,
-      values,
-      notes,
     }));
     await repository.create(...entries);
+    if (isIrrigation(type)) useSettings.setState({ waterInput });
     savedIds.current = entries.map(({ id }) => id);
     showToast(t('activities.saved', { count: entries.length }));
     return true;
@@ -89,7 +108,7 @@ function NewActivityForm({ type, day, source }: Props) {
       resumedMessage={t('activities.resumed', { day: format.day(dayOf(occurredAt, timeZone)) })}
       actions={<ChangeTypeButton typeId={type.id} onChange={changeType} />}
     >
-      <ActivityFields type={type} form={form} fault={fault} isNew />
+      <ActivityFields activity={activity} mode={source ? 'copy' : 'new'} />
     </FormScreen>
   );
 }
@@ -97,14 +116,14 @@ function NewActivityForm({ type, day, source }: Props) {
 export function NewActivityScreen() {
   const t = useT();
   const { role } = useFarm();
-  const params = useLocalSearchParams<{ type?: string; day?: string; copy?: string }>();
+  const params = useLocalSearchParams<Params>();
   const type = useActivityTypes().get(params.type ?? '');
   const source = useRow('activities', params.copy);
   if (!params.type) return <ChooseTypeScreen />;
   if (!type || (params.copy && !source)) return <Absent title={t('activities.title')} />;
   return (
     <Allowed when={canCreate(role, 'activities')} title={type.name}>
-      <NewActivityForm type={type} day={params.day} source={source} />
+      <NewActivityForm type={type} params={params} source={source} />
     </Allowed>
   );
 }

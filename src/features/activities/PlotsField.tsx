@@ -27,20 +27,35 @@ export function PlotsField({ value, onChange }: Props) {
 
   const label = t('plots.title');
   const chosen = plots.filter(({ id }) => value.includes(id)).map(({ name }) => name);
-  const hint = value.length > 1 ? t('activities.perPlot', { count: value.length }) : undefined;
+  const all = chosen.length === plots.length;
   const close = () => setOpen(false);
   const toggle = (id: string) =>
     onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+  const allPlots = plots.length > 1 && (
+    <View className="max-w-full self-start">
+      <Chip
+        role="checkbox"
+        label={t('common.allPlots')}
+        icon={all ? 'check' : 'map'}
+        selected={all}
+        onPress={() => onChange(all ? [] : plots.map(({ id }) => id))}
+      />
+    </View>
+  );
   return (
-    <Field label={label} optional hint={hint}>
+    <Field label={label} optional>
       {plots.length > MAX_CHIPS ? (
-        <Opener
-          label={label}
-          shown={chosen.join(', ') || t('common.noPlot')}
-          onPress={() => setOpen(true)}
-        />
+        <View>
+          <Opener
+            label={label}
+            shown={chosen.join(', ') || t('common.noPlot')}
+            onPress={() => setOpen(true)}
+          />
+          {allPlots}
+        </View>
       ) : (
         <View className="flex-row flex-wrap gap-x-2">
+          {allPlots}
           {plots.map(({ id, name }) => (
             <View key={id} className="max-w-full">
               <Chip

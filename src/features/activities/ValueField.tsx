@@ -2,31 +2,49 @@ import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field, type FieldProps } from '@/components/form/Field';
+import { NumberField } from '@/components/form/NumberField';
 import { Segments } from '@/components/form/Segments';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
+import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { rangeOf, type FieldDefinition } from '@/domain/fields';
+import { rangeOf, type FieldDefinition, type FieldValues } from '@/domain/fields';
 
-import { useSuggestions } from './useSuggestions';
+import { inputName, inputsOf } from './formValues';
+import { hectaresOf } from './severalPlots';
+import type { ActivityForm } from './useActivityForm';
+import { useSuggestions, type Suggestion } from './useEarlierValues';
 
 const MAX_SEGMENTS = 6;
 
-interface Props extends FieldProps {
-  typeId: string;
+interface Props {
+  activity: ActivityForm;
   field: FieldDefinition;
-  value: string;
-  onChange: (text: string) => void;
-  autoFocus: boolean;
+  autoFocus?: boolean;
 }
 
-function NumberValue({ field, label, optional, error, value, onChange, autoFocus }: Props) {
+interface InputProps extends Omit<Props, 'autoFocus'> {
+  input: FieldProps & { value: string; onChange: (text: string) => void; autoFocus: boolean };
+}
+
+function NumberValue({ activity: { parts }, field, input }: InputProps) {
   const t = useT();
-  const input = { label, optional, error, value, onChange, autoFocus };
+  const format = useFormat();
+  const { label, value, onChange } = input;
+  const wholePlot = field.perPlot === 'area' && parts[0] && hectaresOf(parts[0].plot);
   return (
     <View className="flex-row gap-2">
       <View className="flex-1">
-        <TextField {...input} unit={field.unit} inputMode={field.whole ? 'numeric' : 'decimal'} />
+        <NumberField {...input} unit={field.unit} kind={field.whole ? 'count' : 'decimal'} />
+        {wholePlot ? (
+          <View className="max-w-full self-start">
+            <Chip
+              label={t('activities.wholePlot', { area: `${format.number(wholePlot)} ha` })}
+              selected={value === format.numberInput(wholePlot)}
+              onPress={() => onChange(format.numberInput(wholePlot))}
+            />
+          </View>
+        ) : null}
       </View>
       {/* A phone's decimal keypad has no minus. The padding is the height of the label. */}
       {rangeOf(field).min < 0 && (
@@ -42,19 +60,29 @@ function NumberValue({ field, label, optional, error, value, onChange, autoFocus
   );
 }
 
-function TextValue({ typeId, field, ...input }: Props) {
-  const suggestions = useSuggestions(typeId, field, input.value);
+function TextValue({ activity: { form, earlier }, field, input }: InputProps) {
+  const format = useFormat();
+  const suggestions = useSuggestions(earlier, field, input.value);
+
+  function pick({ text, entry }: Suggestion) {
+    // Blanks too, or one product would keep the number of another.
+    const brought: FieldValues = Object.fromEntries(
+      (field.fills ?? []).map((key) => [key, entry?.[key] ?? '']),
+    );
+    form.change(inputsOf({ ...brought, [field.key]: text }, format));
+  }
+
   return (
     <View>
       <TextField {...input} />
       <View className="-mx-4">
         <ChipRow>
-          {suggestions.map((value) => (
+          {suggestions.map((suggestion) => (
             <Chip
-              key={value}
-              label={value}
-              selected={value === input.value}
-              onPress={() => input.onChange(value)}
+              key={suggestion.text}
+              label={suggestion.text}
+              selected={suggestion.text === input.value}
+              onPress={() => pick(suggestion)}
             />
           ))}
         </ChipRow>
@@ -63,7 +91,7 @@ function TextValue({ typeId, field, ...input }: Props) {
   );
 }
 
-function ChoiceValue({ field, label, optional, error, value, onChange }: Props) {
+function ChoiceValue({ field, input: { label, optional, error, value, onChange } }: InputProps) {
   const t = useT();
   // An old entry may hold an option that the type no longer offers.
   const options = [...new Set([...(field.options ?? []), value, ''])].map((option) => ({
@@ -83,7 +111,25 @@ function ChoiceValue({ field, label, optional, error, value, onChange }: Props) 
 const INPUTS = { number: NumberValue, text: TextValue, choice: ChoiceValue };
 
 /** The input for any field of a built-in or custom type. */
-export function ValueField(props: Props) {
-  const Input = INPUTS[props.field.kind];
-  return <Input {...props} />;
+export function ValueField({ activity, field, autoFocus = false }: Props) {
+  const { type, form } = activity;
+  const name = inputName(field.key);
+  const isAlternative = type.anyOf?.keys.includes(field.key);
+
+  function onChange(text: string) {
+    // "Give the water, the minutes or both" stands under the water, and either answers it.
+    const water = inputName(form.values.waterInput);
+    form.change({ ...(isAlternative && !form.values[water] && { [water]: '' }), [name]: text });
+  }
+
+  const Input = INPUTS[field.kind];
+  const input = {
+    label: field.label,
+    optional: !field.required && !isAlternative,
+    error: form.errors[name],
+    value: form.values[name] ?? '',
+    onChange,
+    autoFocus,
+  };
+  return <Input activity={activity} field={field} input={input} />;
 }

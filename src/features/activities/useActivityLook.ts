@@ -10,7 +10,7 @@ import { useActivityTypes } from './useActivityTypes';
 const VALUE_CHIPS = 3;
 
 /** How an activity reads in an `EntryRow`. */
-export function useActivityLook({ typeId, plotId, values, notes }: Activity) {
+export function useActivityLook({ typeId, plotId, values, tree, notes }: Activity) {
   const t = useT();
   const format = useFormat();
   const type = useActivityTypes().get(typeId);
@@ -19,7 +19,10 @@ export function useActivityLook({ typeId, plotId, values, notes }: Activity) {
   return {
     icon: type?.icon ?? 'shapes',
     title: type?.name ?? t('activities.title'),
-    chips: [...described.slice(0, VALUE_CHIPS).map(({ chip }) => chip), plot?.name],
+    chips: [
+      ...described.slice(0, VALUE_CHIPS).map(({ chip }) => chip),
+      [plot?.name, tree].filter(Boolean).join(' · '),
+    ],
     notes,
   };
 }

@@ -1,0 +1,71 @@
+import equal from 'fast-deep-equal';
+
+import { confirmUnlikely } from '@/components/form/confirmUnlikely';
+import type { useFormValues } from '@/components/form/useFormValues';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { dayOf } from '@/domain/calendar';
+import { valueProblems } from '@/domain/fields';
+import type { Activity } from '@/domain/rows';
+import { useDoubts } from '@/parts/farm';
+import { useFarm } from '@/stores/farm';
+import { useRowsById } from '@/stores/rows';
+
+import { valueDoubts } from './doubts';
+import { inputName, readForm, type ActivityFormValues } from './formValues';
+import { valuesPerPlot } from './severalPlots';
+import type { TypeInfo } from './useActivityTypes';
+import { useEarlierValues } from './useEarlierValues';
+import { asTyped } from './water';
+
+type Form = Omit<ReturnType<typeof useFormValues<ActivityFormValues>>, 'opened' | 'reset'>;
+
+/** What the new and the edit form share: the entries that the form stands for, and their checks. */
+export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activity) {
+  const t = useT();
+  const format = useFormat();
+  const doubts = useDoubts();
+  const { timeZone } = useFarm();
+  const plotsById = useRowsById('plots');
+  const earlier = useEarlierValues(storedType.id);
+  const type = asTyped(storedType, t);
+  const { plotIds, shared, occurredAt, tree, notes } = form.values;
+
+  const { values, errors } = readForm(type, form.values, t, format);
+  const plots = plotIds.flatMap((id) => plotsById.get(id) ?? []);
+  const perPlot = valuesPerPlot(type, values, plots, shared);
+  const parts = plots.map((plot, index) => ({ plot, values: perPlot[index] ?? values }));
+
+  function shareErrors() {
+    const problems = parts.length > 1 ? perPlot.flatMap((one) => valueProblems(type, one)) : [];
+    return Object.fromEntries(
+      problems.map(({ field = '' }) => [inputName(field), t('activities.tooFewToShare')]),
+    );
+  }
+
+  function doubtsNow() {
+    const plot = plots.length === 1 ? plots[0] : undefined;
+    const unchanged = equal(values, before?.values);
+    const others = earlier.filter((other) => other !== before?.values);
+    return [
+      ...(unchanged ? [] : valueDoubts({ type, values, plot, earlier: others }, t, format)),
+      doubts.day(dayOf(occurredAt, timeZone), before && dayOf(before.occurredAt, timeZone)),
+    ];
+  }
+
+  /** An entry for each plot, or null once the form shows what is wrong or the user will correct it. */
+  async function entries() {
+    const faults = Object.values(errors).some(Boolean) ? errors : shareErrors();
+    form.setErrors(faults);
+    if (Object.values(faults).some(Boolean) || !(await confirmUnlikely(...doubtsNow())))
+      return null;
+    const common = { typeId: type.id, occurredAt, tree, notes };
+    // A plot that this device lacks stays named.
+    if (parts.length === 0) return [{ ...common, plotId: plotIds[0] ?? null, values }];
+    return parts.map((part) => ({ ...common, plotId: part.plot.id, values: part.values }));
+  }
+
+  return { type, form, earlier, values, parts, entries };
+}
+
+export type ActivityForm = ReturnType<typeof useActivityForm>;
