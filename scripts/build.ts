@@ -5,6 +5,7 @@ import path from 'node:path';
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
+import { buildBlankDatabase } from './blankDatabase';
 import { ROOT, runExpo } from './run';
 
 const WEB_DIR = 'dist/web';
@@ -65,4 +66,4 @@ const buildServer = () =>
   });
 
 process.chdir(ROOT);
-void buildWeb().then(buildServer);
+void buildWeb().then(buildServer).then(buildBlankDatabase);

@@ -6,11 +6,13 @@ import { LIMITS } from '@/domain/limits';
 
 import { requireSession } from './auth/sessions';
 import type { Services } from './http/context';
+import { answerFailures } from './http/failures';
 import { Refusal } from './http/refusal';
 import { securityHeaders, webApp } from './http/web';
 import { changeRoutes } from './routes/changes';
 import { configRoutes } from './routes/config';
 import { farmRoutes } from './routes/farms';
+import { healthRoutes } from './routes/health';
 import { inviteRoutes } from './routes/invites';
 import { meRoutes } from './routes/me';
 import { mediaRoutes } from './routes/media';
@@ -21,6 +23,7 @@ import { tileRoutes } from './routes/tiles';
 const SIGNED_IN_PATHS = ['/me', '/farms/*', '/invites/*', '/tiles/*'];
 
 const ROUTES = [
+  healthRoutes,
   configRoutes,
   signInRoutes,
   meRoutes,
@@ -49,12 +52,6 @@ export function createApp(services: Services, webRoot?: string): Hono {
   if (webRoot) app.route('/', webApp(webRoot));
 
   app.notFound((c) => c.json(new Refusal(404, 'notFound').body, 404));
-  app.onError((error, c) => {
-    if (error instanceof Refusal) return c.json(error.body, error.status);
-    // A failed query's own message quotes its parameters, positions among them.
-    const { name, message } = error.cause instanceof Error ? error.cause : error;
-    services.log.error({ method: c.req.method, name, message }, 'A request failed');
-    return c.json(new Refusal(500, 'serverError').body, 500);
-  });
+  app.onError(answerFailures(services.log));
   return app;
 }

@@ -4,13 +4,25 @@ import { version } from '../package.json';
 import { StartupError } from './settings';
 
 const HELP = `Usage: truffle-notebook [--help] [--version]
+       truffle-notebook backup [FILE]
+       truffle-notebook restore FILE
 
 Serves the Truffle Notebook API and web app until it is stopped with Ctrl+C.
+
+  backup   Writes the whole database to FILE, or into BACKUP_DIR. The server may keep running.
+  restore  Replaces the embedded database with a backup, or fills an empty DATABASE_URL from it.
+           Stop the server first.
 
 Settings are environment variables:
   PORT, HOST        Where to listen (default 8787 on 127.0.0.1)
   DATA_DIR          Folder of the embedded database (default ./data)
   DATABASE_URL      A PostgreSQL server to use instead, as postgres://...
+  BACKUP_DIR        Folder for the daily backups (default backups in DATA_DIR)
+  BACKUP_KEEP       Daily backups to keep, or 0 for none (default 7; 0 with only DATABASE_URL)
+  FARM_CREATORS     Addresses or @domains that may create farms, with commas (default anyone)
+  MAX_FARMS         Farms that one account may create (default 20)
+  MAX_ENTRIES       Entries in one farm (default 1000000)
+  MAX_PHOTO_MB      Photos in one farm (default 2000)
   SMTP_URL          Mail server for sign-in codes (without it they are printed here)
   MAIL_FROM         Sender of those codes
   PUBLIC_URL        The https address that users open (needs SMTP_URL)
@@ -34,19 +46,26 @@ const options = {
   version: { type: 'boolean', short: 'v' },
 } as const;
 
-/** What to print instead of serving, if the arguments ask for anything. */
-export function answerTo(args: string[]): string | undefined {
-  const { values, tokens } = parseArgs({ args, options, strict: false, tokens: true });
-  const unknown = tokens.find(
-    (token) =>
-      token.kind === 'positional' ||
-      (token.kind === 'option' && !Object.hasOwn(options, token.name)),
-  );
-  if (unknown) {
-    throw new StartupError(
-      `Unknown argument ${args[unknown.index]}. Settings are environment variables: see --help.`,
-    );
-  }
-  if (values.help) return HELP;
-  return values.version ? version : undefined;
+export type Command =
+  | { name: 'print'; text: string }
+  | { name: 'serve' }
+  | { name: 'backup'; file: string | undefined }
+  | { name: 'restore'; file: string };
+
+const unknown = (argument: string | undefined) =>
+  new StartupError(`Unknown argument ${argument}. Settings are environment variables: see --help.`);
+
+export function readCommand(args: string[]): Command {
+  const { values, positionals, tokens } = parseArgs({ args, options, strict: false, tokens: true });
+  const flag = tokens.find((one) => one.kind === 'option' && !Object.hasOwn(options, one.name));
+  if (flag) throw unknown(args[flag.index]);
+  if (values.help) return { name: 'print', text: HELP };
+  if (values.version) return { name: 'print', text: version };
+  const [name, file, extra] = positionals;
+  if (name === undefined) return { name: 'serve' };
+  if (name !== 'backup' && name !== 'restore') throw unknown(name);
+  if (extra !== undefined) throw unknown(extra);
+  if (name === 'backup') return { name, file };
+  if (!file) throw new StartupError('Name the backup: truffle-notebook restore FILE.');
+  return { name, file };
 }

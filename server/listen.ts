@@ -9,6 +9,7 @@ import { StartupError, type Settings } from './settings';
 const GRACE_MS = 5000;
 /** Longer than a proxy keeps an idle connection, or it would send on one that is just closing. */
 const KEEP_ALIVE_MS = 125_000;
+const SILENCE_MS = 5 * 60_000;
 
 export async function listen(
   handle: Parameters<typeof getRequestListener>[0],
@@ -17,6 +18,9 @@ export async function listen(
   const listener = getRequestListener(handle);
   const server = createServer((request, response) => void listener(request, response));
   server.keepAliveTimeout = KEEP_ALIVE_MS;
+  // An upload on one bar of signal may take any time, as long as it keeps coming.
+  server.requestTimeout = 0;
+  server.timeout = SILENCE_MS;
   await once(server.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       error.code === 'EADDRINUSE'

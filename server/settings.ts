@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import * as v from 'valibot';
 
 /** Something that the operator can fix, told in one line. */
@@ -27,6 +29,26 @@ const schema = v.pipe(
     HOST: v.optional(v.string(), '127.0.0.1'),
     DATA_DIR: v.optional(v.string(), 'data'),
     DATABASE_URL: url('must start with postgres://', 'postgres:', 'postgresql:'),
+    BACKUP_DIR: v.optional(v.string()),
+    BACKUP_KEEP: v.optional(whole(0, 3650)),
+    FARM_CREATORS: v.optional(
+      v.pipe(
+        v.string(),
+        v.transform((list) =>
+          list
+            .toLowerCase()
+            .split(/[\s,;]+/)
+            .filter(Boolean),
+        ),
+        v.everyItem(
+          (entry) => /^[^@]*@[^@]+\.[^@]+$/.test(entry),
+          'must list email addresses or @domains, with commas between them',
+        ),
+      ),
+    ),
+    MAX_FARMS: v.optional(whole(1, 100_000), '20'),
+    MAX_ENTRIES: v.optional(whole(1, 100_000_000), '1000000'),
+    MAX_PHOTO_MB: v.optional(whole(0, 10_000_000), '2000'),
     SMTP_URL: url('must start with smtp:// or smtps://', 'smtp:', 'smtps:'),
     MAIL_FROM: v.optional(v.string()),
     PUBLIC_URL: url('must start with https://', 'https:'),
@@ -74,7 +96,10 @@ const PROVIDER_SETTING = new RegExp(
 
 export type ProviderSettings = v.InferOutput<typeof providerSchema> & { id: string };
 
-export type Settings = v.InferOutput<typeof schema> & { providers: ProviderSettings[] };
+export type Settings = v.InferOutput<typeof schema> & {
+  providers: ProviderSettings[];
+  backups: { folder: string; keep: number };
+};
 
 function parse<Schema extends v.GenericSchema>(rules: Schema, input: unknown, prefix = '') {
   const result = v.safeParse(rules, input);
@@ -101,5 +126,12 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   const given = Object.fromEntries(
     Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
   );
-  return { ...parse(schema, given), providers: readProviders(given) };
+  const settings = parse(schema, given);
+  const { DATABASE_URL, DATA_DIR, BACKUP_DIR, BACKUP_KEEP } = settings;
+  const backups = {
+    folder: BACKUP_DIR ?? path.join(DATA_DIR, 'backups'),
+    // Whoever runs PostgreSQL has backups of their own, unless they name a folder for ours.
+    keep: BACKUP_KEEP ?? (DATABASE_URL && !BACKUP_DIR ? 0 : 7),
+  };
+  return { ...settings, backups, providers: readProviders(given) };
 }

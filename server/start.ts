@@ -4,34 +4,58 @@ import { pino } from 'pino';
 
 import { createApp } from './app';
 import { createMailer } from './auth/mailer';
-import { openEmbedded } from './database/embedded';
-import { openPostgres } from './database/postgres';
+import { keepBackups } from './backup/keeper';
+import { upgraded } from './database/database';
+import { connectEmbedded } from './database/embedded';
+import { connectPostgres } from './database/postgres';
 import { listen } from './listen';
 import { WEB_DIR } from './paths';
 import { StartupError, type Settings } from './settings';
 
-function openDatabase({ DATABASE_URL, DATA_DIR }: Settings) {
-  const opening = DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbedded(DATA_DIR);
-  return opening.catch((error: NodeJS.ErrnoException) => {
+/** Turns any failure into one line for the operator. */
+export const explainFailure =
+  (what: string) =>
+  (error: Error): never => {
     if (error instanceof StartupError) throw error;
-    const reason = (error.cause instanceof Error ? error.cause : error).message || error.code;
-    throw new StartupError(`Cannot open ${DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR'}: ${reason}.`);
-  });
-}
+    const cause: NodeJS.ErrnoException = error.cause instanceof Error ? error.cause : error;
+    throw new StartupError(`${what}: ${cause.message || cause.code}.`);
+  };
+
+/** Pushes are most of the writes, and take nobody's access away. */
+const mayRemoveAccess = ({ method, url }: Request) => method !== 'GET' && !url.endsWith('/changes');
 
 export async function startServer(settings: Settings) {
-  const database = await openDatabase(settings);
-  const services = { database, settings, mailer: createMailer(settings), log: pino() };
-  const app = createApp(services, existsSync(WEB_DIR) ? WEB_DIR : undefined);
-  const http = await listen(app.fetch, settings).catch(async (error: unknown) => {
-    await database.close();
+  const { DATABASE_URL, DATA_DIR } = settings;
+  const log = pino();
+  const cannotOpen = explainFailure(`Cannot open ${DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR'}`);
+  let backUpNow = (): Promise<string> => Promise.reject(new Error('The server is still starting.'));
+
+  const engine = DATABASE_URL
+    ? connectPostgres(DATABASE_URL)
+    : await connectEmbedded(DATA_DIR, () => backUpNow()).catch(cannotOpen);
+  try {
+    const database = await upgraded(engine).catch(cannotOpen);
+    const backups = await keepBackups(engine, settings, log).catch(
+      explainFailure('Cannot repeat the removals in BACKUP_DIR'),
+    );
+    backUpNow = backups.backUpNow;
+    const services = { database, settings, mailer: createMailer(settings), log };
+    const app = createApp(services, existsSync(WEB_DIR) ? WEB_DIR : undefined);
+    const http = await listen(async (request, bindings) => {
+      const response = await app.fetch(request, bindings);
+      if (response.ok && mayRemoveAccess(request)) await backups.logRemovals();
+      return response;
+    }, settings);
+    return {
+      url: http.url,
+      async stop() {
+        backups.stop();
+        await http.close();
+        await engine.close();
+      },
+    };
+  } catch (error) {
+    await engine.close();
     throw error;
-  });
-  return {
-    url: http.url,
-    async stop() {
-      await http.close();
-      await database.close();
-    },
-  };
+  }
 }

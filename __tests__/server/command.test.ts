@@ -40,7 +40,7 @@ test('the command answers --help and --version, and names a mistake in one line'
     run([], { PORT: 'eighty' }),
   ]);
   expect(help.code).toBe(0);
-  const { providers: _, ...defaults } = readSettings({});
+  const { providers: _, backups: __, ...defaults } = readSettings({});
   for (const name of Object.keys(defaults)) expect(help.out).toContain(name);
   expect(shown).toEqual({ code: 0, out: `${version}\n`, error: '' });
   expect(flag).toEqual(

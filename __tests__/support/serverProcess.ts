@@ -20,14 +20,15 @@ export function scratchFolder() {
 
 /** The settings for a database that nothing has been written to. */
 export async function emptyDatabase() {
-  if (!POSTGRES_URL) return { DATA_DIR: path.join(scratchFolder(), 'data') };
+  const DATA_DIR = path.join(scratchFolder(), 'data');
+  if (!POSTGRES_URL) return { DATA_DIR };
   const { url, drop } = await createScratchDatabase();
   onTestFinished(drop);
-  return { DATABASE_URL: url };
+  return { DATA_DIR, DATABASE_URL: url };
 }
 
-function launch(bundle, settings) {
-  const child = spawn(process.execPath, [bundle], { env: { PORT: '0', ...settings } });
+function launch(bundle, settings, args) {
+  const child = spawn(process.execPath, [bundle, ...args], { env: { PORT: '0', ...settings } });
   const closed = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -50,6 +51,8 @@ function launch(bundle, settings) {
   return {
     output: () => output,
     printed,
+    /** Of a command that ends by itself. */
+    result: () => closed.then(([code]) => ({ code, output })),
     signal: (name) => child.kill(name),
     kill: () => end('SIGKILL'),
     stop: () => end('SIGTERM'),
@@ -75,7 +78,7 @@ export function serverProcesses() {
     }),
   );
   afterAll(() => rmSync(outfile, { force: true }));
-  return (settings) => launch(outfile, settings);
+  return (settings, ...args) => launch(outfile, settings, args);
 }
 
 /** Stands where a proxy would: clients keep one address while the process behind it is replaced. */

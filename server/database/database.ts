@@ -1,53 +1,59 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { PgDatabase, PgQueryResultHKT, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 
-export type Queries = PgDatabase<PgQueryResultHKT>;
+import { takeTurnsByKey } from '../turns';
+import { READ_ONLY, Unavailable, type Engine, type Queries, type Work } from './engine';
 
-type Work<Result> = (tx: Queries) => Promise<Result>;
+export type { Queries };
 
-/**
- * The only ways to reach the data. The connection itself bypasses row-level security,
- * so it never leaves this folder.
- */
+/** The only ways in which a request reaches the data. */
 export interface Database {
   /** Runs as the user, under the policies. */
   asMember<Result>(userId: string, work: Work<Result>): Promise<Result>;
-  /** The same, read-only and on one snapshot. */
+  /** The same, read-only and on one snapshot. It goes on during a backup, and on a full disk. */
   readAsMember<Result>(userId: string, work: Work<Result>): Promise<Result>;
   /** Reaches the sign-in tables and nothing of any farm. */
   asGate<Result>(work: Work<Result>): Promise<Result>;
+  readAsGate<Result>(work: Work<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
-type Transact = <Result>(work: Work<Result>, config?: PgTransactionConfig) => Promise<Result>;
+const DISK_FULL = '53100';
 
-/** A "data exception" quotes the value at fault, which would carry a position into the log. */
-function withoutValues(error: unknown): never {
+function explain(error: unknown): never {
   const { cause } = error as { cause?: { code?: unknown; message: string } };
+  if (cause?.code === DISK_FULL) throw new Unavailable('serverFull', { cause });
+  // A "data exception" quotes the value at fault, which would carry a position into the log.
   if (typeof cause?.code === 'string' && cause.code.startsWith('22')) {
     cause.message = `data exception ${cause.code}`;
   }
   throw error;
 }
 
-export function guard(transact: Transact, close: () => Promise<void>): Database {
-  const assume =
-    <Result>(role: string, userId: string, work: Work<Result>) =>
-    async (tx: Queries) => {
-      await tx.execute(
-        sql`select set_config('role', ${role}, true), set_config('truffle.user_id', ${userId}, true)`,
-      );
-      return work(tx).catch(withoutValues);
-    };
+export async function upgraded(engine: Engine): Promise<Database> {
+  await engine.upgrade();
+  const inShare = takeTurnsByKey(engine.sharePerUser);
+  const as = <Result>(
+    role: string,
+    userId: string,
+    work: Work<Result>,
+    config?: PgTransactionConfig,
+  ) =>
+    // Reads have a line of their own, as a write may be waiting for a backup to end.
+    inShare(`${userId} ${config?.accessMode}`, () =>
+      engine.transact(async (tx) => {
+        await tx.execute(
+          sql`select set_config('role', ${role}, true), set_config('truffle.user_id', ${userId}, true)`,
+        );
+        return work(tx).catch(explain);
+      }, config),
+    );
   return {
-    asMember: (userId, work) => transact(assume('truffle_member', userId, work)),
-    readAsMember: (userId, work) =>
-      transact(assume('truffle_member', userId, work), {
-        isolationLevel: 'repeatable read',
-        accessMode: 'read only',
-      }),
-    asGate: (work) => transact(assume('truffle_gate', '', work)),
-    close,
+    asMember: (userId, work) => as('truffle_member', userId, work),
+    readAsMember: (userId, work) => as('truffle_member', userId, work, READ_ONLY),
+    asGate: (work) => as('truffle_gate', '', work),
+    readAsGate: (work) => as('truffle_gate', '', work, READ_ONLY),
+    close: () => engine.close(),
   };
 }
 

@@ -1,17 +1,20 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool } from 'pg';
 
 import { MIGRATIONS_DIR } from '../paths';
-import { guard, type Database } from './database';
+import { rowsOf, upgraded } from './database';
+import { READ_ONLY, Unavailable, type Engine } from './engine';
 import { repairAccess } from './repairAccess';
 import { applyTableAccess } from './tableAccess';
 
 const MIGRATION_LOCK = 7_878_787;
+const CONNECTIONS = 10;
 
-export async function openPostgres(connectionString: string): Promise<Database> {
+export function connectPostgres(connectionString: string): Engine {
   const pool = new Pool({
     connectionString,
+    max: CONNECTIONS,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
     // A server that loses power inside a transaction must not keep its farm locked for hours.
@@ -21,25 +24,41 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-  const client = await pool.connect();
-  try {
-    // Several servers may start at once.
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await drizzle(client).transaction(repairAccess);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-    await applyTableAccess(drizzle(client));
-  } finally {
-    client.release(true);
+  /** Several servers may start at once. */
+  async function alone(work: (connection: NodePgDatabase) => Promise<void>) {
+    const client = await pool.connect();
+    try {
+      await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+      await work(drizzle(client));
+    } finally {
+      client.release(true);
+    }
   }
 
-  return guard(
-    // Given the pool, Drizzle never returns a connection that dropped at `begin`.
-    async (work, config) => {
-      const borrowed = await pool.connect();
-      return drizzle(borrowed)
-        .transaction(work, config)
-        .finally(() => borrowed.release());
-    },
-    () => pool.end(),
-  );
+  // Given the pool, Drizzle never returns a connection that dropped at `begin`.
+  const transact: Engine['transact'] = async (work, config) => {
+    const borrowed = await pool.connect().catch((cause: unknown) => {
+      throw new Unavailable('databaseDown', { cause });
+    });
+    return drizzle(borrowed)
+      .transaction(work, config)
+      .finally(() => borrowed.release());
+  };
+
+  return {
+    transact,
+    snapshot: (work) => transact((tx) => work((query) => rowsOf(tx, query)), READ_ONLY),
+    migrate: (migrationsFolder) => alone((connection) => migrate(connection, { migrationsFolder })),
+    upgrade: () =>
+      alone(async (connection) => {
+        await connection.transaction(repairAccess);
+        await migrate(connection, { migrationsFolder: MIGRATIONS_DIR });
+        await applyTableAccess(connection);
+      }),
+    sharePerUser: 4,
+    close: () => pool.end(),
+  };
 }
+
+export const openPostgres = (connectionString: string) =>
+  upgraded(connectPostgres(connectionString));

@@ -25,7 +25,5 @@ export function configRoutes({ settings }: Services) {
     providers: settings.providers.map(({ id, NAME }) => ({ id, name: NAME })),
     sendsMail: settings.SMTP_URL !== undefined,
   };
-  return new Hono()
-    .get('/health', (c) => c.json({ status: 'ok' }))
-    .get('/config', (c) => c.json(config));
+  return new Hono().get('/config', (c) => c.json(config));
 }
