@@ -6,7 +6,7 @@ export const ROOT = path.join(__dirname, '..');
 export const EXPO_CLI = require.resolve('expo/bin/cli');
 
 /** Expo's tools contact nobody. */
-export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export function runExpo(...args: string[]): void {
   const { status } = spawnSync(process.execPath, [EXPO_CLI, ...args], {

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 
 import type { Language } from '@/domain/account';
+import { isLoopback } from '@/domain/addresses';
 
 import type { Settings } from '../settings';
 
@@ -25,11 +26,19 @@ const WORDING: Record<Language, { subject: string; body: string }> = {
   },
 };
 
+/** Left alone, `smtp://` sends the password and the code in the clear if STARTTLS is not offered. */
+function requiringTls(address: string): string {
+  const url = new URL(address);
+  const decided = isLoopback(url.hostname) || url.searchParams.has('requireTLS');
+  if (!decided) url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer {
   if (!SMTP_URL) {
     return (email, code) => Promise.resolve(console.log(`Sign-in code for ${email}: ${code}`));
   }
-  const transport = createTransport(SMTP_URL);
+  const transport = createTransport(requiringTls(SMTP_URL));
   const host = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost';
   return async (email, code, language) => {
     const { subject, body } = WORDING[language];

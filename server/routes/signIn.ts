@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { Hono } from 'hono';
 
 import { codeAnswer, codeRequest } from '@/domain/account';
@@ -11,6 +13,9 @@ import { spendTry } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { socialRoutes } from './social';
 
+/** Well inside the time that the app waits, so that slow mail is not taken for a lost signal. */
+const MAIL_WAIT_MS = 5000;
+
 export function signInRoutes(services: Services) {
   const { database, mailer, log } = services;
   return new Hono()
@@ -19,11 +24,12 @@ export function signInRoutes(services: Services) {
       const { email, language } = await readBody(c, codeRequest);
       await spendTry(services, c, 'sendCode', email);
       const code = await database.asGate((tx) => issueCode(tx, email));
-      await mailer(email, code, language).catch((error: NodeJS.ErrnoException) => {
+      const sending = mailer(email, code, language).catch((error: NodeJS.ErrnoException) => {
         log.error({ code: error.code }, 'Sending a sign-in code failed');
         throw new Refusal(503, 'mailFailed');
       });
-      return c.body(null, 204);
+      const stillSending = await Promise.race([sending, delay(MAIL_WAIT_MS, true, { ref: false })]);
+      return stillSending === true ? c.json({ stillSending }, 202) : c.body(null, 204);
     })
     .post('/auth/verify', async (c) => {
       const { email, code } = await readBody(c, codeAnswer);
