@@ -1,6 +1,14 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { dayOf, instantAt, seasonLabel, seasonOf, seasonRange, timeOf } from '@/domain/calendar';
+import {
+  dayOf,
+  instantAt,
+  seasonLabel,
+  seasonOf,
+  seasonRange,
+  timeOf,
+  timeZoneNamed,
+} from '@/domain/calendar';
 import { fromWire, toWire } from '@/domain/wire';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -27,6 +35,31 @@ test('a transaction dated 15 January is on 15 January in Santiago', () => {
 test('times hold on both sides of a clock change', () => {
   expect(timeOf(Date.parse('2026-03-29T00:59:00Z'), 'Europe/Madrid')).toBe('01:59');
   expect(timeOf(Date.parse('2026-03-29T01:00:00Z'), 'Europe/Madrid')).toBe('03:00');
+});
+
+test.each([
+  ['2026-09-06', '00:00', 'America/Santiago', '01:00'],
+  ['2026-03-29', '02:30', 'Europe/Madrid', '03:30'],
+  ['2026-10-04', '02:00', 'Australia/Sydney', '03:00'],
+])('%s %s in %s, which the clocks skip, is %s on that day', (day, typed, zone, shown) => {
+  const instant = instantAt(day, typed, zone);
+  expect([dayOf(instant, zone), timeOf(instant, zone)]).toEqual([day, shown]);
+});
+
+test.each(['America/Santiago', 'Europe/Madrid', 'Pacific/Auckland', 'America/Los_Angeles'])(
+  'every hour of a year in %s reads back',
+  (zone) => {
+    const wallClock = (instant) => [dayOf(instant, zone), timeOf(instant, zone)];
+    const hours = Array.from({ length: 8760 }, (_, hour) => Date.UTC(2026, 0, 1, hour));
+    const wrong = hours.filter(
+      (hour) => wallClock(instantAt(...wallClock(hour), zone)).join() !== wallClock(hour).join(),
+    );
+    expect(wrong).toEqual([]);
+  },
+);
+
+test('an abbreviation is not taken for a zone', () => {
+  expect(['BST', 'ist', 'utc'].map(timeZoneNamed)).toEqual(['', '', 'UTC']);
 });
 
 test('a season ends on the day before the next begins', () => {

@@ -9,6 +9,7 @@ import { Button, type ButtonKind } from './Button';
 import { Text } from './Text';
 import { Themed } from './Themed';
 import { useBrowserBack } from './useBrowserBack';
+import { useSideways } from './useSideways';
 
 interface Question<Answer> {
   title: string;
@@ -91,6 +92,7 @@ export function DialogHost({ inSheet = false }: { inSheet?: boolean }) {
 
 function Dialog({ id, title, message, answers }: Open) {
   const visible = useQuestions(({ closing }) => !closing);
+  const margin = useSideways() ? 'py-2' : 'py-12';
   const dismiss = () => settle(id, undefined);
   useBrowserBack(dismiss);
   // A dialog whose screen goes away under it reports no dismissal.
@@ -104,7 +106,7 @@ function Dialog({ id, title, message, answers }: Open) {
       onDismiss={deliverAnswer}
     >
       <Themed className="flex-1">
-        <View className="flex-1 items-center justify-center bg-scrim px-6 py-12">
+        <View className={`flex-1 items-center justify-center bg-scrim px-6 ${margin}`}>
           <ScrollView
             className="w-full max-w-[400px] grow-0 rounded-card border border-line bg-card"
             contentContainerClassName="gap-3 p-4"

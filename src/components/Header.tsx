@@ -5,6 +5,10 @@ import { useT } from '@/core/i18n';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { useSideways } from './useSideways';
+
+/** A bar cannot scroll, so its title grows less than the text under it. */
+const TITLE_GROWTH = 1.3;
 
 export interface HeaderProps {
   title: string;
@@ -15,9 +19,10 @@ export interface HeaderProps {
 
 export function Header({ title, exit, actions }: HeaderProps) {
   const t = useT();
+  const width = useSideways() ? '' : 'max-w-page';
   return (
     <View className="border-b border-line">
-      <View className="min-h-[52px] w-full max-w-page flex-row items-center gap-1 self-center px-1">
+      <View className={`min-h-[52px] w-full flex-row items-center gap-1 self-center px-1 ${width}`}>
         {exit && (
           <IconButton
             label={t(`common.${exit.icon}`)}
@@ -30,6 +35,7 @@ export function Header({ title, exit, actions }: HeaderProps) {
           aria-level={1}
           variant={exit ? 'title' : 'tabTitle'}
           numberOfLines={2}
+          maxFontSizeMultiplier={TITLE_GROWTH}
           className={`flex-1 py-1.5 ${exit ? '' : 'pl-3'}`}
         >
           {title}

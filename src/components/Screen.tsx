@@ -6,15 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/core/navigation';
 
 import { DialogHost } from './Dialog';
+import { Docked } from './Docked';
 import { Header } from './Header';
 import { hideToast, ToastHost } from './Toast';
 import { useArrival } from './useArrival';
+import { useSideways } from './useSideways';
 
 const FILL = { flex: 1 };
 
 export interface ScreenProps {
   title: string;
-  /** `tab` and `root` screens have no way back; a tab leaves the bottom inset to the tab bar. */
+  /** `tab` and `root` screens have no way back; a tab leaves one inset to the tab bar. */
   kind?: 'pushed' | 'modal' | 'tab' | 'root';
   actions?: ReactNode;
   /** The main action, docked under the content. */
@@ -33,6 +35,7 @@ const EXITS = {
 
 export function Screen({ title, kind = 'pushed', actions, dock, wide, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const sideways = useSideways();
   const focused = useIsFocused();
   const screen = useArrival(title, focused);
   // The previous screen's toast would lie over a form, with an Undo that is not the form's.
@@ -41,21 +44,18 @@ export function Screen({ title, kind = 'pushed', actions, dock, wide, children }
   }, [kind]);
   const safeArea = {
     paddingTop: insets.top,
-    paddingLeft: insets.left,
+    paddingLeft: kind === 'tab' && sideways ? 0 : insets.left,
     paddingRight: insets.right,
-    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+    paddingBottom: kind === 'tab' && !sideways ? 0 : insets.bottom,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL}>
       <View ref={screen} role="main" className="flex-1 bg-page" style={safeArea}>
         <Header title={title} exit={EXITS[kind]} actions={actions} />
-        <View className={`w-full flex-1 self-center ${wide ? '' : 'max-w-page'}`}>
+        <Docked dock={dock} wide={wide}>
           {children}
           {focused && <ToastHost />}
-        </View>
-        {dock ? (
-          <View className="w-full max-w-page gap-2 self-center px-4 pb-3 pt-2">{dock}</View>
-        ) : null}
+        </Docked>
       </View>
       {focused && <DialogHost />}
     </KeyboardAvoidingView>

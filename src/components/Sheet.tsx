@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DialogHost } from './Dialog';
+import { Docked } from './Docked';
 import { Header } from './Header';
 import { Themed } from './Themed';
 import { useBrowserBack } from './useBrowserBack';
@@ -21,7 +22,7 @@ interface Props {
 
 /** A full-screen step within a screen, such as a list to choose from. Mount it to show it. */
 export function Sheet({ title, onClose, dock, children }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [covered, setCovered] = useState(false);
   const coverOpener = use(CoverContext);
   useEffect(() => {
@@ -40,14 +41,19 @@ export function Sheet({ title, onClose, dock, children }: Props) {
     >
       <Themed className="flex-1">
         <KeyboardAvoidingView behavior="padding" style={FILL}>
-          <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <View
+            className="flex-1 bg-page"
+            style={{
+              paddingTop: top,
+              paddingBottom: bottom,
+              paddingLeft: left,
+              paddingRight: right,
+            }}
+          >
             <Header title={title} exit={{ icon: 'close', onPress: onClose }} />
-            <View className="w-full max-w-page flex-1 self-center">
-              <View className="flex-1">
-                <CoverContext value={setCovered}>{children}</CoverContext>
-              </View>
-              {dock ? <View className="gap-2 px-4 pb-3 pt-2">{dock}</View> : null}
-            </View>
+            <Docked dock={dock}>
+              <CoverContext value={setCovered}>{children}</CoverContext>
+            </Docked>
           </View>
         </KeyboardAvoidingView>
       </Themed>

@@ -1,3 +1,6 @@
+// No library does this file's work. @date-fns/tz reads offsets from Intl's zone names, which Hermes
+// lacks, and asks Intl for every row: 20 times the cost of `dayOf`. Days need only UTC's fields.
+
 /** A calendar date, `YYYY-MM-DD`. It belongs to no time zone and sorts as text. */
 export type Day = `${number}-${number}-${number}`;
 
@@ -78,6 +81,8 @@ export function timeZoneNamed(typed: string): string {
     .trim()
     .replace(/\s+/g, '_')
     .replace(/_?\/_?/g, '/');
+  // Intl takes BST for Bangladesh and IST for India. These few abbreviations are zones' own names.
+  if (/^[a-z]{3}$/i.test(name) && !/^(UTC|GMT|[CEMW]ET)$/i.test(name)) return '';
   try {
     const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions();
     // Only its capitals: an engine may answer with another name for the zone.
@@ -131,7 +136,10 @@ export function dayOf(instant: number, timeZone: string): Day {
 export const timeOf = (instant: number, timeZone: string): string =>
   new Date(wallClockOf(instant, timeZone)).toISOString().slice(11, 16);
 
+/** A time that the clocks skip moves on with them, and one that they repeat is its first passing. */
 export function instantAt(day: Day, time: string, timeZone: string): number {
   const wallClock = Date.parse(`${day}T${time}:00Z`);
-  return wallClock - offsetAt(wallClock - offsetAt(wallClock, timeZone), timeZone);
+  const before = wallClock - offsetAt(wallClock - DAY_MS, timeZone);
+  const after = wallClock - offsetAt(wallClock + DAY_MS, timeZone);
+  return [before, after].find((instant) => wallClockOf(instant, timeZone) === wallClock) ?? before;
 }

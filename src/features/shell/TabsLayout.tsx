@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useSideways } from '@/components/useSideways';
 import { useT } from '@/core/i18n';
 
 const TABS = [
@@ -17,14 +18,19 @@ const TABS = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useT();
+  const sideways = useSideways();
   const safeArea = {
+    paddingTop: sideways ? insets.top : 0,
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingRight: sideways ? 0 : insets.right,
   };
   return (
-    <View className="border-t border-line bg-card" style={safeArea}>
-      <View role="tablist" className="w-full max-w-page flex-row self-center">
+    <View className={`border-line bg-card ${sideways ? 'border-r' : 'border-t'}`} style={safeArea}>
+      <View
+        role="tablist"
+        className={sideways ? 'flex-1 px-1' : 'w-full max-w-page flex-row self-center'}
+      >
         {TABS.map(({ route, label, icon }) => {
           const selected = state.routes[state.index]?.name === route;
           const tone = selected ? 'brand' : 'muted';
@@ -34,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(route)}
-              className="min-h-14 min-w-12 grow items-center justify-center gap-0.5 py-1 active:opacity-70"
+              className={`min-w-12 grow items-center justify-center active:opacity-70 ${sideways ? 'min-h-11' : 'min-h-14 gap-0.5 py-1'}`}
             >
               <View
                 className={`rounded-chip px-3 py-0.5 ${selected ? 'bg-soft' : 'bg-transparent'}`}
@@ -53,8 +59,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabsLayout() {
+  const tabBarPosition = useSideways() ? 'left' : 'bottom';
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}
