@@ -16,7 +16,7 @@ import { disk } from './fakeDisk';
 import { gps } from './fakeGps';
 import { radio } from './fakeRadio';
 
-configure({ asyncUtilTimeout: 90_000 });
+configure({ asyncUtilTimeout: Number(process.env.JEST_WAIT_MS ?? 90_000) });
 
 export const testServer = createApi({ baseUrl: presetServer() });
 
@@ -39,6 +39,14 @@ export async function pickOnClock(date) {
   act(clockPicker.confirm);
   if (Platform.OS === 'ios') fireEvent.press(screen.getAllByRole('button', { name: 'Done' })[0]);
   clockPicker.props = null;
+}
+
+export async function signInAs(email) {
+  await type('Email', email);
+  await press('Send code');
+  await screen.findByLabelText('Code');
+  await type('Code', await testServer('GET', `/test/code/${email}`));
+  await press('Sign in');
 }
 
 export async function kill() {
