@@ -15,6 +15,13 @@ export const emailAddress = v.pipe(
   v.regex(/@.+\..+/, 'invalidEmail'),
 );
 
+/** `ana.marin@…` starts out as "Ana Marin". */
+export const nameFromEmail = (email: string): string =>
+  email
+    .replace(/(?<=.)[+@].*/, '')
+    .replace(/(?<=\w)[._-]+(?=\w)/g, ' ')
+    .replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+
 /** How long an emailed code lasts. */
 export const CODE_MINUTES = 10;
 
@@ -55,6 +62,12 @@ export const socialAnswer = v.object({
 });
 
 export const profile = v.object({ displayName: text(LIMITS.name) });
+
+export const sessionName = v.pipe(v.string(), v.regex(/^[\w-]{43}$/));
+
+/** Why a token stopped working, where the server knows. */
+export const SESSION_ENDINGS = ['accountDeleted', 'signedOutElsewhere'] as const;
+export type SessionEnding = (typeof SESSION_ENDINGS)[number];
 
 export interface User {
   id: string;

@@ -70,6 +70,8 @@ export const PROBLEMS = {
   farmFull: 'This farm has as many entries as the server allows. Tell whoever runs it.',
   serverError: 'The server had a problem. Try again shortly.',
   unreachable: 'The server cannot be reached. Try again when you have signal.',
+  unconfirmed:
+    'The server did not answer, so this may or may not have been done. It is safe to try again.',
   storageFailed: 'Not saved: this device could not store it. Free some space and try again.',
 } as const;
 

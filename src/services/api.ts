@@ -1,3 +1,4 @@
+import { SESSION_ENDINGS, type SessionEnding } from '@/domain/account';
 import { isProblemCode, type ProblemCode } from '@/domain/problems';
 
 const TIMEOUT_MS = 30_000;
@@ -23,7 +24,7 @@ export interface Connection {
   token?: string;
   fetch?: typeof fetch;
   timeoutMs?: number;
-  onSignedOut?: () => void;
+  onSignedOut?: (ending: SessionEnding | undefined) => void;
   /** Ends every request in flight, and all later ones. */
   signal?: AbortSignal;
 }
@@ -67,6 +68,8 @@ export const createApi =
     if (status < 300) return reply as Reply;
     const { error } = (reply ?? {}) as { error?: Record<string, unknown> };
     if (typeof error?.code !== 'string') throw new ApiError(0, 'unreachable');
-    if (error.code === 'signedOut') connection.onSignedOut?.();
+    if (error.code === 'signedOut') {
+      connection.onSignedOut?.(SESSION_ENDINGS.find((ending) => ending === error.ending));
+    }
     throw new ApiError(status, isProblemCode(error.code) ? error.code : 'invalid', error);
   };

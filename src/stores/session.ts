@@ -1,20 +1,21 @@
 import { create } from 'zustand';
 
 import { createSerial } from '@/core/serial';
-import type { Session, User } from '@/domain/account';
-import { createApi } from '@/services/api';
+import type { Session, SessionEnding, User } from '@/domain/account';
 import { keychain } from '@/services/keychain';
 import { presetServer } from '@/services/serverUrl';
 
+import { revoke } from './revocations';
 import { selectFarm, useSettings } from './settings';
 import { openWorkspace, type ServerSession, type Workspace } from './workspace';
 
-const REVOKE_TIMEOUT_MS = 5000;
+/** Null when the user signed out, or never signed in. */
+type Ending = SessionEnding | 'expired' | null;
 
 type SessionState =
   | { status: 'starting' }
   | { status: 'failed'; error: unknown }
-  | { status: 'signedOut'; expired: boolean }
+  | { status: 'signedOut'; ending: Ending }
   | { status: 'signedIn'; user: User; workspace: Workspace };
 
 export const useSession = create<SessionState>(() => ({ status: 'starting' }));
@@ -22,12 +23,12 @@ export const useSession = create<SessionState>(() => ({ status: 'starting' }));
 const become = (state: SessionState) => useSession.setState(state, true);
 
 async function enter(session: ServerSession) {
-  const workspace = await openWorkspace(session, () => void leave({ expired: true }));
+  const workspace = await openWorkspace(session, (ending) => void beSignedOut(ending));
   become({ status: 'signedIn', user: session.user, workspace });
 }
 
 /** The queue and the drafts stay for this user's next sign-in, unless `tidy` removes them. */
-async function leave({ expired }: { expired: boolean }, tidy?: (left: Workspace) => Promise<void>) {
+async function leave(ending: Ending, tidy?: (left: Workspace) => Promise<void>) {
   const state = useSession.getState();
   if (state.status !== 'signedIn') return;
   become({ status: 'starting' });
@@ -36,7 +37,7 @@ async function leave({ expired }: { expired: boolean }, tidy?: (left: Workspace)
     await state.workspace.close().finally(keychain.clear);
     await tidy?.(state.workspace);
   } finally {
-    become({ status: 'signedOut', expired });
+    become({ status: 'signedOut', ending });
   }
 }
 
@@ -44,7 +45,24 @@ async function enterStored(stored: Session & { server?: string }) {
   if (stored.server) return enter({ ...stored, server: stored.server });
   // Release 0.1.0 kept no address: its token is for the build's own server.
   const server = presetServer();
-  return server ? signIn({ ...stored, server }) : become({ status: 'signedOut', expired: true });
+  return server
+    ? signIn({ ...stored, server })
+    : become({ status: 'signedOut', ending: 'expired' });
+}
+
+/** A server that merely does not know the token may be an old backup, so then the copy stays. */
+function beSignedOut(ending: SessionEnding | undefined) {
+  if (!ending) return leave('expired');
+  return leave(ending, async (workspace) => {
+    const { local, server, userId } = workspace;
+    selectFarm(userId, undefined);
+    await workspace.clearCaches();
+    if (ending !== 'accountDeleted') return;
+    if (local.queue.list().length + local.drafts.list().length === 0) return local.erase();
+    useSettings.setState(({ deletedAccounts }) => ({
+      deletedAccounts: [...deletedAccounts, { server, userId }],
+    }));
+  });
 }
 
 const inTurn = createSerial();
@@ -57,7 +75,7 @@ export const resumeSession = (): Promise<void> =>
     try {
       const [stored] = await Promise.all([keychain.read(), useSettings.persist.rehydrate()]);
       if (stored) await enterStored(JSON.parse(stored) as Session);
-      else become({ status: 'signedOut', expired: false });
+      else become({ status: 'signedOut', ending: null });
     } catch (error) {
       become({ status: 'failed', error });
     }
@@ -69,14 +87,9 @@ export async function signIn(session: ServerSession): Promise<void> {
 }
 
 export const signOut = (): Promise<void> =>
-  leave({ expired: false }, async (workspace) => {
-    const { server, token, userId } = workspace;
-    const api = createApi({ baseUrl: server, token, timeoutMs: REVOKE_TIMEOUT_MS });
-    selectFarm(userId, undefined);
-    // Signing out works offline too; the device no longer holds the token either way.
-    const revoking = api('POST', '/auth/sign-out').catch(() => undefined);
-    await workspace.clearCaches();
-    await revoking;
+  leave(null, async (workspace) => {
+    selectFarm(workspace.userId, undefined);
+    await Promise.all([revoke(workspace.server, workspace.token), workspace.clearCaches()]);
   });
 
 export function rememberUser(user: User): Promise<void> {
@@ -87,11 +100,9 @@ export function rememberUser(user: User): Promise<void> {
   return keychain.write(JSON.stringify({ server, token, user } satisfies ServerSession));
 }
 
-/** The device is cleared only once the server has agreed. */
-export async function deleteAccount({ api, userId }: Workspace): Promise<void> {
-  await api('DELETE', '/me');
-  await leave({ expired: false }, async ({ local }) => {
+/** Clears the device of an account that its user has just deleted here. */
+export const forgetAccount = (): Promise<void> =>
+  leave('accountDeleted', async ({ local, userId }) => {
     selectFarm(userId, undefined);
     await local.erase();
   });
-}

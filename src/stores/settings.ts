@@ -15,6 +15,10 @@ interface Settings {
   farmOf: Partial<Record<string, string>>;
   /** Kept, because a phone may close the app while its user reads the mail. */
   awaitedCode: { email: string; sentAt: number } | null;
+  /** Sessions that were signed out here, and that their server has not yet heard of. */
+  toRevoke: { baseUrl: string; sessionId: string }[];
+  /** Deleted accounts whose unsent entries are still on this device. */
+  deletedAccounts: { server: string; userId: string }[];
   /** The server to sign in to, where it is not the build's own. */
   server: string | null;
   /** From a link that was opened before signing in. */
@@ -29,6 +33,8 @@ export const useSettings = create<Settings>()(
       waterInput: 'litres',
       farmOf: {},
       awaitedCode: null,
+      toRevoke: [],
+      deletedAccounts: [],
       server: null,
       invite: null,
     }),

@@ -5,7 +5,7 @@ import { now } from '@/core/clock';
 import { LocalData } from '@/db/localData';
 import { storageFor } from '@/db/serverStorage';
 import { storage } from '@/db/storage';
-import type { Session } from '@/domain/account';
+import type { Session, SessionEnding } from '@/domain/account';
 import { createApi, type Api } from '@/services/api';
 import { newId } from '@/services/ids';
 import { SyncSchedule } from '@/sync/schedule';
@@ -34,12 +34,14 @@ export interface Workspace {
   clearCaches(): Promise<void>;
 }
 
+export const openLocalData = async (server: string, userId: string): Promise<LocalData> =>
+  LocalData.open({ storage: await storageFor(storage, server, userId), now, newId }, userId);
+
 export async function openWorkspace(
   { server, token, user }: ServerSession,
-  onSignedOut: () => void,
+  onSignedOut: (ending: SessionEnding | undefined) => void,
 ): Promise<Workspace> {
-  const place = await storageFor(storage, server, user.id);
-  const local = await LocalData.open({ storage: place, now, newId }, user.id);
+  const local = await openLocalData(server, user.id);
   const { queryClient, stopSaving, forget } = await openQueryCache(local.storage);
   const closing = new AbortController();
   const api = createApi({ baseUrl: server, token, onSignedOut, signal: closing.signal });

@@ -7,6 +7,8 @@ jest.mock('@react-native-community/netinfo', () => require('./fakeRadio').netInf
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
+  digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 jest.mock('expo-secure-store', () => require('./fakeKeychain').secureStore);
 jest.mock('@react-native-community/datetimepicker', () => require('./fakeClockPicker').library);

@@ -1,18 +1,36 @@
 import type { ReactNode } from 'react';
 
-import { ask, confirm } from '@/components/Dialog';
+import { confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
+import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
-import { failureText } from '@/core/problemText';
-import { useUnsentPhotos, useUnweighedBags } from '@/parts/sync';
-import { ApiError } from '@/services/api';
+import {
+  explain,
+  explainFailure,
+  ServerProgress,
+  useUnsentPhotos,
+  useUnweighedBags,
+} from '@/parts/sync';
+import { ApiError, createApi } from '@/services/api';
 import { usePresence } from '@/stores/presence';
-import { deleteAccount, signOut } from '@/stores/session';
+import { forgetAccount, signOut } from '@/stores/session';
+import { useServerChange } from '@/stores/useServerChange';
 import { useWorkspace } from '@/stores/workspace';
+
+const CHECK_TIMEOUT_MS = 2000;
+
+/** One bar of signal counts as online, yet brings no sign-in code. */
+const serverAnswers = (baseUrl: string) =>
+  createApi({ baseUrl, timeoutMs: CHECK_TIMEOUT_MS })('GET', '/health').then(
+    () => true,
+    () => false,
+  );
 
 export function AccountGroup({ children }: { children?: ReactNode }) {
   const t = useT();
   const workspace = useWorkspace();
+  const send = useServerChange();
+  const { run } = useAction();
   const photos = useUnsentPhotos();
   const bags = useUnweighedBags();
   const online = usePresence((presence) => presence.online);
@@ -20,45 +38,51 @@ export function AccountGroup({ children }: { children?: ReactNode }) {
   async function askToSignOut() {
     const { waiting, attention } = workspace.local.queue.summary();
     const count = waiting + attention + photos;
-    const warnings = [
+    const unsent = [
       ...(count > 0 ? [t('more.unsent', { count })] : []),
       ...(bags > 0 ? [t('more.unweighed', { count: bags })] : []),
     ];
-    const message = warnings.join('\n\n') || t('more.allSent');
+    const hasSignal = online && (await serverAnswers(workspace.server));
+    const message = [
+      unsent.join('\n\n') || t('more.allSent'),
+      ...(hasSignal ? [] : [t('account.signOutOffline')]),
+    ].join('\n\n');
     if (await confirm({ title: t('more.signOutTitle'), message, action: t('more.signOut') }))
       await signOut();
   }
 
-  function refusalText(error: unknown) {
-    if (!(error instanceof ApiError) || error.code !== 'soleOwner') return failureText(t, error);
-    const farms = error.details.farms as { name: string }[];
-    return t('account.soleOwner', { farms: farms.map(({ name }) => name).join(', ') });
+  function explainRefusal(error: unknown) {
+    const title = t('account.notDeleted');
+    if (!(error instanceof ApiError) || error.code !== 'soleOwner')
+      return explainFailure(title, error);
+    const farms = (error.details.farms as { name: string }[]).map(({ name }) => name).join(', ');
+    return explain(title, t('account.soleOwner', { farms }));
   }
 
-  const refuseDeletion = (message: string) =>
-    ask({
-      title: t('account.notDeleted'),
-      message,
-      answers: [{ label: t('common.close'), value: null }],
-    });
-
   async function askToDelete() {
-    if (!online) return refuseDeletion(t('common.needsNetwork'));
+    if (!online) return explain(t('account.notDeleted'), t('common.needsNetwork'));
     const sure = await confirm({
       title: t('account.deleteDataTitle'),
       message: t('account.deleteDataWarning'),
       action: t('common.delete'),
       destructive: true,
     });
-    if (!sure) return;
-    await deleteAccount(workspace).catch((error: unknown) => refuseDeletion(refusalText(error)));
+    if (sure) await send('DELETE', '/me').then(forgetAccount, explainRefusal);
   }
 
   return (
-    <Group caption={t('account.title')}>
-      {children}
-      <GroupRow icon="log-out" label={t('more.signOut')} onPress={askToSignOut} />
-      <GroupRow icon="trash" danger label={t('account.deleteData')} onPress={askToDelete} />
-    </Group>
+    <>
+      <Group caption={t('account.title')}>
+        {children}
+        <GroupRow icon="log-out" label={t('more.signOut')} onPress={() => run(askToSignOut)} />
+        <GroupRow
+          icon="trash"
+          danger
+          label={t('account.deleteData')}
+          onPress={() => run(askToDelete)}
+        />
+      </Group>
+      <ServerProgress />
+    </>
   );
 }

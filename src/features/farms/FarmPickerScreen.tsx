@@ -10,13 +10,17 @@ import { useT } from '@/core/i18n';
 import { AccountGroup } from '@/features/account';
 import { SyncIndicator } from '@/parts/sync';
 import { farmsQuery } from '@/stores/queries';
+import { useSettings } from '@/stores/settings';
 import { useWorkspace } from '@/stores/workspace';
 
+import { LostFarmNotice } from './LostFarmNotice';
 import { useEnterFarm } from './useEnterFarm';
 
 export function FarmPickerScreen() {
   const t = useT();
-  const { data: farms, isLoading, refetch } = useQuery(farmsQuery(useWorkspace().api));
+  const { api, userId } = useWorkspace();
+  const { data: farms, isLoading, refetch } = useQuery(farmsQuery(api));
+  const lastOpen = useSettings(({ farmOf }) => farmOf[userId]);
   const { select, openHome } = useEnterFarm();
   return (
     <Screen
@@ -35,6 +39,9 @@ export function FarmPickerScreen() {
       }
     >
       <Page>
+        {lastOpen && farms?.every(({ id }) => id !== lastOpen) && (
+          <LostFarmNotice farmId={lastOpen} />
+        )}
         {isLoading && <Loading />}
         {!farms && !isLoading && (
           <EmptyState icon="cloud-upload" message={t('problems.unreachable')}>

@@ -7,16 +7,16 @@ import { useT } from '@/core/i18n';
 import { readInviteCode } from '@/domain/addresses';
 import type { Farm } from '@/domain/farm';
 import { useKeptForm } from '@/parts/farm';
+import { ServerNotice } from '@/parts/sync';
 import { ApiError } from '@/services/api';
 import { forgetInvite } from '@/stores/settings';
-import { useWorkspace } from '@/stores/workspace';
+import { useServerChange } from '@/stores/useServerChange';
 
-import { OfflineNotice } from './OfflineNotice';
 import { useEnterFarm } from './useEnterFarm';
 
 export function JoinFarmScreen() {
   const t = useT();
-  const { api } = useWorkspace();
+  const send = useServerChange();
   const { adopt, openHome } = useEnterFarm();
   const linked = useLocalSearchParams<{ code?: string }>().code;
   const form = useKeptForm({
@@ -37,7 +37,7 @@ export function JoinFarmScreen() {
     const code = readInviteCode(form.values.code);
     // A slip of the thumb should not use up one of the server's few tries.
     if (!code) return refuse();
-    return api<Farm>('POST', '/invites/accept', { code }).then(adopt, (error: unknown) => {
+    return send<Farm>('POST', '/invites/accept', { code }).then(adopt, (error: unknown) => {
       if (error instanceof ApiError && error.code === 'inviteNotValid') return refuse();
       throw error;
     });
@@ -51,7 +51,7 @@ export function JoinFarmScreen() {
       onSave={join}
       afterSave={openHome}
     >
-      <OfflineNotice />
+      <ServerNotice />
       <TextField
         label={t('farms.inviteCode')}
         hint={t('farms.inviteHint')}

@@ -6,15 +6,15 @@ import { useT } from '@/core/i18n';
 import { DEFAULT_CURRENCY, DEFAULT_SEASON_START_MONTH, newFarm, type Farm } from '@/domain/farm';
 import { useKeptForm } from '@/parts/farm';
 import { newId } from '@/services/ids';
-import { useWorkspace } from '@/stores/workspace';
+import { ServerNotice } from '@/parts/sync';
+import { useServerChange } from '@/stores/useServerChange';
 
-import { OfflineNotice } from './OfflineNotice';
 import { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
 import { useEnterFarm } from './useEnterFarm';
 
 export function NewFarmScreen() {
   const t = useT();
-  const { api } = useWorkspace();
+  const send = useServerChange();
   const { adopt, openHome } = useEnterFarm();
   const form = useKeptForm({
     kind: 'farm',
@@ -31,7 +31,7 @@ export function NewFarmScreen() {
   async function create() {
     const values = form.check(newFarm);
     if (!values) return false;
-    return adopt(await api<Farm>('POST', '/farms', values));
+    return adopt(await send<Farm>('POST', '/farms', values));
   }
 
   return (
@@ -42,7 +42,7 @@ export function NewFarmScreen() {
       onSave={create}
       afterSave={openHome}
     >
-      <OfflineNotice />
+      <ServerNotice />
       <TextField label={t('farms.name')} autoFocus submits {...form.field('name')} />
       <SeasonAndCurrencyFields
         month={form.field('seasonStartMonth')}

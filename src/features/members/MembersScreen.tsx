@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsMutating, useQuery } from '@tanstack/react-query';
 
 import { Button } from '@/components/Button';
 import { Loading } from '@/components/EmptyState';
@@ -8,6 +8,7 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
+import { ServerProgress } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
 import { usePresence } from '@/stores/presence';
 import { membersQuery } from '@/stores/queries';
@@ -26,22 +27,27 @@ export function MembersScreen() {
     error,
     isLoading,
   } = useQuery({ ...membersQuery(useWorkspace().api, farm.id), refetchInterval: TEAM_POLL_MS });
-  const { manage, leave } = useMemberActions();
+  const { manage, leave } = useMemberActions(members ?? []);
   const invites = useInvites();
+  const busy = useIsMutating() > 0;
+  const ready = online && !busy;
   const owns = farm.role === 'owner';
 
   return (
     <Screen
       title={t('members.title')}
       dock={
-        owns && (
-          <Button
-            icon="plus"
-            label={t('members.invite')}
-            disabled={!online}
-            onPress={invites.create}
-          />
-        )
+        <>
+          <ServerProgress />
+          {owns && (
+            <Button
+              icon="plus"
+              label={t('members.invite')}
+              disabled={!ready}
+              onPress={invites.create}
+            />
+          )}
+        </>
       }
     >
       <Page>
@@ -62,7 +68,7 @@ export function MembersScreen() {
                     : member.displayName
                 }
                 value={t(`common.roles.${member.role}`)}
-                onPress={owns && online ? () => manage(member) : undefined}
+                onPress={owns && ready ? () => manage(member) : undefined}
               />
             ))}
           </Group>
@@ -80,7 +86,12 @@ export function MembersScreen() {
             ))}
           </Group>
         )}
-        <Button kind="danger" label={t('members.leave')} disabled={!online} onPress={leave} />
+        <Button
+          kind="danger"
+          label={t('members.leave')}
+          disabled={!ready || !members}
+          onPress={leave}
+        />
       </Page>
     </Screen>
   );

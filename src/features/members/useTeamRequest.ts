@@ -1,8 +1,8 @@
-import { ask } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
-import { failureText } from '@/core/problemText';
+import { explainFailure } from '@/parts/sync';
 import type { Api } from '@/services/api';
 import { useFarm } from '@/stores/farm';
+import { useServerChange } from '@/stores/useServerChange';
 import { useWorkspace } from '@/stores/workspace';
 
 /** An Owner often waits on this screen while the person invited types the code. */
@@ -12,20 +12,14 @@ export const TEAM_POLL_MS = 10_000;
 export function useTeamRequest() {
   const t = useT();
   const { id } = useFarm();
-  const { api, queryClient, syncNow } = useWorkspace();
+  const { queryClient, syncNow } = useWorkspace();
+  const send = useServerChange();
   return <Reply>(...[method, path, body]: Parameters<Api>): Promise<Reply | undefined> =>
-    api<Reply>(method, `/farms/${id}${path}`, body).then(
-      (reply) => {
+    send<Reply>(method, `/farms/${id}${path}`, body)
+      .finally(() => {
         void queryClient.invalidateQueries();
         // A new role changes which rows this device may hold.
         void syncNow();
-        return reply;
-      },
-      (error: unknown) =>
-        ask({
-          title: t('members.notChanged'),
-          message: failureText(t, error),
-          answers: [{ label: t('common.close'), value: undefined }],
-        }),
-    );
+      })
+      .catch((error: unknown) => explainFailure(t('members.notChanged'), error));
 }

@@ -15,6 +15,7 @@ import { useT } from '@/core/i18n';
 import { NewerFormatError } from '@/db/format';
 import { prepareForOffline } from '@/services/offline';
 import { watchPresence } from '@/stores/presence';
+import { keepRevoking } from '@/stores/revocations';
 import { resumeSession, useSession } from '@/stores/session';
 
 import { Appearance } from './Appearance';
@@ -46,6 +47,7 @@ export function AppShell() {
     void resumeSession();
     return watchPresence();
   }, []);
+  useEffect(() => keepRevoking(), []);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);

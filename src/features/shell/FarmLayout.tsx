@@ -35,6 +35,10 @@ export function FarmLayout() {
   const farmId = useSettings(({ farmOf }) => farmOf[userId]);
   const { data: farms } = useQuery(farmsQuery(api));
   const farm = farms?.find(({ id }) => id === farmId);
+  // Remembered for the picker, which names a farm that the user has just lost.
+  const [name, setName] = useState(farm?.name);
+  if (farm && farm.name !== name) setName(farm.name);
   if (code) return <Redirect href={{ pathname: '/join-farm', params: { code } }} />;
-  return farm ? <OpenFarm key={farm.id} farm={farm} /> : <Redirect href="/choose-farm" />;
+  if (farm) return <OpenFarm key={farm.id} farm={farm} />;
+  return <Redirect href={{ pathname: '/choose-farm', params: farmId ? { lost: name } : {} }} />;
 }

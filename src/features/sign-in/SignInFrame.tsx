@@ -9,7 +9,8 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
-import { useSession } from '@/stores/session';
+
+import { SessionEnded } from './SessionEnded';
 
 interface Props {
   action: string;
@@ -22,7 +23,6 @@ interface Props {
 /** What the steps of signing in have in common. */
 export function SignInFrame({ action, submit, busy, failure, children }: Props) {
   const t = useT();
-  const expired = useSession((session) => session.status === 'signedOut' && session.expired);
   return (
     <Screen
       kind="root"
@@ -42,7 +42,7 @@ export function SignInFrame({ action, submit, busy, failure, children }: Props) 
               {t('signIn.tagline')}
             </Text>
           </View>
-          <Notice message={expired && t('signIn.expired')} />
+          <SessionEnded />
           {children}
         </Page>
       </SubmitContext>

@@ -7,7 +7,7 @@ import { i18n, useT } from '@/core/i18n';
 import { problemTexts } from '@/core/problemText';
 import { CODE_MINUTES, codeRequest, type Session } from '@/domain/account';
 import { checkForm } from '@/domain/problems';
-import { createApi } from '@/services/api';
+import { ApiError, createApi } from '@/services/api';
 import { signIn } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
@@ -51,7 +51,12 @@ export function useEmailSignIn(server: string) {
   async function verify() {
     const { code } = form.values;
     if (!code.trim()) return form.setErrors({ code: t('problems.required') });
-    const session = await api<Session>('POST', '/auth/verify', { email: sentTo, code });
+    const session = await api<Session>('POST', '/auth/verify', { email: sentTo, code }).catch(
+      (error: unknown) => {
+        if (!(error instanceof ApiError && error.details.spent)) throw error;
+      },
+    );
+    if (!session) return form.setErrors({ code: t('signIn.codeSpent') });
     forgetCode();
     await signIn({ ...session, server });
   }

@@ -11,14 +11,12 @@ import { toastFailure } from '@/components/Toast';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
-import { toWire } from '@/domain/wire';
-import { offerFile } from '@/services/files';
+import { saveUnsentFile, useUnsentPhotos, useUnweighedBags } from '@/parts/sync';
 import { usePresence } from '@/stores/presence';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
 import { ChangeRow } from './ChangeRow';
-import { useUnsentPhotos, useUnweighedBags } from '@/parts/sync';
 
 const isTroubled = ({ state, attempts }: PendingChange) =>
   state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
@@ -42,19 +40,6 @@ export function SyncScreen() {
     ...section(t('sync.waitingHeading'), changes.filter((change) => !isTroubled(change)).reverse()),
   ];
 
-  function saveFile() {
-    const unsent = changes.map(({ farmId, table, op, payload }) => ({
-      farmId,
-      table,
-      op,
-      ...toWire(payload),
-    }));
-    const text = JSON.stringify({ unsent, drafts: local.drafts.list() }, null, 2);
-    offerFile({ name: 'unsent-entries.json', mimeType: 'application/json', text }).catch(
-      toastFailure,
-    );
-  }
-
   return (
     <Screen
       title={t('sync.title')}
@@ -62,7 +47,12 @@ export function SyncScreen() {
         <>
           <Notice message={online ? failing && t('sync.failing') : t('sync.offline')} />
           {!allSent && (
-            <Button kind="quiet" icon="download" label={t('sync.saveFile')} onPress={saveFile} />
+            <Button
+              kind="quiet"
+              icon="download"
+              label={t('sync.saveFile')}
+              onPress={() => saveUnsentFile(local).catch(toastFailure)}
+            />
           )}
           {online && (
             <Button label={t('sync.syncNow')} disabled={busy} onPress={() => run(syncNow)} />

@@ -1,1 +1,1 @@
-export { DeleteFarmScreen as default } from '@/features/account/DeleteFarmScreen';
+export { DeleteFarmScreen as default } from '@/features/farms/DeleteFarmScreen';

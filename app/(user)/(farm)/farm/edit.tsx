@@ -1,1 +1,1 @@
-export { FarmSettingsScreen as default } from '@/features/account/FarmSettingsScreen';
+export { FarmSettingsScreen as default } from '@/features/farms/FarmSettingsScreen';

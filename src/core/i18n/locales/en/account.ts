@@ -18,4 +18,8 @@ export const account = {
   notDeleted: 'Your data was not deleted',
   soleOwner:
     'You are the only Owner of {{farms}}. Delete each farm or make someone else Owner first.',
+  waitingForServer: 'Waiting for the server…',
+  noAnswer: 'No answer',
+  signOutOffline:
+    'The server cannot be reached. Until it can, nobody can sign in or log anything on this device.',
 } as const;

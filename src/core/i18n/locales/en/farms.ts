@@ -8,4 +8,7 @@ export const farms = {
   currency: 'Currency',
   inviteCode: 'Invite code',
   inviteHint: 'The 8 characters that the farm’s Owner gave you.',
+  lost: 'The farm that was open is no longer among yours.',
+  unsentKept: 'What you had not sent or not finished is kept on this device.',
+  seeUnsent: 'See unsent entries',
 } as const;

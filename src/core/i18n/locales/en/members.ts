@@ -36,4 +36,14 @@ export const members = {
   leaveUnsent_other:
     '{{count, number}} changes have not been sent, and will be refused if you leave now.',
   notChanged: 'Nothing was changed',
+  promoteTitle: 'Make {{name}} an Owner?',
+  promoteWarning:
+    'An Owner sees the accounts and every position, can remove any member, you too, and can delete the farm.',
+  stepDownTitle: 'Step down as Owner?',
+  stepDownWarning:
+    'You will no longer invite people or change roles, and only another Owner can make you Owner again. Open invites pass to the other Owners.',
+  demoteTitle: '{{name}} will no longer be an Owner',
+  demoteWarning:
+    'They will no longer invite people or change roles. Open invites that they made are cancelled.',
+  invitesCancelled: 'Open invites that they made are cancelled.',
 } as const;

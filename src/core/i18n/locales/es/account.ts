@@ -20,4 +20,8 @@ export const account: Translation['account'] = {
   notDeleted: 'Tus datos no se han eliminado',
   soleOwner:
     'Eres el único Propietario de {{farms}}. Antes, elimina cada finca o nombra a otro Propietario.',
+  waitingForServer: 'Esperando al servidor…',
+  noAnswer: 'Sin respuesta',
+  signOutOffline:
+    'No hay conexión con el servidor. Hasta que vuelva, nadie podrá iniciar sesión ni anotar nada en este dispositivo.',
 };

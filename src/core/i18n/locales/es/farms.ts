@@ -10,4 +10,7 @@ export const farms: Translation['farms'] = {
   currency: 'Moneda',
   inviteCode: 'Código de invitación',
   inviteHint: 'Los 8 caracteres que te dio el Propietario de la finca.',
+  lost: 'La finca que tenías abierta ya no está entre las tuyas.',
+  unsentKept: 'Lo que no habías enviado o terminado se conserva en este dispositivo.',
+  seeUnsent: 'Ver los apuntes sin enviar',
 };

@@ -38,4 +38,14 @@ export const members: Translation['members'] = {
     'Hay {{count, number}} de cambios sin enviar, que se rechazarán si sales ahora.',
   leaveUnsent_other: 'Hay {{count, number}} cambios sin enviar, que se rechazarán si sales ahora.',
   notChanged: 'No se ha cambiado nada',
+  promoteTitle: '¿Nombrar Propietario a {{name}}?',
+  promoteWarning:
+    'Un Propietario ve las cuentas y todas las posiciones, puede quitar a cualquier miembro, también a ti, y puede eliminar la finca.',
+  stepDownTitle: '¿Dejar de ser Propietario?',
+  stepDownWarning:
+    'Ya no podrás invitar ni cambiar roles, y solo otro Propietario podrá volver a nombrarte. Las invitaciones pendientes pasan a los demás Propietarios.',
+  demoteTitle: '{{name}} dejará de ser Propietario',
+  demoteWarning:
+    'Ya no podrá invitar ni cambiar roles. Las invitaciones pendientes que creó se anulan.',
+  invitesCancelled: 'Las invitaciones pendientes que creó se anulan.',
 };

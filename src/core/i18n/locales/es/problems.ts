@@ -74,4 +74,6 @@ export const problems: Translation['problems'] = {
   unreachable: 'No se puede conectar con el servidor. Inténtalo cuando tengas cobertura.',
   storageFailed:
     'No se ha guardado: este dispositivo no ha podido almacenarlo. Libera espacio e inténtalo de nuevo.',
+  unconfirmed:
+    'El servidor no ha respondido, así que puede que se haya hecho o no. Puedes repetirlo sin riesgo.',
 };

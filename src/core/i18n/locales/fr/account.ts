@@ -20,4 +20,8 @@ export const account: Translation['account'] = {
   notDeleted: 'Vos données n’ont pas été supprimées',
   soleOwner:
     'Vous êtes le seul Propriétaire de {{farms}}. Supprimez d’abord chaque truffière, ou nommez un autre Propriétaire.',
+  waitingForServer: 'En attente du serveur…',
+  noAnswer: 'Pas de réponse',
+  signOutOffline:
+    'Le serveur est injoignable. D’ici son retour, personne ne pourra se connecter ni rien noter sur cet appareil.',
 };

@@ -10,4 +10,7 @@ export const farms: Translation['farms'] = {
   currency: 'Devise',
   inviteCode: 'Code d’invitation',
   inviteHint: 'Les 8 caractères donnés par le Propriétaire de la truffière.',
+  lost: 'La truffière qui était ouverte ne fait plus partie des vôtres.',
+  unsentKept: 'Ce que vous n’aviez pas envoyé ou pas terminé est gardé sur cet appareil.',
+  seeUnsent: 'Voir les saisies non envoyées',
 };

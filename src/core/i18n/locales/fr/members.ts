@@ -41,4 +41,14 @@ export const members: Translation['members'] = {
   leaveUnsent_other:
     '{{count, number}} modifications n’ont pas été envoyées et seront refusées si vous partez maintenant.',
   notChanged: 'Rien n’a été modifié',
+  promoteTitle: 'Nommer {{name}} Propriétaire ?',
+  promoteWarning:
+    'Un Propriétaire voit les comptes et toutes les positions, peut retirer n’importe quel membre, vous compris, et supprimer la truffière.',
+  stepDownTitle: 'Ne plus être Propriétaire ?',
+  stepDownWarning:
+    'Vous ne pourrez plus inviter ni changer les rôles, et seul un autre Propriétaire pourra vous renommer. Les invitations en cours passent aux autres Propriétaires.',
+  demoteTitle: '{{name}} ne sera plus Propriétaire',
+  demoteWarning:
+    'Cette personne ne pourra plus inviter ni changer les rôles. Les invitations en cours qu’elle a créées sont annulées.',
+  invitesCancelled: 'Les invitations en cours que cette personne a créées sont annulées.',
 };

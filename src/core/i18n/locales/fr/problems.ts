@@ -78,4 +78,6 @@ export const problems: Translation['problems'] = {
   unreachable: 'Le serveur est injoignable. Réessayez quand vous aurez du réseau.',
   storageFailed:
     'Non enregistré : cet appareil n’a pas pu le stocker. Libérez de l’espace et réessayez.',
+  unconfirmed:
+    'Le serveur n’a pas répondu : l’action a peut-être abouti, peut-être pas. Vous pouvez réessayer sans risque.',
 };

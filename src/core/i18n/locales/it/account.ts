@@ -20,4 +20,8 @@ export const account: Translation['account'] = {
   notDeleted: 'I tuoi dati non sono stati eliminati',
   soleOwner:
     'Sei l’unico Titolare di {{farms}}. Prima elimina ogni tartufaia o nomina un altro Titolare.',
+  waitingForServer: 'In attesa del server…',
+  noAnswer: 'Nessuna risposta',
+  signOutOffline:
+    'Il server non è raggiungibile. Finché non lo sarà, nessuno potrà accedere né registrare nulla su questo dispositivo.',
 };

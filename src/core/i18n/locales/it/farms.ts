@@ -10,4 +10,7 @@ export const farms: Translation['farms'] = {
   currency: 'Valuta',
   inviteCode: 'Codice d’invito',
   inviteHint: 'Gli 8 caratteri che ti ha dato il Titolare della tartufaia.',
+  lost: 'La tartufaia che era aperta non è più tra le tue.',
+  unsentKept: 'Ciò che non avevi inviato o finito resta su questo dispositivo.',
+  seeUnsent: 'Vedi le voci non inviate',
 };

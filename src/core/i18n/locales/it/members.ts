@@ -39,4 +39,14 @@ export const members: Translation['members'] = {
   leaveUnsent_other:
     '{{count, number}} modifiche non sono state inviate e saranno rifiutate se esci ora.',
   notChanged: 'Non è stato modificato nulla',
+  promoteTitle: 'Nominare {{name}} Titolare?',
+  promoteWarning:
+    'Un Titolare vede i conti e tutte le posizioni, può rimuovere qualsiasi membro, te compreso, e può eliminare la tartufaia.',
+  stepDownTitle: 'Smettere di essere Titolare?',
+  stepDownWarning:
+    'Non potrai più invitare né cambiare i ruoli, e solo un altro Titolare potrà rinominarti. Gli inviti aperti passano agli altri Titolari.',
+  demoteTitle: '{{name}} non sarà più Titolare',
+  demoteWarning:
+    'Non potrà più invitare né cambiare i ruoli. Gli inviti aperti che ha creato vengono annullati.',
+  invitesCancelled: 'Gli inviti aperti che ha creato vengono annullati.',
 };

@@ -70,4 +70,6 @@ export const problems: Translation['problems'] = {
   unreachable: 'Il server non è raggiungibile. Riprova quando c’è segnale.',
   storageFailed:
     'Non salvato: questo dispositivo non è riuscito a memorizzarlo. Libera spazio e riprova.',
+  unconfirmed:
+    'Il server non ha risposto, quindi potrebbe essere andato a buon fine oppure no. Puoi riprovare senza rischi.',
 };

@@ -9,13 +9,16 @@ import { pick, sameIn } from '@/domain/edits';
 import { farmSettings, type Farm } from '@/domain/farm';
 import { manages } from '@/domain/roles';
 import { Allowed, useKeptForm } from '@/parts/farm';
-import { OfflineNotice, SeasonAndCurrencyFields, useEnterFarm } from '@/features/farms';
+import { ServerNotice } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
-import { useWorkspace } from '@/stores/workspace';
+import { useServerChange } from '@/stores/useServerChange';
+
+import { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
+import { useEnterFarm } from './useEnterFarm';
 
 export function FarmSettingsScreen() {
   const t = useT();
-  const { api } = useWorkspace();
+  const send = useServerChange();
   const { adopt } = useEnterFarm();
   const { id, role, name, seasonStartMonth, currency, timeZone } = useFarm();
   const form = useKeptForm({
@@ -30,13 +33,13 @@ export function FarmSettingsScreen() {
     if (!values) return false;
     // Only these, or saving would undo what another Manager changed meanwhile.
     const edited = Object.keys(values).filter((name) => !sameIn([name], values, opened));
-    return adopt(await api<Farm>('PATCH', `/farms/${id}`, pick(values, edited)));
+    return adopt(await send<Farm>('PATCH', `/farms/${id}`, pick(values, edited)));
   }
 
   return (
     <Allowed when={manages(role)} title={t('account.farmSettings')}>
       <FormScreen title={t('account.farmSettings')} form={form} onSave={save}>
-        <OfflineNotice />
+        <ServerNotice />
         <TextField label={t('farms.name')} {...form.field('name')} />
         <SeasonAndCurrencyFields
           month={form.field('seasonStartMonth')}

@@ -8,18 +8,17 @@ import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
 import { Allowed } from '@/parts/farm';
-import { OfflineNotice } from '@/features/farms';
+import { ServerNotice } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
-import { farmsQuery } from '@/stores/queries';
-import { useWorkspace } from '@/stores/workspace';
+import { useQuitFarm } from '@/stores/useQuitFarm';
 
 /** Keyboards differ in their capitals, accents and apostrophes. */
 const lettersOf = (name: string) => searchText(name).replace(/[\s'’]/g, '');
 
 export function DeleteFarmScreen() {
   const t = useT();
-  const { api, queryClient, syncNow } = useWorkspace();
-  const { id, name, role } = useFarm();
+  const { deleteFarm } = useQuitFarm();
+  const { name, role } = useFarm();
   const form = useFormValues({ name: '' });
   const { run, failure } = useAction();
   const title = t('account.deleteFarm');
@@ -28,12 +27,7 @@ export function DeleteFarmScreen() {
     if (lettersOf(form.values.name) !== lettersOf(name)) {
       return form.setErrors({ name: t('account.nameDiffers') });
     }
-    await api('DELETE', `/farms/${id}`);
-    const { queryKey } = farmsQuery(api);
-    // A list asked for earlier would bring the farm back.
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, (farms) => farms?.filter((farm) => farm.id !== id));
-    void syncNow();
+    await deleteFarm();
   }
 
   return (
@@ -43,7 +37,7 @@ export function DeleteFarmScreen() {
         dock={<Button kind="danger" label={title} onPress={() => run(remove)} />}
       >
         <Page>
-          <OfflineNotice />
+          <ServerNotice />
           <Notice tone="warning" message={t('account.deleteFarmWarning', { name })} />
           <TextField label={t('account.typeName')} autoCorrect={false} {...form.field('name')} />
           <Notice tone="danger" message={failure} />

@@ -1,3 +1,0 @@
-export { OfflineNotice } from './OfflineNotice';
-export { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
-export { useEnterFarm } from './useEnterFarm';
