@@ -9,6 +9,7 @@ import type { Services } from './http/context';
 import { answerFailures } from './http/failures';
 import { Refusal } from './http/refusal';
 import { securityHeaders, webApp } from './http/web';
+import { bagRoutes } from './routes/bags';
 import { changeRoutes } from './routes/changes';
 import { configRoutes } from './routes/config';
 import { farmRoutes } from './routes/farms';
@@ -31,6 +32,7 @@ const ROUTES = [
   memberRoutes,
   inviteRoutes,
   changeRoutes,
+  bagRoutes,
   mediaRoutes,
   tileRoutes,
 ];

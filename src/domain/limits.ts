@@ -1,6 +1,8 @@
 export const LIMITS = {
   farmName: 60,
   name: 60,
+  /** A bag's label is shown very large. */
+  bagLabel: 8,
   shortText: 200,
   notes: 2000,
   weightG: 2000,

@@ -1,120 +1,120 @@
-import { useState } from 'react';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { focusFaultyClock } from '@/components/form/ClockInput';
 import { MomentField } from '@/components/form/DateFields';
+import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
+import { useFormValues } from '@/components/form/useFormValues';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Sheet } from '@/components/Sheet';
-import { now } from '@/core/clock';
 import { useT } from '@/core/i18n';
-import { problemText } from '@/core/problemText';
 import { byName } from '@/domain/geometry';
-import { SPECIES, speciesKeyOf } from '@/domain/species';
+import { DECLARATIONS } from '@/domain/tables';
 import { PlotField } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useRows } from '@/stores/rows';
 
-import { atPresent, atTime } from './find';
-import { checkFind, isInFuture } from './useFindCheck';
-import type { FindForm } from './useFindForm';
-import { useFindWords } from './useFindWords';
+import { SAME_VISIT_MS, type Details } from './find';
+import { SpeciesField } from './SpeciesField';
+import { useTimeCheck } from './useTimeCheck';
+
+const { fields } = DECLARATIONS.harvests;
+const TYPED = v.object({
+  species: fields.species.schema,
+  count: fields.count.schema,
+  tree: fields.tree.schema,
+  notes: fields.notes.schema,
+});
 
 interface Props {
-  form: FindForm;
-  isNew: boolean;
-  openedAt: number;
+  details: Details;
+  /** What the clock and the position give, where nothing is set by hand. */
+  automatic: { time: number; plotId: string | null };
+  mayUseClock: boolean;
+  locked?: boolean;
+  onDone: (details: Partial<Details>) => void;
   onClose: () => void;
 }
 
-export function DetailsSheet({ form, isNew, openedAt, onClose }: Props) {
+/** Works on a copy, which only Done hands back. */
+export function DetailsSheet({ details, automatic, mayUseClock, locked, onDone, onClose }: Props) {
   const t = useT();
-  const words = useFindWords();
   const { timeZone } = useFarm();
-  const { find, change } = form;
+  const timeCheck = useTimeCheck();
+  const { species, dogId, count, inNest, tree, notes, time, plot, isTotal } = details;
+  const form = useFormValues({ species, dogId, count, inNest, tree, notes, time, plot });
+  const { values, change } = form;
+  const backdated = values.time !== null && Math.abs(values.time - automatic.time) > SAME_VISIT_MS;
   const dogs = useRows('dogs')
-    .filter(({ id, active }) => active || id === find.dogId)
+    .filter(({ id, active }) => active || id === values.dogId || backdated)
     .sort(byName);
-  // Not derived, or the field would vanish when what is typed into it spells a listed name.
-  const [listed, setListed] = useState(speciesKeyOf(find.species) !== undefined);
-  const { problems } = checkFind(find);
+
+  async function done() {
+    const typed = !focusFaultyClock() && form.check(TYPED, values, { count: 'count' });
+    if (!typed || !(await timeCheck.passes(values.time, time))) return;
+    onDone({ ...values, count: String(typed.count ?? '') });
+  }
+
   return (
     <Sheet
       title={t('harvest.details')}
       onClose={onClose}
-      dock={<Button label={t('common.done')} onPress={() => focusFaultyClock() || onClose()} />}
+      dock={<Button label={t('common.done')} onPress={done} />}
     >
       <Page>
-        <SelectField<string>
-          label={t('harvest.species')}
-          options={[
-            ...Object.values(SPECIES).map((value) => ({
-              value,
-              label: words.species(value),
-              detail: value,
-            })),
-            { value: '', label: t('harvest.otherSpecies') },
-          ]}
-          value={listed ? find.species : ''}
-          onChange={(species) => {
-            if (listed || species) change({ species });
-            setListed(species !== '');
-          }}
-        />
-        {!listed && (
-          <TextField
-            label={t('harvest.speciesName')}
-            autoFocus={find.species === ''}
-            value={find.species}
-            error={find.species ? problemText(t, problems?.species) : undefined}
-            onChange={(species) => change({ species })}
+        <NumberField kind="count" label={t('finds.count')} optional {...form.field('count')} />
+        {!isTotal && (
+          <Chip
+            role="checkbox"
+            icon={values.inNest ? 'check' : 'shovel'}
+            label={t('finds.inNest')}
+            selected={values.inNest}
+            onPress={() => change({ inNest: !values.inNest })}
           />
         )}
-        <SelectField
-          label={t('common.dog')}
-          optional
-          options={[
-            { value: null, label: t('harvest.noDog') },
-            ...dogs.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={find.dogId}
-          onChange={(dogId) => change({ dogId })}
-        />
-        <PlotField value={form.plotId} onChange={(id) => change({ plot: { id, chosen: true } })} />
-        <MomentField
-          value={find.occurredAt ?? openedAt}
-          timeZone={timeZone}
-          onChange={(instant) => form.update((current) => atTime(current, instant))}
-        />
-        <Notice tone="danger" message={isInFuture(find) && t('harvest.future')} />
-        {isNew && find.dated && (
+        <SpeciesField {...form.field('species')} />
+        {locked ? (
+          <Notice message={t('bags.locked')} />
+        ) : (
           <>
-            <Notice message={t('harvest.backdated')} />
-            <Button
-              kind="outline"
-              icon="clock"
-              label={t('harvest.useNow')}
-              onPress={() => form.update((current) => atPresent(current, now()))}
+            <SelectField
+              label={t('common.dog')}
+              optional
+              options={[
+                { value: null, label: t('harvest.noDog') },
+                ...dogs.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+              {...form.field('dogId')}
             />
+            <PlotField
+              value={values.plot ? values.plot.id : backdated ? null : automatic.plotId}
+              onChange={(id) => change({ plot: { id } })}
+            />
+            <MomentField
+              value={values.time ?? automatic.time}
+              timeZone={timeZone}
+              onChange={(instant) => change({ time: instant })}
+            />
+            <Notice tone="danger" message={timeCheck.problemOf(values.time, time)} />
+            {mayUseClock && values.time !== null && (
+              <>
+                <Notice message={t(backdated ? 'harvest.backdated' : 'finds.timeForOne')} />
+                <Button
+                  kind="outline"
+                  icon="clock"
+                  label={t('harvest.useNow')}
+                  onPress={() => change({ time: null })}
+                />
+              </>
+            )}
+            {!isTotal && <TextField label={t('harvest.tree')} optional {...form.field('tree')} />}
           </>
         )}
-        <TextField
-          label={t('harvest.tree')}
-          optional
-          value={find.tree}
-          error={problemText(t, problems?.tree)}
-          onChange={(tree) => change({ tree })}
-        />
-        <TextField
-          label={t('common.notes')}
-          optional
-          multiline
-          value={find.notes}
-          error={problemText(t, problems?.notes)}
-          onChange={(notes) => change({ notes })}
-        />
+        <TextField label={t('common.notes')} optional multiline {...form.field('notes')} />
       </Page>
     </Sheet>
   );

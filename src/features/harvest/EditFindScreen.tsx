@@ -1,7 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import equal from 'fast-deep-equal';
 
-import { useFormat } from '@/core/format';
 import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
 import type { Editing } from '@/db/repository';
@@ -10,36 +8,52 @@ import { Absent, Allowed } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 
+import { DetailsLine } from './DetailsLine';
+import { factsOf } from './entries';
 import { findOf } from './find';
 import { FindScreen } from './FindScreen';
-import { useFindForm } from './useFindForm';
+import { PositionLine } from './PositionLine';
+import { useFindCheck } from './useFindCheck';
+import { useFindWords } from './useFindWords';
+import { useKeptFind } from './useKeptFind';
 
 function Correction({ editing }: { editing: Editing<'harvests'> }) {
   const t = useT();
-  const format = useFormat();
+  const words = useFindWords();
   const { row } = editing;
-  const form = useFindForm(() => findOf(row));
+  const kept = useKeptFind({ kind: 'findEdit', edits: row.id, stored: findOf(row) });
+  const { form } = kept;
+  const check = useFindCheck(form);
 
   async function save() {
-    const values = await form.validated(row);
-    if (!values) return false;
+    const weightG = check.typedGrams();
+    if (weightG === undefined) return false;
+    const values = { ...factsOf(form.snapshot()), weightG };
+    if (!(await check.passes([values], row.weightG))) return false;
     await editing.save(values);
+    await kept.discard();
     buzzSaved();
     return true;
   }
 
   return (
     <FindScreen
-      title={t('harvest.editTitle')}
+      title={t(row.isTotal ? 'finds.editTotal' : 'harvest.editTitle')}
       form={form}
-      changed={!equal(form.find, findOf(row))}
-      status={{
-        icon: 'pencil',
-        title: t('harvest.savedAs', { weight: format.grams(row.weightG) }),
-        detail: t('harvest.keepsPlace'),
-      }}
+      changed={kept.changed}
+      onDiscard={kept.discard}
+      status={
+        kept.resumed ?? {
+          icon: 'pencil',
+          title: t('harvest.savedAs', { weight: words.weight(row.weightG, row.isTotal) }),
+          detail: t('harvest.keepsPlace'),
+        }
+      }
       main={{ label: t('common.save'), act: save, leaves: true }}
-    />
+    >
+      {!row.isTotal && <PositionLine form={form} />}
+      <DetailsLine form={form} />
+    </FindScreen>
   );
 }
 

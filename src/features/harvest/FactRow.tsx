@@ -14,18 +14,19 @@ interface Props {
   dog?: string | undefined;
   hint?: string | undefined;
   warns?: boolean;
-  onPress: () => void;
+  /** Left out where the facts cannot be changed. */
+  onPress: (() => void) | undefined;
 }
 
 /** Two short lines about the find, which open the way to change them. */
 export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) {
   const tone = warns ? 'warning' : 'ink';
+  const label = [name, fact, dog, hint].filter(Boolean).join(', ');
+  const Box = onPress ? Tappable : View;
   return (
-    <Tappable
-      role="button"
-      aria-label={[name, fact, dog, hint].filter(Boolean).join(', ')}
-      onPress={onPress}
-      className="min-h-12 flex-1 flex-row items-center gap-2 pl-3 pr-1 active:bg-soft"
+    <Box
+      {...(onPress && { role: 'button', 'aria-label': label, onPress })}
+      className={`min-h-12 flex-1 flex-row items-center gap-2 pl-3 pr-1 ${onPress ? 'active:bg-soft' : ''}`}
     >
       <Icon name={icon} size={20} colour={warns ? 'warning' : 'brand'} />
       <View className="flex-1">
@@ -53,7 +54,7 @@ export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) 
           </Text>
         ) : null}
       </View>
-      <Icon name="chevron-right" size={18} colour="muted" />
-    </Tappable>
+      {onPress && <Icon name="chevron-right" size={18} colour="muted" />}
+    </Box>
   );
 }

@@ -2,55 +2,39 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
-import { Group, GroupRow } from '@/components/Group';
+import { GroupRow } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
-import { LIMITS } from '@/domain/limits';
 import { canChange } from '@/domain/roles';
 import { speciesKeyOf } from '@/domain/species';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
-import { SpotMap } from '@/parts/map';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useRow } from '@/stores/rows';
-import { useLive } from '@/stores/useLive';
-import { useWorkspace } from '@/stores/workspace';
 
-import { positionOf } from './find';
+import { Hole } from './Hole';
 import { listed, useFindWords } from './useFindWords';
-
-const WORST_FIRST = ['attention', 'waiting'] as const;
-
-function useSyncState(id: string) {
-  const { queue } = useWorkspace().local;
-  return useLive(queue, () => {
-    const states = queue.forRow(id).map((change) => queue.statusOf(change));
-    return WORST_FIRST.find((state) => states.includes(state)) ?? 'sent';
-  });
-}
 
 export function FindDetailScreen() {
   const t = useT();
-  const format = useFormat();
   const words = useFindWords();
   const farm = useFarm();
   const authorName = useAuthorName();
   const deleteFind = useDeleteWithUndo('harvests');
   const { id } = useLocalSearchParams<{ id: string }>();
   const find = useRow('harvests', id);
-  const plot = useRow('plots', find?.plotId);
-  const dog = useRow('dogs', find?.dogId);
-  const syncState = useSyncState(id);
+  const bag = useRow('digs', find?.digId);
   if (!find || find.deletedAt !== null) return <Absent title={t('harvest.title')} />;
 
-  const position = positionOf(find);
   const editable = canChange(farm, 'harvests', find);
-  const remove = async () =>
-    (await deleteFind(id, { title: t('harvest.deleteTitle') })) && goBack();
+  const question = {
+    title: t(find.isTotal ? 'finds.deleteTotal' : 'harvest.deleteTitle'),
+    ...(bag?.deletedAt === null && { message: t('bags.reopens') }),
+  };
+  const remove = async () => (await deleteFind(id, question)) && goBack();
   return (
     <Screen
       title={t('harvest.title')}
@@ -66,7 +50,7 @@ export function FindDetailScreen() {
     >
       <Page>
         <View>
-          <Text variant="figure">{format.grams(find.weightG)}</Text>
+          <Text variant="figure">{words.weight(find.weightG, find.isTotal)}</Text>
           <Text>
             {listed(t(`common.grades.${find.grade ?? 'none'}`), words.species(find.species))}
           </Text>
@@ -74,24 +58,15 @@ export function FindDetailScreen() {
             {listed(words.when(find.occurredAt), speciesKeyOf(find.species) && find.species)}
           </Text>
         </View>
-        {position && <SpotMap point={position} grade={find.grade} />}
-        <Notice
-          tone="warning"
-          message={(find.accuracyM ?? 0) > LIMITS.warnAccuracyM && t('harvest.positionHints.weak')}
-        />
-        <Group>
-          <GroupRow label={t('harvest.position')} value={words.position(position)} />
-          <GroupRow label={t('common.plot')} value={plot?.name ?? t('common.noPlot')} />
-          {dog && <GroupRow label={t('common.dog')} value={dog.name} />}
-          {find.tree !== null && <GroupRow label={t('harvest.tree')} value={find.tree} />}
-          {find.notes !== null && <GroupRow label={t('common.notes')} value={find.notes} />}
-          <GroupRow label={t('common.author')} value={authorName(find.createdBy)} />
+        <Notice message={find.isShared && t('bags.wasShared')} />
+        <Hole row={find}>
+          {bag?.label ? <GroupRow label={t('bags.label')} value={bag.label} /> : null}
+          {find.dugBy && <GroupRow label={t('bags.digger')} value={authorName(find.dugBy)} />}
           <GroupRow
-            label={t('sync.title')}
-            value={t(`harvest.syncStates.${syncState}`)}
-            onPress={syncState === 'sent' ? undefined : () => router.push('/sync')}
+            label={t(find.digId ? 'bags.weigher' : 'common.author')}
+            value={authorName(find.createdBy)}
           />
-        </Group>
+        </Hole>
       </Page>
     </Screen>
   );

@@ -1,27 +1,28 @@
 import { router } from 'expo-router';
 
 import { EntryRow } from '@/components/EntryRow';
-import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Harvest } from '@/domain/rows';
-import { gramsOf } from '@/domain/totals';
-import { useFarm } from '@/stores/farm';
+import { totalOf } from '@/domain/totals';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
-import { useFindWords } from './useFindWords';
+import { listed, useFindWords } from './useFindWords';
 
-export function FindRow({ find }: { find: Harvest }) {
+export function FindRow({ find, when }: { find: Harvest; when?: string }) {
   const t = useT();
-  const format = useFormat();
-  const { timeZone } = useFarm();
+  const words = useFindWords();
   const plot = useRow('plots', find.plotId);
   const dog = useRow('dogs', find.dogId);
   return (
     <EntryRow
       icon="truffle"
       iconColour={find.grade ?? 'muted'}
-      title={format.grams(find.weightG)}
-      aside={format.time(find.occurredAt, timeZone)}
+      title={listed(
+        words.weight(find.weightG, find.isTotal),
+        find.count !== null && `× ${find.count}`,
+        find.isShared && t('bags.shared'),
+      )}
+      aside={when ?? words.time(find.occurredAt)}
       chips={[t(`common.grades.${find.grade ?? 'none'}`), plot?.name, dog?.name, find.tree]}
       notes={find.notes}
       unsent={useIsUnsent(find.id)}
@@ -44,7 +45,7 @@ export function FindsSummaryRow({ finds, onPress, when, expanded }: SummaryProps
   return (
     <EntryRow
       icon="truffle"
-      title={words.total({ count: finds.length, grams: gramsOf(finds) })}
+      title={words.total(totalOf(finds))}
       aside={when}
       unsent={unsent}
       expanded={expanded}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Segments } from '@/components/form/Segments';
 import { useFormActions } from '@/components/form/useFormActions';
 import { Notice } from '@/components/Notice';
@@ -9,16 +9,12 @@ import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { GRADES } from '@/domain/rows';
 
-import { DetailsLine } from './DetailsLine';
 import { Keypad } from './Keypad';
-import { PositionLine } from './PositionLine';
+import { KeypadLayout, useRoom } from './KeypadLayout';
 import { StatusStrip, type Status } from './StatusStrip';
 import type { FindForm } from './useFindForm';
 import { useStayAwake } from './useStayAwake';
 import { WeightField } from './WeightField';
-
-/** From this window height there is room to spread out. */
-const TALL = 740;
 
 interface Step {
   label: string;
@@ -27,12 +23,16 @@ interface Step {
   leaves?: boolean;
 }
 
+/** Runs a step as the form's own buttons do: one at a time, showing why it failed. */
+export type Take = (step: Omit<Step, 'label'>) => void;
+
 interface Props {
   title: string;
-  /** In the header, beside the title. */
-  tally?: ReactNode;
+  /** In the header. */
+  actions?: (take: Take) => ReactNode;
+  /** Under the header, for a mode that must not be overlooked. */
+  banner?: ReactNode;
   form: FindForm;
-  isNew?: boolean;
   changed: boolean;
   onDiscard?: () => unknown;
   status: Status;
@@ -40,72 +40,65 @@ interface Props {
   main: Step;
   side?: Step | undefined;
   /** The key beside the zero. */
-  corner?: Step;
-  trash?: Step;
+  corner?: Step | undefined;
+  /** The lines that say where, when and with what. */
+  children: ReactNode;
 }
 
 /** The one screen on which a find is typed, weighed later or corrected. */
 export function FindScreen(props: Props) {
-  const { title, tally, form, isNew = false, status, main, side, corner, trash } = props;
+  const { title, actions, banner, form, status, main, side, corner, children } = props;
   const t = useT();
-  const tall = useWindowDimensions().height >= TALL;
+  const sideways = useRoom() === 'sideways';
   const { run, finish, failure } = useFormActions(props.changed, props.onDiscard);
-  const take = ({ act, leaves }: Step) => void (leaves ? finish(act) : run(act));
-  const error = form.error ?? failure;
+  const take: Take = ({ act, leaves }) => void (leaves ? finish(act) : run(act));
+  const { grade, isTotal } = form.find;
   useStayAwake();
 
   return (
-    <Screen
-      kind="modal"
-      title={title}
-      actions={
-        <>
-          {tally}
-          {trash && <IconButton icon="trash" label={trash.label} onPress={() => take(trash)} />}
-        </>
-      }
-      dock={
-        <View className="flex-row gap-2">
-          {side && (
-            <Button
-              kind="secondary"
-              className="max-w-[45%] grow"
-              label={side.label}
-              onPress={() => take(side)}
-            />
-          )}
-          <Button className="shrink grow-[2]" label={main.label} onPress={() => take(main)} />
-        </View>
-      }
-    >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName={`grow justify-end px-4 ${tall ? 'gap-3 pt-3' : 'gap-1 pt-1.5'}`}
+    <Screen kind="modal" title={title} wide={sideways} actions={actions?.(take)}>
+      {banner}
+      <KeypadLayout
+        display={
+          <View className="gap-1">
+            <Notice tone="danger" message={form.error ?? failure} />
+            <WeightField form={form} onEnter={() => take(main)} />
+          </View>
+        }
+        keypad={
+          <Keypad
+            onKey={(digit) => form.send({ type: 'digit', digit })}
+            onErase={() => form.send({ type: 'erase' })}
+            corner={corner && { label: corner.label, onPress: () => take(corner) }}
+          />
+        }
+        buttons={
+          <>
+            {side && (
+              <Button
+                kind="secondary"
+                className={sideways ? 'grow' : 'max-w-[45%] grow'}
+                label={side.label}
+                onPress={() => take(side)}
+              />
+            )}
+            <Button className="shrink grow-[2]" label={main.label} onPress={() => take(main)} />
+          </>
+        }
       >
-        <View className="min-h-12 justify-center">
-          {error ? (
-            <Notice tone="danger" message={error} />
-          ) : (
-            <StatusStrip status={status} run={run} />
-          )}
-        </View>
-        <WeightField form={form} tall={tall} onEnter={() => take(main)} />
+        <StatusStrip status={status} run={run} />
         <Segments
           tight
           label={t('harvest.grade')}
-          options={GRADES.map((value) => ({ value, label: t(`common.grades.${value}`) }))}
-          value={form.find.grade}
-          onChange={(grade) => form.change({ grade })}
+          options={[
+            ...GRADES.map((value) => ({ value, label: t(`common.grades.${value}`) })),
+            ...(isTotal || grade === null ? [{ value: null, label: t('finds.mixed') }] : []),
+          ]}
+          value={grade}
+          onChange={(chosen) => form.send({ type: 'edit', details: { grade: chosen } })}
         />
-        <View className="overflow-hidden rounded-control border border-line">
-          <PositionLine form={form} />
-          <DetailsLine form={form} isNew={isNew} />
-        </View>
-        <Keypad
-          onType={form.typeWeight}
-          corner={corner && { label: corner.label, onPress: () => take(corner) }}
-        />
-      </ScrollView>
+        <View className="overflow-hidden rounded-control border border-line">{children}</View>
+      </KeypadLayout>
     </Screen>
   );
 }

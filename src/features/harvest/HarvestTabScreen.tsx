@@ -6,28 +6,29 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Heading } from '@/components/Group';
+import { Icon } from '@/components/Icon';
 import { LONG_LIST } from '@/components/longList';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
 import { daysWithin, harvestTotal } from '@/domain/totals';
 import { IncompleteNotice, SeasonStepper, TabScreen, useDayLabel, useSeason } from '@/parts/farm';
 import { useSyncRefresh } from '@/parts/sync';
-import { useDrafts } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useDays, useFarmStatus } from '@/stores/rows';
 
 import { AddHarvestButton } from './AddHarvestButton';
 import { BagsToWeigh } from './BagsToWeigh';
 import { FindRow } from './FindRow';
-import { BAG } from './useBags';
+import { useOpenBags } from './useBags';
 import { useFindWords } from './useFindWords';
 
 /** The list lays out every row that it is given, so it gets more as it is scrolled. */
 const FIRST_ROWS = 200;
 
 function Reminders() {
-  const bagged = useDrafts(BAG).length > 0;
+  const bagged = useOpenBags().length > 0;
   const incomplete = useFarmStatus() === 'incomplete';
   return (
     <View className={`gap-2 px-4 ${bagged || incomplete ? 'pt-3' : ''}`}>
@@ -51,11 +52,18 @@ export function HarvestTabScreen() {
     <TabScreen
       title={t('harvest.title')}
       actions={
-        <IconButton
-          icon="chart-column"
-          label={t('charts.title')}
-          onPress={() => router.push('/charts')}
-        />
+        <>
+          <IconButton
+            icon="notebook-text"
+            label={t('daySheet.title')}
+            onPress={() => router.push('/finds/day')}
+          />
+          <IconButton
+            icon="chart-column"
+            label={t('charts.title')}
+            onPress={() => router.push('/charts')}
+          />
+        </>
       }
       dock={canCreate(useFarm().role, 'harvests') && <AddHarvestButton />}
     >
@@ -78,9 +86,18 @@ export function HarvestTabScreen() {
           loading ? <Loading /> : <EmptyState icon="truffle" message={t('harvest.empty')} />
         }
         renderItem={({ item }) => (
-          <View className={`px-4 pb-2 ${'day' in item ? 'pt-3' : ''}`}>
+          <View className={`px-4 ${'day' in item ? '' : 'pb-2'}`}>
             {'day' in item ? (
-              <Heading aside={words.total(harvestTotal([item]))}>{dayLabel(item.day)}</Heading>
+              <Tappable
+                role="link"
+                className="min-h-12 flex-row items-center gap-1 active:opacity-70"
+                onPress={() => router.push({ pathname: '/finds/day', params: { day: item.day } })}
+              >
+                <View className="flex-1">
+                  <Heading aside={words.total(harvestTotal([item]))}>{dayLabel(item.day)}</Heading>
+                </View>
+                <Icon name="chevron-right" size={18} colour="muted" />
+              </Tappable>
             ) : (
               <FindRow find={item} />
             )}

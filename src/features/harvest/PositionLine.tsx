@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
-import { ask } from '@/components/Dialog';
+import { ask, confirm } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
 import { LIMITS } from '@/domain/limits';
 import { PinPicker } from '@/parts/map';
@@ -10,52 +10,64 @@ import { openLocationSettings } from '@/services/location';
 import { useRow } from '@/stores/rows';
 
 import { FactRow } from './FactRow';
-import { withoutLocation, withPin } from './find';
+import { isBackdated } from './find';
 import type { FindForm } from './useFindForm';
 import { listed, useFindWords } from './useFindWords';
 
 /** Phones that are allowed only approximate location report a kilometre or more. */
 const APPROXIMATE_M = 1000;
 
-function stateOf({ find, position, denied }: FindForm) {
-  const following = find.occurredAt === null;
-  const accuracyM = position?.accuracyM ?? 0;
-  if (find.source === 'gps' && (!position || (find.capturing && !following))) {
-    if (denied) return 'denied';
-    return position ? 'capturing' : 'searching';
-  }
+function stateOf({ find, at, position, gps }: FindForm) {
+  if (find.awaits?.fix === 'next') return position ? 'capturing' : 'searching';
   if (find.source === 'none') return 'none';
-  if (find.source === 'gps' && accuracyM >= APPROXIMATE_M) return 'approximate';
-  if (accuracyM > LIMITS.warnAccuracyM) return 'weak';
-  if (find.source === 'fixed' || !position) return undefined;
-  return following ? 'following' : 'held';
+  if (find.source === 'gps' && isBackdated(find, at)) return 'otherTime';
+  if (!position) return find.heldAt === null || find.awaits ? 'searching' : 'missed';
+  // The settings are to blame only while the phone still gives nothing better.
+  const best = Math.min(position.accuracyM ?? 0, gps.shown?.accuracyM ?? 0);
+  if (best >= APPROXIMATE_M) return 'approximate';
+  if ((position.accuracyM ?? 0) > LIMITS.warnAccuracyM) return 'weak';
+  if (find.source === 'given') return undefined;
+  return find.heldAt === null ? 'following' : 'held';
 }
 
-export function PositionLine({ form }: { form: FindForm }) {
+const NEEDS_A_FIX = ['searching', 'capturing', 'missed'];
+const WARNINGS = ['approximate', 'weak', 'missed', 'otherTime'];
+
+export function PositionLine({ form, locked = false }: { form: FindForm; locked?: boolean }) {
   const t = useT();
   const words = useFindWords();
   const plot = useRow('plots', form.plotId);
   const [pinning, setPinning] = useState(false);
-  const { position, update } = form;
+  const { find, position, gps, send } = form;
   const state = stateOf(form);
+  const fault = NEEDS_A_FIX.includes(state ?? '') && gps.problem !== 'searching' && gps.problem;
   const searching = state === 'searching' || state === 'capturing';
-  const needsSettings = state === 'denied' || state === 'approximate';
-  const fact =
-    state === 'denied'
-      ? t('harvest.denied')
-      : searching
-        ? t('harvest.searching')
-        : words.position(position);
+  const fact = fault
+    ? t(`phone.location.${fault}`)
+    : searching
+      ? t('harvest.searching')
+      : words.position(position);
+
+  /** A find that has come back was dug elsewhere, more likely than not. */
+  const mayMove = async (action: string) =>
+    !find.returned ||
+    !position ||
+    confirm({ title: t('finds.moveTitle'), message: t('finds.moveMessage'), action });
+
+  async function capture() {
+    if (await mayMove(t('finds.moveHere'))) send({ type: 'capture' });
+  }
 
   async function choose() {
-    const settings = needsSettings && openLocationSettings;
+    const remedy = fault || (state === 'approximate' && 'denied');
+    const settings = remedy && remedy !== 'failed' && openLocationSettings?.bind(null, remedy);
     const chosen = await ask<(() => unknown) | undefined>({
       title: t('harvest.position'),
-      message: needsSettings ? t('harvest.allowLocation') : undefined,
+      message: remedy ? t(`phone.remedy.${remedy}`) : undefined,
       answers: [
         ...(settings ? [{ label: t('harvest.openSettings'), value: settings }] : []),
         { label: t('map.dropPin'), value: () => setPinning(true) },
-        { label: t('harvest.noLocation'), value: () => update(withoutLocation) },
+        { label: t('harvest.noLocation'), value: () => send({ type: 'noLocation' }) },
         { label: t('common.cancel'), value: undefined, kind: 'quiet' },
       ],
     });
@@ -63,30 +75,32 @@ export function PositionLine({ form }: { form: FindForm }) {
   }
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row items-center border-b border-line">
       <FactRow
         icon={position ? 'map-pin' : 'map-pin-off'}
         name={t('harvest.position')}
         fact={listed(fact, plot?.name)}
-        hint={state && t(`harvest.positionHints.${state}`)}
-        warns={needsSettings || state === 'weak'}
-        onPress={() => void choose()}
+        hint={state && !locked ? t(`harvest.positionHints.${fault ? 'denied' : state}`) : undefined}
+        warns={Boolean(fault) || WARNINGS.includes(state ?? '')}
+        onPress={locked ? undefined : () => void choose()}
       />
-      <View className="border-l border-line">
-        <IconButton
-          icon="locate-fixed"
-          colour="brand"
-          label={t('harvest.capture')}
-          onPress={form.capture}
-        />
-      </View>
+      {!locked && (
+        <View className="border-l border-line">
+          <IconButton
+            icon="locate-fixed"
+            colour="brand"
+            label={t('harvest.capture')}
+            onPress={capture}
+          />
+        </View>
+      )}
       {pinning && (
         <PinPicker
           start={position}
           onClose={() => setPinning(false)}
           onPick={(point) => {
             setPinning(false);
-            update((find) => withPin(find, point));
+            send({ type: 'pin', point });
           }}
         />
       )}

@@ -4,21 +4,20 @@ import { TextInput, View } from 'react-native';
 import { inputBox } from '@/components/form/Field';
 import { useAnnouncement } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 
 import { catchDigits } from './catchDigits';
+import { useRoom } from './KeypadLayout';
 import type { FindForm } from './useFindForm';
 
-interface Props {
-  form: FindForm;
-  tall: boolean;
-  onEnter: () => void;
-}
-
-export function WeightField({ form, tall, onEnter }: Props) {
+export function WeightField({ form, onEnter }: { form: FindForm; onEnter: () => void }) {
   const t = useT();
+  const format = useFormat();
+  const tall = useRoom() === 'tall';
   const field = useRef<TextInput>(null);
-  const { id, weight } = form.find;
+  const { id, weight, isTotal } = form.find;
+  const label = t(isTotal ? 'finds.totalWeight' : 'harvest.weight');
   useAnnouncement(weight);
   useEffect(() => {
     field.current?.focus();
@@ -27,23 +26,28 @@ export function WeightField({ form, tall, onEnter }: Props) {
 
   return (
     <View className={inputBox(form.error)}>
-      <Text variant="strong" tone="muted">
-        {t('harvest.weight')}
-      </Text>
+      <View className="max-w-[40%]">
+        <Text variant="strong" tone="muted" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+        {isTotal && /^\d+$/.test(weight) && (
+          <Text variant="caption">{format.kilograms(Number(weight))}</Text>
+        )}
+      </View>
       <TextInput
         ref={field}
-        aria-label={t('harvest.weight')}
+        aria-label={label}
         value={weight}
-        onChangeText={(typed) => form.typeWeight(() => typed)}
+        onChangeText={(typed) => form.send({ type: 'typed', weight: typed })}
         onSubmitEditing={onEnter}
         blurOnSubmit={false}
         autoComplete="off"
         // The keypad stands in for the phone's keyboard.
         inputMode="none"
         maxFontSizeMultiplier={1}
-        className={`min-w-0 flex-1 p-0 text-right font-strong text-ink web:outline-none ${tall ? 'h-20 text-[56px]' : 'h-[54px] text-[42px]'}`}
+        className={`min-w-0 flex-1 p-0 text-right font-strong text-ink web:outline-none ${tall ? 'h-20' : 'h-[54px]'} ${weight.length > 5 ? 'text-[32px]' : tall ? 'text-[56px]' : 'text-[42px]'}`}
       />
-      <Text variant="large" tone="muted">
+      <Text variant="large" tone="muted" maxFontSizeMultiplier={1.4}>
         g
       </Text>
     </View>

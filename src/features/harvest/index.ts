@@ -1,3 +1,5 @@
 export { AddHarvestButton } from './AddHarvestButton';
-export { FindRow, FindsSummaryRow } from './FindRow';
 export { BagsToWeigh } from './BagsToWeigh';
+export { DigRow } from './DigRow';
+export { FindRow, FindsSummaryRow } from './FindRow';
+export { useOpenBags } from './useBags';

@@ -1,55 +1,64 @@
-import { BAG_KIND, draftKind } from '@/db/drafts';
-import { useDraftShelf } from '@/stores/drafts';
-import { useRows } from '@/stores/rows';
-import { useSession } from '@/stores/session';
+import { useQuery } from '@tanstack/react-query';
 
-import { plotIdOf, type Find } from './find';
+import { draftKind } from '@/db/drafts';
+import { nextLabel, stopgapSeries } from '@/domain/bagLabels';
+import { openBags } from '@/domain/digs';
+import { canCreate } from '@/domain/roles';
+import type { Dig } from '@/domain/rows';
+import { useDrafts, useDraftShelf } from '@/stores/drafts';
+import { useFarm } from '@/stores/farm';
+import { useDays, useFarmStatus } from '@/stores/rows';
+import { useWorkspace } from '@/stores/workspace';
 
-/** A find that waits to be weighed. It is stored under the id that its harvest will have. */
-export interface Bag extends Find {
-  number: number;
-  label: string;
+const DAY_MS = 86_400_000;
+
+/** How this device labels its bags, and the last label of each kind that it gave. */
+interface Labelling {
+  typesOwn: boolean;
+  lastOwn: string | null;
+  lastGiven: string | null;
 }
 
-export const BAG = draftKind<Bag>(BAG_KIND);
+const LABELLING = draftKind<Labelling>('bagLabels');
+const UNUSED: Labelling = { typesOwn: false, lastOwn: null, lastGiven: null };
 
-const initialsOf = (name: string) =>
-  (name.match(/[^\s._-]+/g) ?? [])
-    .slice(0, 2)
-    .map(([letter]) => letter?.toUpperCase())
-    .join('');
+/** Oldest first. None while the farm loads, when a weighed bag's find may be still to come. */
+export function useOpenBags(): Dig[] {
+  const [digs, harvests] = [useDays('digs'), useDays('harvests')];
+  return useFarmStatus() === 'loading' ? [] : openBags(digs, harvests);
+}
 
-export function useBags() {
-  const shelf = useDraftShelf(BAG);
-  const plots = useRows('plots');
-  const userName = useSession((session) =>
-    session.status === 'signedIn' ? session.user.displayName : '',
-  );
-  const inOrder = () =>
-    shelf
-      .read()
-      .map(({ value }) => value)
-      .sort((a, b) => a.number - b.number);
+/** This device's letters on this farm. Asked for ahead of need, since there is no signal at the hole. */
+export function useBagSeries(): string {
+  const { api, local } = useWorkspace();
+  const { id, role } = useFarm();
+  const { data } = useQuery({
+    queryKey: ['bagSeries', id, local.deviceId],
+    queryFn: () => api<{ series: string }>('POST', `/farms/${id}/bag-series/${local.deviceId}`),
+    enabled: canCreate(role, 'digs'),
+    staleTime: DAY_MS,
+  });
+  return data?.series ?? stopgapSeries(local.deviceId);
+}
 
+export function useBagLabels() {
+  const farm = useFarm();
+  const series = useBagSeries();
+  const shelf = useDraftShelf(LABELLING);
+  const labelling = useDrafts(LABELLING)[0]?.value ?? UNUSED;
   return {
-    inOrder,
-    has: (id: string) => shelf.read().some(({ key }) => key === id),
-    put: (bag: Bag) => shelf.put(bag.id, bag),
-    remove: (id: string) => shelf.remove(id),
-    /** One write replaces the find's draft with the bag, so a kill leaves one or the other. */
-    async add(find: Find): Promise<Bag> {
-      const number = (inOrder().at(-1)?.number ?? 0) + 1;
-      const bag: Bag = {
-        ...find,
-        number,
-        label: [initialsOf(userName), number].filter(Boolean).join('-'),
-        source: 'fixed',
-        dated: true,
-        capturing: false,
-        plot: { id: plotIdOf(find, plots), chosen: find.plot?.chosen ?? false },
-      };
-      await shelf.put(bag.id, bag);
-      return bag;
+    ...labelling,
+    next() {
+      // A full device drops old digs, so the last label is remembered apart from them.
+      const given = farm.view
+        .table('digs')
+        .all()
+        .map(({ label }) => label);
+      return nextLabel(series, [...given, labelling.lastGiven]);
+    },
+    remember(changes: Partial<Labelling>) {
+      // The bag itself is stored already.
+      shelf.put(`bag-labels-${farm.id}`, { ...labelling, ...changes }).catch(() => undefined);
     },
   };
 }

@@ -1,61 +1,53 @@
+import * as v from 'valibot';
+
 import { confirm } from '@/components/Dialog';
-import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { issueText, typedNumberText } from '@/core/problemText';
+import type { Entry } from '@/db/repository';
 import { LIMITS } from '@/domain/limits';
-import { parseNumber } from '@/domain/numbers';
-import { checkForm } from '@/domain/problems';
-import { SCHEMAS, type Values } from '@/domain/rows';
+import { SCHEMAS } from '@/domain/rows';
 
-import type { Find } from './find';
+import type { FindForm } from './useFindForm';
 
-const CLOCK_SLACK_MS = 3_600_000;
+/** A heavier total is more likely to have a digit too many. */
+const CONFIRM_TOTAL_G = 50_000;
 
-const LABELS = [
-  ['species', 'harvest.species'],
-  ['tree', 'harvest.tree'],
-  ['notes', 'common.notes'],
-] as const;
-
-export const isInFuture = ({ occurredAt }: Find): boolean =>
-  (occurredAt ?? 0) > now() + CLOCK_SLACK_MS;
-
-export const checkFind = (find: Find, weightG?: number, plotId?: string | null) =>
-  checkForm(SCHEMAS.harvests, { ...find, ...find.position, plotId, weightG });
-
-/** Gives the values to store, or a problem, or neither when the user wants to correct the weight. */
-export function useFindCheck() {
+/** Each check shows its reason on the form when it fails. */
+export function useFindCheck({ find, setError }: FindForm) {
   const t = useT();
   const format = useFormat();
 
-  return async (
-    find: Find,
-    plotId: string | null,
-    stored?: Values<'harvests'>,
-  ): Promise<{ values?: Values<'harvests'>; problem?: string }> => {
-    const typed = parseNumber(find.weight, 'grams', format.decimalMark);
-    if (typed.problem === 'required') return { problem: t('harvest.weightNeeded') };
-    if (typed.problem) return { problem: t(`problems.${typed.problem}`) };
+  function refuse(reason: string | undefined) {
+    setError(reason);
+    return undefined;
+  }
 
-    const { values, problems } = checkFind(find, typed.value, plotId);
-    if (problems) {
-      const [[name, code = 'invalid'] = []] = Object.entries(problems);
-      const label = LABELS.find(([field]) => field === name)?.[1];
-      const value = t(`problems.${code}`);
-      return { problem: label ? t('common.labelled', { label: t(label), value }) : value };
-    }
-    if (isInFuture(find) && find.occurredAt !== stored?.occurredAt)
-      return { problem: t('harvest.future') };
-    if (values.weightG <= LIMITS.confirmWeightG || values.weightG === stored?.weightG)
-      return { values };
-
-    const weight = format.grams(values.weightG);
-    const sure = await confirm({
-      title: t('harvest.heavyTitle', { weight }),
-      message: t('harvest.heavyMessage'),
-      action: t('common.save'),
-      cancel: t('harvest.correctWeight'),
-    });
-    return sure ? { values } : {};
+  return {
+    typedGrams(): number | undefined {
+      const typed = format.read(find.weight, 'grams');
+      if (typed.problem === 'required') return refuse(t('harvest.weightNeeded'));
+      if (typed.problem) return refuse(typedNumberText(t, typed));
+      if (find.isTotal && (typed.value < 1 || typed.value > LIMITS.totalWeightG))
+        return refuse(t('finds.totalRange', { limit: format.number(LIMITS.totalWeightG / 1000) }));
+      return typed.value < 1 ? refuse(t('problems.weightRange')) : typed.value;
+    },
+    /** Whether these may be stored. A weight that is `stored` already is not questioned again. */
+    async passes(harvests: readonly Entry<'harvests'>[], stored?: number) {
+      const [issue] = harvests.flatMap(
+        (entry) => v.safeParse(SCHEMAS.harvests, entry).issues ?? [],
+      );
+      if (issue) return refuse(issueText(t, format, issue)) ?? false;
+      const heaviest = Math.max(...harvests.map(({ weightG }) => weightG));
+      const usual = find.isTotal ? CONFIRM_TOTAL_G : LIMITS.confirmWeightG;
+      if (heaviest <= usual || heaviest === stored) return true;
+      const weight = find.isTotal ? format.kilograms(heaviest) : format.grams(heaviest);
+      return confirm({
+        title: t('harvest.heavyTitle', { weight }),
+        message: t(find.isTotal ? 'finds.heavyTotal' : 'harvest.heavyMessage'),
+        action: t('common.save'),
+        cancel: t('harvest.correctWeight'),
+      });
+    },
   };
 }

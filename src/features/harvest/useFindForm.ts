@@ -1,76 +1,86 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 
 import { now } from '@/core/clock';
-import { useRows } from '@/stores/rows';
+import { dayOf } from '@/domain/calendar';
+import { newId } from '@/services/ids';
+import type { Position } from '@/services/locationTypes';
+import { useFarm } from '@/stores/farm';
+import { usePresence } from '@/stores/presence';
+import { useRows, useRowsById } from '@/stores/rows';
 import { useGps } from '@/stores/useGps';
 
-import { hold, isBlank, plotIdOf, release, withFix, withNewFix, type Find } from './find';
-import { useFindCheck } from './useFindCheck';
+import type { Snapshot } from './entries';
+import { hold, placeOf, plotOf, timeOf, type Find } from './find';
+import { startRun, step, type Run, type RunEvent, type Usual, type World } from './run';
 
-/** Long enough to retype a weight. After that, an erased digit was a slip and marked no hole. */
-const RETYPING_MS = 15_000;
+const TICK_MS = 5000;
 
-/** One find being typed: new, weighed later or corrected. */
-export function useFindForm(initial: () => Find) {
+type Start = { usual: () => Usual | undefined } | { find: Find };
+
+const advance = ({ run }: { run: Run }, [event, world]: [RunEvent, World]) => ({
+  run: step(run, event, world),
+  at: world.at,
+});
+
+/** Feeds the clock, the GPS and the user's taps to the run. It starts afresh, or with a stored find. */
+export function useFindForm(start: Start) {
+  const { timeZone, view } = useFarm();
   const plots = useRows('plots');
-  const check = useFindCheck();
-  const [find, setFind] = useState(initial);
-  const [touched, setTouched] = useState(false);
+  const dogs = useRowsById('dogs');
+  const inFront = usePresence((presence) => presence.inFront);
   const [error, setError] = useState<string>();
-  const gps = useGps(find.source === 'gps', (fix) =>
-    setFind((current) => withFix(current, fix, now())),
-  );
 
-  const erased = isBlank(find) && find.occurredAt !== null && !find.dated;
-  useEffect(() => {
-    if (!erased) return undefined;
-    const timer = setTimeout(() => setFind(release), RETYPING_MS);
-    return () => clearTimeout(timer);
-  }, [erased]);
-
-  function update(next: (current: Find) => Find) {
-    setError(undefined);
-    setTouched(true);
-    setFind(next);
+  function worldWith(here: Position | null): World {
+    const at = now();
+    const retired = [...dogs.values()].filter(({ active, deletedAt }) => !active || deletedAt);
+    const retiredDogs = retired.map(({ id }) => id);
+    return { at, here, today: dayOf(at, timeZone), retiredDogs, freshId: newId() };
   }
 
-  const position = find.source === 'gps' && find.occurredAt === null ? gps.shown : find.position;
+  const [{ run, at }, dispatch] = useReducer(advance, start, () => {
+    const world = worldWith(null);
+    if ('usual' in start) return { run: startRun(start.usual(), world), at: world.at };
+    return advance({ run: startRun(undefined, world) }, [{ type: 'open', ...start }, world]);
+  });
+  const { find } = run;
+  // It stays on between the finds of a run, since a GPS that has just started is a poor one.
+  const wanted = ('usual' in start && !run.paper) || find.awaits !== null;
+  const gps = useGps(wanted, (fix) => dispatch([{ type: 'fix' }, worldWith(fix)]));
+  const world = () => worldWith(gps.here());
+
+  const notice = useEffectEvent((type: 'clock' | 'background') => dispatch([{ type }, world()]));
+  useEffect(() => {
+    notice(inFront ? 'clock' : 'background');
+    const timer = setInterval(() => notice('clock'), TICK_MS);
+    return () => clearInterval(timer);
+  }, [inFront, dogs]);
+
+  function send(event: RunEvent) {
+    setError(undefined);
+    dispatch([event, world()]);
+    if (event.type === 'capture') gps.restart();
+  }
+
+  const shown = { at, here: gps.shown };
   return {
+    run,
     find,
+    /** The time of the last event, which is never more than a few seconds ago. */
+    at,
+    gps,
+    position: placeOf(find, shown),
+    plotId: plotOf(find, shown, plots),
     error,
-    position,
-    /** Whether the user has changed anything since this find was loaded. */
-    touched,
-    denied: gps.denied,
-    plotId: plotIdOf({ ...find, position }, plots),
-    update,
-    change: (changes: Partial<Find>) => update((current) => ({ ...current, ...changes })),
-    held: () => hold(find, gps.here(), now()),
-    typeWeight: (next: (weight: string) => string) => {
-      const [here, at] = [gps.here(), now()];
-      update((current) => {
-        const weight = next(current.weight);
-        return { ...(weight === '' ? current : hold(current, here, at)), weight };
-      });
-    },
-    capture: () => {
-      update(withNewFix);
-      gps.restart();
-    },
-    /** Moves on to another find. Digits typed while this one was being stored belong to that one. */
-    load: (next: Find) => {
-      const [here, at] = [gps.here(), now()];
-      update(({ weight }) => {
-        const ahead = weight.startsWith(find.weight) ? weight.slice(find.weight.length) : '';
-        return ahead && next.weight === '' ? { ...hold(next, here, at), weight: ahead } : next;
-      });
-      setTouched(false);
-    },
-    /** The values to store, or undefined with the reason shown. `stored` ones are not questioned. */
-    validated: async (stored?: Parameters<typeof check>[2]) => {
-      const { values, problem } = await check(find, plotIdOf(find, plots), stored);
-      setError(problem);
-      return values;
+    setError,
+    send,
+    /** The find as it would be stored at this instant, and what that takes. */
+    snapshot(): Snapshot {
+      const moment = world();
+      const held = hold(step(run, { type: 'clock' }, moment).find, moment);
+      const day = dayOf(timeOf(held, moment.at), timeZone);
+      const days = view.table('harvests').days();
+      const sameDay = days.find((group) => group.day === day)?.rows ?? [];
+      return { find: held, moment, plots, sameDay };
     },
   };
 }

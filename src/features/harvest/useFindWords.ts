@@ -1,7 +1,8 @@
 import { useFormat } from '@/core/format';
+import { harvestText } from '@/core/harvestText';
 import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
-import type { Values } from '@/domain/rows';
+import type { Dig } from '@/domain/rows';
 import { speciesKeyOf } from '@/domain/species';
 import type { HarvestTotal } from '@/domain/totals';
 import { useDayLabel } from '@/parts/farm';
@@ -9,7 +10,6 @@ import type { Position } from '@/services/locationTypes';
 import { useFarm } from '@/stores/farm';
 
 import type { Find } from './find';
-import type { Receipt } from './useReceipt';
 
 /** Separate facts on one line. */
 export const listed = (...facts: (string | false | null | undefined)[]): string =>
@@ -34,29 +34,24 @@ export function useFindWords() {
   };
 
   return {
+    time,
     when,
     position,
-    total: ({ count, grams }: HarvestTotal) =>
-      listed(t('common.finds', { count }), format.kilograms(grams)),
+    total: (total: HarvestTotal) => harvestText(total, t, format),
     species: (species: string) => {
       const key = speciesKeyOf(species);
       return key ? t(`harvest.commonNames.${key}`) : species || t('harvest.otherSpecies');
     },
-    summary: ({ occurredAt, weight, tree, notes }: Find) =>
-      listed(occurredAt !== null && when(occurredAt), weight && `${weight} g`, tree, notes),
-    saved: (harvest: Values<'harvests'>): Receipt => ({
-      icon: 'check',
-      title: t('harvest.saved', { weight: format.grams(harvest.weightG) }),
-      detail:
-        harvest.lat === null
-          ? t('harvest.withoutPosition')
-          : listed(t(`common.grades.${harvest.grade ?? 'none'}`), position(harvest)),
-      warns: harvest.lat === null,
-    }),
-    bagged: (label: string): Receipt => ({
-      icon: 'tag',
-      title: t('harvest.bag', { label }),
-      detail: t('harvest.bagKept'),
-    }),
+    /** A weight as a total or a find is spoken of. */
+    weight: (grams: number, isTotal: boolean | null) =>
+      isTotal ? t('finds.totalOf', { weight: format.kilograms(grams) }) : format.grams(grams),
+    dig: ({ condition, label }: Pick<Dig, 'condition' | 'label'>) =>
+      condition
+        ? t(`fields.conditions.${condition}`, { defaultValue: condition })
+        : t('harvest.bag', { label: label ?? '' }).trim(),
+    summary: ({ time, heldAt, weight, tree, notes }: Find) => {
+      const instant = time ?? heldAt;
+      return listed(instant !== null && when(instant), weight && `${weight} g`, tree, notes);
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-const FORM_ROUTE = /(^|[/-])(new|edit|weigh|join)\b/;
+const FORM_ROUTE = /(^|[/-])(new|edit|scale|join)\b/;
 
 let still = false;
 const setStill = (reduced: boolean) => void (still = reduced);

@@ -1,1 +1,1 @@
-export { WeighBagsScreen as default } from '@/features/harvest/WeighBagsScreen';
+export { BagsScreen as default } from '@/features/harvest/BagsScreen';

@@ -3,12 +3,15 @@ import { PROBLEMS } from '@/domain/problems';
 import { account } from './account';
 import { accounting } from './accounting';
 import { activities } from './activities';
+import { bags } from './bags';
 import { charts } from './charts';
 import { common } from './common';
+import { daySheet } from './daySheet';
 import { dogs } from './dogs';
 import { exporting } from './exporting';
 import { farms } from './farms';
 import { fields } from './fields';
+import { finds } from './finds';
 import { harvest } from './harvest';
 import { home } from './home';
 import { input } from './input';
@@ -22,6 +25,7 @@ import { plots } from './plots';
 import { signIn } from './signIn';
 import { summary } from './summary';
 import { sync } from './sync';
+import { trees } from './trees';
 import { types } from './types';
 import { water } from './water';
 
@@ -29,12 +33,15 @@ export const en = {
   account,
   accounting,
   activities,
+  bags,
   charts,
   common,
+  daySheet,
   dogs,
   exporting,
   farms,
   fields,
+  finds,
   harvest,
   home,
   input,
@@ -48,6 +55,7 @@ export const en = {
   signIn,
   summary,
   sync,
+  trees,
   types,
   water,
   problems: PROBLEMS,

@@ -2,12 +2,15 @@ import type { Translation } from '../../translation';
 import { account } from './account';
 import { accounting } from './accounting';
 import { activities } from './activities';
+import { bags } from './bags';
 import { charts } from './charts';
 import { common } from './common';
+import { daySheet } from './daySheet';
 import { dogs } from './dogs';
 import { exporting } from './exporting';
 import { farms } from './farms';
 import { fields } from './fields';
+import { finds } from './finds';
 import { harvest } from './harvest';
 import { home } from './home';
 import { input } from './input';
@@ -22,6 +25,7 @@ import { problems } from './problems';
 import { signIn } from './signIn';
 import { summary } from './summary';
 import { sync } from './sync';
+import { trees } from './trees';
 import { types } from './types';
 import { water } from './water';
 
@@ -29,12 +33,15 @@ export const es: Translation = {
   account,
   accounting,
   activities,
+  bags,
   charts,
   common,
+  daySheet,
   dogs,
   exporting,
   farms,
   fields,
+  finds,
   harvest,
   home,
   input,
@@ -49,6 +56,7 @@ export const es: Translation = {
   signIn,
   summary,
   sync,
+  trees,
   types,
   water,
 };

@@ -1,0 +1,1 @@
+export { DigScreen as default } from '@/features/harvest/DigScreen';

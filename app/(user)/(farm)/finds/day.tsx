@@ -1,0 +1,1 @@
+export { DaySheetScreen as default } from '@/features/day-sheet/DaySheetScreen';

@@ -1,0 +1,25 @@
+import type { Translation } from '../../translation';
+
+export const daySheet: Translation['daySheet'] = {
+  title: 'Parte del día',
+  earlier: 'Día anterior',
+  later: 'Día siguiente',
+  byDigger: 'Por recolector',
+  byDog: 'Por perro',
+  byPlot: 'Por parcela',
+  byGrade: 'Por categoría',
+  stillToWeigh_one: '{{count, number}} bolsa por pesar',
+  stillToWeigh_many: '{{count, number}} bolsas por pesar',
+  stillToWeigh_other: '{{count, number}} bolsas por pesar',
+  rotten_one: '{{count, number}} podrida',
+  rotten_many: '{{count, number}} podridas',
+  rotten_other: '{{count, number}} podridas',
+  unripe_one: '{{count, number}} inmadura',
+  unripe_many: '{{count, number}} inmaduras',
+  unripe_other: '{{count, number}} inmaduras',
+  spoiled: 'Podridas e inmaduras',
+  empty: 'Este día no se sacó nada.',
+  share: 'Compartir como texto',
+  copied: 'Copiado. Pégalo en un mensaje.',
+  notShared: 'Este dispositivo no ha podido compartirlo ni copiarlo.',
+};

@@ -1,0 +1,52 @@
+import type { Translation } from '../../translation';
+
+export const finds: Translation['finds'] = {
+  more: 'Más opciones',
+  count: 'Número de trufas',
+  inNest: 'En un nido',
+  mixed: 'Mezcla',
+  letters: 'ABC',
+  note: {
+    rotten: 'Anotar una trufa podrida',
+    unripe: 'Anotar una trufa inmadura',
+  },
+  noted: {
+    rotten: 'Guardada como podrida',
+    unripe: 'Guardada como inmadura',
+  },
+  countsApart: 'Se cuenta aparte de la cosecha',
+  deleteDig: '¿Eliminar este pozo?',
+  logTotal: 'Anotar el total de una cesta',
+  logFind: 'Anotar una sola trufa',
+  totalWeight: 'Peso total',
+  totalOf: '{{weight}} en total',
+  totalRange: 'Un total debe ser de 1 g a {{limit}} kg.',
+  heavyTotal: 'Es una cesta muy pesada. El peso se escribe en gramos.',
+  totalWaits: 'Si empiezas otra, este total se te ofrecerá de nuevo la próxima vez.',
+  editTotal: 'Editar total',
+  deleteTotal: '¿Eliminar este total?',
+  paper: 'Copiar de la libreta',
+  paperHint:
+    'Las trufas se guardan con esta fecha, en el orden en que las escribas y sin posición. Fecha, parcela, perro, especie y categoría se mantienen hasta que los cambies. La copia termina al cerrar el formulario o tras una hora sin anotar.',
+  startPaper: 'Empezar a copiar',
+  fromPaper: 'De la libreta: {{day}}',
+  stopPaper: 'Terminar',
+  timeForOne: 'Esta hora vale solo para esta trufa.',
+  weakFix: 'GPS débil, {{accuracy}}',
+  moveTitle: '¿Moverla a donde estás ahora?',
+  moveMessage: 'Al guardar se sustituye el lugar donde se sacó.',
+  moveHere: 'Moverla aquí',
+  resumed: 'Has recuperado lo que escribiste',
+  remarks: {
+    retiredDog: '{{dog}} ya no está en activo',
+    paperEnded: 'La copia de la libreta ha terminado',
+    backToPresent: 'De vuelta al aquí y ahora',
+    otherTab: 'Guardada en otra pestaña',
+  },
+  remarkHints: {
+    retiredDog: 'Elige un perro en Detalles',
+    paperEnded: 'Las nuevas trufas llevan la hora actual',
+    backToPresent: 'Lo que fijaste hace más de una hora ya no vale',
+    otherTab: 'Aquí puedes anotar la siguiente',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '../../translation';
+
+export const daySheet: Translation['daySheet'] = {
+  title: 'Fiche du jour',
+  earlier: 'Jour précédent',
+  later: 'Jour suivant',
+  byDigger: 'Par caveur',
+  byDog: 'Par chien',
+  byPlot: 'Par parcelle',
+  byGrade: 'Par catégorie',
+  stillToWeigh_one: '{{count, number}} sachet encore à peser',
+  stillToWeigh_many: '{{count, number}} sachets encore à peser',
+  stillToWeigh_other: '{{count, number}} sachets encore à peser',
+  rotten_one: '{{count, number}} pourrie',
+  rotten_many: '{{count, number}} pourries',
+  rotten_other: '{{count, number}} pourries',
+  unripe_one: '{{count, number}} immature',
+  unripe_many: '{{count, number}} immatures',
+  unripe_other: '{{count, number}} immatures',
+  spoiled: 'Pourries et immatures',
+  empty: 'Rien n’a été cavé ce jour-là.',
+  share: 'Partager en texte',
+  copied: 'Copié. Collez-le dans un message.',
+  notShared: 'Cet appareil n’a pu ni le partager ni le copier.',
+};

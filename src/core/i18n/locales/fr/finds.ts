@@ -1,0 +1,52 @@
+import type { Translation } from '../../translation';
+
+export const finds: Translation['finds'] = {
+  more: 'Plus d’options',
+  count: 'Nombre de truffes',
+  inNest: 'Dans un piège',
+  mixed: 'Mélange',
+  letters: 'ABC',
+  note: {
+    rotten: 'Noter une truffe pourrie',
+    unripe: 'Noter une truffe immature',
+  },
+  noted: {
+    rotten: 'Notée comme pourrie',
+    unripe: 'Notée comme immature',
+  },
+  countsApart: 'Comptée à part de la récolte',
+  deleteDig: 'Supprimer ce trou ?',
+  logTotal: 'Noter le total d’un panier',
+  logFind: 'Noter une seule truffe',
+  totalWeight: 'Poids total',
+  totalOf: '{{weight}} en tout',
+  totalRange: 'Un total doit aller de 1 g à {{limit}} kg.',
+  heavyTotal: 'C’est un panier très lourd. Le poids se saisit en grammes.',
+  totalWaits: 'Si vous en commencez une autre, ce total sera proposé de nouveau la prochaine fois.',
+  editTotal: 'Modifier le total',
+  deleteTotal: 'Supprimer ce total ?',
+  paper: 'Recopier un carnet',
+  paperHint:
+    'Les truffes sont notées à cette date, dans l’ordre de saisie, sans position. Date, parcelle, chien, espèce et catégorie restent tant que vous ne les changez pas. La copie s’arrête à la fermeture du formulaire, ou après une heure sans truffe.',
+  startPaper: 'Commencer la copie',
+  fromPaper: 'Du carnet : {{day}}',
+  stopPaper: 'Arrêter',
+  timeForOne: 'Cette heure ne vaut que pour cette truffe.',
+  weakFix: 'GPS faible, {{accuracy}}',
+  moveTitle: 'La déplacer là où vous êtes ?',
+  moveMessage: 'Le lieu où elle a été cavée sera remplacé quand vous validerez.',
+  moveHere: 'La déplacer ici',
+  resumed: 'Votre saisie est de retour',
+  remarks: {
+    retiredDog: '{{dog}} n’est plus en activité',
+    paperEnded: 'La copie du carnet est arrêtée',
+    backToPresent: 'Retour à l’heure et au lieu actuels',
+    otherTab: 'Notée dans un autre onglet',
+  },
+  remarkHints: {
+    retiredDog: 'Choisissez un chien dans Détails',
+    paperEnded: 'Les nouvelles truffes ont l’heure actuelle',
+    backToPresent: 'Vos réglages d’il y a plus d’une heure sont annulés',
+    otherTab: 'Vous pouvez noter la suivante ici',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '../../translation';
+
+export const daySheet: Translation['daySheet'] = {
+  title: 'Scheda del giorno',
+  earlier: 'Giorno precedente',
+  later: 'Giorno successivo',
+  byDigger: 'Per cavatore',
+  byDog: 'Per cane',
+  byPlot: 'Per appezzamento',
+  byGrade: 'Per categoria',
+  stillToWeigh_one: '{{count, number}} sacchetto ancora da pesare',
+  stillToWeigh_many: '{{count, number}} sacchetti ancora da pesare',
+  stillToWeigh_other: '{{count, number}} sacchetti ancora da pesare',
+  rotten_one: '{{count, number}} marcio',
+  rotten_many: '{{count, number}} marci',
+  rotten_other: '{{count, number}} marci',
+  unripe_one: '{{count, number}} immaturo',
+  unripe_many: '{{count, number}} immaturi',
+  unripe_other: '{{count, number}} immaturi',
+  spoiled: 'Marci e immaturi',
+  empty: 'In questo giorno non è stato cavato nulla.',
+  share: 'Condividi come testo',
+  copied: 'Copiato. Incollalo in un messaggio.',
+  notShared: 'Questo dispositivo non ha potuto condividerlo né copiarlo.',
+};

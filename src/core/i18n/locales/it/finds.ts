@@ -1,0 +1,52 @@
+import type { Translation } from '../../translation';
+
+export const finds: Translation['finds'] = {
+  more: 'Altre opzioni',
+  count: 'Numero di tartufi',
+  inNest: 'In un nido',
+  mixed: 'Misto',
+  letters: 'ABC',
+  note: {
+    rotten: 'Annota un tartufo marcio',
+    unripe: 'Annota un tartufo immaturo',
+  },
+  noted: {
+    rotten: 'Salvato come marcio',
+    unripe: 'Salvato come immaturo',
+  },
+  countsApart: 'Contato a parte dal raccolto',
+  deleteDig: 'Eliminare questa buca?',
+  logTotal: 'Annota il totale di un cesto',
+  logFind: 'Annota un solo tartufo',
+  totalWeight: 'Peso totale',
+  totalOf: '{{weight}} in tutto',
+  totalRange: 'Un totale deve andare da 1 g a {{limit}} kg.',
+  heavyTotal: 'È un cesto molto pesante. Il peso si scrive in grammi.',
+  totalWaits: 'Se ne inizi un altro, questo totale ti sarà riproposto la prossima volta.',
+  editTotal: 'Modifica totale',
+  deleteTotal: 'Eliminare questo totale?',
+  paper: 'Ricopia dal quaderno',
+  paperHint:
+    'I tartufi vanno a questa data, nell’ordine in cui li scrivi, senza posizione. Data, appezzamento, cane, specie e categoria restano finché non li cambi. La copia finisce quando chiudi il modulo, o dopo un’ora senza tartufi.',
+  startPaper: 'Inizia a ricopiare',
+  fromPaper: 'Dal quaderno: {{day}}',
+  stopPaper: 'Termina',
+  timeForOne: 'Quest’ora vale solo per questo tartufo.',
+  weakFix: 'GPS debole, {{accuracy}}',
+  moveTitle: 'Spostarlo dove sei ora?',
+  moveMessage: 'Salvando, sostituisci il punto in cui è stato cavato.',
+  moveHere: 'Spostalo qui',
+  resumed: 'Hai ritrovato ciò che avevi scritto',
+  remarks: {
+    retiredDog: '{{dog}} non è più in attività',
+    paperEnded: 'La copia dal quaderno è finita',
+    backToPresent: 'Di nuovo qui e ora',
+    otherTab: 'Salvato in un’altra scheda',
+  },
+  remarkHints: {
+    retiredDog: 'Scegli un cane in Dettagli',
+    paperEnded: 'I nuovi tartufi hanno l’ora attuale',
+    backToPresent: 'Ciò che avevi impostato oltre un’ora fa non vale più',
+    otherTab: 'Qui puoi annotare il prossimo',
+  },
+};
