@@ -114,6 +114,12 @@ export function createFormat(region: Region, language: Language) {
     days: ({ from, to }: DayRange) => (from === to ? day(from) : `${day(from)} – ${day(to)}`),
     metres: (metres: number) => `${number(metres, 0)} m`,
     money,
+    /** In the app's language. Hermes has no Intl.DisplayNames. */
+    currencyName: (currency: string) =>
+      new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay: 'name' })
+        .format(2)
+        .replace(/2[.,]?0*/, '')
+        .trim(),
     monthName: (month: number) => day(makeDay(2001, month, 1), 'month'),
     time: (instant: number, timeZone: string) =>
       dates('time', clock).format(wallClockOf(instant, timeZone)),

@@ -37,28 +37,26 @@ export function Opener({ label, shown, onPress, icon = 'chevron-down', error }: 
   );
 }
 
-interface Props<Value> extends FieldProps {
-  options: readonly Option<Value>[];
+interface Choice<Value> extends FieldProps {
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
-export function SelectField<Value>({ options, value, onChange, ...field }: Props<Value>) {
+interface SelectProps<Value> extends Choice<Value> {
+  shown: string | undefined;
+  options: () => readonly Option<Value>[];
+}
+
+function Select<Value>({ shown, options, value, onChange, ...field }: SelectProps<Value>) {
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
   return (
     <Field {...field}>
-      <Opener
-        label={field.label}
-        shown={chosen?.label}
-        error={field.error}
-        onPress={() => setOpen(true)}
-      />
+      <Opener label={field.label} shown={shown} error={field.error} onPress={() => setOpen(true)} />
       {open && (
         <OptionSheet
           title={field.label}
-          options={options}
-          chosen={chosen ? [chosen.value] : []}
+          options={options()}
+          chosen={value === undefined ? [] : [value]}
           onClose={() => setOpen(false)}
           onPick={(picked) => {
             setOpen(false);
@@ -68,4 +66,31 @@ export function SelectField<Value>({ options, value, onChange, ...field }: Props
       )}
     </Field>
   );
+}
+
+export function SelectField<Value>({
+  options,
+  ...field
+}: Choice<Value> & { options: readonly Option<Value>[] }) {
+  const shown = options.find(({ value }) => value === field.value)?.label;
+  return <Select {...field} shown={shown} options={() => options} />;
+}
+
+export interface ListFieldProps extends FieldProps {
+  value: string;
+  onChange: (value: string) => void;
+  labelOf: (value: string) => string;
+  /** Asked for only when the list opens. */
+  options: () => Option<string>[];
+}
+
+/** A choice among hundreds. What is chosen heads the list, even if the list lacks it. */
+export function ListField({ labelOf, options, ...field }: ListFieldProps) {
+  const chosen = { value: field.value, label: labelOf(field.value) };
+  function withChosenFirst() {
+    const all = options();
+    const listed = all.find(({ value }) => value === chosen.value);
+    return [listed ?? chosen, ...all.filter((option) => option !== listed)];
+  }
+  return <Select {...field} shown={chosen.label} options={withChosenFirst} />;
 }

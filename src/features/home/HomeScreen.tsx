@@ -13,6 +13,7 @@ import { useFarm } from '@/stores/farm';
 
 import { LatestEntries } from './LatestEntries';
 import { SeasonCard } from './SeasonCard';
+import { UnfinishedForms } from './UnfinishedForms';
 
 export function HomeScreen() {
   const t = useT();
@@ -36,6 +37,7 @@ export function HomeScreen() {
     >
       <Page refreshControl={useSyncRefresh()}>
         <SeasonCard />
+        <UnfinishedForms />
         <BagsToWeigh />
         <CareDue />
         <LatestEntries />

@@ -2,6 +2,7 @@ export { DatesFilter, RangeFields, useDatePresets } from './DatesFilter';
 export { FilterButton } from './FilterButton';
 export { Absent, Allowed } from './gates';
 export { IncompleteNotice } from './IncompleteNotice';
+export { ANY_FORM, type KeptForm } from './keptForms';
 export { PlotField } from './PlotField';
 export { SeasonStepper, useSeason } from './SeasonStepper';
 export { TabScreen } from './TabScreen';

@@ -1,13 +1,24 @@
+import type { Href } from 'expo-router';
 import equal from 'fast-deep-equal';
+
+import type { Draft, DraftKind } from '@/db/drafts';
 
 /** A form as it is stored among the drafts. */
 export interface KeptForm<Values = object> {
   form: Values;
   /** For an edit: the entry, and the form as it was before anything was typed. */
   edits?: { id: string; opened: Values };
-  /** Where the form opens. */
-  href?: string;
+  /** Where the form opens. Drafts of 0.1.0 lack it. */
+  href?: Href;
 }
+
+type AnyForm = KeptForm<Record<string, unknown>>;
+
+/** Kept forms of every kind that can be opened from a list. */
+export const ANY_FORM: DraftKind<AnyForm> = {
+  name: 'form',
+  owns: (draft): draft is Draft<AnyForm> => Boolean((draft.value as AnyForm | null)?.href),
+};
 
 interface Resumption<Values> {
   typed: Partial<Values>;

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useLocalSearchParams, usePathname, type Href } from 'expo-router';
 import equal from 'fast-deep-equal';
 import { useState } from 'react';
 
@@ -23,9 +23,9 @@ interface Options<About, Values> {
   fresh: () => Values;
 }
 
-function useHref(): string {
+function useHref(): Href {
   const query = new URLSearchParams(useLocalSearchParams<Record<string, string>>()).toString();
-  return `${usePathname()}?${query}`;
+  return `${usePathname()}?${query}` as Href;
 }
 
 /** A form that is kept on the device as it is filled in, and comes back after a kill. */

@@ -16,4 +16,17 @@ export const input = {
   yearAhead: 'The planting year is {{year}}, which is still to come.',
   yearLongAgo: 'The planting year is {{year}}, more than {{years, number}} years ago.',
   noMatch: 'Nothing matches. Try fewer letters.',
+  unfinished: 'Not saved yet',
+  forms: {
+    activity: 'Activity',
+    plot: 'Plot',
+    hose: 'Hose',
+    dog: 'Dog',
+    care: 'Dog care',
+    transaction: 'Transaction',
+    type: 'Activity type',
+    farm: 'Farm settings',
+    profile: 'Your name',
+    other: 'Form',
+  },
 } as const;

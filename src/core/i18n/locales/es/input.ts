@@ -19,4 +19,17 @@ export const input: Translation['input'] = {
   yearAhead: 'El año de plantación es {{year}}, que aún no ha llegado.',
   yearLongAgo: 'El año de plantación es {{year}}, hace más de {{years, number}} años.',
   noMatch: 'No hay resultados. Prueba con menos letras.',
+  unfinished: 'Sin guardar',
+  forms: {
+    activity: 'Labor',
+    plot: 'Parcela',
+    hose: 'Manguera',
+    dog: 'Perro',
+    care: 'Cuidado del perro',
+    transaction: 'Movimiento',
+    type: 'Tipo de labor',
+    farm: 'Ajustes de la finca',
+    profile: 'Tu nombre',
+    other: 'Formulario',
+  },
 };

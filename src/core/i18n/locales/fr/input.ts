@@ -19,4 +19,17 @@ export const input: Translation['input'] = {
   yearAhead: 'L’année de plantation est {{year}}, dans le futur.',
   yearLongAgo: 'L’année de plantation est {{year}}, il y a plus de {{years, number}} ans.',
   noMatch: 'Aucun résultat. Essayez avec moins de lettres.',
+  unfinished: 'Non enregistré',
+  forms: {
+    activity: 'Activité',
+    plot: 'Parcelle',
+    hose: 'Tuyau',
+    dog: 'Chien',
+    care: 'Soin du chien',
+    transaction: 'Opération',
+    type: 'Type d’activité',
+    farm: 'Réglages de la truffière',
+    profile: 'Votre nom',
+    other: 'Formulaire',
+  },
 };

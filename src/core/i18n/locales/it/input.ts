@@ -19,4 +19,17 @@ export const input: Translation['input'] = {
   yearAhead: 'L’anno di impianto è {{year}}, nel futuro.',
   yearLongAgo: 'L’anno di impianto è {{year}}, più di {{years, number}} anni fa.',
   noMatch: 'Nessun risultato. Prova con meno lettere.',
+  unfinished: 'Da salvare',
+  forms: {
+    activity: 'Attività',
+    plot: 'Appezzamento',
+    hose: 'Tubo',
+    dog: 'Cane',
+    care: 'Cura del cane',
+    transaction: 'Movimento',
+    type: 'Tipo di attività',
+    farm: 'Impostazioni della tartufaia',
+    profile: 'Il tuo nome',
+    other: 'Modulo',
+  },
 };
