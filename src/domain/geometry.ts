@@ -75,6 +75,7 @@ const polygons = new WeakMap<object, ReturnType<typeof toPolygon>>();
 
 /** A new plot is held against every find of the farm, so its polygon is built once. */
 function encloses(corners: Ring, point: LatLng): boolean {
+  if (corners.length < 3) return false;
   const polygon = polygons.get(corners) ?? toPolygon(corners);
   polygons.set(corners, polygon);
   return booleanPointInPolygon(toPosition(point), polygon);

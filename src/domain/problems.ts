@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 
+import { IMPORT_PROBLEMS } from './importProblems';
+
 /** Everything that can be refused. The API sends this English; the app translates the code. */
 export const PROBLEMS = {
+  ...IMPORT_PROBLEMS,
   providerDown: 'The sign-in provider cannot be reached. Try again shortly, or use your email.',
   wrongReturn: 'This provider works only from the installed app or the server’s own address.',
   invalid: 'This value is not valid.',

@@ -13,17 +13,21 @@ const points = v.pipe(
   v.maxLength(LIMITS.vertices + 1, 'tooManyVertices'),
 );
 
-export const polygon = v.pipe(
-  points,
-  v.transform((ring) => distinctCorners(ring)),
-  v.rawCheck(({ dataset, addIssue }) => {
-    const message = dataset.typed && polygonProblem(dataset.value);
-    if (message) addIssue({ message });
-  }),
-);
+const ring = (problemOf: typeof polygonProblem) =>
+  v.pipe(
+    points,
+    v.transform((corners) => distinctCorners(corners)),
+    v.rawCheck(({ dataset, addIssue }) => {
+      const message = dataset.typed && problemOf(dataset.value);
+      if (message) addIssue({ message });
+    }),
+  );
+
+/** A plot that a spreadsheet named has no corners until someone draws it. */
+export const polygon = ring((corners) => (corners.length === 0 ? null : polygonProblem(corners)));
 
 export const holes = v.pipe(
-  v.array(polygon),
+  v.array(ring(polygonProblem)),
   // With these a chunk of the cache still fits Android's 2 MB.
   v.check((rings) => rings.flat().length <= LIMITS.vertices, 'tooManyVertices'),
 );

@@ -1,6 +1,8 @@
 import type { Translation } from '../../translation';
+import { importProblems } from './importProblems';
 
 export const problems: Translation['problems'] = {
+  ...importProblems,
   providerDown:
     'No se puede conectar con el proveedor de acceso. Inténtalo en un momento o usa tu correo.',
   wrongReturn:

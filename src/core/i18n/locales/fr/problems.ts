@@ -1,6 +1,8 @@
 import type { Translation } from '../../translation';
+import { importProblems } from './importProblems';
 
 export const problems: Translation['problems'] = {
+  ...importProblems,
   providerDown:
     'Le fournisseur de connexion est injoignable. Réessayez dans un instant, ou utilisez votre e-mail.',
   wrongReturn:

@@ -1,6 +1,8 @@
 import type { Translation } from '../../translation';
+import { importProblems } from './importProblems';
 
 export const problems: Translation['problems'] = {
+  ...importProblems,
   providerDown: 'Il fornitore di accesso non è raggiungibile. Riprova tra poco o usa la tua email.',
   wrongReturn: 'Questo fornitore funziona solo dall’app installata o dall’indirizzo del server.',
   invalid: 'Questo valore non è valido.',
