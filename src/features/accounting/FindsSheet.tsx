@@ -23,19 +23,21 @@ interface TickProps {
   label: string;
   detail: string;
   checked: boolean | 'mixed';
+  disabled: boolean;
   onPress: () => void;
 }
 
-function TickRow({ label, detail, checked, onPress }: TickProps) {
+function TickRow({ label, detail, checked, disabled, onPress }: TickProps) {
   return (
     <Tappable
       role="checkbox"
       aria-checked={checked}
+      disabled={disabled}
       onPress={onPress}
       className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2 active:bg-soft"
     >
       <View
-        className={`size-6 items-center justify-center rounded-chip border ${checked ? 'border-brand bg-brand' : 'border-edge'}`}
+        className={`size-6 items-center justify-center rounded-chip border ${checked ? 'border-brand bg-brand' : disabled ? 'border-line bg-soft' : 'border-edge'}`}
       >
         {checked && <Icon name={checked === true ? 'check' : 'minus'} size={18} colour="onbrand" />}
       </View>
@@ -58,8 +60,9 @@ export function FindsSheet({
   soldOn,
   value,
   onChange,
+  sold,
   onClose,
-}: LinksProps & { onClose: () => void }) {
+}: LinksProps & { sold: ReadonlySet<string>; onClose: () => void }) {
   const t = useT();
   const format = useFormat();
   const { timeZone } = useFarm();
@@ -71,11 +74,26 @@ export function FindsSheet({
   );
   const linked = new Set(value);
 
-  function tick(finds: readonly Harvest[]): Pick<TickProps, 'checked' | 'onPress'> {
+  const isTaken = ({ id }: Harvest) => sold.has(id) && !linked.has(id);
+
+  function dayDetail(finds: readonly Harvest[]) {
+    const free = finds.filter((find) => !isTaken(find));
+    const count = finds.length - free.length;
+    return [
+      ...(free.length > 0
+        ? [t('common.finds', { count: free.length }), format.grams(gramsOf(free))]
+        : []),
+      ...(count > 0 ? [t('accounting.soldCount', { count })] : []),
+    ].join(' · ');
+  }
+
+  function tick(offered: readonly Harvest[]): Omit<TickProps, 'label' | 'detail'> {
+    const finds = offered.filter((find) => !isTaken(find));
     const ids = new Set(finds.map(({ id }) => id));
     const count = finds.filter(({ id }) => linked.has(id)).length;
-    const all = count === finds.length;
+    const all = count > 0 && count === finds.length;
     return {
+      disabled: finds.length === 0,
       checked: all || (count > 0 && 'mixed'),
       onPress: () => onChange([...value.filter((id) => !ids.has(id)), ...(all ? [] : ids)]),
     };
@@ -84,11 +102,7 @@ export function FindsSheet({
   const drawDay = ({ day, rows }: (typeof days)[number]) => (
     <View className="mt-2 overflow-hidden rounded-control border border-line bg-card">
       <View className="flex-row items-center pr-1">
-        <TickRow
-          label={format.day(day)}
-          detail={`${t('common.finds', { count: rows.length })} · ${format.grams(gramsOf(rows))}`}
-          {...tick(rows)}
-        />
+        <TickRow label={format.day(day)} detail={dayDetail(rows)} {...tick(rows)} />
         <IconButton
           icon={day === unfolded ? 'chevron-up' : 'chevron-down'}
           label={t(day === unfolded ? 'accounting.hideFinds' : 'accounting.showFinds', {
@@ -102,7 +116,10 @@ export function FindsSheet({
           <View key={find.id} className="flex-row border-t border-line pl-6">
             <TickRow
               label={`${format.grams(find.weightG)} · ${t(`common.grades.${find.grade ?? 'none'}`)}`}
-              detail={format.time(find.occurredAt, timeZone)}
+              detail={[
+                format.time(find.occurredAt, timeZone),
+                ...(sold.has(find.id) ? [t('accounting.sold')] : []),
+              ].join(' · ')}
               {...tick([find])}
             />
           </View>

@@ -8,6 +8,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { findsSoldBy, NOT_A_SALE } from '@/domain/accounts';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, TRANSACTION_KINDS, type Transaction, type Values } from '@/domain/rows';
 import {
@@ -21,7 +22,8 @@ import {
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository } from '@/stores/rows';
 
-import { HarvestLinksField } from './HarvestLinksField';
+import { CategoryField } from './CategoryField';
+import { SaleFields } from './SaleFields';
 
 interface Props {
   title: string;
@@ -46,15 +48,23 @@ function TransactionForm({ title, row, store }: Props) {
       amountCents: row ? format.moneyInput(row.amountCents, currency) : '',
       description: row?.description ?? '',
       plotId: row?.plotId ?? null,
-      harvestIds: row?.harvestIds ?? [],
+      buyer: row?.buyer ?? '',
+      weightG: String(row?.weightG ?? ''),
+      harvestIds: row ? [...findsSoldBy(row)] : [],
     }),
   });
   const { kind, date, harvestIds } = form.values;
 
   async function save() {
-    const linked = kind === 'income' && harvestIds.length > 0 ? harvestIds : null;
-    const input = { ...form.values, harvestIds: linked };
-    const values = form.check(SCHEMAS.transactions, input, { amountCents: 'cents' });
+    const links = { harvestIds: harvestIds.length > 0 ? harvestIds : null };
+    const input = {
+      ...form.values,
+      ...(kind === 'income' ? links : { ...NOT_A_SALE, weightG: '' }),
+    };
+    const values = form.check(SCHEMAS.transactions, input, {
+      amountCents: 'cents',
+      weightG: 'grams',
+    });
     if (!values || !(await confirmUnlikely(doubts.day(date, row?.date)))) return false;
     return store(values, form.id);
   }
@@ -80,14 +90,14 @@ function TransactionForm({ title, row, store }: Props) {
         kind="cents"
         {...form.field('amountCents')}
       />
-      <TextField label={t('accounting.category')} {...form.field('category')} />
+      <CategoryField kind={kind} {...form.field('category')} />
       <DayField
         label={t('common.date')}
         value={date}
         onChange={(day) => day && form.change({ date: day })}
       />
+      {kind === 'income' && <SaleFields form={form} />}
       <PlotField {...form.field('plotId')} />
-      {kind === 'income' && <HarvestLinksField soldOn={date} {...form.field('harvestIds')} />}
       <TextField
         label={t('accounting.description')}
         optional

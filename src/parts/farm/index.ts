@@ -10,3 +10,4 @@ export { useDayLabel } from './useDayLabel';
 export { useDeleteWithUndo } from './useDeleteWithUndo';
 export { useDoubts } from './useDoubts';
 export { useKeptForm } from './useKeptForm';
+export { useSoldWarning } from './useSoldWarning';
