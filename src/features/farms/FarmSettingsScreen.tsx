@@ -14,6 +14,7 @@ import { useFarm } from '@/stores/farm';
 import { useServerChange } from '@/stores/useServerChange';
 
 import { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
+import { TimeZoneField } from './TimeZoneField';
 import { useEnterFarm } from './useEnterFarm';
 
 export function FarmSettingsScreen() {
@@ -48,12 +49,7 @@ export function FarmSettingsScreen() {
         <Notice
           message={form.values.currency !== opened.currency && t('account.currencyChanged')}
         />
-        <TextField
-          label={t('account.timeZone')}
-          hint={t('account.timeZoneHint')}
-          autoCorrect={false}
-          {...form.field('timeZone')}
-        />
+        <TimeZoneField {...form.field('timeZone')} />
         {role === 'owner' && (
           <Button
             kind="danger"

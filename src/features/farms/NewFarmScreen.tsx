@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
@@ -10,6 +10,7 @@ import { ServerNotice } from '@/parts/sync';
 import { useServerChange } from '@/stores/useServerChange';
 
 import { SeasonAndCurrencyFields } from './SeasonAndCurrencyFields';
+import { TimeZoneField } from './TimeZoneField';
 import { useEnterFarm } from './useEnterFarm';
 
 export function NewFarmScreen() {
@@ -23,8 +24,8 @@ export function NewFarmScreen() {
       id: newId(),
       name: '',
       seasonStartMonth: DEFAULT_SEASON_START_MONTH,
-      currency: DEFAULT_CURRENCY,
-      timeZone: getCalendars()[0].timeZone,
+      currency: getLocales()[0].currencyCode ?? DEFAULT_CURRENCY,
+      timeZone: getCalendars()[0].timeZone ?? 'UTC',
     }),
   });
 
@@ -48,6 +49,7 @@ export function NewFarmScreen() {
         month={form.field('seasonStartMonth')}
         currency={form.field('currency')}
       />
+      <TimeZoneField {...form.field('timeZone')} />
     </FormScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { SelectField } from '@/components/form/SelectField';
-import { TextField } from '@/components/form/TextField';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+
+import { CurrencyField } from './CurrencyField';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
@@ -23,12 +24,7 @@ export function SeasonAndCurrencyFields({ month, currency }: Props) {
   return (
     <>
       <SelectField label={t('farms.seasonStart')} options={months} {...month} />
-      <TextField
-        label={t('farms.currency')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...currency}
-      />
+      <CurrencyField {...currency} />
     </>
   );
 }
