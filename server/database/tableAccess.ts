@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import type { Role } from '@/domain/roles';
+import { ROLES, type Role } from '@/domain/roles';
 import { columnsOf, declarationOf, TABLES, type Table } from '@/domain/rows';
 
 import type { Queries } from './database';
@@ -14,6 +14,16 @@ export const INTERNAL_COLUMNS = ['version', 'stamps'];
 
 // The sub-select makes PostgreSQL ask once for a statement, not once for a row.
 const hasRole = (least: Role) => `farm_id = any ((select farms_as('${least}'))::uuid[])`;
+
+const access = (name: string, grants: string, policies: Record<string, string>) => [
+  `alter table ${name} enable row level security`,
+  `revoke all on ${name} from truffle_member`,
+  `grant ${grants} on ${name} to truffle_member`,
+  ...Object.entries(policies).flatMap(([policy, rule]) => [
+    `drop policy if exists ${policy} on ${name}`,
+    `create policy ${policy} on ${name} ${rule}`,
+  ]),
+];
 
 function statementsFor(table: Table): string[] {
   const name = getTableName(schema[table]);
@@ -28,15 +38,23 @@ function statementsFor(table: Table): string[] {
     add: `for insert to truffle_member with check (${isOwn})`,
     edit: `for update to truffle_member using (${hasRole('manager')} or ${isOwn})`,
   };
-  return [
-    `alter table ${name} enable row level security`,
-    `revoke all on ${name} from truffle_member`,
-    `grant select, insert, update (${changeable.join()}) on ${name} to truffle_member`,
-    ...Object.entries(policies).flatMap(([policy, rule]) => [
-      `drop policy if exists ${policy} on ${name}`,
-      `create policy ${policy} on ${name} ${rule}`,
-    ]),
-  ];
+  return access(name, `select, insert, update (${changeable.join()})`, policies);
+}
+
+/** Whoever reads or writes a table reads or adds to its history. Nobody alters it. */
+function historyStatements(): string[] {
+  const byRole = (side: 'readers' | 'writers') =>
+    ROLES.map((role) => {
+      const tables = TABLES.filter((table) => declarationOf(table)[side] === role);
+      return `table_name = any ('{${tables.join()}}') and ${hasRole(role)}`;
+    }).join(' or ');
+  // A Worker's entry can bring back a deleted dog or type.
+  const revives = `part = 'deletedAt' and table_name in ('dogs', 'activityTypes') and ${hasRole('worker')}`;
+  return access('history', 'select, insert', {
+    read: `for select to truffle_member using (${byRole('readers')})`,
+    add: `for insert to truffle_member
+      with check (author = (select me()) and (${byRole('writers')} or ${revives}))`,
+  });
 }
 
 /**
@@ -44,9 +62,9 @@ function statementsFor(table: Table): string[] {
  * transaction of its own, so that this cannot deadlock with another server's pushes.
  */
 export async function applyTableAccess(connection: Queries): Promise<void> {
-  for (const table of TABLES) {
+  for (const statements of [...TABLES.map(statementsFor), historyStatements()]) {
     await connection.transaction(async (tx) => {
-      for (const statement of statementsFor(table)) await tx.execute(sql.raw(statement));
+      for (const statement of statements) await tx.execute(sql.raw(statement));
     });
   }
 }

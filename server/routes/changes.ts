@@ -2,12 +2,14 @@ import { Hono } from 'hono';
 import * as v from 'valibot';
 
 import { unpackRows } from '@/domain/columns';
-import { TABLES, type Table } from '@/domain/rows';
+import { declarationOf, TABLES, type Table } from '@/domain/rows';
+import { uuid } from '@/domain/values';
 import { MAX_RECEIPTS, toWire } from '@/domain/wire';
 
 import { callerOf, enterFarm, readFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
-import { readBody, validated } from '../http/input';
+import { idParam, readBody, validated } from '../http/input';
+import { historyOf } from '../sync/history';
 import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 import { pushBody } from '../sync/pushBody';
@@ -20,6 +22,7 @@ const pullQuery = v.object({
     v.maxLength(MAX_RECEIPTS, 'tooMany'),
   ),
   table: v.optional(v.picklist(TABLES)),
+  device: v.optional(uuid),
   format: v.optional(v.picklist(['rows', 'columns']), 'rows'),
 });
 
@@ -38,6 +41,12 @@ export const changeRoutes = ({ database }: Services) =>
           ] as const,
       );
       return c.json({ ...page, changes: Object.fromEntries(changes) });
+    })
+    .get('/farms/:farmId/history/:table/:rowId', async (c) => {
+      const table = validated(v.picklist(TABLES), c.req.param('table'));
+      const { readers } = declarationOf(table);
+      const id = idParam(c, 'rowId');
+      return c.json(await readFarm(database, c, readers, (access) => historyOf(access, table, id)));
     })
     .post('/farms/:farmId/changes', async (c) => {
       // Taken before the wait for the farm's lock, which is no part of the device's clock error.

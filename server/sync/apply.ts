@@ -1,25 +1,28 @@
 import * as v from 'valibot';
 
-import type { Fields } from '@/domain/edits';
+import { isEmpty, joinParts, withUpdate, type Fields } from '@/domain/edits';
 import { PROBLEMS } from '@/domain/problems';
 import { canChange, canCreate } from '@/domain/roles';
-import { SCHEMAS, type AnyRow } from '@/domain/rows';
+import { editSchema, SCHEMAS, type AnyRow, type Table } from '@/domain/rows';
 import { instant, orNull } from '@/domain/values';
 import { toWire } from '@/domain/wire';
 
 import type { RememberedOutcome } from '../database/farmSchema';
 import { validated } from '../http/input';
 import { Refusal } from '../http/refusal';
-import { mergeDelete, mergeUpdate, withWrites, type Edit, type Merged } from './merge';
+import { mergeDelete, mergeUpdate, withSteps, type Edit, type Step } from './merge';
 import type { Request } from './pushBody';
-import { checkReferences, keepEveryField, measurements, protectUsed } from './rules';
+import { checkReferences, measurements, protectUsed } from './rules';
 import type { ServerRow } from './tables';
+import { fieldsAfter, limitFields, wantedFields } from './typeFields';
 import type { WorkingSet } from './workingSet';
 
-const deletion = v.object({ deletedAt: orNull(instant) });
-const isEmpty = (fields: Fields) => Object.keys(fields).length === 0;
+/** Past this, taking back a new entry is a deletion like any other. */
+const UNDO_WITHIN_MS = 12 * 3_600_000;
 
-async function store(set: WorkingSet, { table }: Request, row: AnyRow & Pick<ServerRow, 'stamps'>) {
+const deletion = v.object({ deletedAt: orNull(instant) });
+
+async function store(set: WorkingSet, table: Table, row: AnyRow & Pick<ServerRow, 'stamps'>) {
   await checkReferences(set, table, row);
   set.put(table, Object.assign(row, measurements(table, row)));
 }
@@ -40,33 +43,53 @@ function newRow(set: WorkingSet, { table, rowId, payload, asRow }: Request, { at
   });
 }
 
-async function merge(set: WorkingSet, request: Request, row: ServerRow, edit: Edit) {
-  const { table, op, payload } = request;
-  if (op === 'delete') {
-    const merged = mergeDelete(row, edit);
-    await protectUsed(set, table, row.id, merged);
-    return merged;
-  }
-  const wanted: Fields = validated(SCHEMAS[table], { ...row, ...payload });
+function wantedBy({ table, op, payload, base }: Request, row: ServerRow): Fields {
+  const typed = validated(editSchema(table, row, payload), payload);
+  const wanted: Fields = withUpdate(table, row, typed, base);
   if (op === 'update' && payload.deletedAt === null) wanted.deletedAt = null;
-  // A second insert of a row knows nothing of what happened to it since the first.
-  const merged = mergeUpdate(
-    table,
-    row,
-    wanted,
-    op === 'insert' ? { ...edit, ordered: false } : edit,
-  );
-  if (table === 'activityTypes') keepEveryField(row, wanted, merged);
-  return merged;
+  if (table === 'activityTypes') wanted.fields = wantedFields(row, wanted);
+  return wanted;
 }
 
-function conflictOutcome(
-  { table }: Request,
-  { lost, displaced }: Merged,
-): RememberedOutcome | null {
+function isUndo({ op, payload }: Request, row: ServerRow, edit: Edit): boolean {
+  const [createdAt, creator] = row.stamps.created;
+  const isFresh = row.editedAt === null && edit.at - createdAt < UNDO_WITHIN_MS;
+  return op === 'delete' && payload.undone === true && creator === edit.writer && isFresh;
+}
+
+async function merge(set: WorkingSet, request: Request, row: ServerRow, edit: Edit) {
+  const { table, op } = request;
+  const wanted = op === 'delete' ? null : wantedBy(request, row);
+  let steps = wanted
+    ? // A second insert of a row knows nothing of what happened to it since the first.
+      mergeUpdate(table, row, wanted, op === 'insert' ? { ...edit, ordered: false } : edit)
+    : await protectUsed(set, table, row, mergeDelete(row, edit));
+  if (table === 'activityTypes') steps = limitFields(row, steps);
+  if (steps.length === 0) return steps;
+
+  const applied = steps.filter((step) => step.applied);
+  const next = withSteps(table, row, applied, edit, set.access.userId);
+  if (isUndo(request, row, edit) && next.deletedAt !== null) next.undone = true;
+  const touchesFields = table === 'activityTypes' && steps.some(({ after }) => 'fields' in after);
+  if (wanted && touchesFields) next.fields = fieldsAfter(next, row, wanted);
+  if (applied.length > 0 || touchesFields) await store(set, table, next);
+  set.record(table, row.id, steps, edit);
+  return steps;
+}
+
+function conflictOutcome(table: Table, steps: Step[]): RememberedOutcome | null {
+  const join = (parts: Fields[]) => toWire(parts.reduce((a, b) => joinParts(table, a, b), {}));
+  const lost = join(steps.filter(({ applied }) => !applied).map(({ after }) => after));
+  const won = steps.filter(({ applied, rivals }) => applied && rivals.length > 0);
+  const displaced = join(won.map(({ before }) => before));
   if (isEmpty(lost) && isEmpty(displaced)) return null;
-  const [status, losing] = isEmpty(lost) ? ([200, displaced] as const) : ([409, lost] as const);
-  return { status, code: 'conflict', message: PROBLEMS.conflict, losing: toWire(losing), table };
+  const by = steps.flatMap(({ rivals }) => rivals).find(([, , , userId]) => userId)?.[3];
+  return {
+    ...{ table, code: 'conflict', message: PROBLEMS.conflict, ...(by && { by }) },
+    ...(isEmpty(lost)
+      ? { status: 200, losing: displaced }
+      : { status: 409, losing: lost, ...(!isEmpty(displaced) && { displaced }) }),
+  };
 }
 
 /** Applies one change, or throws its refusal having changed nothing. Null is a plain success. */
@@ -80,12 +103,10 @@ export async function applyChange(
   const row = set.get(table, rowId);
   if (!row) {
     if (op !== 'insert') throw new Refusal(409, 'missingRow');
-    await store(set, request, newRow(set, request, edit));
+    await store(set, table, newRow(set, request, edit));
     return null;
   }
   if (!canChange(set.access, table, row)) throw new Refusal(403, 'notYourEntry');
   if (op === 'insert' && row.createdBy !== set.access.userId) throw new Refusal(409, 'idTaken');
-  const merged = await merge(set, request, row, edit);
-  if (merged.writes.length > 0) await store(set, request, withWrites(row, merged.writes, edit));
-  return conflictOutcome(request, merged);
+  return conflictOutcome(table, await merge(set, request, row, edit));
 }

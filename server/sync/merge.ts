@@ -1,10 +1,12 @@
-import { changedGroups, pick, sameIn, type Fields } from '@/domain/edits';
+import equal from 'fast-deep-equal';
+
+import { changedParts, withParts, type Fields, type Part } from '@/domain/edits';
 import type { AnyRow, Table } from '@/domain/rows';
 
-/** When a field was written by the corrected clock, by whom, and the row's `updatedAt` after. */
-type Stamp = [at: number, writer: string, rowUpdatedAt: number];
+/** When a part was written by the corrected clock, and the row's `updatedAt` after. */
+type Stamp = [at: number, writer: string, rowUpdatedAt: number, userId?: string];
 
-/** By a field's first column; `created` stands for every field that was never edited. */
+/** By a part's name; `created` stands for every part that was never edited. */
 export type Stamps = { created: Stamp } & Partial<Record<string, Stamp>>;
 
 type Stamped = AnyRow & { stamps: Stamps };
@@ -18,67 +20,87 @@ export interface Edit {
   base: Fields;
 }
 
-export interface Merged {
-  /** Groups of columns to write. */
-  writes: Fields[];
-  /** The incoming values that lost a conflict. */
-  lost: Fields;
-  /** The stored values that lost one. */
-  displaced: Fields;
+/** What became of one part of a change. */
+export interface Step {
+  part: string;
+  before: Fields;
+  after: Fields;
+  /** False when it lost to a later edit, and `before` still holds. */
+  applied: boolean;
+  /** The writes that its author had not seen, which make it a conflict. */
+  rivals: Stamp[];
 }
 
-const stampOf = (row: Stamped, column: string) => row.stamps[column] ?? row.stamps.created;
+const newest = (stamps: Stamp[]) => stamps.reduce((a, b) => (b[2] > a[2] ? b : a));
+
+/** A write of a whole group counts for each of its keys, and one of a key for the whole. */
+function stampOf({ stamps }: Stamped, { name, group }: Part): Stamp {
+  const touches = (written: string) =>
+    written === name ||
+    group.includes(written) ||
+    (!name.includes('.') && group.includes(written.split('.')[0] ?? ''));
+  const edits = Object.entries(stamps).flatMap(([written, stamp]) =>
+    stamp && touches(written) ? [stamp] : [],
+  );
+  return edits.length > 0 ? newest(edits) : stamps.created;
+}
 
 const followsOwnWrite = (edit: Edit, [, writer]: Stamp) => edit.ordered && writer === edit.writer;
 
-export function mergeUpdate(table: Table, row: Stamped, wanted: Fields, edit: Edit): Merged {
-  const merged: Merged = { writes: [], lost: {}, displaced: {} };
-  const groups = changedGroups(table, row, wanted);
-
-  if (row.deletedAt !== null) {
-    const restoring = wanted.deletedAt === null;
-    if (!restoring && groups.length === 0) return merged;
-    const deletion = stampOf(row, 'deletedAt');
-    const agreed =
-      followsOwnWrite(edit, deletion) || (restoring && edit.base.deletedAt === row.deletedAt);
-    if (!agreed && edit.at < deletion[0]) {
-      return { ...merged, lost: { ...pick(wanted, groups.flat()), deletedAt: null } };
-    }
-    merged.writes.push({ deletedAt: null });
-    if (!agreed) merged.displaced.deletedAt = row.deletedAt;
-  }
-
-  for (const group of groups) {
-    const stamp = stampOf(row, group[0] ?? '');
-    const uncontested = sameIn(group, row, edit.base) || followsOwnWrite(edit, stamp);
-    if (!uncontested && edit.at < stamp[0]) {
-      Object.assign(merged.lost, pick(wanted, group));
-      continue;
-    }
-    merged.writes.push(pick(wanted, group));
-    if (!uncontested) Object.assign(merged.displaced, pick(row, group));
-  }
-  return merged;
+/** The later edit wins, unless this one was made in the knowledge of the other. */
+function contest(edit: Edit, stamp: Stamp, wasSeen: boolean): Pick<Step, 'applied' | 'rivals'> {
+  if (wasSeen || followsOwnWrite(edit, stamp)) return { applied: true, rivals: [] };
+  return { applied: edit.at >= stamp[0], rivals: [stamp] };
 }
 
-export function mergeDelete(row: Stamped, edit: Edit): Merged {
-  if (row.deletedAt !== null) return { writes: [], lost: {}, displaced: {} };
+export function mergeUpdate(table: Table, row: Stamped, wanted: Fields, edit: Edit): Step[] {
+  const steps = changedParts(table, row, wanted).map((part): Step => {
+    const before = part.of(row);
+    const outcome = contest(edit, stampOf(row, part), equal(before, part.of(edit.base)));
+    return { part: part.name, before, after: part.of(wanted), ...outcome };
+  });
+  const restores = wanted.deletedAt === null;
+  if (row.deletedAt === null || (!restores && steps.length === 0)) return steps;
+
+  const deletion = row.stamps.deletedAt ?? row.stamps.created;
+  const outcome = contest(edit, deletion, restores && edit.base.deletedAt === row.deletedAt);
+  const before = { deletedAt: row.deletedAt };
+  return [
+    { part: 'deletedAt', before, after: { deletedAt: null }, ...outcome },
+    ...(outcome.applied ? steps : steps.map((step) => ({ ...step, ...outcome }))),
+  ];
+}
+
+export function mergeDelete(row: Stamped, edit: Edit): Step[] {
+  if (row.deletedAt !== null) return [];
   const seen = Number(edit.base.updatedAt) || 0;
-  const unseen = Object.entries(row.stamps).flatMap(([column, stamp]) =>
-    stamp && column !== 'created' && stamp[1] !== edit.writer && stamp[2] > seen ? [stamp[0]] : [],
-  );
-  const deletion = { deletedAt: edit.at };
-  if (unseen.some((at) => at > edit.at)) return { writes: [], lost: deletion, displaced: {} };
-  return { writes: [deletion], lost: {}, displaced: unseen.length > 0 ? { deletedAt: null } : {} };
+  const rivals = Object.entries(row.stamps).flatMap(([part, stamp]) => {
+    if (!stamp || part === 'created' || stamp[2] <= seen) return [];
+    const isKnown = stamp[1] === edit.writer && (edit.ordered || stamp[0] <= edit.at);
+    return isKnown ? [] : [stamp];
+  });
+  const applied = rivals.every(([at]) => at <= edit.at);
+  const [before, after] = [{ deletedAt: null }, { deletedAt: edit.at }];
+  return [{ part: 'deletedAt', before, after, applied, rivals }];
 }
 
-export function withWrites<Row extends Stamped>(row: Row, writes: Fields[], edit: Edit): Row {
+export function withSteps<Row extends Stamped>(
+  table: Table,
+  row: Row,
+  steps: Step[],
+  edit: Edit,
+  userId: string,
+): Row {
   // Always forward, so that `updatedAt` tells any two versions of a row apart.
   const updatedAt = Math.max(edit.at, row.updatedAt + 1);
-  const next = { ...row, updatedAt, stamps: { ...row.stamps } };
-  for (const write of writes) {
-    Object.assign(next, write);
-    next.stamps[Object.keys(write)[0] ?? ''] = [edit.at, edit.writer, updatedAt];
+  let next = { ...row, updatedAt, stamps: { ...row.stamps } };
+  for (const { part, after } of steps) {
+    const header =
+      part === 'deletedAt'
+        ? { deletedBy: after.deletedAt === null ? null : userId, undone: null }
+        : { editedAt: updatedAt };
+    next = withParts(table, next, { ...after, ...header });
+    next.stamps[part] = [edit.at, edit.writer, updatedAt, userId];
   }
   return next;
 }

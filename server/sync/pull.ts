@@ -1,10 +1,12 @@
+import { RELEASE } from '@/domain/declaration';
 import { canRead } from '@/domain/roles';
 import { TABLES, type Table } from '@/domain/rows';
 import type { PullPage } from '@/domain/wire';
 
 import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
-import { latestCommit, readCursor, scopeOf, wasRestored, writeCursor } from './history';
+import { latestCommit, readCursor, scopeOf, wasRestored, writeCursor } from './commits';
+import { overruledBetween } from './history';
 import { selectColumns } from './tables';
 
 /** Every written row takes its own version, so a span of versions bounds a page. */
@@ -14,6 +16,7 @@ interface PullQuery {
   since: string;
   receipt: string[];
   table?: Table | undefined;
+  device?: string | undefined;
 }
 
 export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPage> {
@@ -34,6 +37,8 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
     const unchanged = from >= to || !head.rowCounts[table];
     changes[table] = unchanged ? {} : await selectColumns(access, table, { from, to });
   }
+  const writers = [access.userId, ...(query.device ? [query.device] : [])];
+  const overruled = from < to ? await overruledBetween(access, writers, { from, to }) : [];
   // Never the last page: read after the others, it holds any row that moved out of them meanwhile.
   const later: string[] = [];
   for (let start = to + PAGE_VERSIONS; start + PAGE_VERSIONS < head.version;) {
@@ -47,6 +52,8 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
     ...(reset && { reset }),
     role,
     now: new Date().toISOString(),
+    release: RELEASE,
     changes,
+    ...(overruled.length > 0 && { overruled }),
   };
 }

@@ -5,7 +5,7 @@ import type { RememberedOutcome } from '../database/farmSchema';
 import { lockFarm, type FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { applyChange } from './apply';
-import { latestCommit, wasRestored, writeCursor } from './history';
+import { latestCommit, wasRestored, writeCursor } from './commits';
 import { amend, claim, type Outcomes } from './outcomes';
 import type { PushBody } from './pushBody';
 import { referencesOf } from './rules';
@@ -22,9 +22,10 @@ function resultOf(
   outcome?: RememberedOutcome | null,
 ): ChangeResult {
   if (!outcome) return { id, status: 200 };
-  const { table, losing, ...result } = outcome;
+  const { table, losing, displaced, ...result } = outcome;
   // A repeat may come from someone demoted since.
-  return { id, ...result, ...(table && losing && canRead(access.role, table) && { losing }) };
+  if (!table || !losing || !canRead(access.role, table)) return { id, ...result };
+  return { id, ...result, losing, ...(displaced && { displaced }) };
 }
 
 function rowsNamed(changes: PushBody['changes']): RowKey[] {
@@ -52,14 +53,15 @@ export async function push(
   await set.load(named);
 
   const clockError = receivedAt - (sentAt ?? receivedAt);
-  const [writer, ordered] = [deviceId ?? access.userId, deviceId !== undefined];
+  const writer = deviceId ?? access.userId;
   const toAmend: Outcomes = new Map();
   for (const { id, request } of changes) {
     if (outcomes.has(id)) continue;
     let outcome: RememberedOutcome | null;
     try {
       if (request instanceof Refusal) throw request;
-      const { base, updatedAt = Infinity } = request;
+      const { base, updatedAt = Infinity, late } = request;
+      const ordered = deviceId !== undefined && !late;
       const at = Math.max(0, Math.min(updatedAt + clockError, receivedAt));
       outcome = await applyChange(set, request, { writer, ordered, at, base });
     } catch (error) {

@@ -3,10 +3,11 @@ import * as v from 'valibot';
 import type { Fields } from '@/domain/edits';
 import { LIMITS } from '@/domain/limits';
 import { problemOf } from '@/domain/problems';
-import { SCHEMAS, TABLES } from '@/domain/rows';
+import { byTable, columnsOf, SCHEMAS, TABLES } from '@/domain/rows';
 import { instant, uuid } from '@/domain/values';
 import { fromWire, MAX_RECEIPTS, OPS, readInstant, type Change } from '@/domain/wire';
 
+import { INTERNAL_COLUMNS } from '../database/tableAccess';
 import { Refusal } from '../http/refusal';
 
 // All that can be checked without the database, so that the farm's lock is not held for it.
@@ -20,13 +21,20 @@ const changeShape = v.object({
   payload: v.object({ id: uuid }),
   base: v.nullish(fields, {}),
   updatedAt: v.optional(wireInstant),
+  late: v.optional(v.boolean()),
 });
+
+/** What the server sets itself is ignored, so that a pulled row can be sent back. */
+const KNOWN_KEYS = byTable(
+  (table) => new Set([...columnsOf(table), ...INTERNAL_COLUMNS, 'farmId']),
+);
 
 export interface Request extends Pick<Change, 'table' | 'op'> {
   rowId: string;
   payload: Fields;
   base: Fields;
   updatedAt: number | undefined;
+  late?: boolean | undefined;
   /** An insert's payload as a row, if it is a valid one. */
   asRow: Fields | undefined;
 }
@@ -35,12 +43,15 @@ export interface Request extends Pick<Change, 'table' | 'op'> {
 function readChange(change: unknown): Request | Refusal {
   const { success, output, issues } = v.safeParse(changeShape, change);
   if (!success) return new Refusal(422, problemOf(issues[0]));
-  const { table, op, updatedAt } = output;
+  const { table, op, updatedAt, late } = output;
   const payload = fromWire((change as Change).payload);
+  const field = Object.keys(payload).find((key) => !KNOWN_KEYS[table].has(key));
+  if (field !== undefined)
+    return new Refusal(422, { code: 'unknownColumn', field: field.slice(0, LIMITS.name) });
   const row = op === 'insert' ? v.safeParse(SCHEMAS[table], payload, { abortEarly: true }) : null;
   const asRow = row?.success ? row.output : undefined;
   const [rowId, base] = [output.payload.id, fromWire(output.base)];
-  return { table, op, rowId, payload, base, updatedAt, asRow };
+  return { table, op, rowId, payload, base, updatedAt, late, asRow };
 }
 
 export const pushBody = v.object({

@@ -2,13 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { builtInType } from '@/domain/builtInTypes';
 import type { Fields } from '@/domain/edits';
-import {
-  changesKind,
-  customFields,
-  keepRetired,
-  valueProblems,
-  type CustomField,
-} from '@/domain/fields';
+import { valueProblems } from '@/domain/fields';
 import { areaM2, lengthM } from '@/domain/geometry';
 import {
   REFERENCES,
@@ -20,9 +14,8 @@ import {
   type Table,
 } from '@/domain/rows';
 
-import { validated } from '../http/input';
 import { Refusal } from '../http/refusal';
-import type { Merged } from './merge';
+import type { Step } from './merge';
 import { hasLiveRow } from './tables';
 import type { RowKey, WorkingSet } from './workingSet';
 
@@ -42,14 +35,12 @@ export function referencesOf(table: Table, fields: Fields): RowKey[] {
 export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow) {
   const references = referencesOf(table, row);
   await set.load(references);
-  if (references.some((reference) => !set.get(...reference))) {
-    throw new Refusal(409, 'missingReference');
-  }
-  for (const [column, target] of REFERENCES[table]) {
-    const ids = row[column];
-    if (Array.isArray(ids) && !(await set.hasAll(target, ids as string[]))) {
-      throw new Refusal(409, 'missingReference');
-    }
+  for (const [field, target] of REFERENCES[table]) {
+    const named = row[field];
+    const isKnown = Array.isArray(named)
+      ? named === set.get(table, row.id)?.[field] || (await set.hasAll(target, named as string[]))
+      : references.every(([, id]) => id !== named || set.get(target, id));
+    if (!isKnown) throw new Refusal(409, { code: 'missingReference', field });
   }
   if (table === 'activities') {
     const { typeId, values } = row as unknown as Activity;
@@ -61,7 +52,7 @@ export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow
   if (row.deletedAt !== null) return;
   for (const [target, id] of references) {
     const revivable = target === 'dogs' || target === 'activityTypes';
-    if (revivable && set.get(target, id)?.deletedAt) set.revive(id);
+    if (revivable && set.get(target, id)?.deletedAt) set.revive(target, id);
   }
 }
 
@@ -71,28 +62,16 @@ export function measurements(table: Table, row: AnyRow): Fields {
   return {};
 }
 
-/** Whichever side's fields win, the other's stay as retired: entries may already use them. */
-export function keepEveryField(type: AnyRow, wanted: Fields, merged: Merged): void {
-  const [stored, incoming] = [type.fields, wanted.fields] as [CustomField[], CustomField[]];
-  if (stored.some((before) => incoming.some((after) => changesKind(before, after)))) {
-    throw new Refusal(409, 'fieldInUse');
-  }
-  const winning = merged.writes.find((write) => 'fields' in write);
-  if (winning) winning.fields = validated(customFields, keepRetired(incoming, stored));
-  else if ('fields' in merged.lost) {
-    merged.writes.push({ fields: validated(customFields, keepRetired(stored, incoming)) });
-  }
-}
-
 /** A dog with harvests stays; a type with entries is archived instead. */
-export async function protectUsed(set: WorkingSet, table: Table, id: string, merged: Merged) {
-  if (merged.writes.length === 0 || (table !== 'dogs' && table !== 'activityTypes')) return;
+export async function protectUsed(set: WorkingSet, table: Table, row: AnyRow, deleting: Step[]) {
+  if (!deleting[0]?.applied || (table !== 'dogs' && table !== 'activityTypes')) return deleting;
   await set.write();
   if (table === 'dogs') {
-    const used = await hasLiveRow(set.access, 'harvests', sql`dog_id = ${id}`);
+    const used = await hasLiveRow(set.access, 'harvests', sql`dog_id = ${row.id}`);
     if (used) throw new Refusal(409, 'dogHasHarvests');
-  } else if (await hasLiveRow(set.access, 'activities', sql`type_id = ${id}`)) {
-    merged.writes = [{ archived: true }];
-    merged.displaced = {};
+    return deleting;
   }
+  if (!(await hasLiveRow(set.access, 'activities', sql`type_id = ${row.id}`))) return deleting;
+  const archiving = { part: 'archived', before: { archived: false }, after: { archived: true } };
+  return row.archived ? [] : [{ ...archiving, applied: true, rivals: [] }];
 }

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 
-import { TABLES, type AnyRow, type Table } from '@/domain/rows';
+import { byTable, TABLES, type AnyRow, type Table } from '@/domain/rows';
 
 import type { FarmAccess } from '../http/access';
-import { addCommit, type Commit } from './history';
-import type { Stamps } from './merge';
+import { addCommit, type Commit } from './commits';
+import { appendHistory, type HistoryRow } from './history';
+import type { Edit, Stamps, Step } from './merge';
 import { countRows, insertRows, selectRows, updateRows, type ServerRow } from './tables';
 
 export type RowKey = readonly [table: Table, id: string];
@@ -21,10 +22,13 @@ interface Shelf {
  * by then each is known to be valid, so no bad row can abort the set.
  */
 export class WorkingSet {
-  private readonly shelves = Object.fromEntries(
-    TABLES.map((table) => [table, { rows: new Map(), created: new Map(), changed: new Map() }]),
-  ) as Record<Table, Shelf>;
-  private readonly toRevive = new Set<string>();
+  private readonly shelves = byTable<Shelf>(() => ({
+    rows: new Map(),
+    created: new Map(),
+    changed: new Map(),
+  }));
+  private readonly toRevive = new Map<string, Table>();
+  private readonly history: HistoryRow[] = [];
   private readonly counters: Omit<Commit, 'token'>;
 
   constructor(
@@ -67,9 +71,23 @@ export class WorkingSet {
     (existing && !created.has(row.id) ? changed : created).set(row.id, row);
   }
 
+  /** Notes what a change did to a row, after any `put`. One that lost takes a version too. */
+  record(tableName: Table, rowId: string, steps: Step[], edit: Omit<Edit, 'ordered'>): void {
+    const { farmId, userId: author } = this.access;
+    if (!steps.some(({ applied }) => applied)) this.counters.version++;
+    const change = { farmId, tableName, rowId, author, at: new Date(edit.at) };
+    for (const { rivals, ...step } of steps) {
+      // A sender that names no earlier values has not raced anyone, as far as can be told.
+      const raced = step.applied && Object.keys(edit.base).length > 0 ? rivals : [];
+      const others = raced.map(([, writer]) => writer).filter((writer) => writer !== edit.writer);
+      const overruled = others.length > 0 ? others : null;
+      this.history.push({ ...change, ...step, overruled, version: this.counters.version });
+    }
+  }
+
   /** Brings back a deleted dog or type when the push ends. */
-  revive(id: string): void {
-    this.toRevive.add(id);
+  revive(table: Table, id: string): void {
+    this.toRevive.set(id, table);
   }
 
   async write(): Promise<void> {
@@ -84,10 +102,21 @@ export class WorkingSet {
 
   async commit(): Promise<Commit> {
     await this.write();
-    const { tx, farmId } = this.access;
-    for (const id of this.toRevive) {
+    const { tx, farmId, userId } = this.access;
+    for (const [id, table] of this.toRevive) {
+      const before = { deletedAt: this.get(table, id)?.deletedAt ?? null };
+      if (before.deletedAt === null) continue;
       await tx.execute(sql`select revive(${farmId}, ${id}, ${++this.counters.version})`);
+      const step = {
+        part: 'deletedAt',
+        before,
+        after: { deletedAt: null },
+        applied: true,
+        rivals: [],
+      };
+      this.record(table, id, [step], { at: Date.now(), writer: userId, base: {} });
     }
+    await appendHistory(this.access, this.history.splice(0));
     if (this.counters.version === this.head.version) return this.head;
     return addCommit(this.access, this.counters);
   }

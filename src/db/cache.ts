@@ -1,17 +1,18 @@
+import type { InferOutput } from 'valibot';
+
 import { packRows, unpackRows, type Columns, type StoredRow } from '@/domain/columns';
-import { declarationOf, type Table } from '@/domain/rows';
+import { RELEASE } from '@/domain/declaration';
+import { declarationOf, TABLES, type Table } from '@/domain/rows';
 
 import type { Device } from './device';
+import { readStored, storedChunk, storedManifest } from './stored';
 
 const MANIFEST = 'cursor';
 
-interface Manifest {
-  cursor: string;
-  /** Whether the last pull reached the end. */
-  complete: boolean;
-  /** Each chunk's name, with a mark that changes whenever it is rewritten. */
-  chunks: Record<string, string>;
-}
+type Manifest = InferOutput<typeof storedManifest>;
+
+export type Position = Pick<Manifest, 'cursor' | 'complete' | 'serverRelease'> &
+  Partial<Pick<Manifest, 'release' | 'keepsFrom'>>;
 
 export interface CacheIndex {
   /** Null when there is none, or when a chunk that it lists is gone. */
@@ -24,7 +25,10 @@ export type Chunks = Map<string, StoredRow[]>;
 
 export const tableOfChunk = (name: string) => name.slice(0, name.indexOf('/')) as Table;
 
-export const isBulky = (name: string): boolean => declarationOf(tableOfChunk(name)).large === true;
+const isChunk = (name: string) => TABLES.includes(tableOfChunk(name));
+
+export const isBulky = (name: string): boolean =>
+  isChunk(name) && declarationOf(tableOfChunk(name)).large === true;
 
 function intoChunks(tables: TableRows): Chunks {
   const chunks: Chunks = new Map();
@@ -37,13 +41,11 @@ function intoChunks(tables: TableRows): Chunks {
   return chunks;
 }
 
-function parseChunk(name: string, text: string | null | undefined): StoredRow[] | null {
-  try {
-    return text ? unpackRows(tableOfChunk(name), JSON.parse(text) as Columns) : null;
-  } catch {
-    return null;
-  }
-}
+const isOlder = (row: StoredRow, instant: number) => Number(row.occurredAt) < instant;
+
+/** Whether the device has all that the server had at the last pull. */
+export const isWhole = ({ manifest }: CacheIndex): boolean =>
+  manifest !== null && manifest.complete && manifest.release >= RELEASE && !manifest.keepsFrom;
 
 /** One farm's rows as the server last gave them. Nothing here is the only copy of anything. */
 export class FarmCache {
@@ -51,9 +53,8 @@ export class FarmCache {
 
   async index(): Promise<CacheIndex> {
     const [text] = await this.device.storage.read([MANIFEST]);
-    const names = new Set(await this.device.storage.keys(''));
-    names.delete(MANIFEST);
-    const manifest = JSON.parse(text ?? 'null') as Manifest | null;
+    const names = new Set((await this.device.storage.keys('')).filter(isChunk));
+    const manifest = readStored(storedManifest, text);
     const whole = manifest && Object.keys(manifest.chunks).every((name) => names.has(name));
     return { manifest: whole ? manifest : null, names: [...names] };
   }
@@ -63,14 +64,14 @@ export class FarmCache {
     const texts = await this.device.storage.read(names);
     return new Map(
       names.flatMap((name, index) => {
-        const rows = parseChunk(name, texts[index]);
-        return rows ? [[name, rows] as const] : [];
+        const columns = readStored(storedChunk, texts[index]) as Columns | undefined;
+        return columns ? [[name, unpackRows(tableOfChunk(name), columns)] as const] : [];
       }),
     );
   }
 
   /** Adds a pulled page: the chunks first, so that the cursor never runs ahead of them. */
-  async add(index: CacheIndex, tables: TableRows, position: Omit<Manifest, 'chunks'>) {
+  async add(index: CacheIndex, tables: TableRows, position: Position) {
     const chunks = intoChunks(tables);
     const existing = index.names.filter((name) => chunks.has(name));
     const earlier = await this.read(existing);
@@ -84,6 +85,15 @@ export class FarmCache {
       chunks.set(name, [...rows.filter(({ id }) => !replaced.has(id)), ...pulled]);
     }
 
+    const cutOff = Math.max(position.keepsFrom ?? 0, index.manifest?.keepsFrom ?? 0);
+    let keepsFrom = index.manifest?.keepsFrom;
+    for (const [name, rows] of cutOff > 0 ? chunks : []) {
+      const recent = isBulky(name) ? rows.filter((row) => !isOlder(row, cutOff)) : rows;
+      if (recent.length < rows.length) keepsFrom = cutOff;
+      if (recent.length > 0 || earlier.has(name)) chunks.set(name, recent);
+      else chunks.delete(name);
+    }
+
     // Plots, dogs and types go first: if space runs out, the forms still have them.
     const written = [...chunks].sort(([a], [b]) => Number(isBulky(a)) - Number(isBulky(b)));
     await this.device.storage.write(
@@ -91,21 +101,47 @@ export class FarmCache {
     );
     const mark = this.device.newId().slice(-8);
     const marks = Object.fromEntries(written.map(([name]) => [name, mark]));
-    const manifest = { ...position, chunks: { ...index.manifest?.chunks, ...marks } };
+    const manifest = {
+      release: index.manifest?.release ?? RELEASE,
+      ...position,
+      keepsFrom,
+      chunks: { ...index.manifest?.chunks, ...marks },
+    };
     await this.device.storage.write([[MANIFEST, JSON.stringify(manifest)]]);
     return { chunks, index: { manifest, names: [...new Set([...index.names, ...chunks.keys()])] } };
   }
 
   /** Forgets a table that the member may no longer read. */
-  async dropTable({ manifest, names }: CacheIndex, table: Table): Promise<CacheIndex> {
-    const stays = (name: string) => tableOfChunk(name) !== table;
-    const chunks = Object.entries(manifest?.chunks ?? {}).filter(([name]) => stays(name));
-    const rest = manifest && { ...manifest, chunks: Object.fromEntries(chunks) };
-    if (names.every(stays)) return { manifest, names };
+  async dropTable(index: CacheIndex, table: Table): Promise<CacheIndex> {
+    const dropped = index.names.filter((name) => tableOfChunk(name) === table);
     // With the cursor kept, a promotion before the next pull would not bring the table back.
+    return dropped.length > 0 ? this.drop(index, dropped) : index;
+  }
+
+  /** Frees the chunks that hold only older rows. The cursor stays, so they are not pulled again. */
+  async keepFrom(instant: number): Promise<void> {
+    const index = await this.index();
+    const old: string[] = [];
+    for (const name of index.names.filter(isBulky)) {
+      const rows = (await this.read([name])).get(name);
+      if (rows?.every((row) => isOlder(row, instant))) old.push(name);
+    }
+    if (old.length === 0) return;
+    const { manifest } = await this.drop(index, old);
+    if (!manifest) return;
+    const keepsFrom = Math.max(instant, manifest.keepsFrom ?? 0);
+    await this.device.storage.write([[MANIFEST, JSON.stringify({ ...manifest, keepsFrom })]]);
+  }
+
+  private async drop({ manifest, names }: CacheIndex, dropped: string[]): Promise<CacheIndex> {
     await this.distrust();
-    await this.device.storage.remove(names.filter((name) => !stays(name)));
-    return { manifest: rest, names: names.filter(stays) };
+    await this.device.storage.remove(dropped);
+    const stays = (name: string) => !dropped.includes(name);
+    const chunks = Object.entries(manifest?.chunks ?? {}).filter(([name]) => stays(name));
+    return {
+      manifest: manifest && { ...manifest, chunks: Object.fromEntries(chunks) },
+      names: names.filter(stays),
+    };
   }
 
   /** Makes the next pull start afresh. */

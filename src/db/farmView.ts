@@ -1,7 +1,14 @@
 import { createSerial } from '@/core/serial';
 import { TABLES, type AnyRow, type Table } from '@/domain/rows';
 
-import { isBulky, tableOfChunk, type CacheIndex, type Chunks, type FarmCache } from './cache';
+import {
+  isBulky,
+  isWhole,
+  tableOfChunk,
+  type CacheIndex,
+  type Chunks,
+  type FarmCache,
+} from './cache';
 import { Observable } from './observable';
 import { overlay } from './overlay';
 import type { PendingChange, Queue } from './queue';
@@ -11,7 +18,7 @@ import { TableView } from './tableView';
 const CHUNKS_PER_READ = 4;
 
 /**
- * `opening`: nothing is read yet. `loading`: all but the harvests and activities are.
+ * `opening`: nothing is read yet. `loading`: all but the large tables are.
  * `incomplete`: the device holds only part of the farm, so totals may be too low.
  */
 export type FarmStatus = 'opening' | 'loading' | 'incomplete' | 'complete';
@@ -64,7 +71,7 @@ export class FarmView extends Observable {
       let complete = false;
       try {
         const index = written?.index ?? (await this.source.cache.index());
-        complete = (await this.load(index, written?.chunks)) && Boolean(index.manifest?.complete);
+        complete = (await this.load(index, written?.chunks)) && isWhole(index);
       } finally {
         this.publish(complete ? 'complete' : 'incomplete');
       }

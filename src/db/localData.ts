@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { FarmCache, isBulky } from './cache';
 import { isStorageFull, within, type Device, type Storage } from './device';
 import type { Draft } from './drafts';
@@ -6,17 +8,25 @@ import { ensureFormat } from './format';
 import { PhotoCache } from './photos';
 import { Queue } from './queue';
 import { Records } from './records';
+import { storedDeviceId, storedDraft, storedFarm } from './stored';
 
 const CACHES = 'cache/';
 const QUEUE = 'queue/';
 const DRAFTS = 'drafts/';
 const PHOTOS = 'photos/';
+const FARMS = 'farms/';
 const DEVICE_ID = 'device';
+
+/** How far back a full device keeps large tables, in days: the first holds the newest season. */
+const SHORTER_SPANS = [366, 183, 31, 1];
+const DAY_MS = 86_400_000;
 
 /** Everything that one user keeps on this device. */
 export class LocalData {
   readonly queue: Queue;
   readonly drafts: Records<Draft>;
+  /** Every farm that was opened here, which outlives its membership. */
+  readonly farms: Records<v.InferOutput<typeof storedFarm>>;
   readonly photos: PhotoCache;
   readonly storage: Storage;
   private view: FarmView | null = null;
@@ -30,9 +40,10 @@ export class LocalData {
     storage: Storage,
   ) {
     this.storage = storage;
-    const makingRoom = { ...storage, write: this.writeMakingRoom };
-    this.queue = new Queue({ ...device, storage: within(makingRoom, QUEUE) });
-    this.drafts = new Records(within(makingRoom, DRAFTS));
+    const firstInLine = { ...storage, write: this.writeMakingRoom };
+    this.queue = new Queue({ ...device, storage: within(firstInLine, QUEUE) });
+    this.drafts = new Records(within(firstInLine, DRAFTS), storedDraft);
+    this.farms = new Records(within(storage, FARMS), storedFarm);
     this.photos = new PhotoCache(within(storage, PHOTOS));
     // What is missed here is read again before the next sync.
     this.stopFollowingTabs = storage.onOutsideChange(
@@ -44,10 +55,10 @@ export class LocalData {
     await ensureFormat(device.storage);
     const storage = within(device.storage, `user/${userId}/`);
     const [known] = await storage.read([DEVICE_ID]);
-    const deviceId = known ?? device.newId();
-    if (!known) await storage.write([[DEVICE_ID, deviceId]]);
+    const deviceId = v.is(storedDeviceId, known) ? known : device.newId();
+    if (deviceId !== known) await storage.write([[DEVICE_ID, deviceId]]);
     const local = new LocalData(device, userId, deviceId, storage);
-    await Promise.all([local.queue.reload(), local.drafts.reload()]);
+    await Promise.all([local.queue, local.drafts, local.farms].map((records) => records.reload()));
     return local;
   }
 
@@ -68,6 +79,16 @@ export class LocalData {
     this.view = new FarmView({ farmId, timeZone, userId, queue, cache: this.cache(farmId) });
     this.view.refresh().catch(() => undefined);
     return this.view;
+  }
+
+  /** A farm as it stands, whether or not it is the open one. */
+  async readFarm(farmId: string): Promise<FarmView> {
+    const { userId, queue } = this;
+    const source = { farmId, timeZone: 'UTC', userId, queue, cache: this.cache(farmId) };
+    const view = this.viewOf(farmId) ?? new FarmView(source);
+    if (view !== this.view) view.close();
+    await view.refresh().catch(() => undefined);
+    return view;
   }
 
   viewOf(farmId: string): FarmView | null {
@@ -98,15 +119,42 @@ export class LocalData {
     this.view = null;
   }
 
-  /** When storage is full the cache gives way: the server has its rows, and only we have these. */
-  private readonly writeMakingRoom: Storage['write'] = async (entries) => {
-    try {
-      await this.storage.write(entries);
-    } catch (error) {
+  /**
+   * While storage is full the caches give way, pictures first and then the oldest rows: the server
+   * has those, and only this device has the rest. `write` is told from when rows are kept.
+   */
+  async makingRoom<Result>(write: (keepsFrom?: number) => Promise<Result>): Promise<Result> {
+    const cutOffs = SHORTER_SPANS.map((days) => this.device.now() - days * DAY_MS);
+    for (let attempt = 0; ; attempt++) {
+      try {
+        return await write(cutOffs[attempt - 2]);
+      } catch (error) {
+        if (!isStorageFull(error) || attempt > cutOffs.length) throw error;
+      }
+      const cutOff = cutOffs[attempt - 1];
+      await (cutOff === undefined ? this.dropPictures() : this.keepFrom(cutOff));
+    }
+  }
+
+  private dropPictures() {
+    return this.photos.clear();
+  }
+
+  private async keepFrom(instant: number) {
+    for (const farmId of await this.cachedFarmIds()) {
+      // If even the shorter cursor cannot be written, the farm is pulled afresh.
+      await this.cache(farmId)
+        .keepFrom(instant)
+        .catch(() => undefined);
+    }
+    await this.view?.refresh().catch(() => undefined);
+  }
+
+  private readonly writeMakingRoom: Storage['write'] = (entries) =>
+    this.makingRoom(() => this.storage.write(entries)).catch(async (error: unknown) => {
       if (!isStorageFull(error)) throw error;
       await this.clearCaches(isBulky);
       this.view?.markIncomplete();
       await this.storage.write(entries);
-    }
-  };
+    });
 }

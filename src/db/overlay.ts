@@ -1,3 +1,4 @@
+import { withUpdate } from '@/domain/edits';
 import { BLANK_ROWS, type AnyRow } from '@/domain/rows';
 
 import type { PendingChange } from './queue';
@@ -8,13 +9,13 @@ export function overlay(
   changes: readonly PendingChange[],
   userId: string,
 ): AnyRow | undefined {
-  return changes.reduce((row, { table, op, payload, updatedAt }) => {
+  return changes.reduce((row, { table, op, payload, base = {}, updatedAt }) => {
     if (op === 'insert') {
       return row ?? ({ ...BLANK_ROWS[table], createdBy: userId, updatedAt, ...payload } as AnyRow);
     }
     if (!row) return row;
     if (op === 'delete') return { ...row, ...payload, deletedAt: updatedAt, deletedBy: userId };
     const edits = Object.keys(payload).some((column) => column !== 'id' && column !== 'deletedAt');
-    return { ...row, ...payload, ...(edits && { editedAt: updatedAt }) };
+    return { ...withUpdate(table, row, payload, base), ...(edits && { editedAt: updatedAt }) };
   }, cached);
 }

@@ -1,9 +1,10 @@
-import type { Fields } from '@/domain/edits';
+import { joinParts, type Fields } from '@/domain/edits';
 import type { ProblemCode } from '@/domain/problems';
 import type { Change, ChangeResult } from '@/domain/wire';
 
 import type { Device } from './device';
 import { Records } from './records';
+import { storedChange } from './stored';
 
 export const FLAG_AFTER_ATTEMPTS = 5;
 
@@ -14,8 +15,22 @@ export interface PendingChange extends Change {
   /** Only a waiting change is sent, or shown as part of the farm. */
   state: 'waiting' | 'refused' | 'conflict';
   attempts: number;
-  lastError: { code: ProblemCode; losing?: Fields; oursLost?: boolean } | null;
+  lastError: ({ code: ProblemCode } & Partial<Conflict>) | null;
+  /** An older server refused it, so it waits for one of this release. */
+  needsRelease?: number;
+  /** The rows that it names, kept when its farm left the device. */
+  named?: Record<string, Fields>;
 }
+
+export interface Conflict {
+  losing: Fields;
+  oursLost: boolean;
+  /** The member on the other side. */
+  by?: string | undefined;
+}
+
+/** The row that a change or a notice is about. */
+export type Subject = Pick<PendingChange, 'farmId' | 'table' | 'payload'>;
 
 export type NewChange = Omit<Change, 'id' | 'updatedAt'> & { farmId: string; updatedAt?: number };
 
@@ -38,19 +53,29 @@ export class Queue extends Records<PendingChange> {
   private lastOrder = 0;
 
   constructor(private readonly device: Device) {
-    super(device.storage);
+    super(device.storage, storedChange);
   }
 
   add(changes: NewChange[]): Promise<void> {
-    const first = Math.max(this.lastOrder + 1, this.device.now());
-    this.lastOrder = first + changes.length;
-    return this.addFrom(first, changes);
+    return this.addFrom(this.takeOrders(changes.length), changes);
   }
 
   /** For changes that those already queued depend on. */
   addInFront(changes: NewChange[]): Promise<void> {
     const [front] = this.list();
     return front ? this.addFrom(orderOf(front) - changes.length, changes) : this.add(changes);
+  }
+
+  /** An entry has at most one notice of what this device lost, and one of what it replaced. */
+  async noteConflict({ farmId, table, payload: { id } }: Subject, conflict: Conflict) {
+    const known = this.forRow(id).find(
+      ({ lastError }) => lastError?.oursLost === conflict.oursLost,
+    );
+    const losing = joinParts(table, known?.lastError?.losing ?? {}, conflict.losing);
+    const lastError = { code: 'conflict', ...conflict, losing } as const;
+    const notice =
+      known ?? this.asPending(this.takeOrders(1), { farmId, table, op: 'update', payload: { id } });
+    await this.put([{ ...notice, state: 'conflict', lastError }]);
   }
 
   forRow(rowId: string): readonly PendingChange[] {
@@ -96,7 +121,7 @@ export class Queue extends Records<PendingChange> {
     return this.replace(
       changes.map((change) => ({
         ...change,
-        id: change.state === 'refused' ? this.device.newId() : change.id,
+        ...(change.state === 'refused' && { id: this.device.newId(), late: true as const }),
         state: 'waiting',
         attempts: 0,
         lastError: null,
@@ -104,11 +129,19 @@ export class Queue extends Records<PendingChange> {
     );
   }
 
+  /** The entry's changes that have not reached the server, oldest first. */
+  troubledOf(rowId: string): PendingChange[] {
+    return this.forRow(rowId).filter(
+      (change) => change.state !== 'conflict' && this.statusOf(change) === 'attention',
+    );
+  }
+
   /** Edits to an entry go with the entry. */
-  discard(change: PendingChange): Promise<void> {
-    const isEntry = change.op === 'insert' && change.state !== 'conflict';
-    const dropped = isEntry ? this.forRow(change.payload.id) : [change];
-    return this.remove(dropped.map(({ key }) => key));
+  discard(rowId: string): Promise<void> {
+    const troubled = this.troubledOf(rowId);
+    const dropped = troubled.some(({ op }) => op === 'insert') ? this.forRow(rowId) : troubled;
+    // Newest first: were the app killed half-way, what is left still makes sense.
+    return this.remove(dropped.map(({ key }) => key).reverse());
   }
 
   protected override reindex(before: PendingChange | undefined, after: PendingChange | null) {
@@ -132,15 +165,21 @@ export class Queue extends Records<PendingChange> {
     if (status !== 'sent') this.tally[status] += step;
   }
 
+  private takeOrders(count: number) {
+    const first = Math.max(this.lastOrder + 1, this.device.now());
+    this.lastOrder = first + count;
+    return first;
+  }
+
+  private asPending(order: number, change: NewChange): PendingChange {
+    const id = this.device.newId();
+    // The id keeps two tabs' keys apart.
+    const key = `${String(order).padStart(ORDER_DIGITS, '0')}-${id}`;
+    const updatedAt = change.updatedAt ?? this.device.now();
+    return { ...change, id, key, updatedAt, state: 'waiting', attempts: 0, lastError: null };
+  }
+
   private addFrom(firstOrder: number, changes: NewChange[]) {
-    return this.put(
-      changes.map((change, index) => {
-        const id = this.device.newId();
-        // The id keeps two tabs' keys apart.
-        const key = `${String(firstOrder + index).padStart(ORDER_DIGITS, '0')}-${id}`;
-        const updatedAt = change.updatedAt ?? this.device.now();
-        return { ...change, id, key, updatedAt, state: 'waiting', attempts: 0, lastError: null };
-      }),
-    );
+    return this.put(changes.map((change, index) => this.asPending(firstOrder + index, change)));
   }
 }

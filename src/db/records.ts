@@ -1,7 +1,11 @@
+import equal from 'fast-deep-equal';
+import type { GenericSchema } from 'valibot';
+
 import { createSerial } from '@/core/serial';
 
 import type { Storage } from './device';
 import { Observable } from './observable';
+import { readStored } from './stored';
 
 /**
  * Small records, each under its own key and all held in memory. Memory changes only after
@@ -9,15 +13,22 @@ import { Observable } from './observable';
  */
 export class Records<Item extends { key: string }> extends Observable<Item[]> {
   private readonly items = new Map<string, Item>();
+  private damagedTexts: Readonly<Record<string, string>> = {};
   private sorted: Item[] | null = null;
   private readonly inTurn = createSerial();
 
-  constructor(private readonly storage: Storage) {
+  constructor(
+    private readonly storage: Storage,
+    private readonly schema: GenericSchema,
+  ) {
     super();
   }
 
   readonly list = (): readonly Item[] =>
     (this.sorted ??= [...this.items.values()].sort((a, b) => (a.key < b.key ? -1 : 1)));
+
+  /** What could not be read, by its key. It stays in storage until it is removed. */
+  readonly damaged = () => this.damagedTexts;
 
   get(key: string): Item | undefined {
     return this.items.get(key);
@@ -35,6 +46,7 @@ export class Records<Item extends { key: string }> extends Observable<Item[]> {
   remove(keys: string[]): Promise<void> {
     return this.inTurn(async () => {
       await this.storage.remove(keys);
+      this.setDamaged(keys, []);
       this.apply(keys.map((key) => [key, null]));
     });
   }
@@ -43,15 +55,33 @@ export class Records<Item extends { key: string }> extends Observable<Item[]> {
   reload(keys?: string[]): Promise<void> {
     return this.inTurn(async () => {
       const stale = keys ?? (await this.unmatchedKeys());
-      const values = await this.storage.read(stale);
-      this.apply(
-        stale.map((key, index) => [key, JSON.parse(values[index] ?? 'null') as Item | null]),
-      );
+      const texts = await this.storage.read(stale);
+      const damaged: [string, string][] = [];
+      const entries = stale.map((key, index): [string, Item | null] => {
+        const text = texts[index];
+        const item = readStored(this.schema, text) as Item | undefined;
+        if (item?.key === key) return [key, item];
+        if (typeof text === 'string') damaged.push([key, text]);
+        return [key, null];
+      });
+      this.setDamaged(stale, damaged);
+      this.apply(entries);
     });
   }
 
   /** Lets a subclass keep an index in step. */
   protected reindex?(before: Item | undefined, after: Item | null): void;
+
+  private setDamaged(examined: string[], found: [key: string, text: string][]) {
+    const before = Object.entries(this.damagedTexts);
+    const after = Object.fromEntries([
+      ...before.filter(([key]) => !examined.includes(key)),
+      ...found,
+    ]);
+    if (equal(after, this.damagedTexts)) return;
+    this.damagedTexts = after;
+    this.notify([]);
+  }
 
   private async unmatchedKeys() {
     const stored = new Set(await this.storage.keys(''));

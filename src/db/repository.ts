@@ -1,7 +1,16 @@
 import * as v from 'valibot';
 
-import { diff } from '@/domain/edits';
-import { SCHEMAS, type AnyRow, type Row, type Table, type Values } from '@/domain/rows';
+import { builtInType } from '@/domain/builtInTypes';
+import { diff, withParts, type Fields } from '@/domain/edits';
+import {
+  editSchema,
+  REFERENCES,
+  SCHEMAS,
+  type AnyRow,
+  type Row,
+  type Table,
+  type Values,
+} from '@/domain/rows';
 
 import type { FarmView } from './farmView';
 import type { LocalData } from './localData';
@@ -14,6 +23,8 @@ export type Entry<T extends Table> = v.InferInput<(typeof SCHEMAS)[T]> & { id: s
 export interface Editing<T extends Table> {
   /** With what the server refused laid over it, so that it can be corrected. */
   row: Row<T>;
+  /** The fields that name a dog, plot or type which the server refused or never got. */
+  dangling: string[];
   save(values: Partial<Values<T>>): Promise<void>;
 }
 
@@ -23,6 +34,8 @@ export interface Repository<T extends Table> {
   /** Sends only what differs from the row given, which should be the one that the user saw. */
   update(rows: Row<T> | readonly Row<T>[], values: Partial<Values<T>>): Promise<void>;
   edit(id: string): Editing<T> | undefined;
+  /** Makes an earlier or a losing version of some of its parts the current one. */
+  putBack(id: string, parts: Fields): Promise<void>;
   remove(...ids: string[]): Promise<void>;
   /** Takes back entries that were just saved. They are not listed as deleted. */
   undo(...ids: string[]): Promise<void>;
@@ -38,13 +51,25 @@ export function createRepository<T extends Table>(
   const target = { farmId: view.farmId, table };
   const shown = (id: string) => rows.get(id) as AnyRow | undefined;
 
-  function changeTo(id: string, before: AnyRow | undefined, values: object): NewChange[] {
-    const valid = v.parse(SCHEMAS[table], { ...before, ...values });
-    if (!before) return [{ ...target, op: 'insert', payload: { ...valid, id } }];
-    const edit = diff(table, before, valid);
+  function changeTo(id: string, before: AnyRow | undefined, values: Fields): NewChange[] {
+    if (!before)
+      return [{ ...target, op: 'insert', payload: { ...v.parse(SCHEMAS[table], values), id } }];
+    const valid = v.parse(editSchema(table, before, values), values);
+    const edit = diff(table, before, { ...before, ...valid });
     return edit
       ? [{ ...target, op: 'update', payload: { ...edit.payload, id }, base: edit.base }]
       : [];
+  }
+
+  const danglingIn = (row: Fields) =>
+    REFERENCES[table].flatMap(([column, other]) => {
+      const id = row[column];
+      return typeof id === 'string' && !builtInType(id) && !view.table(other).get(id) ? column : [];
+    });
+
+  function restoration(id: string): NewChange {
+    const base = { deletedAt: shown(id)?.deletedAt ?? null };
+    return { ...target, op: 'update', payload: { id, deletedAt: null }, base };
   }
 
   function deletion(payload: NewChange['payload']): NewChange {
@@ -66,11 +91,16 @@ export function createRepository<T extends Table>(
     edit(id) {
       const before = shown(id);
       const own = queue.forRow(id).filter((change) => change.farmId === view.farmId);
-      const refused = own.filter((change) => change.state === 'refused' && change.op !== 'delete');
-      const row = overlay(before, refused, userId);
+      const refused = own.filter((change) => change.state === 'refused');
+      const row = overlay(
+        before,
+        refused.filter(({ op }) => op !== 'delete'),
+        userId,
+      );
       if (!row) return undefined;
       return {
         row: row as unknown as Row<T>,
+        dangling: refused.length > 0 ? danglingIn(row) : [],
         async save(values) {
           await queue.add(changeTo(id, before, { ...row, ...values }));
           await queue.remove(refused.map(({ key }) => key));
@@ -79,12 +109,13 @@ export function createRepository<T extends Table>(
     },
     remove: (...ids) => queue.add(ids.map((id) => deletion({ id }))),
     undo: (...ids) => queue.add(ids.map((id) => deletion({ id, undone: true }))),
-    restore: (...ids) =>
-      queue.add(
-        ids.map((id) => {
-          const base = { deletedAt: shown(id)?.deletedAt ?? null };
-          return { ...target, op: 'update', payload: { id, deletedAt: null }, base };
-        }),
-      ),
+    restore: (...ids) => queue.add(ids.map(restoration)),
+    async putBack(id, { deletedAt, ...parts }) {
+      const row = shown(id);
+      if (!row) throw Object.assign(new Error('No such row'), { code: 'missingRow' });
+      if (deletedAt) return queue.add([deletion({ id })]);
+      const edit = changeTo(id, row, withParts(table, row, parts));
+      await queue.add(row.deletedAt === null ? edit : [restoration(id), ...edit]);
+    },
   };
 }

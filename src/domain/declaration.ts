@@ -39,7 +39,7 @@ export interface FieldDeclaration {
   refersTo?: string;
   /** Another field, with which it is edited, won and lost as one. */
   mergesWith?: string;
-  /** Each key of the object, or each `key` of the list, merges by itself. */
+  /** Each key of the object, or each `key` of the list, merges by itself while that field holds. */
   mergesByKey?: true;
   since?: number;
 }

@@ -45,6 +45,8 @@ export const PROBLEMS = {
   missingRow: 'The server does not have this entry.',
   missingReference: 'This names a plot, dog, type or find that the farm does not have.',
   idTaken: 'This id is already in use.',
+  unknownColumn: 'This server does not know this field.',
+  serverTooOld: 'The server needs upgrading before it can take this. It is safe here.',
   conflict: 'Someone else changed this too. The later change was kept.',
   forbidden: 'Your role does not allow this.',
   notYourEntry: 'Workers can change only their own entries.',

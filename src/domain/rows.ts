@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import * as v from 'valibot';
 
 import type { FieldDeclaration, TableDeclaration } from './declaration';
@@ -48,16 +49,16 @@ type SchemasOf<Fields> = {
     : never;
 };
 
-function schemaOf(table: Table) {
-  const { rules = [] } = declarationOf(table);
-  const row = v.object(
-    Object.fromEntries(fieldsOf(table).map(([key, { schema }]) => [key, schema])),
+function schemaOf(table: Table, columns: string[], rest?: Record<string, unknown>) {
+  const judged = fieldsOf(table).filter(([column]) => columns.includes(column));
+  const rules = (declarationOf(table).rules ?? []).filter(({ fields }) =>
+    fields.some((field) => columns.includes(field)),
   );
   return v.pipe(
-    row,
+    v.object(Object.fromEntries(judged.map(([column, { schema }]) => [column, schema]))),
     v.rawCheck(({ dataset, addIssue }) => {
       if (!dataset.typed || dataset.issues) return;
-      const input = dataset.value;
+      const input = rest ? { ...rest, ...dataset.value } : dataset.value;
       for (const rule of rules) {
         if (rule.holds(input)) continue;
         const [key] = rule.fields;
@@ -69,9 +70,23 @@ function schemaOf(table: Table) {
 }
 
 /** What a member may write in each table. */
-export const SCHEMAS = byTable(schemaOf) as unknown as {
+export const SCHEMAS = byTable((table) => schemaOf(table, writableColumns(table))) as unknown as {
   [T in Table]: v.ObjectSchema<SchemasOf<Declarations[T]['fields']>, undefined>;
 };
+
+/** Judges and gives only what differs from the row, so a later release's values survive an edit. */
+export const editSchema = (
+  table: Table,
+  row: Record<string, unknown>,
+  values: Record<string, unknown>,
+) =>
+  schemaOf(
+    table,
+    writableColumns(table).filter(
+      (column) => column in values && !equal(values[column], row[column]),
+    ),
+    row,
+  );
 
 export type Values<T extends Table> = v.InferOutput<(typeof SCHEMAS)[T]>;
 

@@ -117,7 +117,12 @@ export const DECLARATIONS = {
       typeId: { kind: 'reference', refersTo: 'activityTypes', schema: uuid },
       plotId,
       occurredAt,
-      values: { kind: 'values', mergesByKey: true, schema: v.nullish(fieldValues, {}) },
+      values: {
+        kind: 'values',
+        mergesWith: 'typeId',
+        mergesByKey: true,
+        schema: v.nullish(fieldValues, {}),
+      },
       tree: { ...shortName, since: 2 },
       notes,
     },

@@ -15,6 +15,8 @@ export interface Change {
   /** The earlier values of the changed fields; for a delete, the `updatedAt` last seen. */
   base?: Fields;
   updatedAt: number;
+  /** It was refused once, so the same device may have made later changes meanwhile. */
+  late?: true;
 }
 
 export interface ChangeResult {
@@ -24,6 +26,38 @@ export interface ChangeResult {
   message?: string;
   /** After a conflict, the values that did not hold: ours with 409, the other side's with 200. */
   losing?: Fields;
+  /** With 409, the other side's values that this change replaced all the same. */
+  displaced?: Fields;
+  /** The member on the other side. */
+  by?: string;
+}
+
+/** An edit that the server had taken, and that a later one replaced unseen. */
+export interface Overruling {
+  id: string;
+  table: Table;
+  rowId: string;
+  by: string;
+  losing: Fields;
+}
+
+export interface HistoryStep {
+  /** Shared by the parts of one change. */
+  version: number;
+  part: string;
+  at: string;
+  by: string;
+  before: Fields;
+  after: Fields;
+  /** False when it lost to a later edit. */
+  applied: boolean;
+}
+
+export interface EntryHistory {
+  created: { at: string; by: string };
+  /** Newest first. */
+  steps: HistoryStep[];
+  more: boolean;
 }
 
 export interface PushReply {
@@ -35,6 +69,9 @@ export interface PushReply {
 /** A device holds one receipt for each push that it had open at once. */
 export const MAX_RECEIPTS = 10;
 
+/** `<commit version>.<commit token>.<version read up to>.<what the role may read>` */
+export const CURSOR = /^(\d{1,9})\.([\da-f]{1,32})\.(\d{1,9})\.([a-z]+)$/;
+
 export interface PullPage {
   cursor: string;
   more: boolean;
@@ -43,7 +80,10 @@ export interface PullPage {
   reset?: 'role' | 'restore';
   role: Role;
   now: string;
+  /** The server's `RELEASE`. The first release does not send it. */
+  release?: number;
   changes: Partial<Record<Table, Columns>>;
+  overruled?: Overruling[];
 }
 
 /** Milliseconds in the app and the server, ISO 8601 on the wire. */

@@ -13,6 +13,8 @@ export interface Link {
   farmId: string;
   /** Of the pushes that neither a later push nor a completed pull has confirmed. */
   receipts: string[];
+  /** As the last pull gave it. */
+  serverRelease?: number;
 }
 
 const waitingChanges = ({ local, farmId }: Link) =>

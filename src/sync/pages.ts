@@ -1,12 +1,16 @@
+import type { Table } from '@/domain/rows';
 import type { PullPage } from '@/domain/wire';
 import { ApiError } from '@/services/api';
 
 import { SIDE_BY_SIDE, type Link } from './link';
 
-export async function fetchPage({ api, farmId, receipts }: Link, since: string): Promise<PullPage> {
-  const query = `format=columns&since=${since}&receipt=${receipts.join()}`;
+export async function fetchPage(link: Link, since: string, table?: Table): Promise<PullPage> {
+  const { api, farmId, receipts, local } = link;
+  const only = table ? `&table=${table}` : '';
+  const query = `format=columns&since=${since}&receipt=${receipts.join()}&device=${local.deviceId}${only}`;
   const page = await api<PullPage | null>('GET', `/farms/${farmId}/changes?${query}`);
   if (typeof page?.cursor !== 'string') throw new ApiError(0, 'unreachable');
+  link.serverRelease = page.release ?? 1;
   return page;
 }
 

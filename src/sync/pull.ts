@@ -1,11 +1,14 @@
 import { nextTurn } from '@/core/serial';
-import type { CacheIndex, TableRows } from '@/db/cache';
+import type { CacheIndex, Position, TableRows } from '@/db/cache';
 import { unpackRows } from '@/domain/columns';
+import { RELEASE } from '@/domain/declaration';
+import { sameIn } from '@/domain/edits';
 import { canRead } from '@/domain/roles';
-import { TABLES } from '@/domain/rows';
+import { declarationOf, TABLES } from '@/domain/rows';
 import type { PullPage } from '@/domain/wire';
 
 import { answered, QUICK_REPLY_MS, type Link } from './link';
+import { noteOverrulings } from './notices';
 import { createPager, fetchPage } from './pages';
 import { resendPhotos } from './photos';
 import { lostByServer } from './recovery';
@@ -16,11 +19,24 @@ const rowsOf = (page: PullPage): TableRows =>
     return columns ? [[table, unpackRows(table, columns)]] : [];
   });
 
-async function store(link: Link, index: CacheIndex, rows: TableRows, page: PullPage) {
+const positionAfter = ({ cursor, more, release = 1 }: PullPage): Position => ({
+  cursor,
+  complete: !more,
+  serverRelease: release,
+});
+
+async function store(link: Link, index: CacheIndex, rows: TableRows, position: Position) {
   const { local, farmId } = link;
+  const cache = local.cache(farmId);
+  let attempts = 0;
   const written = await local
-    .cache(farmId)
-    .add(index, rows, { cursor: page.cursor, complete: !page.more })
+    .makingRoom(async (keepsFrom) => {
+      if (attempts++ === 0) return cache.add(index, rows, position);
+      const left = await cache.index();
+      // The rows stored so far have lost their cursor, so the next pull starts afresh.
+      if (index.manifest && !left.manifest) throw new Error('The cache gave way');
+      return cache.add(left, rows, { ...position, keepsFrom });
+    })
     .catch((error: unknown) => {
       local.viewOf(farmId)?.markIncomplete();
       throw error;
@@ -38,16 +54,35 @@ async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
 
   let page = first;
   let rows = rowsOf(page);
+  const overruled = [...(page.overruled ?? [])];
   while (page.more) {
     page = await fetchPage({ ...link, receipts: [] }, page.cursor);
     rows = [...(page.reset ? [] : rows), ...rowsOf(page)];
+    overruled.push(...(page.overruled ?? []));
   }
+  await noteOverrulings(local, farmId, overruled);
   const lost = await lostByServer(link, index.names, rows, clockError);
   await resendPhotos(local, lost);
   await local.queue.addInFront(lost);
   await local.cache(farmId).clear();
   link.receipts = [];
-  await store(link, { manifest: null, names: [] }, rows, page);
+  await store(link, { manifest: null, names: [] }, rows, positionAfter(page));
+}
+
+/** Pulls the tables that an earlier release of the app moved the cursor past. */
+async function pullSkippedTables(link: Link, stored: CacheIndex, last: PullPage) {
+  const { release = RELEASE } = stored.manifest ?? {};
+  if (release >= RELEASE) return;
+  let index = stored;
+  const skipped = TABLES.filter((table) => declarationOf(table).since > release);
+  for (const table of skipped.filter((one) => one in last.changes)) {
+    for (let since = '', more = true; more;) {
+      const page = await fetchPage({ ...link, receipts: [] }, since, table);
+      index = await store(link, index, rowsOf(page), positionAfter(last));
+      ({ cursor: since, more } = page);
+    }
+  }
+  await store(link, index, [], { ...positionAfter(last), release: RELEASE });
 }
 
 /** Brings the cache up to date. True when it was rebuilt, which may have queued changes. */
@@ -62,15 +97,19 @@ export async function pullChanges(link: Link): Promise<boolean> {
       await rebuild(link, index, page);
       return true;
     }
-    if (page.cursor === index.manifest?.cursor && index.manifest.complete) return false;
+    const position = positionAfter(page);
+    if (index.manifest && sameIn(Object.keys(position), position, index.manifest)) break;
     // The next pages travel while this one is stored.
     const next = pageAfter(page);
     if (next) await nextTurn();
     for (const table of TABLES) {
       if (!canRead(page.role, table)) index = await cache.dropTable(index, table);
     }
-    index = await store(link, index, rowsOf(page), page);
-    if (!next) return false;
+    await noteOverrulings(link.local, link.farmId, page.overruled ?? []);
+    index = await store(link, index, rowsOf(page), position);
+    if (!next) break;
     page = await next;
   }
+  await pullSkippedTables(link, index, page);
+  return false;
 }

@@ -1,10 +1,13 @@
 import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
+import { RELEASE } from '@/domain/declaration';
+import type { Fields } from '@/domain/edits';
 import { isProblemCode, type ProblemCode } from '@/domain/problems';
 import { toWire, type ChangeResult, type PushReply } from '@/domain/wire';
 import { ApiError } from '@/services/api';
 
 import { inBatches } from './batches';
 import { unanswered, type Link } from './link';
+import { releaseNeeded } from './releases';
 
 /** So many changes failing alone means that the server is at fault, not they. */
 const MAX_LONE_FAILURES = 10;
@@ -25,6 +28,27 @@ const countAttempt = ({ local }: Link, changes: PendingChange[], { code }: ApiEr
       .map((change) => ({ ...change, attempts: change.attempts + 1, lastError: { code } })),
   );
 
+const withoutNulls = (fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+
+const onTheWire = ({ id, table, op, payload, base, updatedAt, late }: PendingChange) =>
+  toWire({
+    ...{ id, table, op, updatedAt, late, base: base && toWire(base) },
+    payload: toWire(op === 'insert' ? withoutNulls(payload) : payload),
+  });
+
+/** This app found the change valid, so an older server that does not must lack something. */
+function turnedDown(
+  link: Link,
+  change: PendingChange,
+  { status, code }: ChangeResult,
+): PendingChange {
+  if (status === 422 && (link.serverRelease ?? 1) < RELEASE) {
+    return { ...change, id: link.local.device.newId(), needsRelease: RELEASE };
+  }
+  return refusedWith(change, isProblemCode(code) ? code : 'invalid');
+}
+
 async function send(link: Link, batch: PendingChange[], cursor: string) {
   const { local, api, farmId } = link;
   const { receipts } = link;
@@ -32,9 +56,7 @@ async function send(link: Link, batch: PendingChange[], cursor: string) {
     sentAt: new Date(local.device.now()).toISOString(),
     deviceId: local.deviceId,
     seen: [cursor, ...receipts],
-    changes: batch.map(({ id, table, op, payload, base, updatedAt }) =>
-      toWire({ id, table, op, updatedAt, payload: toWire(payload), base: base && toWire(base) }),
-    ),
+    changes: batch.map(onTheWire),
   });
   const taken: [PendingChange, ChangeResult][] = [];
   const refused: PendingChange[] = [];
@@ -42,7 +64,7 @@ async function send(link: Link, batch: PendingChange[], cursor: string) {
     const result = reply.results?.[index];
     if (result?.id !== change.id) throw new ApiError(0, 'unreachable');
     if (result.status === 200 || result.losing) taken.push([change, result]);
-    else refused.push(refusedWith(change, isProblemCode(result.code) ? result.code : 'invalid'));
+    else refused.push(turnedDown(link, change, result));
   });
   // The server took this push, so it still had the ones that it names.
   const unconfirmed = link.receipts.filter((receipt) => !receipts.includes(receipt));
@@ -56,10 +78,22 @@ const mentions = (change: PendingChange, rowIds: Set<unknown>) =>
     .flat()
     .some((value) => rowIds.has(value));
 
+/** What waits, less what needs a newer server and whatever builds on that. */
+export function sendable(link: Link): PendingChange[] {
+  const heldRows = new Set<unknown>();
+  return unanswered(link).filter((change) => {
+    const held =
+      releaseNeeded(change) > (link.serverRelease ?? 1) ||
+      (heldRows.size > 0 && mentions(change, heldRows));
+    if (held) heldRows.add(change.payload.id);
+    return !held;
+  });
+}
+
 /** Sends what waits, oldest first. False when a change that the server chokes on is left over. */
 export async function pushChanges(link: Link, cursor: string): Promise<boolean> {
   const { queue } = link.local;
-  const waiting = unanswered(link);
+  const waiting = sendable(link);
   const stuckRows = new Set<unknown>();
   const failedAlone = new Set<string>();
 

@@ -49,7 +49,7 @@ function Remedies({ change }: { change: PendingChange }) {
   async function discard() {
     const question = { title: t('sync.discardTitle'), message: t('sync.discardMessage') };
     if (await confirm({ ...question, action: t('common.discard'), destructive: true })) {
-      await queue.discard(change);
+      await queue.discard(payload.id);
     }
   }
   // Its later edits were refused along with it.

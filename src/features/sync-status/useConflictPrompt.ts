@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { ask } from '@/components/Dialog';
 import { toastFailure } from '@/components/Toast';
 import { useT } from '@/core/i18n';
+import { createRepository } from '@/db/repository';
 import type { PendingChange } from '@/db/queue';
 import { useWorkspace } from '@/stores/workspace';
-import { preferLosing } from '@/sync/conflicts';
 
 import { useChangeWords } from './useChangeWords';
 
@@ -33,7 +33,10 @@ export function useConflictPrompt(conflict: PendingChange | undefined): void {
         { label: t('sync.useLosing'), value: true },
       ],
     });
-    await (preferred ? preferLosing(local, notice) : local.queue.discard(notice));
+    const view = await local.readFarm(notice.farmId);
+    if (preferred)
+      await createRepository(local, view, notice.table).putBack(notice.payload.id, losing);
+    await local.queue.remove([notice.key]);
   });
 
   useEffect(() => {

@@ -44,6 +44,8 @@ export const problems: Translation['problems'] = {
   missingRow: 'El servidor no tiene este apunte.',
   missingReference: 'Menciona una parcela, un perro, un tipo o una trufa que la finca no tiene.',
   idTaken: 'Este identificador ya está en uso.',
+  unknownColumn: 'Este servidor no conoce este campo.',
+  serverTooOld: 'Hay que actualizar el servidor para que pueda recibirlo. Aquí está a salvo.',
   conflict: 'Alguien más lo ha cambiado. Se ha conservado el último cambio.',
   forbidden: 'Tu rol no lo permite.',
   notYourEntry: 'Los Trabajadores solo pueden cambiar sus propios apuntes.',

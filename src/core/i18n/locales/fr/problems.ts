@@ -45,6 +45,8 @@ export const problems: Translation['problems'] = {
   missingReference:
     'Cette saisie cite une parcelle, un chien, un type ou une truffe que la truffière n’a pas.',
   idTaken: 'Cet identifiant est déjà utilisé.',
+  unknownColumn: 'Ce serveur ne connaît pas ce champ.',
+  serverTooOld: 'Le serveur doit être mis à jour pour le recevoir. Rien n’est perdu ici.',
   conflict: 'Quelqu’un d’autre l’a aussi modifié. La modification la plus récente a été gardée.',
   forbidden: 'Votre rôle ne le permet pas.',
   notYourEntry: 'Les Ouvriers ne peuvent modifier que leurs propres saisies.',

@@ -42,6 +42,8 @@ export const problems: Translation['problems'] = {
   missingRow: 'Il server non ha questa voce.',
   missingReference: 'Cita un appezzamento, un cane, un tipo o un tartufo che la tartufaia non ha.',
   idTaken: 'Questo identificativo è già in uso.',
+  unknownColumn: 'Questo server non conosce questo campo.',
+  serverTooOld: 'Il server va aggiornato prima di poterlo ricevere. Qui è al sicuro.',
   conflict: 'Anche qualcun altro l’ha modificato. È rimasta la modifica più recente.',
   forbidden: 'Il tuo ruolo non lo permette.',
   notYourEntry: 'Gli Operai possono modificare solo le proprie voci.',
