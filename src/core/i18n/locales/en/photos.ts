@@ -1,8 +1,7 @@
 export const photos = {
   title: 'Photos',
-  add: 'Add a photo',
-  take: 'Take a photo',
-  choose: 'Choose from the library',
+  camera: 'Take photo',
+  library: 'Choose photo',
   nth: 'Photo {{number}} of {{total}}',
   remove: 'Remove photo',
   preparing: 'Preparing the photo…',
@@ -10,4 +9,13 @@ export const photos = {
   cameraDenied:
     'The camera is not allowed. Allow it in the phone’s settings, or choose from the library.',
   notHere: 'This photo is not on this device yet.',
+  tooMany: 'Too many photos: there is room for {{count, number}}.',
+  waiting_one: '{{count, number}} photo waits to be sent',
+  waiting_other: '{{count, number}} photos wait to be sent',
+  onlyHere: 'Only this device has the photo until it can be sent.',
+  notSent: 'Photo not sent',
+  lost: 'Its file is no longer on this device.',
+  saveCopy: 'Save a copy',
+  discardTitle: 'Discard this photo?',
+  discardMessage: 'No other device has it. Its entry stays, without the picture.',
 } as const;

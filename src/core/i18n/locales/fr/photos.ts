@@ -2,9 +2,8 @@ import type { Translation } from '../../translation';
 
 export const photos: Translation['photos'] = {
   title: 'Photos',
-  add: 'Ajouter une photo',
-  take: 'Prendre une photo',
-  choose: 'Choisir dans la galerie',
+  camera: 'Photographier',
+  library: 'Choisir une photo',
   nth: 'Photo {{number}} sur {{total}}',
   remove: 'Retirer la photo',
   preparing: 'Préparation de la photo…',
@@ -12,4 +11,14 @@ export const photos: Translation['photos'] = {
   cameraDenied:
     'L’appareil photo est refusé. Autorisez-le dans les réglages du téléphone, ou choisissez dans la galerie.',
   notHere: 'Cette photo n’est pas encore sur cet appareil.',
+  tooMany: 'Trop de photos : il reste de la place pour {{count, number}}.',
+  waiting_one: '{{count, number}} photo en attente d’envoi',
+  waiting_other: '{{count, number}} photos en attente d’envoi',
+  waiting_many: '{{count, number}} photos en attente d’envoi',
+  onlyHere: 'Seul cet appareil a la photo tant qu’elle n’est pas envoyée.',
+  notSent: 'Photo non envoyée',
+  lost: 'Son fichier n’est plus sur cet appareil.',
+  saveCopy: 'Enregistrer une copie',
+  discardTitle: 'Abandonner cette photo ?',
+  discardMessage: 'Aucun autre appareil ne l’a. Sa saisie reste, sans l’image.',
 };
