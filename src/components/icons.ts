@@ -24,6 +24,8 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Funnel from 'lucide-react-native/icons/funnel';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Languages from 'lucide-react-native/icons/languages';
@@ -103,6 +105,8 @@ export const ICONS = {
   funnel: Funnel,
   'heart-pulse': HeartPulse,
   house: House,
+  image: ImageIcon,
+  'image-off': ImageOff,
   info: Info,
   'land-plot': LandPlot,
   languages: Languages,
