@@ -71,6 +71,7 @@ export const PROBLEMS = {
   serverFull: 'The server’s disk is full. Tell whoever runs it.',
   noNewFarms: 'This server does not let your account create farms. Ask for an invite.',
   tooManyFarms: 'You have created as many farms as this server allows.',
+  photoIdTaken: 'The server has another picture under this photo’s id. Attach the photo again.',
   photosFull: 'This farm has used all its room for photos. Tell whoever runs the server.',
   farmFull: 'This farm has as many entries as the server allows. Tell whoever runs it.',
   serverError: 'The server had a problem. Try again shortly.',

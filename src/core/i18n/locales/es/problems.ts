@@ -71,6 +71,8 @@ export const problems: Translation['problems'] = {
   serverFull: 'El disco del servidor está lleno. Avisa a quien lo administra.',
   noNewFarms: 'Este servidor no permite crear fincas con tu cuenta. Pide una invitación.',
   tooManyFarms: 'Ya has creado tantas fincas como permite este servidor.',
+  photoIdTaken:
+    'El servidor tiene otra imagen con el identificador de esta foto. Adjúntala de nuevo.',
   photosFull: 'Esta finca ha agotado su espacio para fotos. Avisa a quien administra el servidor.',
   farmFull:
     'Esta finca ya tiene tantas anotaciones como permite el servidor. Avisa a quien lo administra.',

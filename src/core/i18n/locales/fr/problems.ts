@@ -74,6 +74,8 @@ export const problems: Translation['problems'] = {
   noNewFarms:
     'Ce serveur ne permet pas à votre compte de créer une exploitation. Demandez une invitation.',
   tooManyFarms: 'Vous avez créé autant d’exploitations que ce serveur le permet.',
+  photoIdTaken:
+    'Le serveur a une autre image sous l’identifiant de cette photo. Joignez-la de nouveau.',
   photosFull:
     'Cette exploitation n’a plus de place pour les photos. Prévenez la personne qui gère le serveur.',
   farmFull:

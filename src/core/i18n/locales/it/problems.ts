@@ -68,6 +68,8 @@ export const problems: Translation['problems'] = {
   serverFull: 'Il disco del server è pieno. Avvisa chi lo gestisce.',
   noNewFarms: 'Questo server non consente al tuo account di creare aziende. Chiedi un invito.',
   tooManyFarms: 'Hai già creato tutte le aziende che questo server consente.',
+  photoIdTaken:
+    'Il server ha un’altra immagine con l’identificativo di questa foto. Allegala di nuovo.',
   photosFull: 'Questa azienda ha esaurito lo spazio per le foto. Avvisa chi gestisce il server.',
   farmFull: 'Questa azienda ha già tutte le voci che il server consente. Avvisa chi lo gestisce.',
   serverError: 'Il server ha avuto un problema. Riprova tra poco.',
