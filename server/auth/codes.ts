@@ -6,11 +6,14 @@ import { signInCodes } from '../database/accountSchema';
 import type { Queries } from '../database/database';
 import { digest, randomCode } from './secrets';
 
-const MAX_TRIES = 5;
+export const MAX_TRIES = 5;
+export const SHORT_CODE = 6;
+/** Too long to guess, so it needs no limit on tries that a stranger could use up. */
+export const LONG_CODE = 12;
 
 /** Replaces any earlier code for the address. */
-export async function issueCode(tx: Queries, email: string): Promise<string> {
-  const code = randomCode('0123456789', 6);
+export async function issueCode(tx: Queries, email: string, digits: number): Promise<string> {
+  const code = randomCode('0123456789', digits);
   const fresh = {
     codeHash: digest(`${email} ${code}`),
     tries: 0,
@@ -27,10 +30,11 @@ export async function issueCode(tx: Queries, email: string): Promise<string> {
 /** Reports a wrong code rather than throwing, so that the try it used is committed. */
 export async function redeemCode(tx: Queries, email: string, code: string): Promise<boolean> {
   const forEmail = eq(signInCodes.emailHash, digest(email));
+  const hasTries = code.length === LONG_CODE ? undefined : lt(signInCodes.tries, MAX_TRIES);
   const [issued] = await tx
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(and(forEmail, lt(signInCodes.tries, MAX_TRIES), gt(signInCodes.expiresAt, sql`now()`)))
+    .where(and(forEmail, hasTries, gt(signInCodes.expiresAt, sql`now()`)))
     .returning();
   if (issued?.codeHash !== digest(`${email} ${code}`)) return false;
   await tx.delete(signInCodes).where(forEmail);

@@ -28,19 +28,23 @@ export const closeSession = (tx: Queries, c: Context) => tx.delete(sessions).whe
 
 export const requireSession = (database: Database) =>
   createMiddleware<SignedIn>(async (c, next) => {
-    const userId = await database.asGate(async (tx) => {
-      const [session] = await tx
+    const [session] = await database.readAsGate((tx) =>
+      tx
         .select({
           userId: sessions.userId,
           // Sliding once a day keeps most requests free of a write.
           slides: sql<boolean>`${sessions.expiresAt} < ${expiry} - interval '1 day'`,
         })
         .from(sessions)
-        .where(and(presented(c), gt(sessions.expiresAt, sql`now()`)));
-      if (session?.slides) await tx.update(sessions).set({ expiresAt: expiry }).where(presented(c));
-      return session?.userId;
-    });
-    if (!userId) throw new Refusal(401, 'signedOut');
-    c.set('userId', userId);
+        .where(and(presented(c), gt(sessions.expiresAt, sql`now()`))),
+    );
+    if (!session) throw new Refusal(401, 'signedOut');
+    if (session.slides) {
+      // A full disk refuses this, and must not stop a read. The next request tries again.
+      await database
+        .asGate((tx) => tx.update(sessions).set({ expiresAt: expiry }).where(presented(c)))
+        .catch(() => undefined);
+    }
+    c.set('userId', session.userId);
     await next();
   });

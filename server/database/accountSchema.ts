@@ -36,8 +36,9 @@ export const signInCodes = pgTable('sign_in_codes', {
   expiresAt: instant('expires_at').notNull(),
 });
 
+/** The properties have the names that rate-limiter-flexible asks for. */
 export const rateLimits = pgTable('rate_limits', {
-  keyHash: text('key_hash').primaryKey(),
-  count: integer('count').notNull(),
-  expiresAt: instant('expires_at').notNull(),
+  key: text('key_hash').primaryKey(),
+  points: integer('count').notNull(),
+  expire: instant('expires_at').notNull(),
 });

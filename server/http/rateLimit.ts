@@ -3,17 +3,21 @@ import { isIPv6 } from 'node:net';
 import type { HttpBindings } from '@hono/node-server';
 import { lt, sql } from 'drizzle-orm';
 import type { Context } from 'hono';
+import { RateLimiterDrizzle } from 'rate-limiter-flexible';
 
 import { digest } from '../auth/secrets';
 import { rateLimits } from '../database/accountSchema';
+import type { Queries } from '../database/database';
 import type { Services } from './context';
 import { Refusal } from './refusal';
 
-/** Tries allowed in an hour. An address gets enough for a crew of twenty with cold thumbs. */
+const HOUR_S = 3600;
+
+/** Tries allowed in an hour. A network gets enough for a crew of twenty with cold thumbs. */
 const ALLOWED = {
-  sendCode: { subject: 10, address: 200 },
-  tryCode: { subject: 20, address: 400 },
-  tryInvite: { subject: 20, address: 200 },
+  sendCode: { subject: 10, network: 200 },
+  tryCode: { subject: 20, network: 400 },
+  tryInvite: { subject: 20, network: 200 },
 };
 
 function clientAddress(c: Context, { settings }: Services): string {
@@ -39,35 +43,42 @@ function networkOf(address: string): string {
     .join(':');
 }
 
-/** Counts one try, by the caller's address and by `subject`, in the database that servers share. */
+export const callerNetwork = (services: Services, c: Context): string =>
+  networkOf(clientAddress(c, services));
+
+/** A count that starts again after a while, in the database that all servers share. */
+export function counter({ database }: Services, name: string, seconds = HOUR_S) {
+  const key = digest(name);
+  const limiter = (tx: Queries) =>
+    new RateLimiterDrizzle({
+      storeClient: tx,
+      schema: rateLimits,
+      points: 1,
+      duration: seconds,
+      keyPrefix: '',
+      clearExpiredByTimeout: false,
+    });
+  return {
+    add: async () => (await database.asGate((tx) => limiter(tx).penalty(key))).consumedPoints,
+    read: async () => (await database.asGate((tx) => limiter(tx).get(key)))?.consumedPoints ?? 0,
+    reset: () => database.asGate((tx) => limiter(tx).delete(key)),
+  };
+}
+
+/** Counts one try by the caller's network and, if it has one, by its `subject`. */
 export async function spendTry(
   services: Services,
   c: Context,
   action: keyof typeof ALLOWED,
-  subject: string,
+  subject?: string,
 ): Promise<void> {
-  const counters = [
-    [`address ${networkOf(clientAddress(c, services))}`, ALLOWED[action].address],
-    [`subject ${subject}`, ALLOWED[action].subject],
-  ] as const;
   await services.database.asGate((tx) =>
-    tx.delete(rateLimits).where(lt(rateLimits.expiresAt, sql`now()`)),
+    tx.delete(rateLimits).where(lt(rateLimits.expire, sql`now()`)),
   );
-  for (const [key, allowed] of counters) {
-    const [counter] = await services.database.asGate((tx) =>
-      tx
-        .insert(rateLimits)
-        .values({
-          keyHash: digest(`${action} ${key}`),
-          count: 1,
-          expiresAt: sql`now() + interval '1 hour'`,
-        })
-        .onConflictDoUpdate({
-          target: rateLimits.keyHash,
-          set: { count: sql`${rateLimits.count} + 1` },
-        })
-        .returning(),
-    );
-    if (!counter || counter.count > allowed) throw new Refusal(429, 'tooManyRequests');
-  }
+  const spend = async (by: 'network' | 'subject', name: string) => {
+    const tries = await counter(services, `${action} ${by} ${name}`).add();
+    if (tries > ALLOWED[action][by]) throw new Refusal(429, 'tooManyRequests');
+  };
+  await spend('network', callerNetwork(services, c));
+  if (subject !== undefined) await spend('subject', subject);
 }

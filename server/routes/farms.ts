@@ -10,6 +10,7 @@ import { callerOf, enterFarm, writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { readBody } from '../http/input';
 import { Refusal } from '../http/refusal';
+import { checkMayCreateFarms, checkRoomForFarm } from '../quotas';
 
 export const farmsOf = (tx: Queries, userId: string, farmId?: string) =>
   tx
@@ -19,8 +20,9 @@ export const farmsOf = (tx: Queries, userId: string, farmId?: string) =>
     .where(and(eq(memberships.userId, userId), farmId ? eq(farms.id, farmId) : undefined))
     .orderBy(farms.name);
 
-export const farmRoutes = ({ database }: Services) =>
-  new Hono<SignedIn>()
+export function farmRoutes(services: Services) {
+  const { database, settings } = services;
+  return new Hono<SignedIn>()
     .get('/farms', async (c) => {
       const userId = c.get('userId');
       return c.json({ farms: await database.readAsMember(userId, (tx) => farmsOf(tx, userId)) });
@@ -28,7 +30,9 @@ export const farmRoutes = ({ database }: Services) =>
     .post('/farms', async (c) => {
       const { id, name, seasonStartMonth, currency, timeZone } = await readBody(c, newFarm);
       const userId = c.get('userId');
+      await checkMayCreateFarms(services, userId);
       const [farm] = await database.asMember(userId, async (tx) => {
+        await checkRoomForFarm(settings, { tx, userId, farmId: id });
         await tx.execute(
           sql`select create_farm(${id}, ${name}, ${seasonStartMonth}, ${currency}, ${timeZone})`,
         );
@@ -56,3 +60,4 @@ export const farmRoutes = ({ database }: Services) =>
       });
       return c.body(null, 204);
     });
+}

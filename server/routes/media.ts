@@ -14,6 +14,7 @@ import { readFarm, writeFarm, type FarmAccess } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { idParam, validated } from '../http/input';
 import { Refusal } from '../http/refusal';
+import { checkRoomForPhotos } from '../quotas';
 
 /** A sender that names the photo can repeat the upload without doubling it. */
 const uploadQuery = v.object({ id: v.optional(uuid, () => randomUUID()) });
@@ -30,7 +31,7 @@ function dropUnusedPhotos({ tx, farmId }: FarmAccess, exceptId: string) {
     .where(and(eq(media.farmId, farmId), ne(media.id, exceptId), notExists(dogShowingIt)));
 }
 
-export const mediaRoutes = ({ database }: Services) =>
+export const mediaRoutes = ({ database, settings }: Services) =>
   new Hono<SignedIn>()
     .post('/farms/:farmId/media', async (c) => {
       const { id } = validated(uploadQuery, c.req.query());
@@ -42,6 +43,7 @@ export const mediaRoutes = ({ database }: Services) =>
         if (!contentType) throw new Refusal(422, 'notAnImage');
         await tx.insert(media).values({ farmId, id, contentType, bytes }).onConflictDoNothing();
         await dropUnusedPhotos(access, id);
+        await checkRoomForPhotos(settings, access);
         return photoPath(farmId, id);
       });
       return c.json({ url });

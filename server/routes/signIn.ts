@@ -4,12 +4,12 @@ import { Hono } from 'hono';
 
 import { codeAnswer, codeRequest } from '@/domain/account';
 
+import { admitAnswer, digitsToSend, noteAnswer } from '../auth/codeLimits';
 import { issueCode, redeemCode } from '../auth/codes';
 import { emailIdentity, nameFromEmail, userFor } from '../auth/identities';
 import { closeSession, openSession } from '../auth/sessions';
 import type { Services } from '../http/context';
 import { readBody } from '../http/input';
-import { spendTry } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { socialRoutes } from './social';
 
@@ -22,8 +22,9 @@ export function signInRoutes(services: Services) {
     .route('/auth/social', socialRoutes(services))
     .post('/auth/code', async (c) => {
       const { email, language } = await readBody(c, codeRequest);
-      await spendTry(services, c, 'sendCode', email);
-      const code = await database.asGate((tx) => issueCode(tx, email));
+      const digits = await digitsToSend(services, c, email);
+      if (!digits) return c.body(null, 204);
+      const code = await database.asGate((tx) => issueCode(tx, email, digits));
       const sending = mailer(email, code, language).catch((error: NodeJS.ErrnoException) => {
         log.error({ code: error.code }, 'Sending a sign-in code failed');
         throw new Refusal(503, 'mailFailed');
@@ -33,11 +34,12 @@ export function signInRoutes(services: Services) {
     })
     .post('/auth/verify', async (c) => {
       const { email, code } = await readBody(c, codeAnswer);
-      await spendTry(services, c, 'tryCode', email);
+      await admitAnswer(services, c, email, code);
       const session = await database.asGate(async (tx) => {
         if (!(await redeemCode(tx, email, code))) return null;
         return openSession(tx, await userFor(tx, [emailIdentity(email)], nameFromEmail(email)));
       });
+      await noteAnswer(services, email, session !== null);
       if (!session) throw new Refusal(401, 'wrongCode');
       return c.json(session);
     })

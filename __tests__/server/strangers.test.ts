@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+
+import { pino } from 'pino';
+import { expect, test } from 'vitest';
+
+import { createApi } from '@/services/api';
+
+import { createApp } from '../../server/app';
+import { readSettings } from '../../server/settings';
+import { createFarm } from '../support/farm';
+import { jpeg } from '../support/photos';
+import { expectRefusal, serverForFile } from '../support/server';
+
+const server = serverForFile();
+
+const from = (address, { app = server.app, token = undefined } = {}) =>
+  createApi({
+    baseUrl: server.baseUrl,
+    token,
+    fetch: async (url, init) =>
+      app.request(url, { ...init, headers: { ...init.headers, 'x-forwarded-for': address } }),
+  });
+
+/** The same user, at a server on the same database with these settings. */
+function withSettings(env, { token }) {
+  const [settings, log] = [readSettings(env), pino({ enabled: false })];
+  const app = createApp({ database: server.database, mailer: null, settings, log });
+  return from('192.0.2.9', { app, token });
+}
+
+const ask = (address, email) => from(address)('POST', '/auth/code', { email });
+const answer = (address, email, code) => from(address)('POST', '/auth/verify', { email, code });
+
+test('a stranger who keeps guessing does not keep the owner out', async () => {
+  const email = 'guessed@example.com';
+  const guess = (code) => answer('198.51.100.1', email, code).catch(({ status }) => status);
+  await ask('198.51.100.1', email);
+  for (let count = 0; count < 20; count++) expect(await guess('x00000')).toBe(401);
+  expect(await guess('x00000')).toBe(429);
+
+  await ask('192.0.2.1', email);
+  expect(server.codeFor(email)).toMatch(/^\d{12}$/);
+  for (let count = 0; count < 10; count++) expect(await guess('x00000000000')).toBe(401);
+  expect(await answer('192.0.2.1', email, server.codeFor(email))).toHaveProperty('token');
+});
+
+test('a stranger who keeps asking for codes neither floods the owner nor keeps them out', async () => {
+  const email = 'flooded@example.com';
+  const mailed = new Set();
+  for (let count = 0; count < 30; count++) {
+    await ask(`198.51.100.${count + 10}`, email);
+    mailed.add(server.codeFor(email));
+  }
+  expect(mailed.size).toBe(11);
+
+  for (let signIns = 0; signIns < 2; signIns++) {
+    await ask('192.0.2.2', email);
+    expect(await answer('192.0.2.2', email, server.codeFor(email))).toHaveProperty('token');
+  }
+});
+
+const aFarm = () => ({ id: randomUUID(), name: 'North Oaks', timeZone: 'Europe/Madrid' });
+
+test('an account creates farms up to its quota, even when it asks for all at once', async () => {
+  const api = withSettings({ MAX_FARMS: '2' }, await server.signIn());
+  const farms = Array.from({ length: 5 }, aFarm);
+  const replies = await Promise.all(
+    farms.map((farm) => api('POST', '/farms', farm).catch((e) => e)),
+  );
+  expect(replies.filter(({ code }) => code === 'tooManyFarms')).toHaveLength(3);
+
+  const made = farms.find(({ id }) => replies.some((reply) => reply.id === id));
+  expect(await api('POST', '/farms', made)).toMatchObject({ id: made.id });
+  await api('DELETE', `/farms/${made.id}`);
+  expect(await api('POST', '/farms', aFarm())).toMatchObject({ role: 'owner' });
+});
+
+test.each([
+  ['ana@oaks.example', true],
+  ['luc@coop.example', true],
+  ['luc@oaks.example', false],
+  ['luc@notcoop.example', false],
+])('with a list of creators, %s may create a farm: %s', async (email, may) => {
+  const env = { FARM_CREATORS: 'Ana@Oaks.example, @coop.example' };
+  const creating = withSettings(env, await server.signIn(email))('POST', '/farms', aFarm());
+  if (may) expect(await creating).toMatchObject({ role: 'owner' });
+  else await expectRefusal(creating, 403, 'noNewFarms');
+});
+
+test('a photo past the farm’s quota is refused and not kept', async () => {
+  const farm = await createFarm(server);
+  const id = randomUUID();
+  const photo = Buffer.from(jpeg('Luna'), 'latin1');
+  const api = withSettings({ MAX_PHOTO_MB: '0' }, farm.owner);
+  await expectRefusal(api('POST', `${farm.path}/media?id=${id}`, photo), 507, 'photosFull');
+  await expectRefusal(api('GET', `${farm.path}/media/${id}`), 404, 'notFound');
+});
