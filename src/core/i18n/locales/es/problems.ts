@@ -75,7 +75,7 @@ export const problems: Translation['problems'] = {
     'El servidor tiene otra imagen con el identificador de esta foto. Adjúntala de nuevo.',
   photosFull: 'Esta finca ha agotado su espacio para fotos. Avisa a quien administra el servidor.',
   farmFull:
-    'Esta finca ya tiene tantas anotaciones como permite el servidor. Avisa a quien lo administra.',
+    'Esta finca ya tiene tantos apuntes como permite el servidor. Avisa a quien lo administra.',
   serverError: 'El servidor ha tenido un problema. Inténtalo en un momento.',
   unreachable: 'No se puede conectar con el servidor. Inténtalo cuando tengas cobertura.',
   storageFailed:

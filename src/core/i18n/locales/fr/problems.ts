@@ -72,14 +72,14 @@ export const problems: Translation['problems'] = {
   databaseDown: 'Le serveur ne joint pas sa base de données. Réessayez dans un instant.',
   serverFull: 'Le disque du serveur est plein. Prévenez la personne qui le gère.',
   noNewFarms:
-    'Ce serveur ne permet pas à votre compte de créer une exploitation. Demandez une invitation.',
-  tooManyFarms: 'Vous avez créé autant d’exploitations que ce serveur le permet.',
+    'Ce serveur ne permet pas à votre compte de créer une truffière. Demandez une invitation.',
+  tooManyFarms: 'Vous avez créé autant de truffières que ce serveur le permet.',
   photoIdTaken:
     'Le serveur a une autre image sous l’identifiant de cette photo. Joignez-la de nouveau.',
   photosFull:
-    'Cette exploitation n’a plus de place pour les photos. Prévenez la personne qui gère le serveur.',
+    'Cette truffière n’a plus de place pour les photos. Prévenez la personne qui gère le serveur.',
   farmFull:
-    'Cette exploitation a autant de saisies que le serveur le permet. Prévenez la personne qui le gère.',
+    'Cette truffière a autant de saisies que le serveur le permet. Prévenez la personne qui le gère.',
   serverError: 'Le serveur a eu un problème. Réessayez dans un instant.',
   unreachable: 'Le serveur est injoignable. Réessayez quand vous aurez du réseau.',
   storageFailed:

@@ -66,12 +66,12 @@ export const problems: Translation['problems'] = {
   notFound: 'Qui non c’è niente.',
   databaseDown: 'Il server non raggiunge il suo database. Riprova tra poco.',
   serverFull: 'Il disco del server è pieno. Avvisa chi lo gestisce.',
-  noNewFarms: 'Questo server non consente al tuo account di creare aziende. Chiedi un invito.',
-  tooManyFarms: 'Hai già creato tutte le aziende che questo server consente.',
+  noNewFarms: 'Questo server non consente al tuo account di creare tartufaie. Chiedi un invito.',
+  tooManyFarms: 'Hai già creato tutte le tartufaie che questo server consente.',
   photoIdTaken:
     'Il server ha un’altra immagine con l’identificativo di questa foto. Allegala di nuovo.',
-  photosFull: 'Questa azienda ha esaurito lo spazio per le foto. Avvisa chi gestisce il server.',
-  farmFull: 'Questa azienda ha già tutte le voci che il server consente. Avvisa chi lo gestisce.',
+  photosFull: 'Questa tartufaia ha esaurito lo spazio per le foto. Avvisa chi gestisce il server.',
+  farmFull: 'Questa tartufaia ha già tutte le voci che il server consente. Avvisa chi lo gestisce.',
   serverError: 'Il server ha avuto un problema. Riprova tra poco.',
   unreachable: 'Il server non è raggiungibile. Riprova quando c’è segnale.',
   storageFailed:
