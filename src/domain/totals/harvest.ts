@@ -1,4 +1,4 @@
-import { areaM2 } from '../geometry';
+import { areaM2, type Land as Outline } from '../geometry';
 import type { Plot } from '../rows';
 import { treeKey } from '../trees';
 import { groupBy, ratio, sumOf } from './groups';
@@ -54,6 +54,20 @@ export function harvestTotal(days: readonly { rows: readonly Weighed[] }[]) {
   };
 }
 
+export function gramsBy<Row extends Weighed, Key>(
+  days: readonly { rows: readonly Row[] }[],
+  keyOf: (harvest: Row) => Key,
+): Map<Key, number> {
+  const grams = new Map<Key, number>();
+  for (const { rows } of days) {
+    for (const row of rows) {
+      const key = keyOf(row);
+      grams.set(key, (grams.get(key) ?? 0) + row.weightG);
+    }
+  }
+  return grams;
+}
+
 /** The heaviest group first. */
 export const totalsBy = <Row extends Weighed, Key>(
   harvests: readonly Row[],
@@ -98,14 +112,19 @@ export function harvestFigures(harvests: readonly Weighed[], digs: readonly Dug[
 
 export type HarvestFigures = ReturnType<typeof harvestFigures>;
 
-export type Land = Pick<Plot, 'id' | 'polygon' | 'treeCount'>;
+export type Land = Outline & Pick<Plot, 'id' | 'treeCount'>;
 
 const areaOfPlot = new WeakMap<object, number>();
 
-export function squareMetresOf(plot: Pick<Land, 'polygon'>): number {
+export function squareMetresOf(plot: Outline): number {
   let area = areaOfPlot.get(plot);
-  if (area === undefined) areaOfPlot.set(plot, (area = areaM2(plot.polygon)));
+  if (area === undefined) areaOfPlot.set(plot, (area = areaM2(plot.polygon, plot.holes)));
   return area;
+}
+
+export function kgPerHectare(plots: readonly Land[], gramsOn: (plot: Land) => number) {
+  const drawn = plots.filter((plot) => squareMetresOf(plot) > 0);
+  return ratio(sumOf(drawn, gramsOn) / 1000, sumOf(drawn, squareMetresOf) / 10_000);
 }
 
 function producingTrees(harvests: readonly Weighed[]): number {
@@ -115,11 +134,11 @@ function producingTrees(harvests: readonly Weighed[]): number {
 }
 
 /**
- * What `plots` gave for their size. Harvests from anywhere else are left out, and the figures
- * by tree leave out the plots that do not say how many trees they have.
+ * What `plots` gave for their size. Harvests from anywhere else are left out, and each figure
+ * leaves out the plots that lack its measure: a boundary, or a number of trees.
  */
 export function yieldOf(harvests: readonly Weighed[], plots: readonly Land[]) {
-  const byPlot = groupBy(harvests, ({ plotId }) => plotId);
+  const byPlot = groupBy(plots.length > 0 ? harvests : [], ({ plotId }) => plotId);
   const each = plots.map((plot) => {
     const rows = byPlot.get(plot.id) ?? [];
     return { plot, grams: gramsOf(rows), producing: producingTrees(rows) };
@@ -127,9 +146,8 @@ export function yieldOf(harvests: readonly Weighed[], plots: readonly Land[]) {
   const counted = each.filter(({ plot }) => plot.treeCount);
   const trees = sumOf(counted, ({ plot }) => plot.treeCount ?? 0);
   const producing = sumOf(counted, (one) => one.producing);
-  const kilograms = sumOf(each, ({ grams }) => grams) / 1000;
   return {
-    kgPerHectare: ratio(kilograms, sumOf(plots, squareMetresOf) / 10_000),
+    kgPerHectare: kgPerHectare(plots, ({ id }) => gramsOf(byPlot.get(id) ?? [])),
     gramsPerTree: ratio(
       sumOf(counted, ({ grams }) => grams),
       trees,

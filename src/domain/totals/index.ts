@@ -3,4 +3,5 @@ export * from './activities';
 export * from './groups';
 export * from './harvest';
 export * from './seasons';
+export * from './summers';
 export * from './water';

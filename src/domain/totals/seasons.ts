@@ -8,7 +8,9 @@ import {
   type DayRange,
   type Season,
 } from '../calendar';
-import { groupBy } from './groups';
+import type { Harvest } from '../rows';
+import { groupBy, type DayOf } from './groups';
+import { harvestTotal } from './harvest';
 
 /** From the earliest to the latest, oldest first, with the empty ones between them. */
 export function seasonsSpanning(seasons: readonly Season[]): Season[] {
@@ -47,4 +49,15 @@ export function weekOf(day: Day, startMonth: number): DayRange {
   const from = addDays(day, -(daysBetween(season.from, day) % 7));
   const to = addDays(from, 6);
   return { from, to: to < season.to ? to : season.to };
+}
+
+/** Every week of one season from the first with a find to the last. */
+export function gramsByWeek(days: readonly DayOf<Harvest>[], startMonth: number) {
+  const weeks = groupBy(days, ({ day }) => weekOf(day, startMonth).from);
+  const [first, ...later] = [...weeks.keys()].sort();
+  if (!first) return [];
+  return Array.from({ length: daysBetween(first, later.at(-1) ?? first) / 7 + 1 }, (_, index) => {
+    const start = addDays(first, index * 7);
+    return { start, grams: harvestTotal(weeks.get(start) ?? []).grams };
+  });
 }

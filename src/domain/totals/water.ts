@@ -1,13 +1,14 @@
 import { BUILT_IN_TYPES } from '../builtInTypes';
-import { makeDay, monthOf, type Day, type DayRange, type Season } from '../calendar';
+import { addDays, daysBetween, type Day, type DayRange } from '../calendar';
 import type { Activity } from '../rows';
 import { groupBy, ratio, sumOf, type DayOf } from './groups';
 import { squareMetresOf, type Land } from './harvest';
 
 const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES;
+const NEVER = '1900-01-01';
 
 type Logged = Pick<Activity, 'typeId' | 'plotId' | 'values'>;
-type WateredPlot = Land & { flowLitresPerHour?: number | null };
+export type WateredPlot = Land & { flowLitresPerHour?: number | null };
 
 const numberAt = ({ values }: Logged, key: string) => {
   const value = values[key];
@@ -50,7 +51,8 @@ export function rainOf(days: readonly { rows: readonly Logged[] }[]) {
 export function litresOf(irrigation: Logged, plot: WateredPlot | undefined): number | null {
   const [litres, mm, minutes] = ['litres', 'mm', 'minutes'].map((key) => numberAt(irrigation, key));
   if (litres != null) return litres;
-  if (mm != null && plot) return mm * squareMetresOf(plot);
+  const area = plot ? squareMetresOf(plot) : 0;
+  if (mm != null && area > 0) return mm * area;
   return minutes != null && plot?.flowLitresPerHour
     ? (minutes / 60) * plot.flowLitresPerHour
     : null;
@@ -81,7 +83,7 @@ export function irrigationOf(
 export interface Water {
   rainMm: number | null;
   irrigationMm: number | null;
-  /** Irrigations in minutes only, on a plot without a flow rate. */
+  /** Irrigations that give no depth: the plot lacks a flow rate for minutes, or a boundary. */
   unmeasured: number;
 }
 
@@ -125,33 +127,40 @@ export function lastWatered(days: readonly DayOf<Logged>[], plot: WateredPlot, t
   return null;
 }
 
-/** Several plots' water as one figure, each plot weighing as much as its area. */
+/** Plots with no water logged come first. */
+export const driestFirst = <Plot extends WateredPlot>(
+  days: readonly DayOf<Logged>[],
+  plots: readonly Plot[],
+  today: Day,
+) =>
+  plots
+    .map((plot) => ({ plot, last: lastWatered(days, plot, today) }))
+    .sort((a, b) => daysBetween(b.last?.day ?? NEVER, a.last?.day ?? NEVER));
+
+/** Seven days at a time from the start of `range`, the latest first. */
+export function waterByWeek(days: readonly WaterDay[], range: DayRange) {
+  const weeks = groupBy(days, ({ day }) => Math.floor(daysBetween(range.from, day) / 7));
+  return Array.from(
+    { length: Math.floor(daysBetween(range.from, range.to) / 7) + 1 },
+    (_, week) => ({
+      from: addDays(range.from, week * 7),
+      ...sumWater(weeks.get(week) ?? []),
+    }),
+  ).reverse();
+}
+
+/** The water of several plots as one figure, in which each weighs as much as its area. */
 export function waterOver(days: readonly DayOf<Logged>[], plots: readonly WateredPlot[]): Water {
   const area = sumOf(plots, squareMetresOf);
   const each = plots.map((plot) => {
-    const { irrigationMm, unmeasured } = sumWater(waterDays(days, plot));
-    const spread = irrigationMm === null ? null : (irrigationMm * squareMetresOf(plot)) / area;
-    return { rainMm: null, irrigationMm: spread, unmeasured };
+    const { rainMm, irrigationMm, unmeasured } = sumWater(waterDays(days, plot));
+    const share = ratio(squareMetresOf(plot), area) ?? 1 / plots.length;
+    return {
+      rainMm,
+      irrigationMm: irrigationMm === null ? null : irrigationMm * share,
+      unmeasured,
+    };
   });
-  return { ...sumWater(each), rainMm: rainOf(days)?.mm ?? null };
-}
-
-export type Hemisphere = 'north' | 'south';
-
-export function hemisphereOf(plots: readonly Pick<Land, 'polygon'>[]): Hemisphere {
-  const sides = groupBy(plots, ({ polygon }) => (polygon[0]?.lat ?? 0) < 0);
-  return (sides.get(true)?.length ?? 0) > plots.length / 2 ? 'south' : 'north';
-}
-
-const SUMMER_STARTS = { north: 6, south: 12 };
-const MIDWINTER = { north: 1, south: 7 };
-
-export const isSummer = (day: Day, hemisphere: Hemisphere): boolean =>
-  (monthOf(day) - SUMMER_STARTS[hemisphere] + 12) % 12 < 3;
-
-/** The summer that fed a season's crop: the last one before the winter that the season holds. */
-export function summerBefore(season: Season, startMonth: number, hemisphere: Hemisphere): DayRange {
-  const year = (MIDWINTER[hemisphere] < startMonth ? season + 1 : season) - 1;
-  const month = SUMMER_STARTS[hemisphere];
-  return { from: makeDay(year, month, 1), to: makeDay(year, month + 3, 0) };
+  // A plot without a gauge is not a dry one, so the farm's rain is the average of its readings.
+  return { ...sumWater(each), ...(plots.length !== 1 && { rainMm: rainOf(days)?.mm ?? null }) };
 }

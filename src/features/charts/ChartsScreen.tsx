@@ -1,38 +1,88 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { seasonLabel, seasonOf } from '@/domain/calendar';
-import { daysWithin, gramsOf } from '@/domain/totals';
+import { seasonLabel, type Season } from '@/domain/calendar';
+import { daysBySeason, daysWithin, harvestTotal } from '@/domain/totals';
+import { SummersAndCrops } from '@/features/water';
 import { IncompleteNotice, SeasonStepper, useSeason } from '@/parts/farm';
-import { useFarm } from '@/stores/farm';
-import { useDays, useFarmStatus } from '@/stores/rows';
+import { useFarm, useToday } from '@/stores/farm';
+import { useDays, useFarmStatus, useRows } from '@/stores/rows';
 
 import { BarChart } from './BarChart';
 import { SeasonCharts } from './SeasonCharts';
-import { rainAndGramsPerMonth, sumBy } from './series';
+import { rainAndGramsPerMonth } from './series';
 import { useWeightBars } from './useWeightBars';
 
-export function ChartsScreen() {
+function RainChart({ season }: { season: Season }) {
   const t = useT();
   const format = useFormat();
   const { weightAxis, weightBar } = useWeightBars();
-  const { seasonStartMonth } = useFarm();
-  const loading = useFarmStatus() === 'loading';
-  const allDays = useDays('harvests');
-  const activityDays = useDays('activities');
-  const season = useSeason([...allDays, ...activityDays]);
-  const { range } = season;
-  const days = daysWithin(allDays, range);
-  const months = rainAndGramsPerMonth(days, daysWithin(activityDays, range), range);
-  const bySeason = sumBy(
-    allDays,
-    ({ day }) => seasonOf(day, seasonStartMonth),
-    ({ rows }) => gramsOf(rows),
+  const months = rainAndGramsPerMonth(season, {
+    finds: useDays('harvests'),
+    activities: useDays('activities'),
+    plots: useRows('plots'),
+    startMonth: useFarm().seasonStartMonth,
+    today: useToday(),
+  });
+  if (months.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <BarChart
+        title={t('charts.rain')}
+        axes={[{ label: t('charts.rainAxis'), colour: 'second' }, weightAxis]}
+        rows={months.map(({ month, rain, grams }) => ({
+          label: format.day(month, 'monthAndYear'),
+          bars: [
+            rain
+              ? {
+                  value: rain.mm,
+                  text: t('water.millimetres', { amount: format.number(rain.mm, 1) }),
+                }
+              : { value: 0, text: t('water.notLogged') },
+            ...(grams === null ? [] : [weightBar(grams)]),
+          ],
+        }))}
+      />
+      {months.some(({ rain }) => rain?.isAverage) && (
+        <Text variant="caption">{t('charts.averaged')}</Text>
+      )}
+    </View>
   );
+}
+
+function SeasonsChart() {
+  const t = useT();
+  const { weightAxis, weightBar } = useWeightBars();
+  const { seasonStartMonth } = useFarm();
+  const seasons = daysBySeason(useDays('harvests'), seasonStartMonth);
+  if (seasons.length === 0) return null;
+  return (
+    <BarChart
+      title={t('charts.perSeason')}
+      axes={[weightAxis]}
+      rows={seasons.map(({ season, days }) => ({
+        label: seasonLabel(season, seasonStartMonth),
+        bars: [weightBar(harvestTotal(days).grams)],
+      }))}
+    />
+  );
+}
+
+export function ChartsScreen() {
+  const t = useT();
+  const loading = useFarmStatus() === 'loading';
+  const plots = useRows('plots');
+  const allDays = useDays('harvests');
+  const season = useSeason([...allDays, ...useDays('activities')]);
+  const days = daysWithin(allDays, season.range);
+  // What lies below the first screenful is drawn right after it.
+  const inFull = useDeferredValue(true, days.length === 0);
 
   return (
     <Screen title={t('charts.title')}>
@@ -42,34 +92,18 @@ export function ChartsScreen() {
       <Page>
         <IncompleteNotice />
         {days.length > 0 ? (
-          <SeasonCharts days={days} range={range} />
+          <SeasonCharts days={days} />
         ) : loading ? (
           <Loading />
         ) : (
           <EmptyState icon="chart-column" message={t('harvest.empty')} />
         )}
-        {months.length > 0 && (
-          <BarChart
-            title={t('charts.rain')}
-            axes={[{ label: t('charts.rainAxis'), colour: 'second' }, weightAxis]}
-            rows={months.map(({ month, mm, grams }) => ({
-              label: format.day(month, 'month'),
-              bars: [
-                { value: mm, text: t('charts.millimetres', { value: format.number(mm, 1) }) },
-                weightBar(grams),
-              ],
-            }))}
-          />
-        )}
-        {bySeason.size > 0 && (
-          <BarChart
-            title={t('charts.perSeason')}
-            axes={[weightAxis]}
-            rows={[...bySeason].map(([year, grams]) => ({
-              label: seasonLabel(year, seasonStartMonth),
-              bars: [weightBar(grams)],
-            }))}
-          />
+        {inFull && (
+          <>
+            <RainChart season={season.season} />
+            <SeasonsChart />
+            <SummersAndCrops plots={plots} />
+          </>
         )}
       </Page>
     </Screen>

@@ -1,43 +1,31 @@
 import { Group, GroupRow } from '@/components/Group';
 import { useFormat } from '@/core/format';
+import { harvestText } from '@/core/harvestText';
 import { useT } from '@/core/i18n';
-import type { DayRows } from '@/db/timeline';
-import type { DayRange } from '@/domain/calendar';
 import { GRADES, type Harvest } from '@/domain/rows';
-import { harvestTotal } from '@/domain/totals';
+import { gramsBy, gramsByWeek, harvestTotal, type DayOf } from '@/domain/totals';
+import { useFarm } from '@/stores/farm';
 import { useRowsById } from '@/stores/rows';
 
 import { BarChart } from './BarChart';
-import { gramsPerWeek, sumBy } from './series';
 import { useWeightBars } from './useWeightBars';
 import { WeekChart } from './WeekChart';
 
-interface Props {
-  /** At least one. */
-  days: readonly DayRows<Harvest>[];
-  range: DayRange;
-}
-
-/** One season's finds: in all, by week, by plot and by grade. */
-export function SeasonCharts({ days, range }: Props) {
+/** One season's finds, of which there is at least one: in all, by week, by plot and by grade. */
+export function SeasonCharts({ days }: { days: readonly DayOf<Harvest>[] }) {
   const t = useT();
   const format = useFormat();
+  const { seasonStartMonth } = useFarm();
   const { weightAxis, weightBar } = useWeightBars();
   const plots = useRowsById('plots');
-  const finds = days.flatMap(({ rows }) => rows);
-  const { grams: total, count } = harvestTotal(days);
-  const weightOf = ({ weightG }: Harvest) => weightG;
-  const byPlot = sumBy(finds, ({ plotId }) => plots.get(plotId ?? ''), weightOf);
-  const byGrade = sumBy(finds, ({ grade }) => grade, weightOf);
+  const byPlot = gramsBy(days, ({ plotId }) => plots.get(plotId ?? ''));
+  const byGrade = gramsBy(days, ({ grade }) => grade);
   return (
     <>
       <Group>
-        <GroupRow
-          label={t('charts.total')}
-          value={`${t('common.finds', { count })} · ${format.kilograms(total)}`}
-        />
+        <GroupRow label={t('charts.total')} value={harvestText(harvestTotal(days), t, format)} />
       </Group>
-      <WeekChart weeks={gramsPerWeek(days, range)} />
+      <WeekChart weeks={gramsByWeek(days, seasonStartMonth)} />
       <BarChart
         title={t('charts.byPlot')}
         axes={[weightAxis]}
@@ -51,9 +39,9 @@ export function SeasonCharts({ days, range }: Props) {
       <BarChart
         title={t('charts.byGrade')}
         axes={[weightAxis]}
-        rows={GRADES.map((grade) => ({
-          label: t(`common.grades.${grade}`),
-          bars: [{ ...weightBar(byGrade.get(grade) ?? 0), colour: grade }],
+        rows={[...GRADES, ...(byGrade.has(null) ? [null] : [])].map((grade) => ({
+          label: t(`common.grades.${grade ?? 'none'}`),
+          bars: [{ ...weightBar(byGrade.get(grade) ?? 0), colour: grade ?? 'muted' }],
         }))}
       />
     </>

@@ -1,42 +1,13 @@
-import type { DayRows } from '@/db/timeline';
+import { makeDay, monthOf, seasonRange, yearOf, type Day, type Season } from '@/domain/calendar';
+import type { Activity, Harvest, Plot } from '@/domain/rows';
 import {
-  addDays,
-  daysBetween,
-  makeDay,
-  monthOf,
-  yearOf,
-  type Day,
-  type DayRange,
-} from '@/domain/calendar';
-import type { Activity, Harvest } from '@/domain/rows';
-import { gramsOf, rainOf } from '@/domain/totals';
-
-export function sumBy<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-  amountOf: (item: Item) => number,
-): Map<Key, number> {
-  const sums = new Map<Key, number>();
-  for (const item of items) {
-    const key = keyOf(item);
-    sums.set(key, (sums.get(key) ?? 0) + amountOf(item));
-  }
-  return sums;
-}
-
-/** Weeks count from the season's first day, and run from the first with a find to the last. */
-export function gramsPerWeek(days: readonly DayRows<Harvest>[], { from }: DayRange) {
-  const sums = sumBy(
-    days,
-    ({ day }) => Math.floor(daysBetween(from, day) / 7),
-    ({ rows }) => gramsOf(rows),
-  );
-  const first = Math.min(...sums.keys());
-  return Array.from({ length: Math.max(...sums.keys()) - first + 1 }, (_, index) => ({
-    start: addDays(from, (first + index) * 7),
-    grams: sums.get(first + index) ?? 0,
-  }));
-}
+  daysWithin,
+  harvestTotal,
+  hemisphereOf,
+  rainOf,
+  summerBefore,
+  type DayOf,
+} from '@/domain/totals';
 
 /** Three to five round marks from zero, the last at or above `most`. */
 export function axisMarks(most: number): number[] {
@@ -46,20 +17,34 @@ export function axisMarks(most: number): number[] {
   return Array.from({ length: Math.ceil((most || 1) / step) + 1 }, (_, index) => index * step);
 }
 
-const firstOfMonth = ({ day }: { day: Day }) => makeDay(yearOf(day), monthOf(day), 1);
+interface Farm {
+  finds: readonly DayOf<Harvest>[];
+  activities: readonly DayOf<Activity>[];
+  plots: readonly Plot[];
+  startMonth: number;
+  today: Day;
+}
 
-/** Every month from the first with rain or a find to the last. */
+/**
+ * A season's months, from the first with rain or a find to the last. Rain belongs with the crop
+ * that it feeds, so they start with the summer before, and leave the next summer to the next
+ * season once that has begun. `grams` is null in the months before the season.
+ */
 export function rainAndGramsPerMonth(
-  harvestDays: readonly DayRows<Harvest>[],
-  activityDays: readonly DayRows<Activity>[],
-  { from }: DayRange,
+  season: Season,
+  { finds, activities, plots, startMonth, today }: Farm,
 ) {
-  const grams = sumBy(harvestDays, firstOfMonth, ({ rows }) => gramsOf(rows));
-  const rain = sumBy(activityDays, firstOfMonth, (day) => rainOf([day])?.mm ?? 0);
-  const months = Array.from({ length: 12 }, (_, index) => {
-    const month = makeDay(yearOf(from), monthOf(from) + index, 1);
-    return { month, grams: grams.get(month) ?? 0, mm: rain.get(month) ?? 0 };
-  });
-  const filled = months.map((month) => month.grams + month.mm > 0);
+  const range = seasonRange(season, startMonth);
+  const summerStart = (of: Season) => summerBefore(of, startMonth, hemisphereOf(plots)).from;
+  const start = summerStart(season) < range.from ? summerStart(season) : range.from;
+  const months = [];
+  for (let from = start; from <= range.to; from = makeDay(yearOf(from), monthOf(from) + 1, 1)) {
+    const month = { from, to: makeDay(yearOf(from), monthOf(from) + 1, 0) };
+    const rain = rainOf(daysWithin(activities, month));
+    const grams = from < range.from ? null : harvestTotal(daysWithin(finds, month)).grams;
+    const feedsNextCrop = from >= summerStart(season + 1) && today > range.to;
+    months.push({ month: from, rain, grams, filled: Boolean(grams || (rain && !feedsNextCrop)) });
+  }
+  const filled = months.map((month) => month.filled);
   return months.slice(Math.max(0, filled.indexOf(true)), filled.lastIndexOf(true) + 1);
 }

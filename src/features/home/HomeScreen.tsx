@@ -6,6 +6,7 @@ import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
 import { CareDue } from '@/features/dogs';
+import { DryPlotsInSummer } from '@/features/water';
 import { TabScreen } from '@/parts/farm';
 import { AddHarvestButton, BagsToWeigh } from '@/features/harvest';
 import { useSyncRefresh } from '@/parts/sync';
@@ -39,6 +40,7 @@ export function HomeScreen() {
         <SeasonCard />
         <UnfinishedForms />
         <BagsToWeigh />
+        <DryPlotsInSummer />
         <CareDue />
         <LatestEntries />
       </Page>

@@ -35,7 +35,7 @@ export function LatestEntries() {
             key={entry.day}
             finds={entry.finds}
             when={dayLabel(entry.day, 'short')}
-            onPress={() => router.navigate('/harvest')}
+            onPress={() => router.navigate({ pathname: '/log', params: { day: entry.day } })}
           />
         ) : (
           <ActivityRow

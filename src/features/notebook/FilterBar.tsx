@@ -1,70 +1,91 @@
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ChipRow } from '@/components/Chip';
+import { Chip, ChipRow } from '@/components/Chip';
 import { useT } from '@/core/i18n';
+import type { NotebookDay } from '@/core/notebook/days';
+import { HARVEST_TYPE, NONE, type Facet } from '@/core/notebook/facets';
+import type { Filters } from '@/core/notebook/filters';
+import { facetText, type Vocabulary } from '@/core/notebook/vocabulary';
 import { byName } from '@/domain/geometry';
 import { useActivityTypes } from '@/features/activities';
 import { DatesFilter, FilterButton } from '@/parts/farm';
-import { useFarm } from '@/stores/farm';
-import { membersQuery } from '@/stores/queries';
-import { useRowsById } from '@/stores/rows';
-import { useWorkspace } from '@/stores/workspace';
 
-import { NO_PLOT, type Filters } from './filters';
-import { HARVEST_TYPE } from './search';
+/** These are set from a row of the Summary or from a link, and show only while they are on. */
+const NARROWER = ['tree', 'dogId', 'species', 'grade'] as const;
+
+/** A deleted plot stays a choice for as long as it has entries. */
+function plotChoices({ plots }: Vocabulary, everyDay: readonly NotebookDay[]): string[] {
+  const isUsed = (id: string) =>
+    everyDay.some(({ finds, spoiled, activities }) =>
+      [finds, spoiled, activities].some((rows) => rows.some(({ plotId }) => plotId === id)),
+    );
+  const all = [...plots.values()].sort(byName);
+  const live = all.filter(({ deletedAt }) => deletedAt === null);
+  const deleted = all.filter(({ id, deletedAt }) => deletedAt !== null && isUsed(id));
+  return [...[...live, ...deleted].map(({ id }) => id), NONE];
+}
 
 interface Props {
   filters: Filters;
-  withDates: boolean;
+  vocabulary: Vocabulary;
+  everyDay: readonly NotebookDay[];
   onChange: (change: Partial<Filters>) => void;
   /** Given while a filter is on. */
   onClear: (() => void) | undefined;
 }
 
-const toOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
-
-export function FilterBar({ filters, withDates, onChange, onClear }: Props) {
+export function FilterBar({ filters, vocabulary, everyDay, onChange, onClear }: Props) {
   const t = useT();
   const types = [...useActivityTypes().values()].filter(({ deleted }) => !deleted);
-  const plots = [...useRowsById('plots').values()]
-    .filter(({ id, deletedAt }) => deletedAt === null || id === filters.plotId)
-    .sort(byName);
-  const { data: members } = useQuery(membersQuery(useWorkspace().api, useFarm().id));
+  const plotIds = plotChoices(vocabulary, everyDay);
+  const choice = (facet: Facet, values: readonly string[]) => ({
+    options: values.map((value) => ({ value, label: facetText(vocabulary, facet, value) })),
+    value: filters[facet] ?? null,
+    shown: filters[facet] ? facetText(vocabulary, facet, filters[facet]) : undefined,
+    onChange: (value: string | null) => onChange({ [facet]: value }),
+  });
   return (
-    <View className="flex-row border-b border-line">
+    <View className="flex-row">
       <View className="flex-1">
         <ChipRow>
+          {NARROWER.map((facet) => {
+            const name = filters[facet] && facetText(vocabulary, facet, filters[facet]);
+            return name ? (
+              <Chip
+                key={facet}
+                selected
+                icon="x"
+                label={name}
+                accessibleName={t('notebook.removeFilter', { name })}
+                onPress={() => onChange({ [facet]: null })}
+              />
+            ) : null;
+          })}
           <FilterButton
             label={t('notebook.type')}
             anyLabel={t('notebook.allTypes')}
-            options={[{ value: HARVEST_TYPE, label: t('harvest.title') }, ...types.map(toOption)]}
-            value={filters.typeId}
-            onChange={(typeId) => onChange({ typeId })}
+            {...choice('typeId', [HARVEST_TYPE, ...types.map(({ id }) => id)])}
           />
           <FilterButton
             label={t('common.plot')}
             anyLabel={t('common.allPlots')}
-            options={[...plots.map(toOption), { value: NO_PLOT, label: t('common.noPlot') }]}
-            value={filters.plotId}
-            onChange={(plotId) => onChange({ plotId })}
+            {...choice('plotId', plotIds)}
           />
-          {withDates && (
-            <DatesFilter range={filters.range} onChange={(range) => onChange({ range })} />
-          )}
+          <DatesFilter range={filters.range} onChange={(range) => onChange({ range })} />
           <FilterButton
             label={t('common.author')}
             anyLabel={t('notebook.anyone')}
-            options={(members ?? []).map((one) => ({ value: one.userId, label: one.displayName }))}
-            value={filters.authorId}
-            onChange={(authorId) => onChange({ authorId })}
+            {...choice(
+              'authorId',
+              vocabulary.members.map(({ userId }) => userId),
+            )}
           />
         </ChipRow>
       </View>
       {onClear && (
         <View className="border-l border-line">
-          <Button kind="quiet" label={t('common.clear')} onPress={onClear} />
+          <Button kind="quiet" label={t('notebook.clear')} onPress={onClear} />
         </View>
       )}
     </View>

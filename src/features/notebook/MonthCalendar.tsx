@@ -5,11 +5,11 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import type { NotebookDay } from '@/core/notebook/days';
 import type { Day } from '@/domain/calendar';
 import { useToday } from '@/stores/farm';
 
-import type { NotebookDay } from './days';
-import { sameMonth, weeksAround } from './monthGrid';
+import { monthAround, sameMonth, weeksAround } from './monthGrid';
 import { MonthTitle } from './MonthTitle';
 
 /** As expo-localization counts, from 1 for Sunday. */
@@ -28,7 +28,9 @@ interface CellProps {
 function DayCell({ day, entries, chosen, isToday, onPress }: CellProps) {
   const t = useT();
   const format = useFormat();
-  const marks = KINDS.filter((kind) => entries?.[kind].length);
+  const marks = KINDS.filter(
+    (kind) => entries?.[kind].length || (kind === 'finds' && entries?.spoiled.length),
+  );
   const name = [format.day(day, 'long'), ...marks.map((kind) => t(`notebook.calendar.${kind}`))];
   return (
     <Tappable
@@ -51,23 +53,24 @@ function DayCell({ day, entries, chosen, isToday, onPress }: CellProps) {
 }
 
 interface Props {
-  marked: readonly NotebookDay[];
-  everyDay: readonly NotebookDay[];
+  /** What the filters let through, in any month. */
+  days: readonly NotebookDay[];
+  withToday: boolean;
   chosen: Day;
   onChoose: (day: Day) => void;
 }
 
-export function MonthCalendar({ marked, everyDay, chosen, onChoose }: Props) {
+export function MonthCalendar({ days, withToday, chosen, onChoose }: Props) {
   const t = useT();
   const format = useFormat();
   const today = useToday();
   const [{ firstWeekday }] = useCalendars();
   const weeks = weeksAround(chosen, (firstWeekday ?? MONDAY) - 1);
   const month = format.day(chosen, 'monthAndYear');
-  const byDay = new Map(marked.map((entries) => [entries.day, entries]));
+  const byDay = new Map(monthAround(chosen, days).map((entries) => [entries.day, entries]));
   return (
     <View className="px-3">
-      <MonthTitle everyDay={everyDay} chosen={chosen} onChoose={onChoose} />
+      <MonthTitle days={days} withToday={withToday} chosen={chosen} onChoose={onChoose} />
       <View aria-hidden className="flex-row">
         {weeks[0]?.map((day) => (
           <Text key={day} variant="caption" numberOfLines={1} className="flex-1 text-center">

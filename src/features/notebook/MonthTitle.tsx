@@ -8,20 +8,22 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import type { NotebookDay } from '@/core/notebook/days';
 import type { Day } from '@/domain/calendar';
 import { useToday } from '@/stores/farm';
 
-import type { NotebookDay } from './days';
 import { addMonths, latestOfEachMonth, sameMonth } from './monthGrid';
 
 interface Props {
-  everyDay: readonly NotebookDay[];
+  days: readonly NotebookDay[];
+  /** Offers this month even if it has no entries. */
+  withToday: boolean;
   chosen: Day;
   onChoose: (day: Day) => void;
 }
 
 /** Steps a month at a time, or jumps to any month that has entries. */
-export function MonthTitle({ everyDay, chosen, onChoose }: Props) {
+export function MonthTitle({ days, withToday, chosen, onChoose }: Props) {
   const t = useT();
   const format = useFormat();
   const today = useToday();
@@ -39,7 +41,15 @@ export function MonthTitle({ everyDay, chosen, onChoose }: Props) {
       <Tappable
         role="button"
         aria-label={t('common.labelled', { label, value: monthName(chosen) })}
-        onPress={() => setTargets(latestOfEachMonth([today, ...everyDay.map(({ day }) => day)]))}
+        onPress={() =>
+          setTargets(
+            latestOfEachMonth([
+              ...(withToday ? [today] : []),
+              chosen,
+              ...days.map(({ day }) => day),
+            ]),
+          )
+        }
         className="min-h-12 shrink flex-row items-center gap-1 rounded-control px-3 active:bg-soft"
       >
         <Text variant="title" aria-live="polite" className="shrink">

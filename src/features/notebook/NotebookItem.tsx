@@ -4,7 +4,7 @@ import { Heading } from '@/components/Group';
 import type { Day } from '@/domain/calendar';
 import { ActivityRow } from '@/features/activities';
 import { useDayLabel } from '@/parts/farm';
-import { FindRow, FindsSummaryRow } from '@/features/harvest';
+import { DigRow, FindRow, FindsSummaryRow } from '@/features/harvest';
 
 import type { ListItem } from './listItems';
 
@@ -28,9 +28,10 @@ export function NotebookItem({ item, justSaved, onToggle }: Props) {
     );
   }
   return (
-    <View className={`pr-4 pt-2 ${item.kind === 'find' && item.folded ? 'pl-8' : 'pl-4'}`}>
+    <View className={`pr-4 pt-2 ${'folded' in item && item.folded ? 'pl-8' : 'pl-4'}`}>
       {item.kind === 'activity' && <ActivityRow activity={item.activity} />}
       {item.kind === 'find' && <FindRow find={item.find} />}
+      {item.kind === 'spoiled' && <DigRow dig={item.dig} />}
       {item.kind === 'fold' && (
         <FindsSummaryRow
           finds={item.finds}

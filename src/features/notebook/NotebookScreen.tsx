@@ -1,33 +1,24 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
-import { LONG_LIST } from '@/components/longList';
+import { useSideways } from '@/components/useSideways';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { isFiltered, NO_FILTERS } from '@/core/notebook/filters';
 import type { Day } from '@/domain/calendar';
 import { canCreate } from '@/domain/roles';
-import { IncompleteNotice, TabScreen } from '@/parts/farm';
-import { useSyncRefresh } from '@/parts/sync';
+import { TabScreen } from '@/parts/farm';
 import { useFarm, useToday } from '@/stores/farm';
 
+import { EntryList } from './EntryList';
 import { FilterBar } from './FilterBar';
-import { NO_FILTERS } from './filters';
-import type { ListItem } from './listItems';
-import { MonthCalendar } from './MonthCalendar';
-import { DayHeading, NotebookItem } from './NotebookItem';
+import { ModeSwitch } from './ModeSwitch';
 import { NotebookMenu } from './NotebookMenu';
-import { NothingShown } from './NothingShown';
 import { SearchBox } from './SearchBox';
-import { SumsLine } from './SumsLine';
-import { useNames } from './useNames';
+import { Summary } from './Summary';
+import { useVocabulary } from './useNotebook';
 import { useNotebookView } from './useNotebookView';
-import { useRevealSaved } from './useRevealSaved';
-
-/** Lets the last row scroll clear of a toast. */
-const CONTENT = { ...LONG_LIST.contentContainerStyle, paddingBottom: 64 };
 
 function AddActivityButton({ day }: { day: Day | null }) {
   const t = useT();
@@ -48,45 +39,32 @@ function AddActivityButton({ day }: { day: Day | null }) {
 
 export function NotebookScreen() {
   const t = useT();
-  const today = useToday();
   const { role } = useFarm();
-  const names = useNames();
-  const list = useRef<FlashListRef<ListItem>>(null);
-  const view = useNotebookView(names);
-  const { filters, searching, calendarDay, shown, items, justSaved, toggleDay } = view;
-  const onLoad = useRevealSaved(list, items, justSaved);
+  const sideways = useSideways();
+  const vocabulary = useVocabulary();
+  const view = useNotebookView(vocabulary);
+  const { mode, filters, searching, show } = view;
 
-  const show: typeof view.change = (changes) => {
-    view.change(changes);
-    list.current?.scrollToTop();
-  };
   const search = (query: string) => ({ filters: { ...filters, query } });
-  const clear = view.filtered ? () => show({ filters: NO_FILTERS, searching: false }) : undefined;
+  const clear = isFiltered(filters)
+    ? () => show({ filters: NO_FILTERS, searching: false })
+    : undefined;
 
   function toggleSearch() {
     if (searching) return show({ ...search(''), searching: false });
-    show({ searching: true, calendarDay: null });
+    show({ searching: true, mode: mode === 'calendar' ? 'list' : mode });
   }
 
-  const header = (
-    <>
-      {calendarDay && (
-        <MonthCalendar
-          marked={view.matching}
-          everyDay={view.everyDay}
-          chosen={calendarDay}
-          onChoose={(day) => view.change({ calendarDay: day })}
-        />
-      )}
-      <View className="px-4 pt-2">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          {calendarDay && <DayHeading day={calendarDay} />}
-          {shown.length > 0 && <SumsLine days={shown} oneType={filters.typeId !== null} />}
-        </View>
-        <IncompleteNotice />
-      </View>
-    </>
+  const controls = (
+    <View className={sideways ? '-mx-4' : ''}>
+      <ModeSwitch mode={mode} onChange={(picked) => show({ mode: picked })} />
+      {searching && <SearchBox query={filters.query} onChange={(query) => show(search(query))} />}
+    </View>
   );
+  const add = canCreate(role, 'activities') && <AddActivityButton day={view.calendarDay} />;
+  // Other entries get a new list, which starts at its top. FlashList throws when a row that it is
+  // still measuring lies past the end of a list that has just become shorter.
+  const listKey = JSON.stringify([mode, view.applied]);
 
   return (
     <TabScreen
@@ -99,46 +77,36 @@ export function NotebookScreen() {
             label={t(searching ? 'notebook.closeSearch' : 'common.search')}
             onPress={toggleSearch}
           />
-          <IconButton
-            icon={calendarDay ? 'notebook-text' : 'calendar-days'}
-            label={t(calendarDay ? 'notebook.calendar.hide' : 'notebook.calendar.show')}
-            onPress={() => show({ calendarDay: calendarDay ? null : today })}
-          />
-          <NotebookMenu days={shown} names={names} />
+          <NotebookMenu filters={filters} />
         </>
       }
-      dock={canCreate(role, 'activities') && <AddActivityButton day={calendarDay} />}
+      dock={
+        // On its side a phone has no height to spare, so the controls go beside the entries.
+        sideways ? (
+          <>
+            {controls}
+            {add}
+          </>
+        ) : (
+          add
+        )
+      }
     >
-      {searching && <SearchBox query={filters.query} onChange={(query) => show(search(query))} />}
-      <FilterBar
-        filters={filters}
-        withDates={!calendarDay}
-        onChange={(changes) => show({ filters: { ...filters, ...changes } })}
-        onClear={clear}
-      />
-
-      <FlashList
-        ref={list}
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        renderItem={({ item }) => (
-          <NotebookItem
-            item={item}
-            justSaved={justSaved?.ids.includes(item.key) ?? false}
-            onToggle={toggleDay}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<NothingShown underCalendar={calendarDay !== null} onClear={clear} />}
-        onLoad={onLoad}
-        onEndReached={view.deepen}
-        {...LONG_LIST}
-        contentContainerStyle={CONTENT}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        refreshControl={useSyncRefresh()}
-      />
+      <View className="border-b border-line">
+        {!sideways && controls}
+        <FilterBar
+          filters={filters}
+          vocabulary={vocabulary}
+          everyDay={view.everyDay}
+          onChange={(changes) => show({ filters: { ...filters, ...changes } })}
+          onClear={clear}
+        />
+      </View>
+      {mode === 'summary' ? (
+        <Summary key={listKey} view={view} vocabulary={vocabulary} onClear={clear} />
+      ) : (
+        <EntryList key={listKey} view={view} vocabulary={vocabulary} onClear={clear} />
+      )}
     </TabScreen>
   );
 }

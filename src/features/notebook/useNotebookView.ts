@@ -1,18 +1,28 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
-import { dayOf, type Day } from '@/domain/calendar';
-import { useFarm } from '@/stores/farm';
-import { useDays, useRow } from '@/stores/rows';
+import type { NotebookDay } from '@/core/notebook/days';
+import {
+  createFilter,
+  filtersFromParams,
+  isFiltered,
+  NO_FILTERS,
+  type FilterParams,
+  type Filters,
+} from '@/core/notebook/filters';
+import type { Grouping } from '@/core/notebook/groups';
+import type { Vocabulary } from '@/core/notebook/vocabulary';
+import { dayOf, isDay, isWithin, type Day } from '@/domain/calendar';
+import { useFarm, useToday } from '@/stores/farm';
+import { useRow } from '@/stores/rows';
 
-import { mergeDays, type NotebookDay } from './days';
-import { createFilter, isFiltered, NO_FILTERS, type Filters } from './filters';
-import { listItems } from './listItems';
-import { monthAround } from './monthGrid';
-import type { Names } from './search';
+import { sameMonth } from './monthGrid';
+import { useEveryDay } from './useNotebook';
 
 /** The list is laid out this many days deep, and deeper as it is scrolled. */
 const FIRST_DAYS = 40;
+
+export const MODES = ['list', 'calendar', 'summary'] as const;
 
 export interface JustSaved {
   ids: readonly string[];
@@ -21,32 +31,64 @@ export interface JustSaved {
 }
 
 interface View {
+  mode: (typeof MODES)[number];
   filters: Filters;
   searching: boolean;
-  /** Null for the list of all days. */
-  calendarDay: Day | null;
+  /** The day picked in the calendar, until the filters change. */
+  picked: Day | null;
+  /** The days whose finds are unfolded. */
+  openDays: readonly Day[];
+  grouping: Grouping;
   depth: number;
   justSaved: JustSaved | null;
 }
 
 const AT_TOP = { depth: FIRST_DAYS, justSaved: null };
-const FRESH: View = { ...AT_TOP, filters: NO_FILTERS, searching: false, calendarDay: null };
+const FRESH: View = {
+  ...AT_TOP,
+  mode: 'list',
+  filters: NO_FILTERS,
+  searching: false,
+  picked: null,
+  openDays: [],
+  grouping: 'plot',
+};
 
-/** The calendar chooses the dates itself. */
-const filtersInForce = ({ filters, calendarDay }: View): Filters =>
-  calendarDay ? { ...filters, range: null } : filters;
+/** The calendar opens where the filtered entries are, and on today if they are this month's. */
+function openingDay({ filters }: View, matching: readonly NotebookDay[], today: Day): Day {
+  const { range } = filters;
+  if (!isFiltered(filters)) return today;
+  if (range && !isWithin(today, range)) return matching[0]?.day ?? range.from;
+  return matching.some(({ day }) => sameMonth(day, today)) ? today : (matching[0]?.day ?? today);
+}
 
 /** The least change to a view that puts entries of one day in its list. */
-function showing(view: View, ids: string[], day: Day, days: NotebookDay[], names: Names): View {
+function showing(
+  view: View,
+  ids: string[],
+  day: Day,
+  days: NotebookDay[],
+  words: Vocabulary,
+): View {
   const index = days.findIndex((page) => page.day === day);
-  const [page] = createFilter(filtersInForce(view), names)(days.slice(index, index + 1));
+  const [page] = createFilter(view.filters, words)(days.slice(index, index + 1));
   const cleared = !page?.activities.some(({ id }) => ids.includes(id));
   return {
     ...(cleared ? FRESH : view),
-    calendarDay: view.calendarDay && day,
+    mode: view.mode === 'calendar' ? 'calendar' : 'list',
+    picked: day,
     depth: index + FIRST_DAYS,
     justSaved: { ids, cleared },
   };
+}
+
+type Link = FilterParams & { view?: string; day?: string };
+
+function linkedView(link: Link): View {
+  const filters = filtersFromParams(link);
+  const view = { ...FRESH, filters, searching: filters.query !== '' };
+  if (isDay(link.day)) return { ...view, mode: 'calendar', picked: link.day, openDays: [link.day] };
+  return { ...view, mode: MODES.find((mode) => mode === link.view) ?? 'list' };
 }
 
 /** Calls `follow` while rendering, once for each new value of a link's parameter. */
@@ -57,62 +99,76 @@ function useLink(value: string | undefined, follow: (value: string) => void) {
   if (value) follow(value);
 }
 
-const useEveryDay = () => mergeDays(useDays('harvests'), useDays('activities'));
-
-function useFilter(view: View, names: Names) {
-  const { typeId, plotId, authorId, range, query } = filtersInForce(view);
-  // The search box takes each key at once, and the list follows.
-  const settledQuery = useDeferredValue(query);
-  return createFilter({ typeId, plotId, authorId, range, query: settledQuery }, names);
-}
-
 /**
- * What the user has chosen to look at, and the entries that answer it.
- * A link with `?plot=` starts afresh on that plot; `?saved=` names new entries, joined by `_`.
+ * What the user has chosen to look at, and the entries that answer it. A link with filters, `view`
+ * or `day` starts afresh on those; `saved` names new entries, joined by `_`.
  */
-export function useNotebookView(names: Names) {
+export function useNotebookView(vocabulary: Vocabulary) {
   const { timeZone } = useFarm();
-  const { plot, saved } = useLocalSearchParams<{ plot?: string; saved?: string }>();
+  const today = useToday();
+  const { saved, ...link } = useLocalSearchParams<Link & { saved?: string }>();
+  const linked = Object.entries(link).filter(([, value]) => value !== undefined);
   const [view, setView] = useState(FRESH);
-  const [openDays, setOpenDays] = useState<readonly Day[]>([]);
   const everyDay = useEveryDay();
   const savedEntry = useRow('activities', saved?.split('_')[0]);
 
-  useLink(plot, (plotId) => setView({ ...FRESH, filters: { ...NO_FILTERS, plotId } }));
+  useLink(linked.join() || undefined, () => setView(linkedView(link)));
   useLink(savedEntry && saved, (ids) => {
     if (savedEntry?.deletedAt !== null) return;
     const day = dayOf(savedEntry.occurredAt, timeZone);
-    setView(showing(view, ids.split('_'), day, everyDay, names));
+    setView(showing(view, ids.split('_'), day, everyDay, vocabulary));
   });
 
-  const { calendarDay, depth } = view;
-  const filter = useFilter(view, names);
-  const matching = filter(calendarDay ? monthAround(calendarDay, everyDay) : everyDay);
+  const { filters, undated, matching } = useFiltered(view.filters, everyDay, vocabulary);
+  const calendarDay =
+    view.mode === 'calendar' ? (view.picked ?? openingDay(view, matching, today)) : null;
   const shown = calendarDay ? matching.filter(({ day }) => day === calendarDay) : matching;
-  const items = listItems(shown.slice(0, depth), openDays);
 
   function change(changes: Partial<View>) {
-    setView((before) => ({ ...before, ...AT_TOP, ...changes }));
+    setView((before) => ({ ...before, ...changes }));
     // Forgetting the link lets the same one work a second time.
-    if (plot) router.setParams({ plot: undefined });
+    if (linked.length > 0) router.setParams(Object.fromEntries(linked.map(([key]) => [key])));
   }
 
   return {
     ...view,
-    filtered: isFiltered(filtersInForce(view)),
+    /** The filters that the entries below answer. They follow the search box a moment later. */
+    applied: filters,
     everyDay,
-    /** Under the calendar, its whole month. */
+    undated,
     matching,
+    calendarDay,
     shown,
-    /** The calendar heads its day itself. */
-    items: calendarDay ? items.slice(1) : items,
-    change,
+    /** Starts again from the top, with other entries or in another mode. */
+    show: (changes: Partial<View>) => change({ ...AT_TOP, picked: null, ...changes }),
     deepen: () => {
-      if (depth < shown.length) setView((before) => ({ ...before, depth: depth * 2 }));
+      if (view.depth < shown.length) setView((before) => ({ ...before, depth: view.depth * 2 }));
     },
-    toggleDay: (day: Day) =>
-      setOpenDays((open) =>
-        open.includes(day) ? open.filter((one) => one !== day) : [...open, day],
-      ),
+    toggleDay: (day: Day) => {
+      const others = view.openDays.filter((one) => one !== day);
+      change({ openDays: others.length < view.openDays.length ? others : [...others, day] });
+    },
   };
+}
+
+export type NotebookView = ReturnType<typeof useNotebookView>;
+
+function useFiltered(chosen: Filters, everyDay: NotebookDay[], vocabulary: Vocabulary) {
+  // The search box takes each key at once, and the entries follow.
+  const query = useDeferredValue(chosen.query);
+  const { typeId, plotId, authorId, dogId, species, grade, tree, range } = chosen;
+  const withoutDates = {
+    typeId,
+    plotId,
+    authorId,
+    dogId,
+    species,
+    grade,
+    tree,
+    query,
+    range: null,
+  };
+  const undated = createFilter(withoutDates, vocabulary)(everyDay);
+  const matching = range ? undated.filter(({ day }) => isWithin(day, range)) : undated;
+  return { filters: { ...withoutDates, range }, undated, matching };
 }

@@ -11,5 +11,5 @@ export const charts = {
   bestWeek: 'Best: {{weight}} in the week of {{day}}.',
   harvestAxis: 'Harvest (kg)',
   rainAxis: 'Rain (mm)',
-  millimetres: '{{value}} mm',
+  averaged: 'Where plots had different readings on one day, their average is shown.',
 } as const;

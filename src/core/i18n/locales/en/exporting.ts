@@ -22,6 +22,11 @@ export const exporting = {
       detail: 'Income and expenses',
       file: 'accounts',
     },
+    spoiled: {
+      name: 'Rotten and unripe',
+      detail: 'Dug, but not part of the harvest',
+      file: 'spoiled',
+    },
     positions: {
       name: 'Map of finds',
       detail: 'Exact positions, for a mapping program',
@@ -47,6 +52,7 @@ export const exporting = {
   progress: 'Creating the file',
   created: 'Created {{name}}',
   failed: 'The file could not be created. Check that the device has free space, and try again.',
+  dugBy: 'Dug by',
   details: 'Details',
   pricePerKg: 'Price per kg',
   issued: 'Created on {{day}}',
@@ -61,6 +67,5 @@ export const exporting = {
   report: {
     others_one: '{{count, number}} other',
     others_other: '{{count, number}} others',
-    work: 'Work logged',
   },
 } as const;

@@ -20,13 +20,13 @@ export const water = {
   wetDays_other: 'Water on {{count, number}} days',
   under: 'under {{amount}} mm',
   from: '{{amount}} mm or more',
-  minutesOnly: 'minutes only',
+  unknownAmount: 'amount unknown',
   unmeasured:
-    '* Leaves out irrigation logged in minutes only. Give the plot a flow rate to count it.',
+    '* Leaves out irrigation that gives no millimetres. Minutes need the plot’s flow rate, and litres its boundary.',
   legend:
     'A dash means that nothing was logged. Rain without a plot counts for every plot; irrigation without a plot counts for none.',
   summerAndCrop: 'Each crop beside the summer before it',
-  summerIs: 'Summer is {{from}} to {{to}}. Water is in millimetres.',
+  summerIs: 'The water is that of the summer before each season: {{from}} – {{to}}.',
   summerBefore: 'Water in the summer before',
   kgPerHectare: 'kg/ha',
   entries: 'See the entries',

@@ -13,5 +13,5 @@ export const charts: Translation['charts'] = {
   bestWeek: 'Máximo: {{weight}} en la semana del {{day}}.',
   harvestAxis: 'Cosecha (kg)',
   rainAxis: 'Lluvia (mm)',
-  millimetres: '{{value}} mm',
+  averaged: 'Si las parcelas midieron distinto un mismo día, se muestra su media.',
 };

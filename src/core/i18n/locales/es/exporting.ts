@@ -24,6 +24,11 @@ export const exporting: Translation['exporting'] = {
       detail: 'Ingresos y gastos',
       file: 'cuentas',
     },
+    spoiled: {
+      name: 'Podridas e inmaduras',
+      detail: 'Sacadas, pero fuera de la cosecha',
+      file: 'descartes',
+    },
     positions: {
       name: 'Mapa de trufas',
       detail: 'Posiciones exactas, para un programa de mapas',
@@ -50,6 +55,7 @@ export const exporting: Translation['exporting'] = {
   created: 'Creado: {{name}}',
   failed:
     'No se ha podido crear el archivo. Comprueba que el dispositivo tiene espacio libre e inténtalo de nuevo.',
+  dugBy: 'Recogida por',
   details: 'Detalles',
   pricePerKg: 'Precio por kg',
   issued: 'Creado el {{day}}',
@@ -66,6 +72,5 @@ export const exporting: Translation['exporting'] = {
     others_one: '{{count, number}} más',
     others_many: '{{count, number}} más',
     others_other: '{{count, number}} más',
-    work: 'Labores anotadas',
   },
 };

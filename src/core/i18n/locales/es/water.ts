@@ -25,13 +25,13 @@ export const water: Translation['water'] = {
   wetDays_other: 'Agua en {{count, number}} días',
   under: 'menos de {{amount}} mm',
   from: '{{amount}} mm o más',
-  minutesOnly: 'solo minutos',
+  unknownAmount: 'cantidad desconocida',
   unmeasured:
-    '* No incluye los riegos anotados solo en minutos. Indica el caudal de la parcela para contarlos.',
+    '* No incluye los riegos que no dan milímetros. Para los minutos hace falta el caudal de la parcela; para los litros, su linde.',
   legend:
     'Un guion indica que no hay nada anotado. La lluvia sin parcela cuenta para todas; el riego sin parcela, para ninguna.',
   summerAndCrop: 'Cada cosecha junto al verano anterior',
-  summerIs: 'Verano: {{from}} – {{to}}. El agua va en milímetros.',
+  summerIs: 'El agua es la del verano anterior a cada campaña: {{from}} – {{to}}.',
   summerBefore: 'Agua del verano anterior',
   kgPerHectare: 'kg/ha',
   entries: 'Ver los apuntes',

@@ -13,5 +13,5 @@ export const charts: Translation['charts'] = {
   bestWeek: 'Maximum : {{weight}} la semaine du {{day}}',
   harvestAxis: 'Récolte (kg)',
   rainAxis: 'Pluie (mm)',
-  millimetres: '{{value}} mm',
+  averaged: 'Quand les relevés des parcelles diffèrent un même jour, leur moyenne est affichée.',
 };

@@ -25,6 +25,11 @@ export const exporting: Translation['exporting'] = {
       detail: 'Recettes et dépenses',
       file: 'comptes',
     },
+    spoiled: {
+      name: 'Pourries et immatures',
+      detail: 'Cavées, mais hors récolte',
+      file: 'rebuts',
+    },
     positions: {
       name: 'Carte des truffes',
       detail: 'Positions exactes, pour un logiciel de cartographie',
@@ -52,6 +57,7 @@ export const exporting: Translation['exporting'] = {
   created: 'Fichier créé : {{name}}',
   failed:
     'Le fichier n’a pas pu être créé. Vérifiez qu’il reste de la place sur l’appareil, puis réessayez.',
+  dugBy: 'Cavée par',
   details: 'Détails',
   pricePerKg: 'Prix au kg',
   issued: 'Créé le {{day}}',
@@ -68,6 +74,5 @@ export const exporting: Translation['exporting'] = {
     others_one: '{{count, number}} autre',
     others_many: '{{count, number}} autres',
     others_other: '{{count, number}} autres',
-    work: 'Travaux notés',
   },
 };

@@ -26,13 +26,13 @@ export const water: Translation['water'] = {
   wetDays_other: 'De l’eau sur {{count, number}} jours',
   under: 'moins de {{amount}} mm',
   from: '{{amount}} mm ou plus',
-  minutesOnly: 'minutes seules',
+  unknownAmount: 'quantité inconnue',
   unmeasured:
-    '* Sans les arrosages notés en minutes seules. Indiquez le débit de la parcelle pour les compter.',
+    '* Sans les arrosages qui ne donnent pas de millimètres. Il faut le débit de la parcelle pour les minutes, et son contour pour les litres.',
   legend:
     'Un tiret signifie que rien n’a été noté. La pluie sans parcelle compte pour toutes ; l’arrosage sans parcelle, pour aucune.',
   summerAndCrop: 'Chaque récolte face à l’été qui la précède',
-  summerIs: 'Été : {{from}} – {{to}}. L’eau est en millimètres.',
+  summerIs: 'L’eau est celle de l’été qui précède chaque saison : {{from}} – {{to}}.',
   summerBefore: 'Eau de l’été précédent',
   kgPerHectare: 'kg/ha',
   entries: 'Voir les saisies',

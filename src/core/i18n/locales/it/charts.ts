@@ -13,5 +13,5 @@ export const charts: Translation['charts'] = {
   bestWeek: 'Massimo: {{weight}} nella settimana con inizio {{day}}.',
   harvestAxis: 'Raccolto (kg)',
   rainAxis: 'Pioggia (mm)',
-  millimetres: '{{value}} mm',
+  averaged: 'Se in un giorno le letture degli appezzamenti differiscono, è mostrata la loro media.',
 };

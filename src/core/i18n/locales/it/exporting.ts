@@ -25,6 +25,11 @@ export const exporting: Translation['exporting'] = {
       detail: 'Entrate e uscite',
       file: 'conti',
     },
+    spoiled: {
+      name: 'Marci e immaturi',
+      detail: 'Cavati, ma fuori dal raccolto',
+      file: 'scarti',
+    },
     positions: {
       name: 'Mappa dei tartufi',
       detail: 'Posizioni esatte, per un programma di mappe',
@@ -51,6 +56,7 @@ export const exporting: Translation['exporting'] = {
   progress: 'Creazione del file',
   created: 'Creato: {{name}}',
   failed: 'Impossibile creare il file. Controlla che il dispositivo abbia spazio libero e riprova.',
+  dugBy: 'Cavato da',
   details: 'Dettagli',
   pricePerKg: 'Prezzo al kg',
   issued: 'Data di creazione: {{day}}',
@@ -67,6 +73,5 @@ export const exporting: Translation['exporting'] = {
     others_one: '{{count, number}} altro',
     others_many: 'altri {{count, number}}',
     others_other: 'altri {{count, number}}',
-    work: 'Lavori registrati',
   },
 };

@@ -25,13 +25,13 @@ export const water: Translation['water'] = {
   wetDays_other: 'Acqua in {{count, number}} giorni',
   under: 'meno di {{amount}} mm',
   from: '{{amount}} mm o più',
-  minutesOnly: 'solo minuti',
+  unknownAmount: 'quantità non nota',
   unmeasured:
-    '* Escluse le irrigazioni registrate solo in minuti. Indica la portata dell’appezzamento per contarle.',
+    '* Escluse le irrigazioni che non danno millimetri. Per i minuti serve la portata dell’appezzamento; per i litri, il suo confine.',
   legend:
     'Un trattino indica che non è stato registrato nulla. La pioggia senza appezzamento vale per tutti; l’irrigazione senza appezzamento, per nessuno.',
   summerAndCrop: 'Ogni raccolto accanto all’estate precedente',
-  summerIs: 'Estate: {{from}} – {{to}}. L’acqua è in millimetri.',
+  summerIs: 'L’acqua è quella dell’estate che precede ogni stagione: {{from}} – {{to}}.',
   summerBefore: 'Acqua dell’estate precedente',
   kgPerHectare: 'kg/ha',
   entries: 'Vedi le voci',

@@ -1,0 +1,130 @@
+import { seasonRange, type DayRange, type Season } from '@/domain/calendar';
+import { GRADES, type Dig, type Harvest, type Plot } from '@/domain/rows';
+import { daysBySeason, gramsOf, groupBy, rowsOf, weekOf } from '@/domain/totals';
+
+import { listsOf, type Entry, type NotebookDay } from './days';
+import { FACETS, NONE } from './facets';
+import type { Filters } from './filters';
+
+export const GROUPINGS = [
+  'plot',
+  'tree',
+  'dog',
+  'member',
+  'species',
+  'grade',
+  'week',
+  'season',
+] as const;
+
+export type Grouping = (typeof GROUPINGS)[number];
+
+const FACET_OF = {
+  plot: 'plotId',
+  tree: 'tree',
+  dog: 'dogId',
+  member: 'authorId',
+  species: 'species',
+  grade: 'grade',
+} as const;
+
+/** A row of the Summary. */
+export interface Group {
+  key: string;
+  /** Added to the filters in force, these give the group's entries. */
+  filters: Partial<Filters>;
+  season?: Season;
+  finds: Harvest[];
+  spoiled: Dig[];
+  /** Its activities, by day. */
+  work: NotebookDay[];
+}
+
+const whole = (days: readonly NotebookDay[]) => ({
+  finds: rowsOf(listsOf(days, 'finds')),
+  spoiled: rowsOf(listsOf(days, 'spoiled')),
+  work: days.filter(({ activities }) => activities.length > 0),
+});
+
+export const allOf = (days: readonly NotebookDay[]): Group => ({
+  key: '',
+  filters: {},
+  ...whole(days),
+});
+
+const within = (range: DayRange, chosen: DayRange | null): DayRange => ({
+  from: chosen && chosen.from > range.from ? chosen.from : range.from,
+  to: chosen && chosen.to < range.to ? chosen.to : range.to,
+});
+
+function byFacet(days: readonly NotebookDay[], facet: (typeof FACET_OF)[keyof typeof FACET_OF]) {
+  const groups = new Map<string, Map<string, Group>>();
+  function groupOf(entry: Entry): Group | undefined {
+    const value = FACETS[facet](entry);
+    if (value === undefined) return undefined;
+    // Labels repeat from plot to plot, so a tree is a plot and a label.
+    const plotId = facet === 'tree' && value !== NONE ? FACETS.plotId(entry) : '';
+    let ofPlot = groups.get(plotId);
+    if (!ofPlot) groups.set(plotId, (ofPlot = new Map()));
+    let group = ofPlot.get(value);
+    if (!group) {
+      const filters = { ...(plotId && { plotId }), [facet]: value };
+      ofPlot.set(value, (group = { ...allOf([]), key: `${plotId} ${value}`, filters }));
+    }
+    return group;
+  }
+  for (const { day, finds, spoiled, activities } of days) {
+    for (const find of finds) groupOf(find)?.finds.push(find);
+    for (const dig of spoiled) groupOf(dig)?.spoiled.push(dig);
+    for (const [group, own] of groupBy(activities, groupOf)) {
+      group?.work.push({ day, finds: [], spoiled: [], activities: own });
+    }
+  }
+  return [...groups.values()].flatMap((ofPlot) => [...ofPlot.values()]);
+}
+
+interface Scope {
+  range: DayRange | null;
+  seasonStartMonth: number;
+}
+
+/** Times run newest first and grades from the best. Anything else runs from the heaviest. */
+export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope: Scope): Group[] {
+  const { range, seasonStartMonth: startMonth } = scope;
+  if (grouping === 'season') {
+    return daysBySeason(days, startMonth).map(({ season, days: own }) => ({
+      key: String(season),
+      season,
+      filters: { range: within(seasonRange(season, startMonth), range) },
+      ...whole(own),
+    }));
+  }
+  if (grouping === 'week') {
+    return [...groupBy(days, ({ day }) => weekOf(day, startMonth).from)].map(([from, own]) => ({
+      key: from,
+      filters: { range: within(weekOf(from, startMonth), range) },
+      ...whole(own),
+    }));
+  }
+  const facet = FACET_OF[grouping];
+  const grades: readonly unknown[] = GRADES;
+  const rank = ({ filters, finds }: Group) => {
+    if (filters[facet] === NONE) return Number.MAX_SAFE_INTEGER;
+    return facet === 'grade' ? grades.indexOf(filters.grade) : -gramsOf(finds);
+  };
+  return byFacet(days, facet)
+    .map((group) => ({ group, rank: rank(group) }))
+    .sort((a, b) => a.rank - b.rank || (a.group.key < b.group.key ? -1 : 1))
+    .map(({ group }) => group);
+}
+
+/**
+ * The plots whose area and trees a harvest is measured against: the one that is filtered, or else
+ * the farm's. None for a single tree, which has no hectares.
+ */
+export function landOf(filters: Partial<Filters>, plots: ReadonlyMap<string, Plot>): Plot[] {
+  if (filters.tree) return [];
+  return [...plots.values()].filter(({ id, deletedAt }) =>
+    filters.plotId ? id === filters.plotId : deletedAt === null,
+  );
+}

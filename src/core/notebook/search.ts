@@ -1,0 +1,126 @@
+import { searchText } from '../searchText';
+import { wallClockOf } from '@/domain/calendar';
+import type { Activity, Harvest } from '@/domain/rows';
+import { treeKey } from '@/domain/trees';
+
+import type { Entry } from './days';
+import { FACETS, HARVEST_TYPE } from './facets';
+import type { Vocabulary } from './vocabulary';
+
+/** A number with its marks, or a run of letters in any script. */
+const WORD = /\d+(?:[.,:]\d+)*|[^\s\d!-/:-@[-`{-~·–—«»“”¿¡]+/g;
+const MINUTE_MS = 60_000;
+const DAY_MINUTES = 1440;
+
+const wordsOf = (text: string): string[] =>
+  (searchText(text).match(WORD) ?? []).map((word) => word.replace(/^0+(?=\d)/, ''));
+
+/** A text as it is searched. The spaces let a pattern ask for the start or the end of a word. */
+const spaced = (text: string) => ` ${wordsOf(text).join(' ')} `;
+
+/** Numbers and short words count only whole: 1 is not 10, and "a" is not in every name. */
+const edge = (word = '') => (word.length <= 2 || /^\d/.test(word) ? ' ' : '');
+
+function patternOf(typed: string): string {
+  const words = wordsOf(typed);
+  return edge(words[0]) + words.join(' ') + edge(words.at(-1));
+}
+
+/** Entries repeat a few values many times over, so each is worked on once. */
+function remembered<Key, Value>(work: (key: Key) => Value) {
+  const known = new Map<Key, Value>();
+  return (key: Key): Value => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = work(key)));
+    return value;
+  };
+}
+
+/** Whether one text of an entry holds all of `patterns`. A whole tree label finds that tree only. */
+function mentions(patterns: readonly string[], tree: string | null, vocabulary: Vocabulary) {
+  const { t, names, types, format, timeZone } = vocabulary;
+  const holds = (text: string) => {
+    const words = spaced(text);
+    return patterns.every((pattern) => words.includes(pattern));
+  };
+  const says = remembered(holds);
+  const named = new Set<string | null | undefined>();
+  for (const [id, name] of names) if (holds(name)) named.add(id);
+  const hasDigits = patterns.some((pattern) => /\d/.test(pattern));
+  // As it is printed, and as it is typed with either decimal mark.
+  const spellings = (value: number) =>
+    hasDigits ? [format.number(value), String(value), String(value).replace('.', ',')] : [''];
+  const weighs = remembered((grams: number) => spellings(grams).some((one) => holds(`${one} g`)));
+  const isAt = remembered((minute: number) => holds(format.time(minute * MINUTE_MS, 'UTC')));
+  const asksTime = patterns.some((pattern) => /\d:\d|^ [ap]m $/.test(pattern));
+  const flags = (['inNest', 'isTotal', 'isShared'] as const).filter((flag) =>
+    holds(t(`fields.labels.${flag}`)),
+  );
+
+  const valueSays = ({ typeId, values }: Activity) =>
+    types.get(typeId)?.fields.some(({ key, label, unit = '' }) => {
+      const value = values[key];
+      if (typeof value !== 'number') return value !== undefined && says(value);
+      return spellings(value).some((one) => says(`${label} ${one} ${unit}`));
+    });
+
+  const ownFacts = (entry: Entry) =>
+    'typeId' in entry
+      ? named.has(entry.typeId) || valueSays(entry)
+      : named.has(HARVEST_TYPE) ||
+        says(entry.species) ||
+        (named.size > 0 && [entry.dogId, entry.species, entry.grade].some((id) => named.has(id))) ||
+        flags.some((flag) => (entry as Harvest)[flag]) ||
+        (entry.count && says(String(entry.count))) ||
+        ('weightG' in entry
+          ? weighs(entry.weightG) || named.has(entry.dugBy)
+          : named.has(entry.condition));
+
+  return (entry: Entry): boolean =>
+    Boolean(
+      (named.size > 0 && (named.has(entry.plotId) || named.has(entry.createdBy))) ||
+      (entry.notes && says(entry.notes)) ||
+      (entry.tree && (tree ? FACETS.tree(entry) === tree : says(entry.tree))) ||
+      (asksTime &&
+        isAt(Math.floor(wallClockOf(entry.occurredAt, timeZone) / MINUTE_MS) % DAY_MINUTES)) ||
+      ownFacts(entry),
+    );
+}
+
+/** The query's words. "R3 1" is one, a tree's label, unless R3 is part of a name on the farm. */
+function termsOf(query: string, names: readonly string[]): string[] {
+  const isNamed = (word: string) => names.some((name) => name.includes(patternOf(word)));
+  return searchText(query)
+    .replace(/(^| )([a-z]+\d+) (\d+)(?= |$)/g, (all, start: string, row: string, place: string) =>
+      isNamed(row) ? all : `${start}${row}-${place}`,
+    )
+    .split(/\s+/)
+    .filter((term) => wordsOf(term).length > 0);
+}
+
+/** Whether an entry mentions every word of the query, in any order. */
+export function createSearch(query: string, vocabulary: Vocabulary): (entry: Entry) => boolean {
+  const names = [...new Set(vocabulary.names.values())].map(spaced);
+  const terms = termsOf(query, names);
+  const tests = terms.map((term) => {
+    const key = treeKey(term);
+    // The first letters typed are the start of a word, or the list would empty at every search.
+    const isStart = terms.length === 1 && /^\D{1,2}$/.test(term);
+    const pattern = isStart ? patternOf(term).trimEnd() : patternOf(term);
+    return mentions(
+      [pattern],
+      key && /\d-/.test(key) && !/[.,:]/.test(term) ? key : null,
+      vocabulary,
+    );
+  });
+
+  // A name that is typed in full must be found in one place: "plot 2" is not 2 mm on Plot 1.
+  const typed = new Set(terms.flatMap(wordsOf));
+  for (const name of names) {
+    const words = name.trim().split(' ');
+    if (words.length > 1 && words.some(edge) && words.every((word) => typed.has(word))) {
+      tests.push(mentions(words.map(patternOf), null, vocabulary));
+    }
+  }
+  return (entry) => tests.every((test) => test(entry));
+}

@@ -1,0 +1,1 @@
+export { useEveryDay, useVocabulary } from './useNotebook';

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DataTable } from '@/components/DataTable';
+import { Segments } from '@/components/form/Segments';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { returnToTab } from '@/core/navigation';
+import { drySpellText, waterCells, waterTitles } from '@/core/notebook/waterText';
+import { addDays, yearOf, type Day } from '@/domain/calendar';
+import type { Plot } from '@/domain/rows';
+import {
+  daysWithin,
+  hemisphereOf,
+  lastWatered,
+  latestSummer,
+  sumWater,
+  waterByWeek,
+  waterDays,
+} from '@/domain/totals';
+import { useToday } from '@/stores/farm';
+import { useDays } from '@/stores/rows';
+
+import { HeatMap } from './HeatMap';
+
+const weeksUpTo = (today: Day, weeks: number) => ({
+  from: addDays(today, 1 - weeks * 7),
+  to: today,
+});
+
+export function PlotWater({ plot }: { plot: Plot }) {
+  const t = useT();
+  const format = useFormat();
+  const today = useToday();
+  const activityDays = useDays('activities');
+  const [period, setPeriod] = useState<'quarter' | 'summer' | 'year'>('quarter');
+  const summer = latestSummer(today, hemisphereOf([plot]));
+  const range = { quarter: weeksUpTo(today, 13), summer, year: weeksUpTo(today, 52) }[period];
+  const days = waterDays(daysWithin(activityDays, range), plot);
+  const total = sumWater(days);
+  const last = lastWatered(activityDays, plot, today);
+  return (
+    <>
+      <View>
+        <Text variant="label" tone="muted">
+          {t('water.sinceLast')}
+        </Text>
+        <Text variant="large">{drySpellText(last?.day, today, t)}</Text>
+        {last && (
+          <Text variant="secondary">
+            {`${t(last.rainMm ? 'water.rain' : 'water.irrigation')} · ${format.day(last.day)}`}
+          </Text>
+        )}
+      </View>
+      <Segments
+        label={t('water.period')}
+        options={[
+          { value: 'quarter', label: t('water.weeks', { count: 13 }) },
+          { value: 'summer', label: t('water.lastSummer', { year: String(yearOf(summer.from)) }) },
+          { value: 'year', label: t('water.weeks', { count: 52 }) },
+        ]}
+        value={period}
+        onChange={setPeriod}
+      />
+      <HeatMap days={days} range={range} />
+      <View className="gap-2">
+        <DataTable
+          caption={t('water.byWeek')}
+          columns={[t('charts.weekAxis'), ...waterTitles(t)]}
+          rows={waterByWeek(days, range).map((week) => [
+            format.day(week.from, 'short'),
+            ...waterCells(week, format),
+          ])}
+          foot={[t('summary.all'), ...waterCells(total, format)]}
+        />
+        {total.unmeasured > 0 && <Text variant="caption">{t('water.unmeasured')}</Text>}
+        <Text variant="caption">{t('water.legend')}</Text>
+      </View>
+      <Button
+        kind="outline"
+        label={t('water.entries')}
+        onPress={() => returnToTab({ pathname: '/log', params: { plot: plot.id, ...range } })}
+      />
+    </>
+  );
+}

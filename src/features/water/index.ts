@@ -1,0 +1,2 @@
+export { DryPlotsInSummer } from './DryPlots';
+export { SummersAndCrops } from './SummersAndCrops';
