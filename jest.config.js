@@ -5,6 +5,8 @@ const UNTRANSPILED = [
   '@expo',
   'standard-navigation',
   'nativewind',
+  'd3-',
+  'internmap',
   '@shopify/flash-list',
 ];
 

@@ -57,7 +57,10 @@ export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow
 }
 
 export function measurements(table: Table, row: AnyRow): Fields {
-  if (table === 'plots') return { areaM2: areaM2((row as unknown as Plot).polygon) };
+  if (table === 'plots') {
+    const { polygon, holes } = row as unknown as Plot;
+    return { areaM2: areaM2(polygon, holes) };
+  }
   if (table === 'hoses') return { lengthM: lengthM((row as unknown as Hose).path) };
   return {};
 }

@@ -1,8 +1,10 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { del, get, promisifyRequest, set } from 'idb-keyval';
+
+import { openStore } from '@/core/indexedDb';
 
 import type { Files } from './fileTypes';
 
-const store = createStore('truffle-notebook-files', 'files');
+const store = openStore('truffle-notebook-files', 'files');
 
 const under = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { TableDeclaration } from './declaration';
 import { customFields, fieldValues } from './fields';
+import { holesProblem, type Land } from './geometry';
 import { LIMITS } from './limits';
 import { holes, latitude, longitude, path, polygon } from './shapes';
 import { day, instant, numberIn, optionalText, orNull, text, uuid, wholeIn } from './values';
@@ -48,6 +49,13 @@ export const DECLARATIONS = {
     rowsPerChunk: 100,
     knownBy: ['name'],
     serverSets: ['areaM2'],
+    rules: [
+      {
+        fields: ['holes', 'polygon'],
+        code: 'strayHole',
+        holds: (row: object) => !holesProblem(row as Land),
+      },
+    ],
     fields: {
       name,
       polygon: { kind: 'shape', schema: polygon },

@@ -102,7 +102,8 @@ export function rememberUser(user: User): Promise<void> {
 
 /** Clears the device of an account that its user has just deleted here. */
 export const forgetAccount = (): Promise<void> =>
-  leave('accountDeleted', async ({ local, userId }) => {
-    selectFarm(userId, undefined);
-    await local.erase();
+  leave('accountDeleted', async (workspace) => {
+    selectFarm(workspace.userId, undefined);
+    await workspace.clearCaches();
+    await workspace.local.erase();
   });

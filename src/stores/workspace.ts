@@ -2,15 +2,19 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { now } from '@/core/clock';
+import { files } from '@/db/files';
 import { LocalData } from '@/db/localData';
 import { storageFor } from '@/db/serverStorage';
 import { storage } from '@/db/storage';
+import { aheadOfTiles } from '@/db/tiles';
 import type { Session, SessionEnding } from '@/domain/account';
 import { createApi, type Api } from '@/services/api';
 import { newId } from '@/services/ids';
+import type { Imagery } from '@/sync/imagery';
 import { SyncSchedule } from '@/sync/schedule';
 import { createSyncer } from '@/sync/syncer';
 
+import { openImagery } from './openImagery';
 import { usePresence } from './presence';
 import { farmsQuery } from './queries';
 import { openQueryCache } from './queryCache';
@@ -26,6 +30,7 @@ export interface Workspace {
   api: Api;
   local: LocalData;
   queryClient: QueryClient;
+  imageryOf: (farmId: string) => Imagery;
   syncNow: () => Promise<void>;
   /** Syncs only if something waits to be sent. */
   sendWaiting: () => Promise<void>;
@@ -35,7 +40,10 @@ export interface Workspace {
 }
 
 export const openLocalData = async (server: string, userId: string): Promise<LocalData> =>
-  LocalData.open({ storage: await storageFor(storage, server, userId), now, newId }, userId);
+  LocalData.open(
+    { storage: await storageFor(aheadOfTiles(storage, files), server, userId), now, newId },
+    userId,
+  );
 
 export async function openWorkspace(
   { server, token, user }: ServerSession,
@@ -53,6 +61,7 @@ export async function openWorkspace(
       farmIds: () => queryClient.getQueryData(farmsQuery(api).queryKey)?.map(({ id }) => id) ?? [],
     }),
   );
+  const imagery = openImagery(api, queryClient, user.id);
   const { queue } = local;
   async function sendWaiting() {
     if (queue.list().some(({ state }) => state === 'waiting')) await schedule.now();
@@ -60,6 +69,7 @@ export async function openWorkspace(
   if (!usePresence.getState().inFront) schedule.setActive(false);
   const subscriptions = [
     stopSaving,
+    imagery.close,
     queue.subscribe((touched) => {
       if (touched.some((change) => queue.get(change.key) && queue.statusOf(change) === 'waiting')) {
         schedule.afterSave();
@@ -79,6 +89,7 @@ export async function openWorkspace(
     api,
     local,
     queryClient,
+    imageryOf: imagery.of,
     syncNow: schedule.now,
     sendWaiting,
     async close() {
@@ -90,6 +101,7 @@ export async function openWorkspace(
     async clearCaches() {
       await local.clearCaches();
       await forget();
+      await imagery.clear();
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { LocalData } from '@/db/localData';
 import { UNSENT_PHOTO } from '@/db/photos';
 import type { NewChange } from '@/db/queue';
-import { imageTypeOf, photoPath } from '@/domain/photos';
+import { photoPath, toDataUri } from '@/domain/photos';
 import type { ProblemCode } from '@/domain/problems';
 import { ApiError, type Api } from '@/services/api';
 
@@ -9,11 +9,6 @@ const FINAL_REFUSALS: ProblemCode[] = ['forbidden', 'memberRemoved', 'farmDelete
 
 const toBytes = (dataUri: string) =>
   Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (char) => char.charCodeAt(0));
-
-function toDataUri(bytes: Uint8Array) {
-  const latin1 = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
-  return `data:${imageTypeOf(bytes)};base64,${btoa(latin1)}`;
-}
 
 /** Sends the photos that wait. False when one has to be tried again. */
 export async function uploadPhotos({ drafts, queue, photos }: LocalData, api: Api) {

@@ -1,71 +1,115 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useState, type RefObject } from 'react';
+import { View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
-import { useT } from '@/core/i18n';
+import type { Season } from '@/domain/calendar';
 import { plotAt, type LatLng } from '@/domain/geometry';
-import type { Harvest } from '@/domain/rows';
+import type { Plot } from '@/domain/rows';
 import {
+  bestFirst,
+  clustersIn,
+  Lands,
   Lines,
   MapCanvas,
-  nearest,
   Pins,
-  placePins,
+  spotsUnder,
   toScreen,
+  useFarmOutline,
   useMyPosition,
   type Camera,
+  type Cell,
   type Frame,
+  type MapHandle,
+  type Spot,
 } from '@/parts/map';
 import { useFarmStatus, useRows } from '@/stores/rows';
 
-import { Heat } from './Heat';
-import { plotNamedAt, PlotNames } from './PlotNames';
+import { densityIn } from './density';
+import { Heat, HeatLegend } from './Heat';
+import { LabelMarkers } from './LabelMarkers';
+import { covers, placeLabels } from './labels';
+import { openSpot } from './SpotRow';
+import { UnderTapSheet } from './UnderTapSheet';
 
-const PIN_REACH = 24;
+export const LAYERS = ['plots', 'hoses', 'harvests', 'heat'] as const;
+export type Layers = Record<(typeof LAYERS)[number], boolean>;
 
 interface Props {
-  /** Newest first. */
-  finds: readonly (Harvest & LatLng)[];
-  layers: Record<'plots' | 'hoses' | 'harvests' | 'heat', boolean>;
+  map: RefObject<MapHandle | null>;
+  finds: Cell;
+  /** The one shown, which a plot's page opens on. */
+  season: Season | 'all';
+  layers: Layers;
   onMove: (camera: Camera | undefined) => void;
 }
 
-export function FarmMap({ finds, layers, onMove }: Props) {
-  const t = useT();
-  const plots = useRows('plots');
-  const hoses = useRows('hoses')
-    .filter(({ plotId }) => plots.some(({ id }) => id === plotId))
-    .map(({ path }) => path);
-  const outlines = plots.map(({ polygon }) => polygon);
+export function FarmMap({ map, finds, season, layers, onMove }: Props) {
+  const allPlots = useRows('plots');
+  const allHoses = useRows('hoses');
+  const plots = layers.plots ? allPlots : [];
+  const hoses = allHoses.filter(
+    ({ plotId }) => layers.hoses && allPlots.some(({ id }) => id === plotId),
+  );
+  const farm = useFarmOutline();
   const position = useMyPosition(false);
-  const isBare = useFarmStatus() !== 'loading' && plots.length + finds.length === 0;
+  const isFocused = useIsFocused();
+  const isLoading = useFarmStatus() === 'loading';
+  const [under, setUnder] = useState<{ ids: Set<string>; plot: Plot | undefined }>();
+  const clusters = (frame: Frame) => (layers.harvests ? clustersIn(frame, finds) : []);
+  const density = (frame: Frame) => (layers.heat ? densityIn(frame, finds) : []);
+  const openPlot = (id: string) => router.push({ pathname: '/plots/[id]', params: { id, season } });
 
   function open(place: LatLng, frame: Frame) {
-    const shownPlots = layers.plots ? plots : [];
-    const { pins } = placePins(frame, layers.harvests ? finds : []);
-    const named = plotNamedAt(frame, shownPlots, place);
-    const pin = named ? undefined : nearest(pins, toScreen(frame, place), PIN_REACH);
-    if (pin) return router.push({ pathname: '/finds/[id]', params: { id: pin.find.id } });
-    const plot = named ?? plotAt(shownPlots, { ...place, accuracyM: null });
-    if (plot) router.push({ pathname: '/plots/[id]', params: { id: plot.id } });
+    const touch = toScreen(frame, place);
+    const label = placeLabels(frame, plots, hoses).find((one) => covers(one, touch));
+    const spots = spotsUnder(clusters(frame), touch, label ? 0 : undefined);
+    const plot = label
+      ? allPlots.find(({ id }) => id === label.plotId)
+      : plotAt(plots, { ...place, accuracyM: null });
+    if (!spots[0]) return plot && openPlot(plot.id);
+    if (spots.length === 1 && !label) return openSpot(spots[0]);
+    setUnder({ ids: new Set(spots.map(({ find }) => find.id)), plot });
+  }
+  function zoomTo(spots: readonly Spot[]) {
+    setUnder(undefined);
+    map.current?.show(spots.map(({ find }) => find));
   }
 
+  // By id, so that the list shows a find as it is after a visit to its page.
+  const listed = under && finds.spots.filter(({ find }) => under.ids.has(find.id)).sort(bestFirst);
+  if (isLoading && farm.length === 0) return <View className="flex-1 bg-soft" />;
   return (
-    <MapCanvas
-      // One stray fix would shrink the farm to a dot, so finds frame it only when it has no plots.
-      fit={plots.length > 0 ? outlines.flat() : finds}
-      position={position}
-      onMove={onMove}
-      onTap={open}
-      note={isBare && <Notice message={t('map.empty')} />}
-      draw={(frame) => (
-        <>
-          {layers.plots && <Lines frame={frame} kind="plot" lines={outlines} />}
-          {layers.hoses && <Lines frame={frame} kind="hose" lines={hoses} />}
-          {layers.harvests && <Pins frame={frame} finds={finds} />}
-          {layers.heat && <Heat frame={frame} places={finds} />}
-        </>
+    <>
+      <MapCanvas
+        ref={map}
+        fit={farm}
+        position={position}
+        onMove={onMove}
+        onTap={open}
+        draw={(frame) => (
+          <>
+            <Heat bands={density(frame)} />
+            <Lands frame={frame} kind="plot" lands={plots} />
+            <Lines frame={frame} kind="hose" lines={hoses.map(({ path }) => path)} />
+            <Pins clusters={clusters(frame)} />
+          </>
+        )}
+        overlay={(frame) => (
+          <>
+            <LabelMarkers labels={placeLabels(frame, plots, hoses)} />
+            <HeatLegend bands={density(frame)} />
+          </>
+        )}
+      />
+      {listed && isFocused && (
+        <UnderTapSheet
+          spots={listed}
+          plot={under.plot}
+          onOpenPlot={openPlot}
+          onZoom={() => zoomTo(listed)}
+          onClose={() => setUnder(undefined)}
+        />
       )}
-      overlay={(frame) => layers.plots && <PlotNames frame={frame} plots={plots} />}
-    />
+    </>
   );
 }

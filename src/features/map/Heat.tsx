@@ -1,49 +1,46 @@
+import { View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
+import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
 import { usePalette } from '@/core/theme';
-import type { LatLng } from '@/domain/geometry';
-import { circlePath, gridOf, isInside, toScreen, type Frame } from '@/parts/map';
 
-const CELL = 14;
-/** Shares of the fullest cell. The bands overlap, so denser ground comes out stronger. */
-export const BANDS = [0, 0.15, 0.3, 0.5, 0.75];
-export const BAND_OPACITY = 0.28;
+import type { Band } from './density';
 
-function countInCells(frame: Frame, places: readonly LatLng[]) {
-  const squareOf = gridOf(frame, CELL);
-  const cells = new Map<number, { x: number; y: number; count: number }>();
-  for (const place of places) {
-    const point = toScreen(frame, place);
-    if (!isInside(frame, point)) continue;
-    const square = squareOf(point);
-    const cell = cells.get(square) ?? { x: 0, y: 0, count: 0 };
-    // A running mean, so that the spot lies on its finds and not on the grid.
-    cell.count += 1;
-    cell.x += (point.x - cell.x) / cell.count;
-    cell.y += (point.y - cell.y) / cell.count;
-    cells.set(square, cell);
-  }
-  return [...cells.values()];
-}
+const COLOURS = ['heat1', 'heat2', 'heat3', 'heat4', 'heat5'] as const;
 
-export function Heat({ frame, places }: { frame: Frame; places: readonly LatLng[] }) {
-  const { danger } = usePalette();
-  const cells = countInCells(frame, places);
-  if (cells.length === 0) return null;
-  const most = cells.reduce((best, { count }) => Math.max(best, count), 0);
-  // A lone find is never a hot spot, however little else is in view.
-  const floorOf = (share: number) => share * Math.max(most, BANDS.length);
+export function Heat({ bands }: { bands: readonly Band[] }) {
+  const palette = usePalette();
+  if (bands.length === 0) return null;
   return (
-    <G testID="heat" fill={danger} fillOpacity={BAND_OPACITY}>
-      {BANDS.map((share) => (
-        <Path
-          key={share}
-          d={circlePath(
-            cells.filter(({ count }) => count > floorOf(share)),
-            CELL * (1 - share / 2),
-          )}
-        />
+    <G testID="heat" opacity={0.8} fillRule="evenodd">
+      {COLOURS.map((colour, band) => (
+        <Path key={colour} d={bands[band]?.outline ?? ''} fill={palette[colour]} />
       ))}
     </G>
+  );
+}
+
+/** Each colour stands over the density at which it starts. */
+export function HeatLegend({ bands }: { bands: readonly Band[] }) {
+  const t = useT();
+  const format = useFormat();
+  const palette = usePalette();
+  if (bands.length === 0) return null;
+  return (
+    <View pointerEvents="none" className="absolute bottom-12 left-2 rounded-chip bg-card px-2 py-1">
+      <Text variant="caption">{t('map.heatUnit')}</Text>
+      <View className="flex-row">
+        {COLOURS.map((colour, band) => (
+          <View key={colour} className="min-w-7">
+            <View className="h-2" style={{ backgroundColor: palette[colour] }} />
+            <Text variant="caption" tone="ink" className="pr-1.5">
+              {format.number(bands[band]?.kgPerHectare ?? 0, 4)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }

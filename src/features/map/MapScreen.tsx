@@ -4,83 +4,131 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
+import { useSideways } from '@/components/useSideways';
 import { useT } from '@/core/i18n';
-import type { DayRows } from '@/db/timeline';
-import type { Day } from '@/domain/calendar';
-import type { LatLng } from '@/domain/geometry';
 import { canCreate } from '@/domain/roles';
-import type { Harvest } from '@/domain/rows';
-import { daysWithin } from '@/domain/totals';
-import { SeasonStepper, TabScreen, useSeason } from '@/parts/farm';
 import { AddHarvestButton } from '@/features/harvest';
-import type { Camera } from '@/parts/map';
+import { TabScreen, useSeason } from '@/parts/farm';
+import type { Camera, MapHandle } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
+import { useTileSource } from '@/stores/imagery';
 import { useDays } from '@/stores/rows';
 
-import { FarmMap } from './FarmMap';
+import { FarmMap, LAYERS, type Layers } from './FarmMap';
+import { NO_FILTER } from './filter';
 import { Legend } from './Legend';
+import { MapChips } from './MapChips';
+import { ALL_DAYS, useFindIndex } from './useFindIndex';
 
-const LAYERS = ['plots', 'hoses', 'harvests', 'heat'] as const;
-
-const isLocated = (find: Harvest): find is Harvest & LatLng => find.lat !== null;
-
-const locatedFinds = (days: readonly DayRows<Harvest>[], from: Day, to: Day) =>
-  daysWithin(days, { from, to }).flatMap(({ rows }) => rows.filter(isLocated));
+const FIRST_LAYERS: Layers = { plots: true, hoses: true, harvests: true, heat: false };
 
 export function MapScreen() {
   const t = useT();
   const { role } = useFarm();
-  const days = useDays('harvests');
-  const season = useSeason(days);
-  const finds = locatedFinds(days, season.range.from, season.range.to);
-  const [layers, setLayers] = useState({ plots: true, hoses: true, harvests: true, heat: false });
+  const isSideways = useSideways();
+  const hasImagery = Boolean(useTileSource());
+  const { season, seasons, range, choose } = useSeason([
+    ...useDays('harvests'),
+    ...useDays('digs'),
+  ]);
+  const [showsAll, setShowsAll] = useState(false);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [layers, setLayers] = useState(FIRST_LAYERS);
+  const finds = useFindIndex(showsAll ? ALL_DAYS : range, filter);
+  const map = useRef<MapHandle>(null);
   // A grower who has found their land on the imagery should not have to find it again to draw it.
   const lookingAt = useRef<Camera>(undefined);
+  const shown = showsAll ? 'all' : season;
+
+  const chips = (
+    <MapChips
+      season={shown}
+      seasons={seasons}
+      onSeason={(picked) => {
+        setShowsAll(picked === 'all');
+        if (picked !== 'all') choose(picked);
+      }}
+      filter={filter}
+      onFilter={setFilter}
+      onGoTo={(places) => map.current?.show(places)}
+    />
+  );
+  const toggles = LAYERS.map((layer) => (
+    <Chip
+      key={layer}
+      role="checkbox"
+      label={t(`map.layers.${layer}`)}
+      selected={layers[layer]}
+      onPress={() => setLayers({ ...layers, [layer]: !layers[layer] })}
+    />
+  ));
+  const legend = <Legend finds={finds} shown={layers.harvests || layers.heat} />;
+  const buttons = (
+    <View className="flex-row gap-2">
+      {canCreate(role, 'plots') && (
+        <Button
+          kind="secondary"
+          className="flex-1"
+          label={t('plots.draw')}
+          onPress={() => router.push({ pathname: '/plots/new', params: { ...lookingAt.current } })}
+        />
+      )}
+      {canCreate(role, 'harvests') && <AddHarvestButton className="flex-1" />}
+    </View>
+  );
+
   return (
     <TabScreen
       wide
       title={t('common.tabs.map')}
-      actions={
-        <IconButton
-          icon="land-plot"
-          label={t('common.allPlots')}
-          onPress={() => router.push('/plots')}
-        />
-      }
       dock={
+        isSideways ? (
+          <>
+            {buttons}
+            <View className="flex-row flex-wrap gap-x-2">
+              {chips}
+              {toggles}
+            </View>
+            {legend}
+          </>
+        ) : (
+          <>
+            {legend}
+            {buttons}
+          </>
+        )
+      }
+      crowded={hasImagery}
+      actions={
         <>
-          <Legend count={layers.harvests || layers.heat ? finds.length : 0} heat={layers.heat} />
-          <View className="flex-row gap-2">
-            {canCreate(role, 'plots') && (
-              <Button
-                kind="secondary"
-                className="flex-1"
-                label={t('plots.draw')}
-                onPress={() =>
-                  router.push({ pathname: '/plots/new', params: { ...lookingAt.current } })
-                }
-              />
-            )}
-            {canCreate(role, 'harvests') && <AddHarvestButton className="flex-1" />}
-          </View>
+          {hasImagery && (
+            <IconButton
+              icon="download"
+              label={t('map.kept.title')}
+              onPress={() => router.push('/offline-map')}
+            />
+          )}
+          <IconButton
+            icon="land-plot"
+            label={t('common.allPlots')}
+            onPress={() => router.push('/plots')}
+          />
         </>
       }
     >
-      <View className="w-full max-w-page self-center pb-1">
-        <SeasonStepper {...season} />
-        <ChipRow>
-          {LAYERS.map((layer) => (
-            <Chip
-              key={layer}
-              role="checkbox"
-              label={t(`map.layers.${layer}`)}
-              selected={layers[layer]}
-              onPress={() => setLayers({ ...layers, [layer]: !layers[layer] })}
-            />
-          ))}
-        </ChipRow>
-      </View>
-      <FarmMap finds={finds} layers={layers} onMove={(camera) => (lookingAt.current = camera)} />
+      {!isSideways && (
+        <View className="w-full max-w-page self-center pb-1">
+          <ChipRow>{chips}</ChipRow>
+          <ChipRow>{toggles}</ChipRow>
+        </View>
+      )}
+      <FarmMap
+        map={map}
+        finds={finds}
+        season={shown}
+        layers={layers}
+        onMove={(camera) => (lookingAt.current = camera)}
+      />
     </TabScreen>
   );
 }

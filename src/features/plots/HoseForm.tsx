@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
+import equal from 'fast-deep-equal';
 
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { problemText } from '@/core/problemText';
 import type { Editing } from '@/db/repository';
 import { lengthM, strayPoint, withoutRepeats } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Hose, type Plot } from '@/domain/rows';
 import { Absent, Allowed, useDeleteWithUndo, useKeptForm } from '@/parts/farm';
-import { Lines } from '@/parts/map';
+import { Lands, Lines, useFarmOutline } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRow, useRows } from '@/stores/rows';
 
@@ -41,16 +41,19 @@ function HoseForm({ title, plot, editing }: Props) {
     fresh: () => formOf(hose),
   });
   const { id } = form;
+  const farm = useFarmOutline();
+  const hasBoundary = plot.polygon.length > 0;
   const { path } = form.values;
   const others = useRows('hoses')
     .filter((other) => other.plotId === plot.id && other.id !== id)
     .map((other) => other.path);
 
   function pathProblem() {
-    if (withoutRepeats(path).length < 2) return problemText(t, 'tooFewPoints');
+    if (withoutRepeats(path).length < 2) return { text: t('problems.tooFewPoints') };
     // A hose that a redrawn boundary has left outside can still be renamed.
-    if (path === hose?.path || !strayPoint(path, plot.polygon)) return undefined;
-    return t('plots.hoses.outside', { name: plot.name });
+    if (equal(path, hose?.path) || !hasBoundary) return undefined;
+    const at = strayPoint(path, plot.polygon);
+    return at && { text: t('plots.hoses.outside', { name: plot.name }), at };
   }
 
   async function save() {
@@ -68,16 +71,18 @@ function HoseForm({ title, plot, editing }: Props) {
         onChange: (points) => form.change({ path: points }),
         measure: (points) => format.metres(lengthM(points)),
         problem: pathProblem(),
-        around: plot.polygon,
-        surroundings: (frame) => (
+        around: hasBoundary ? plot.polygon : [...path, ...farm],
+        draw: (frame, points) => (
           <>
-            <Lines frame={frame} kind="plot" lines={[plot.polygon]} />
+            <Lands frame={frame} kind="plot" lands={[plot]} />
             <Lines frame={frame} kind="otherHose" lines={others} />
+            <Lines frame={frame} kind="hose" lines={[points]} />
           </>
         ),
       }}
       title={title}
       form={form}
+      isSaved={Boolean(hose)}
       onSave={save}
       onDelete={
         hose && (() => deleteHose(id, { title: t('common.deleteNamed', { name: hose.label }) }))

@@ -12,7 +12,13 @@ import { manages } from '@/domain/roles';
 import type { Hose } from '@/domain/rows';
 import { useFarm } from '@/stores/farm';
 
-export function PlotHoses({ plotId, hoses }: { plotId: string; hoses: readonly Hose[] }) {
+interface Props {
+  plotId: string;
+  hoses: readonly Hose[];
+  mayAdd: boolean;
+}
+
+export function PlotHoses({ plotId, hoses, mayAdd }: Props) {
   const t = useT();
   const format = useFormat();
   const mayEdit = manages(useFarm().role);
@@ -35,7 +41,7 @@ export function PlotHoses({ plotId, hoses }: { plotId: string; hoses: readonly H
           }
         />
       ))}
-      {mayEdit && (
+      {mayAdd && (
         <Button
           kind="outline"
           icon="plus"

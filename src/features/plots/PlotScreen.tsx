@@ -2,90 +2,104 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { Button, IconButton } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
-import { useFormat } from '@/core/format';
-import { useT } from '@/core/i18n';
+import { toastFailure } from '@/components/Toast';
+import { describeRow } from '@/core/describe';
 import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
-import { daysWithin, gramsOf } from '@/domain/totals';
-import { Absent, IncompleteNotice, useDeleteWithUndo, useSeason } from '@/parts/farm';
-import { Lines, StillMap } from '@/parts/map';
+import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { Lands, Lines, StillMap } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
-import { useDays, useRow, useRows } from '@/stores/rows';
+import { useRepository, useRow, useRows } from '@/stores/rows';
+import { useWording } from '@/stores/useWording';
 
+import { PlotHarvest } from './PlotHarvest';
 import { PlotHoses } from './PlotHoses';
 import { useAreaText } from './useAreaText';
 
+/** A deleted plot keeps its page, so that its hoses stay within reach. */
 export function PlotScreen() {
-  const t = useT();
-  const format = useFormat();
+  const wording = useWording();
+  const { t } = wording;
   const areaText = useAreaText();
   const { id } = useLocalSearchParams<{ id: string }>();
   const plot = useRow('plots', id);
-  const mayEdit = manages(useFarm().role);
+  const isManager = manages(useFarm().role);
+  const plots = useRepository('plots');
   const deletePlot = useDeleteWithUndo('plots');
   const hoses = useRows('hoses').filter(({ plotId }) => plotId === id);
-  const days = useDays('harvests');
-  const season = useSeason([]);
-  if (!plot || plot.deletedAt !== null) return <Absent title={t('common.plot')} />;
+  if (!plot) return <Absent title={t('common.plot')} />;
 
-  const { name, polygon, treeCount, plantingYear } = plot;
-  const finds = daysWithin(days, season.range).flatMap(({ rows }) =>
-    rows.filter(({ plotId }) => plotId === id),
-  );
-  const remove = async () => {
-    const question = {
-      title: t('common.deleteNamed', { name }),
-      message: t('plots.deleteMessage'),
-    };
-    if (await deletePlot(id, question)) goBack();
-  };
+  const { name, polygon } = plot;
+  const isDeleted = plot.deletedAt !== null;
+  const mayEdit = isManager && !isDeleted;
+  const facts = [
+    ...(polygon.length > 0 ? [{ key: 'area', label: t('plots.area'), text: areaText(plot) }] : []),
+    ...describeRow(wording, 'plots', { ...plot }).filter(
+      ({ key }) => key !== 'name' && key !== 'polygon',
+    ),
+  ];
+  const edit = (params: { draw?: string }) =>
+    router.push({ pathname: '/plots/[id]/edit', params: { id, ...params } });
+
+  async function remove() {
+    const labels = hoses.map(({ label }) => label).join(', ');
+    const withIt = labels && t('plots.hoses.goWithIt', { count: hoses.length, labels });
+    const message = `${withIt} ${t('plots.deleteMessage')}`.trim();
+    if (await deletePlot(id, { title: t('common.deleteNamed', { name }), message })) goBack();
+  }
 
   return (
     <Screen
       title={name}
       actions={
-        mayEdit && (
-          <IconButton
-            icon="pencil"
-            label={t('plots.edit')}
-            onPress={() => router.push({ pathname: '/plots/[id]/edit', params: { id } })}
+        mayEdit && <IconButton icon="pencil" label={t('plots.edit')} onPress={() => edit({})} />
+      }
+      dock={
+        isManager &&
+        isDeleted && (
+          <Button
+            icon="rotate-ccw"
+            label={t('plots.restore')}
+            onPress={() => plots.restore(id).catch(toastFailure)}
           />
         )
       }
     >
       <Page>
-        <StillMap
-          label={t('plots.shapes.plot')}
-          fit={polygon}
-          draw={(frame) => (
-            <>
-              <Lines frame={frame} kind="plot" lines={[polygon]} />
-              <Lines frame={frame} kind="hose" lines={hoses.map(({ path }) => path)} />
-            </>
-          )}
-        />
-        <Group>
-          <GroupRow label={t('plots.area')} value={areaText(polygon)} />
-          {treeCount !== null && (
-            <GroupRow label={t('plots.treeCount')} value={format.number(treeCount)} />
-          )}
-          {plantingYear !== null && (
-            <GroupRow label={t('plots.plantingYear')} value={String(plantingYear)} />
-          )}
-          <GroupRow
-            label={t('plots.harvest', { season: season.label })}
-            value={`${t('common.finds', { count: finds.length })} · ${format.kilograms(gramsOf(finds))}`}
+        <Notice tone="warning" message={isDeleted && t('plots.isDeleted')} />
+        <Notice message={polygon.length === 0 && t('plots.noBoundary')} />
+        {polygon.length === 0 && mayEdit && (
+          <Button
+            kind="outline"
+            icon="pencil"
+            label={t('plots.drawBoundary')}
+            onPress={() => edit({ draw: 'first' })}
           />
-          <GroupRow
-            icon="notebook-text"
-            label={t('plots.entries')}
-            onPress={() => router.dismissTo({ pathname: '/log', params: { plot: id } })}
+        )}
+        {polygon.length > 0 && (
+          <StillMap
+            label={t('plots.shapes.plot')}
+            fit={polygon}
+            draw={(frame) => (
+              <>
+                <Lands frame={frame} kind="plot" lands={[plot]} />
+                <Lines frame={frame} kind="hose" lines={hoses.map(({ path }) => path)} />
+              </>
+            )}
           />
-        </Group>
-        <IncompleteNotice />
-        <PlotHoses plotId={id} hoses={hoses} />
+        )}
+        {facts.length > 0 && (
+          <Group>
+            {facts.map(({ key, label, text }) => (
+              <GroupRow key={key} label={label} value={text} />
+            ))}
+          </Group>
+        )}
+        <PlotHarvest plot={plot} />
+        <PlotHoses plotId={id} hoses={hoses} mayAdd={mayEdit} />
         {mayEdit && (
           <Button kind="danger" icon="trash" label={t('plots.delete')} onPress={remove} />
         )}

@@ -9,10 +9,10 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { withoutRepeats, type LatLng } from '@/domain/geometry';
+import type { LatLng } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
 import {
-  Lines,
+  Halo,
   MapCanvas,
   metresPerPixel,
   useMyPosition,
@@ -21,10 +21,11 @@ import {
   type Frame,
 } from '@/parts/map';
 
-import { withTap } from './drawing';
+import { usePointEditing } from './usePointEditing';
+import type { Sketch } from './useSketch';
 
 /** A tap this many pixels from a point or a side is on it. */
-const REACH = 12;
+const REACH = 14;
 
 export interface Shape {
   kind: 'plot' | 'hose';
@@ -32,17 +33,18 @@ export interface Shape {
   onChange: (points: LatLng[]) => void;
   /** The area or length. */
   measure: (points: readonly LatLng[]) => string;
-  /** Why it cannot be saved as it is. */
-  problem: string | undefined;
+  /** Why it cannot be saved as it is, and where, if the fault has a place. */
+  problem: { text: string; at?: LatLng | undefined } | undefined;
   /** What the map opens on while there are no points. */
   around: readonly LatLng[];
   start?: Camera | undefined;
-  /** What lies around it, for bearings. */
-  surroundings: (frame: Frame) => ReactNode;
+  /** The shape with these points, and what lies around it. */
+  draw: (frame: Frame, points: readonly LatLng[]) => ReactNode;
 }
 
 interface Props extends Shape {
   title: string;
+  sketch: Sketch;
   changed: boolean;
   /** The points are as an earlier, unsaved drawing left them. */
   justResumed: boolean;
@@ -52,108 +54,109 @@ interface Props extends Shape {
 
 /** A boundary or a line on a map that fills the screen, drawn by tapping or by walking it. */
 export function ShapeEditor(props: Props) {
-  const { title, kind, points, problem, surroundings, onChange } = props;
+  const { title, kind, points, problem, sketch } = props;
   const t = useT();
   const format = useFormat();
   const position = useMyPosition(true);
+  const editing = usePointEditing(kind, points, sketch);
   const [fit] = useState(kind === 'plot' && points.length > 0 ? points : props.around);
-  const [history, setHistory] = useState<LatLng[][]>([]);
   const [dragged, setDragged] = useState<LatLng[]>();
-  const [refused, setRefused] = useState(false);
+  const [refused, setRefused] = useState<LatLng[]>();
   useLeaveGuard(props.changed, props.onDiscard);
 
   const shown = dragged ?? points;
-  const hasEnough = points.length >= (kind === 'plot' ? 3 : 2);
+  const showsProblem = refused === points || points.length >= (kind === 'plot' ? 3 : 2);
   const accuracyM = position.fix?.accuracyM;
-  const moved = (index: number, place: LatLng) =>
-    points.map((old, at) => (at === index ? place : old));
 
-  function change(next: LatLng[]) {
-    setDragged(undefined);
-    if (next === points) return;
-    if (next.length > LIMITS.vertices) return showToast(t('problems.tooManyVertices'));
-    setHistory([...history, points]);
-    setRefused(false);
-    onChange(next);
-  }
-  function undo() {
-    setHistory(history.slice(0, -1));
-    onChange(history.at(-1) ?? points.slice(0, -1));
-  }
   function addHere() {
     const fix = position.here();
     position.follow();
-    if (position.problem === 'denied') return;
-    if (!fix || (fix.accuracyM ?? 0) > LIMITS.plotAccuracyM) return showToast(t('plots.noFix'));
-    const next = withoutRepeats([...points, { lat: fix.lat, lng: fix.lng }]);
-    if (next.length > points.length) change(next);
-    else showToast(t('plots.notMoved'));
+    if (position.isBlocked) return;
+    if (!fix || (fix.accuracyM ?? 0) > LIMITS.plotAccuracyM) showToast(t('plots.noFix'));
+    else editing.stand({ lat: fix.lat, lng: fix.lng });
   }
+
+  function note() {
+    if (problem && showsProblem) return <Notice tone="danger" message={problem.text} />;
+    if (position.following && (accuracyM ?? 0) > LIMITS.warnAccuracyM)
+      return <Notice tone="warning" message={t('plots.weakGps')} />;
+    if (points.length === 0) return <Notice message={t(`plots.drawHints.${kind}`)} />;
+    if (props.justResumed) return <Notice message={t('plots.resumed')} />;
+    return !sketch.undo && editing.selected < 0 && <Notice message={t('plots.editHint')} />;
+  }
+
+  const summary = (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="strong" aria-live="polite">
+        {t('plots.points', { count: shown.length, measure: props.measure(shown) })}
+      </Text>
+      {accuracyM ? (
+        <Text variant="secondary">
+          {t('plots.accuracy', { accuracy: format.metres(accuracyM) })}
+        </Text>
+      ) : null}
+    </View>
+  );
+  const buttons = (
+    <View className="flex-row flex-wrap gap-2">
+      {editing.selected < 0 ? (
+        <Button
+          kind="secondary"
+          icon="map-pin"
+          className="grow-[3] basis-44"
+          label={t('plots.addHere')}
+          onPress={addHere}
+        />
+      ) : (
+        <Button
+          kind="danger"
+          icon="trash"
+          className="grow-[3] basis-44"
+          label={t('plots.removePoint', { number: editing.selected + 1 })}
+          onPress={editing.remove}
+        />
+      )}
+      <Button
+        className="grow-[2] basis-24"
+        label={t('plots.next')}
+        onPress={() => (problem ? setRefused(points) : props.onDone())}
+      />
+    </View>
+  );
 
   return (
     <Screen
       wide
       kind="modal"
       title={title}
-      actions={
+      actions={(['undo', 'redo'] as const).map((action) => (
         <IconButton
-          icon="undo-2"
-          label={t('common.undo')}
-          disabled={history.length === 0 && points.length === 0}
-          onPress={undo}
+          key={action}
+          repeats
+          icon={`${action}-2`}
+          label={t(action === 'undo' ? 'common.undo' : 'plots.redo')}
+          disabled={!sketch[action]}
+          onPress={() => sketch[action]?.()}
         />
-      }
+      ))}
       dock={
         <>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="strong" aria-live="polite">
-              {t('plots.points', { count: shown.length, measure: props.measure(shown) })}
-            </Text>
-            {accuracyM ? (
-              <Text variant="secondary">
-                {t('plots.accuracy', { accuracy: format.metres(accuracyM) })}
-              </Text>
-            ) : null}
-          </View>
-          <View className="flex-row gap-2">
-            <Button
-              kind="secondary"
-              icon="map-pin"
-              className="flex-[3]"
-              label={t('plots.addHere')}
-              onPress={addHere}
-            />
-            <Button
-              className="flex-[2]"
-              label={t('plots.next')}
-              onPress={() => (problem ? setRefused(true) : props.onDone())}
-            />
-          </View>
+          {summary}
+          {buttons}
         </>
       }
     >
       <MapCanvas
+        placing
         fit={fit}
         start={points.length === 0 ? props.start : undefined}
         position={position}
-        onTap={(place, frame) =>
-          change(withTap(points, place, REACH * metresPerPixel(frame), kind === 'plot'))
-        }
-        note={
-          problem && (refused || hasEnough) ? (
-            <Notice tone="danger" message={problem} />
-          ) : position.following && (accuracyM ?? 0) > LIMITS.warnAccuracyM ? (
-            <Notice tone="warning" message={t('plots.weakGps')} />
-          ) : points.length === 0 ? (
-            <Notice message={t(`plots.drawHints.${kind}`)} />
-          ) : (
-            props.justResumed && <Notice message={t('plots.resumed')} />
-          )
-        }
+        onTap={(place, frame) => editing.tap(place, REACH * metresPerPixel(frame))}
+        note={note()}
         draw={(frame) => (
           <>
-            {surroundings(frame)}
-            <Lines frame={frame} kind={kind} lines={[shown]} />
+            {props.draw(frame, shown)}
+            {problem?.at && !dragged && <Halo frame={frame} place={problem.at} colour="danger" />}
           </>
         )}
         overlay={() =>
@@ -161,10 +164,15 @@ export function ShapeEditor(props: Props) {
             <Vertex
               key={index}
               place={place}
-              last={index === points.length - 1}
+              last={index === points.length - 1 && !(kind === 'plot' && sketch.isWhole)}
+              selected={index === editing.selected}
               label={t('plots.point', { number: index + 1 })}
-              onDrag={(to) => setDragged(moved(index, to))}
-              onDrop={(to) => change(moved(index, to))}
+              onSelect={() => editing.select(index)}
+              onDrag={(to) => setDragged(editing.moved(index, to))}
+              onDrop={(to) => {
+                setDragged(undefined);
+                editing.drop(index, to);
+              }}
             />
           ))
         }

@@ -1,16 +1,73 @@
+import { crossingOf } from '@/domain/crossing';
 import { distanceM, distanceToSideM, type LatLng } from '@/domain/geometry';
 
+/** Rows of trees stand farther apart than this, so a point on the next row is never on this one. */
+export const ON_A_HOSE_M = 2.5;
+/** Someone who walks round a plot is back at its first corner this close to it. */
+export const CLOSING_M = 3.5;
+/** Or this close, if the last step would cross the first. */
+const OVERSHOOT_M = 10;
+
+const inserted = (points: readonly LatLng[], before: number, point: LatLng) => [
+  ...points.slice(0, before),
+  point,
+  ...points.slice(before),
+];
+
+const crosses = (ring: readonly LatLng[]) => Boolean(crossingOf([ring]));
+
+export function nearestPoint(points: readonly LatLng[], place: LatLng, reachM: number) {
+  const gaps = points.map((point) => distanceM(point, place));
+  const least = Math.min(...gaps);
+  return least < reachM ? gaps.indexOf(least) : undefined;
+}
+
+/** Each side, named by the point that follows it, nearest first. Of two as near, the less bent. */
+function sidesNear(points: readonly LatLng[], place: LatLng) {
+  return points
+    .map((from, index) => {
+      const to = points[(index + 1) % points.length] ?? from;
+      const detourM = distanceM(from, place) + distanceM(place, to) - distanceM(from, to);
+      return { before: index + 1, gapM: distanceToSideM(place, from, to), detourM };
+    })
+    .sort((a, b) => (Math.abs(a.gapM - b.gapM) < 0.01 ? a.detourM - b.detourM : a.gapM - b.gapM));
+}
+
+/** A point on the hose goes between that run's ends, and any other at the end. */
+export function extendHose(path: readonly LatLng[], place: LatLng, reachM: number): LatLng[] {
+  const run = sidesNear(path, place).find(({ before }) => before < path.length);
+  return inserted(path, run && run.gapM < reachM ? run.before : path.length, place);
+}
+
+/** Whether a point is no new corner, but the way back to the first. */
+export function closesRing(ring: readonly LatLng[], place: LatLng, withinM = 0): boolean {
+  if (ring.length < 3 || !ring[0]) return false;
+  const gapM = distanceM(ring[0], place);
+  return gapM <= withinM || (gapM <= OVERSHOOT_M && !crosses(ring) && crosses([...ring, place]));
+}
+
+/** Into the nearest side that takes it without a crossing, or else the nearest of all. */
+export function intoNearestSide(ring: readonly LatLng[], place: LatLng): LatLng[] {
+  const rings = sidesNear(ring, place).map(({ before }) => inserted(ring, before, place));
+  return rings.find((candidate) => !crosses(candidate)) ?? rings[0] ?? [place];
+}
+
+/** While a boundary is being drawn, corners come in order, but for one that lies on a side. */
+export function extendRing(ring: readonly LatLng[], place: LatLng, reachM: number): LatLng[] {
+  const sides = ring.length < 3 ? [] : sidesNear(ring, place);
+  const [nearest] = sides;
+  const closing = sides.find(({ before }) => before === ring.length);
+  // The last corner of a narrow strip lies about as near to both of its long sides.
+  const isOnSide = nearest && closing && nearest.gapM < Math.min(reachM, closing.gapM * 0.7);
+  return inserted(ring, isOnSide ? nearest.before : ring.length, place);
+}
+
 /**
- * The shape after a tap. One on a side goes between that side's ends, and one on a point, as when
- * closing a ring, changes nothing. Any other goes at the end.
+ * The boundary after a point added on foot. One that would make it cross is a corner that was
+ * missed, or else the walk is half way round a bay; so once the order walked is sound, it wins.
  */
-export function withTap(points: LatLng[], tap: LatLng, reachM: number, closed: boolean): LatLng[] {
-  if (points.some((point) => distanceM(point, tap) < reachM)) return points;
-  const before = points.findIndex((point, index) => {
-    const previous = points[index - 1];
-    return previous && distanceToSideM(tap, previous, point) < reachM;
-  });
-  // Until a plot has four corners, a tap beside a side is more likely the corner of a narrow strip.
-  if (before < 0 || (closed && points.length < 4)) return [...points, tap];
-  return [...points.slice(0, before), tap, ...points.slice(before)];
+export function walkRing(ring: readonly LatLng[], walked: readonly LatLng[], place: LatLng) {
+  const inOrder = extendRing(walked, place, ON_A_HOSE_M);
+  const mended = [inOrder, intoNearestSide(ring, place)].find((points) => !crosses(points));
+  return { points: mended ?? inOrder, walked: inOrder };
 }

@@ -1,36 +1,33 @@
-import { useQuery } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Text } from '@/components/Text';
-import { configQuery } from '@/stores/queries';
-import { useWorkspace } from '@/stores/workspace';
+import { useT } from '@/core/i18n';
+import { useTileSource } from '@/stores/imagery';
 
 import type { Frame } from './projection';
 import { TileLayer } from './TileLayer';
-import { tilesFor } from './tiles';
-
-export const useTileSource = () => useQuery(configQuery(useWorkspace().api)).data?.tiles;
+import { useTiles } from './useTiles';
 
 /** Each render crosses the webview's bridge, so it takes numbers and renders only when they change. */
-const Imagery = memo(function Imagery(frame: Frame) {
-  const source = useTileSource();
-  if (!source) return null;
+const Ground = memo(function Ground({ maxZoom, ...frame }: Frame & { maxZoom: number }) {
+  const { tiles } = useTiles(frame, maxZoom);
   return (
     <>
-      <TileLayer tiles={tilesFor(frame, source)} />
+      <TileLayer tiles={tiles} />
       {/* A veil in the theme's colour, since pins and lines get lost among sunlit trees. */}
-      <View className="absolute inset-0 bg-page opacity-30" />
+      {tiles.length > 0 && <View className="absolute inset-0 bg-page opacity-30" />}
     </>
   );
 });
 
 /** Tiles, with SVG children over them. */
 export function Drawing({ frame, children }: { frame: Frame; children: ReactNode }) {
+  const source = useTileSource();
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
-      <Imagery {...frame} />
+      {source && <Ground {...frame} maxZoom={source.maxZoom} />}
       <View className="absolute inset-0">
         <Svg width={frame.width} height={frame.height}>
           {children}
@@ -40,15 +37,30 @@ export function Drawing({ frame, children }: { frame: Frame; children: ReactNode
   );
 }
 
-export function Attribution() {
-  const attribution = useTileSource()?.attribution;
-  if (!attribution) return null;
+const CAPTION = 'rounded-l-chip bg-card px-2';
+
+function MissingNote({ frame, maxZoom }: { frame: Frame; maxZoom: number }) {
+  const t = useT();
+  if (!useTiles(frame, maxZoom).isMissing) return null;
   return (
-    <View
-      pointerEvents="none"
-      className="absolute bottom-0 right-0 max-w-[60%] rounded-tl-chip bg-card px-2"
-    >
-      <Text variant="caption">{attribution}</Text>
+    <Text variant="caption" tone="warning" className={`${CAPTION} py-1`}>
+      {t('map.imageryMissing')}
+    </Text>
+  );
+}
+
+/** Whose the imagery is, and whether any is missing from the frame. */
+export function ImageryNotes({ frame }: { frame: Frame }) {
+  const source = useTileSource();
+  if (!source) return null;
+  return (
+    <View pointerEvents="none" className="absolute bottom-0 right-0 max-w-[60%] items-end gap-1">
+      <MissingNote frame={frame} maxZoom={source.maxZoom} />
+      {source.attribution ? (
+        <Text variant="caption" className={CAPTION}>
+          {source.attribution}
+        </Text>
+      ) : null}
     </View>
   );
 }

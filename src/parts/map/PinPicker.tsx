@@ -6,50 +6,55 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useT } from '@/core/i18n';
 import type { LatLng } from '@/domain/geometry';
+import { LIMITS } from '@/domain/limits';
+import type { Position } from '@/services/locationTypes';
 import { useRows } from '@/stores/rows';
 
+import { Lands } from './Lines';
 import { MapCanvas } from './MapCanvas';
-import { Lines } from './Lines';
 import { Pin } from './Pins';
+import { useFarmOutline } from './useFarmOutline';
 import { useMyPosition } from './useMyPosition';
 
 const FILL = { flex: 1 };
 
 interface Props {
-  start: LatLng | null;
+  /** The find's position so far. One without an accuracy was placed by hand. */
+  start: Position | null;
   onPick: (point: LatLng) => void;
   onClose: () => void;
 }
 
+/** A pin counts as exact, so a GPS fix never becomes one without a tap. */
 export function PinPicker({ start, onPick, onClose }: Props) {
   const t = useT();
-  const outlines = useRows('plots').map(({ polygon }) => polygon);
-  const [fit] = useState(() => (start ? [start] : outlines.flat()));
-  const [pin, setPin] = useState(start);
+  const plots = useRows('plots');
+  const farm = useFarmOutline();
+  const [fit] = useState(start && (start.accuracyM ?? 0) <= LIMITS.plotAccuracyM ? [start] : farm);
+  const [pin, setPin] = useState<LatLng | null>(start?.accuracyM === null ? start : null);
   const position = useMyPosition(fit.length === 0);
   return (
     <Sheet
       title={t('map.dropPin')}
       onClose={onClose}
       dock={
-        <>
-          <Notice message={t('map.tapSpot')} />
-          <Button
-            label={t('map.useSpot')}
-            disabled={!pin}
-            onPress={() => pin && onPick({ lat: pin.lat, lng: pin.lng })}
-          />
-        </>
+        <Button
+          label={t('map.useSpot')}
+          disabled={!pin}
+          onPress={() => pin && onPick({ lat: pin.lat, lng: pin.lng })}
+        />
       }
     >
       <GestureHandlerRootView style={FILL}>
         <MapCanvas
+          placing
           fit={fit}
           position={position}
           onTap={(place) => setPin(place)}
+          note={!pin && <Notice message={t('map.tapSpot')} />}
           draw={(frame) => (
             <>
-              <Lines frame={frame} kind="plot" lines={outlines} />
+              <Lands frame={frame} kind="plot" lands={plots} />
               {pin && <Pin frame={frame} place={pin} colour="danger" />}
             </>
           )}

@@ -1,23 +1,25 @@
 import { useT } from '@/core/i18n';
 import type { LatLng } from '@/domain/geometry';
-import type { Grade } from '@/domain/rows';
 import { useRows } from '@/stores/rows';
 
-import { Lines } from './Lines';
-import { Pins } from './Pins';
+import { Lands } from './Lines';
+import { Marks } from './Pins';
+import { toScreen } from './projection';
+import { MARKS, type Mark } from './spots';
 import { StillMap } from './StillMap';
 
-export function SpotMap({ point, grade }: { point: LatLng; grade: Grade | null }) {
+export function SpotMap({ point, grade }: { point: LatLng; grade: Mark | null }) {
   const t = useT();
-  const outlines = useRows('plots').map(({ polygon }) => polygon);
+  const plots = useRows('plots');
+  const rank = MARKS.indexOf(grade ?? 'none');
   return (
     <StillMap
       label={t('map.spot')}
       fit={[point]}
       draw={(frame) => (
         <>
-          <Lines frame={frame} kind="plot" lines={outlines} />
-          <Pins frame={frame} finds={[{ ...point, grade }]} />
+          <Lands frame={frame} kind="plot" lands={plots} />
+          <Marks pins={[{ ...toScreen(frame, point), rank }]} />
         </>
       )}
     />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { LatLng } from '@/domain/geometry';
 
-import { Attribution, Drawing } from './Drawing';
+import { Drawing, ImageryNotes } from './Drawing';
 import { Measured } from './Measured';
 import { fitCamera, type Frame } from './projection';
 import { ScaleBar } from './ScaleBar';
@@ -32,7 +32,7 @@ export function StillMap({ label, fit, draw }: Props) {
             <>
               <Drawing frame={frame}>{draw(frame)}</Drawing>
               <ScaleBar camera={camera} />
-              <Attribution />
+              <ImageryNotes frame={frame} />
             </>
           );
         }}

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
-import type { Tile } from './tiles';
+import type { PlacedTile } from './tiles';
 
 // Tiles are backgrounds, which leave no broken-image mark, and overlap to hide hairlines.
+// A key starts with its zoom, which puts the sharper ones on top.
 const PAGE = {
   html: `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
@@ -17,14 +18,15 @@ const PAGE = {
   function showTiles(tiles) {
     const before = shown;
     shown = new Map();
-    for (const { url, left, top, size } of tiles) {
-      const tile = before.get(url) || document.body.appendChild(document.createElement('div'));
-      before.delete(url);
-      shown.set(url, tile);
+    for (const { key, uri, left, top, size } of tiles) {
+      const tile = before.get(key) || document.body.appendChild(document.createElement('div'));
+      before.delete(key);
+      shown.set(key, tile);
       tile.style.left = left + 'px';
       tile.style.top = top + 'px';
       tile.style.width = tile.style.height = size + 0.5 + 'px';
-      tile.style.backgroundImage = 'url(' + JSON.stringify(url) + ')';
+      tile.style.zIndex = parseInt(key);
+      if (uri) tile.style.backgroundImage = 'url(' + JSON.stringify(uri) + ')';
     }
     for (const tile of before.values()) tile.remove();
   }
@@ -37,14 +39,20 @@ const CLEAR = { flex: 1, backgroundColor: 'transparent' };
  * A fixed page that is told its tiles once it has loaded. It is no DOM component, because on
  * Android react-native-webview hands one its props after the page has looked for them.
  */
-export function TileLayer({ tiles }: { tiles: Tile[] }) {
+export function TileLayer({ tiles }: { tiles: PlacedTile[] }) {
   const webView = useRef<WebView>(null);
   const [loads, setLoads] = useState(0);
   // The system ends a webview's process when memory runs short.
   const [deaths, setDeaths] = useState(0);
   const replace = () => setDeaths((count) => count + 1);
+  const sent = useRef({ loads, keys: new Set<string>() });
   useEffect(() => {
-    if (loads > 0) webView.current?.injectJavaScript(`showTiles(${JSON.stringify(tiles)}); true`);
+    if (loads === 0) return;
+    // A picture crosses the bridge once, and after that only its position does.
+    const known = sent.current.loads === loads ? sent.current.keys : undefined;
+    const news = tiles.map((tile) => (known?.has(tile.key) ? { ...tile, uri: undefined } : tile));
+    sent.current = { loads, keys: new Set(tiles.map(({ key }) => key)) };
+    webView.current?.injectJavaScript(`showTiles(${JSON.stringify(news)}); true`);
   }, [tiles, loads]);
   return (
     <WebView

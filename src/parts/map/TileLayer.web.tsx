@@ -1,23 +1,24 @@
-import type { Tile } from './tiles';
+import type { PlacedTile } from './tiles';
 
 /** Hides the hairlines that rounding leaves between tiles. */
 const OVERLAP = 0.5;
 
-export function TileLayer({ tiles }: { tiles: Tile[] }) {
+export function TileLayer({ tiles }: { tiles: PlacedTile[] }) {
+  const coarsestFirst = [...tiles].sort((a, b) => b.size - a.size);
   return (
     <div style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}>
-      {tiles.map(({ url, left, top, size }) => (
-        // A background, since one that fails to load leaves no broken-image mark.
-        <div
-          key={url}
+      {coarsestFirst.map(({ key, uri, left, top, size }) => (
+        <img
+          key={key}
+          src={uri}
+          alt=""
           style={{
             position: 'absolute',
             left,
             top,
             width: size + OVERLAP,
             height: size + OVERLAP,
-            backgroundImage: `url(${JSON.stringify(url)})`,
-            backgroundSize: '100% 100%',
+            maxWidth: 'none',
           }}
         />
       ))}

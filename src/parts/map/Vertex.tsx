@@ -16,12 +16,14 @@ interface Props {
   label: string;
   /** The point that the next one will follow. */
   last: boolean;
+  selected: boolean;
+  onSelect: () => void;
   onDrag: (place: LatLng) => void;
   onDrop: (place: LatLng) => void;
 }
 
 /** A point of a shape that a finger can move. */
-export function Vertex({ place, label, last, onDrag, onDrop }: Props) {
+export function Vertex({ place, label, last, selected, onSelect, onDrag, onDrop }: Props) {
   const live = useLiveCamera();
   const { x, y } = project(place);
   const spot = useSharedValue({ x, y });
@@ -60,9 +62,15 @@ export function Vertex({ place, label, last, onDrag, onDrop }: Props) {
 
   return (
     <GestureDetector gesture={drag}>
-      <Animated.View accessible role="img" aria-label={label} style={[HANDLE, style]}>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label={label}
+        onAccessibilityTap={onSelect}
+        style={[HANDLE, style]}
+      >
         <View
-          className={`size-5 rounded-full border-2 ${last ? 'border-card bg-brand' : 'border-brand bg-card'}`}
+          className={`rounded-full border-2 ${selected ? 'size-8 border-card bg-danger' : last ? 'size-5 border-card bg-brand' : 'size-5 border-brand bg-card'}`}
         />
       </Animated.View>
     </GestureDetector>

@@ -1,19 +1,33 @@
-export { Lines } from './Lines';
-export { MapCanvas } from './MapCanvas';
+export { clustersIn, spotsUnder } from './clusters';
+export { Lands, Lines } from './Lines';
+export { MapCanvas, type MapHandle } from './MapCanvas';
 export { Marker } from './Marker';
 export { PinPicker } from './PinPicker';
-export { circlePath, gridOf, pinPath, placePins } from './pinShapes';
-export { Pins } from './Pins';
+export { Halo, MarkIcon, Pins } from './Pins';
 export {
+  frameAround,
   isCamera,
   isInside,
   metresPerPixel,
-  nearest,
+  onScreen,
   toScreen,
   type Camera,
   type Frame,
+  type Point,
 } from './projection';
 export { SpotMap } from './SpotMap';
+export {
+  bestFirst,
+  indexOf,
+  markOf,
+  MARKS,
+  spotsOf,
+  type Cell,
+  type Mark,
+  type Spot,
+} from './spots';
 export { StillMap } from './StillMap';
+export { tilesToKeep } from './tiles';
+export { useFarmOutline } from './useFarmOutline';
 export { useMyPosition } from './useMyPosition';
 export { Vertex } from './Vertex';

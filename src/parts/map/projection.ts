@@ -71,13 +71,13 @@ export const unproject = ({ x, y }: Point): LatLng => ({
   lng: clamp((x - 0.5) * 360, -180, 180),
 });
 
-export function toScreen(frame: Frame, place: LatLng): Point {
-  const { x, y } = project(place);
-  return {
-    x: (x - frame.x) * frame.scale + frame.width / 2,
-    y: (y - frame.y) * frame.scale + frame.height / 2,
-  };
-}
+/** For a point of the Mercator square. */
+export const onScreen = (frame: Frame, { x, y }: Point): Point => ({
+  x: (x - frame.x) * frame.scale + frame.width / 2,
+  y: (y - frame.y) * frame.scale + frame.height / 2,
+});
+
+export const toScreen = (frame: Frame, place: LatLng): Point => onScreen(frame, project(place));
 
 export const toPlace = (frame: Frame, { x, y }: Point): LatLng =>
   unproject({
@@ -91,13 +91,13 @@ export const isInside = ({ width, height }: Size, { x, y }: Point) =>
 export const metresPerPixel = (camera: Camera) =>
   (EQUATOR_M * Math.cos(unproject(camera).lat * RADIANS)) / camera.scale;
 
-/** Centred, unless that would reach into the last `rightMargin` pixels. */
-export function fitCamera(
-  places: readonly LatLng[],
-  size: Size,
-  rightMargin = 0,
-): Camera | undefined {
-  if (places.length === 0) return undefined;
+/** A square frame that reaches so many metres from a place, at one metre a pixel. */
+export function frameAround(place: LatLng, metres: number): Frame {
+  const scale = EQUATOR_M * Math.cos(place.lat * RADIANS);
+  return { ...project(place), scale, width: 2 * metres, height: 2 * metres };
+}
+
+export function boundsOf(places: readonly LatLng[]) {
   let [left, top, right, bottom] = [1, 1, 0, 0];
   for (const { x, y } of places.map(project)) {
     left = Math.min(left, x);
@@ -105,21 +105,27 @@ export function fitCamera(
     top = Math.min(top, y);
     bottom = Math.max(bottom, y);
   }
+  return { left, top, right, bottom };
+}
+
+/**
+ * Centred, unless that would reach into the last `rightMargin` pixels. Only a `closeUp` goes nearer
+ * than imagery is sharp.
+ */
+export function fitCamera(
+  places: readonly LatLng[],
+  size: Size,
+  rightMargin = 0,
+  closeUp = false,
+): Camera | undefined {
+  if (places.length === 0) return undefined;
+  const { left, top, right, bottom } = boundsOf(places);
   const filling = FIT_SHARE * Math.min(size.width / (right - left), size.height / (bottom - top));
-  const scale = Number.isFinite(filling) ? clamp(filling, MIN_SCALE, CLOSEST_FIT) : FIELD_SCALE;
+  const closest = closeUp ? MAX_SCALE : CLOSEST_FIT;
+  const scale = Number.isFinite(filling) ? clamp(filling, MIN_SCALE, closest) : FIELD_SCALE;
   return {
     x: Math.max((left + right) / 2, right - (size.width / 2 - rightMargin) / scale),
     y: (top + bottom) / 2,
     scale,
   };
-}
-
-/** The item closest to a touch, if any lies within `reach` pixels. */
-export function nearest<Item extends Point>(items: readonly Item[], touch: Point, reach: number) {
-  let best: { item?: Item; gap: number } = { gap: reach };
-  for (const item of items) {
-    const gap = Math.hypot(item.x - touch.x, item.y - touch.y);
-    if (gap < best.gap) best = { item, gap };
-  }
-  return best.item;
 }

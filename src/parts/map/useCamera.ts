@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
 import type { LatLng } from '@/domain/geometry';
+import { LIMITS } from '@/domain/limits';
 
-import { useTileSource } from './Drawing';
-import { FIELD_SCALE, fitCamera, MIN_SCALE, project, type Camera, type Size } from './projection';
+import { FIELD_SCALE, fitCamera, project, type Camera, type Size } from './projection';
 import type { MyPosition } from './useMyPosition';
 
-/** For a farm with nothing on its map yet: the truffle country of southern Europe. */
-const HOME = project({ lat: 43, lng: 4 });
 /** Keeps a fitted corner from under the zoom buttons. */
 const BESIDE_BUTTONS = 72;
 
@@ -21,14 +19,16 @@ export interface InitialView {
   onMove?: (camera: Camera | undefined) => void;
 }
 
+/** There is no camera while nothing tells where the farm is. */
 export function useCamera({ fit, start, position, onMove }: InitialView, size: Size) {
-  const hasTiles = Boolean(useTileSource());
   const [moved, setMoved] = useState(start);
   const [byHand, setByHand] = useState(false);
   const fitted = fitCamera(fit, size, BESIDE_BUTTONS);
-  const following = position.following || !(moved ?? fitted);
-  const resting = moved ?? fitted ?? { ...HOME, scale: hasTiles ? MIN_SCALE * 2 : FIELD_SCALE };
-  const followed = following ? position.lastFix : undefined;
+  const resting = moved ?? fitted;
+  const following = position.following || !resting;
+  const { lastFix } = position;
+  const isUsable = resting ?? (lastFix?.accuracyM ?? 0) <= LIMITS.plotAccuracyM;
+  const followed = following && isUsable ? lastFix : undefined;
 
   function moveTo(camera: Camera | undefined, dragged = false) {
     setMoved(camera);
@@ -39,12 +39,13 @@ export function useCamera({ fit, start, position, onMove }: InitialView, size: S
 
   return {
     camera: followed
-      ? { ...project(followed), scale: Math.max(resting.scale, FIELD_SCALE) }
+      ? { ...project(followed), scale: Math.max(resting?.scale ?? 0, FIELD_SCALE) }
       : resting,
     following,
     /** The camera came from a gesture, which may have gone further since. */
     byHand: byHand && !followed,
     moveTo,
+    show: (places: readonly LatLng[]) => moveTo(fitCamera(places, size, BESIDE_BUTTONS, true)),
     canRefit: Boolean(fitted && (moved ?? followed)),
   };
 }

@@ -46,5 +46,35 @@ export const plots: Translation['plots'] = {
     spacing: 'Écart entre goutteurs',
     drippers: 'Goutteurs tous les {{spacing, number}} cm',
     outside: 'Ce tuyau sort de {{name}}. Ramenez ses points dans la parcelle, ou annulez-les.',
+    goWithIt_one: 'Son tuyau {{labels}} part avec elle, et revient si elle est restaurée.',
+    goWithIt_many:
+      'Ses {{count, number}} tuyaux partent avec elle, et reviennent si elle est restaurée : {{labels}}.',
+    goWithIt_other:
+      'Ses {{count, number}} tuyaux partent avec elle, et reviennent si elle est restaurée : {{labels}}.',
+    left_one: 'Le tuyau {{labels}} sort de cette limite.',
+    left_many: '{{count, number}} tuyaux sortent de cette limite : {{labels}}.',
+    left_other: '{{count, number}} tuyaux sortent de cette limite : {{labels}}.',
+    assignTitle_one: 'Attribuer {{count, number}} tuyau à {{name}} ?',
+    assignTitle_many: 'Attribuer {{count, number}} tuyaux à {{name}} ?',
+    assignTitle_other: 'Attribuer {{count, number}} tuyaux à {{name}} ?',
   },
+  redo: 'Rétablir',
+  removePoint: 'Retirer le point {{number, number}}',
+  editHint: 'Faites glisser un point pour le déplacer, ou touchez-le pour le retirer.',
+  closed: 'Vous voici au premier point : la limite est fermée.',
+  drawBoundary: 'Tracer la limite',
+  noBoundary: 'Pas encore de limite',
+  referenceHint: 'Comme au cadastre.',
+  flowHint: 'Pour toute la parcelle. Il convertit les minutes d’irrigation en litres.',
+  sameName: 'Une parcelle s’appelle déjà {{name}}. Rien ne les distinguerait dans les listes.',
+  holesLost_one: 'Une enclave n’est plus entièrement dans la limite et sera retirée.',
+  holesLost_many:
+    '{{count, number}} enclaves ne sont plus entièrement dans la limite et seront retirées.',
+  holesLost_other:
+    '{{count, number}} enclaves ne sont plus entièrement dans la limite et seront retirées.',
+  moveMessage: 'Cela concerne les truffes situées dans ses limites et attribuées à {{name}}.',
+  isDeleted:
+    'Cette parcelle a été supprimée. Elle et ses tuyaux reviendront sur la carte si elle est restaurée.',
+  restore: 'Restaurer la parcelle',
+  deletedWithHoses: 'Parcelles supprimées qui ont des tuyaux',
 };

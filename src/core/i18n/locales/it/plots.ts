@@ -46,5 +46,35 @@ export const plots: Translation['plots'] = {
     spacing: 'Passo dei gocciolatori',
     drippers: 'Gocciolatori ogni {{spacing, number}} cm',
     outside: 'Questo tubo esce da {{name}}. Trascina i suoi punti nell’appezzamento, o annullali.',
+    goWithIt_one: 'Il suo tubo {{labels}} sparisce con lui, e torna se viene ripristinato.',
+    goWithIt_many:
+      'I suoi {{count, number}} tubi spariscono con lui, e tornano se viene ripristinato: {{labels}}.',
+    goWithIt_other:
+      'I suoi {{count, number}} tubi spariscono con lui, e tornano se viene ripristinato: {{labels}}.',
+    left_one: 'Il tubo {{labels}} esce da questo confine.',
+    left_many: '{{count, number}} tubi escono da questo confine: {{labels}}.',
+    left_other: '{{count, number}} tubi escono da questo confine: {{labels}}.',
+    assignTitle_one: 'Assegnare {{count, number}} tubo a {{name}}?',
+    assignTitle_many: 'Assegnare {{count, number}} tubi a {{name}}?',
+    assignTitle_other: 'Assegnare {{count, number}} tubi a {{name}}?',
   },
+  redo: 'Ripeti',
+  removePoint: 'Togli punto {{number, number}}',
+  editHint: 'Trascina un punto per spostarlo, o toccalo per toglierlo.',
+  closed: 'Sei di nuovo al primo punto: il confine è chiuso.',
+  drawBoundary: 'Disegna il confine',
+  noBoundary: 'Ancora senza confine',
+  referenceHint: 'Come al catasto.',
+  flowHint: 'Di tutto l’appezzamento. Converte i minuti di irrigazione in litri.',
+  sameName: 'C’è già un appezzamento chiamato {{name}}. I due sembrerebbero uguali in ogni elenco.',
+  holesLost_one: 'Un’area esclusa non sta più tutta dentro il confine e verrà tolta.',
+  holesLost_many:
+    '{{count, number}} aree escluse non stanno più tutte dentro il confine e verranno tolte.',
+  holesLost_other:
+    '{{count, number}} aree escluse non stanno più tutte dentro il confine e verranno tolte.',
+  moveMessage: 'Vale per i tartufi dentro il suo confine che sono assegnati a {{name}}.',
+  isDeleted:
+    'Questo appezzamento è stato eliminato. Tornerà sulla mappa con i suoi tubi se viene ripristinato.',
+  restore: 'Ripristina appezzamento',
+  deletedWithHoses: 'Appezzamenti eliminati che hanno tubi',
 };

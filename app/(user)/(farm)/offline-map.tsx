@@ -1,0 +1,1 @@
+export { OfflineMapScreen as default } from '@/features/map/OfflineMapScreen';

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { EntryRow } from '@/components/EntryRow';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { dayOf } from '@/domain/calendar';
+import { MarkIcon, markOf, type Spot } from '@/parts/map';
+import { useFarm } from '@/stores/farm';
+
+import { markLabel } from './Legend';
+
+export function openSpot({ find }: Spot): void {
+  const pathname = 'weightG' in find ? '/finds/[id]' : '/digs/[id]';
+  router.push({ pathname, params: { id: find.id } });
+}
+
+/** What was found, and when. */
+export function useSpotWords() {
+  const t = useT();
+  const format = useFormat();
+  const { timeZone } = useFarm();
+  return (spot: Spot) => {
+    const { find } = spot;
+    const condition = 'condition' in find && find.condition;
+    return {
+      title: condition
+        ? t(`fields.conditions.${condition}`)
+        : `${format.grams(spot.grams)} · ${markLabel(t, markOf(spot))}`,
+      day: format.day(dayOf(find.occurredAt, timeZone)),
+      tree: find.tree && t('common.labelled', { label: t('fields.labels.tree'), value: find.tree }),
+    };
+  };
+}
+
+interface Props {
+  spot: Spot;
+  /** How far away it is. */
+  way?: string | undefined;
+  onPress: () => void;
+}
+
+export function SpotRow({ spot, way, onPress }: Props) {
+  const { title, day, tree } = useSpotWords()(spot);
+  return (
+    <EntryRow
+      icon={
+        <View className="size-10 items-center justify-center rounded-chip border border-line bg-page">
+          <MarkIcon mark={markOf(spot)} size={22} />
+        </View>
+      }
+      title={title}
+      aside={way ?? day}
+      chips={[way && day, tree]}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { LatLng } from '@/domain/geometry';
+import type { Hose, Plot } from '@/domain/rows';
+import { isInside, toScreen, type Frame, type Point } from '@/parts/map';
+
+export const LABEL_WIDTH = 132;
+export const LABEL_HEIGHT = 20;
+/** A plot's name stands clear of its boundary, where it hides no pin. */
+export const NAME_LIFT = 14;
+const LETTER_WIDTH = 7;
+/** A shorter hose would be hidden by its own label. */
+const SHORTEST_HOSE = 90;
+/** Where along a hose its label may stand, in order of choice, so that close rows take turns. */
+const ALONG_A_HOSE = [0.5, 0.2, 0.8, 0.35, 0.65, 0.05, 0.95];
+const MOST_LABELS = 40;
+
+export interface Label extends Point {
+  id: string;
+  kind: 'plot' | 'hose';
+  plotId: string;
+  text: string;
+  place: LatLng;
+  width: number;
+}
+
+const between = (from: LatLng, to: LatLng, share: number): LatLng => ({
+  lat: from.lat + (to.lat - from.lat) * share,
+  lng: from.lng + (to.lng - from.lng) * share,
+});
+
+/** The middles of a boundary's sides, northernmost first. */
+const middlesOf = (corners: readonly LatLng[]) =>
+  corners
+    .map((corner, index) => between(corners.at(index - 1) ?? corner, corner, 0.5))
+    .sort((a, b) => b.lat - a.lat);
+
+/** Along the hose's longest run. */
+function placesOn(frame: Frame, path: readonly LatLng[]): LatLng[] {
+  const runs = path.map((to, index) => {
+    const from = path[index - 1] ?? to;
+    const [a, b] = [toScreen(frame, from), toScreen(frame, to)];
+    return { from, to, pixels: Math.hypot(a.x - b.x, a.y - b.y) };
+  });
+  if (runs.reduce((sum, { pixels }) => sum + pixels, 0) < SHORTEST_HOSE) return [];
+  const { from, to } = runs.reduce((best, run) => (run.pixels > best.pixels ? run : best));
+  return ALONG_A_HOSE.map((share) => between(from, to, share));
+}
+
+export const covers = (label: Label, { x, y }: Point, width = 0, height = 8) =>
+  Math.abs(label.x - x) < (label.width + width) / 2 &&
+  Math.abs(label.y - y) < (LABEL_HEIGHT + height) / 2;
+
+/** The names that there is room for, the plots' first. Even a speck of a plot gets its name. */
+export function placeLabels(frame: Frame, plots: readonly Plot[], hoses: readonly Hose[]): Label[] {
+  const labels: Label[] = [];
+  function add(label: Omit<Label, 'x' | 'y' | 'place' | 'width'>, places: readonly LatLng[]) {
+    if (labels.length >= MOST_LABELS) return;
+    const width = Math.min(LABEL_WIDTH, (label.text.length + 2) * LETTER_WIDTH);
+    for (const place of places) {
+      const { x, y } = toScreen(frame, place);
+      const at = { x, y: label.kind === 'plot' ? y - NAME_LIFT : y };
+      if (!isInside(frame, at) || labels.some((other) => covers(other, at, width, LABEL_HEIGHT)))
+        continue;
+      return void labels.push({ ...label, ...at, place, width });
+    }
+  }
+  for (const { id, name, polygon } of plots) {
+    add({ id, kind: 'plot', plotId: id, text: name }, middlesOf(polygon));
+  }
+  for (const { id, plotId, label, path } of hoses) {
+    add({ id, kind: 'hose', plotId, text: label }, placesOn(frame, path));
+  }
+  return labels;
+}

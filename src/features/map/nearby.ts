@@ -1,0 +1,34 @@
+import { distanceM, type LatLng } from '@/domain/geometry';
+import { frameAround, type Cell, type Spot } from '@/parts/map';
+
+export const NEARBY_M = 200;
+const MOST_NEARBY = 50;
+/** A small circle is tried first, so that rich ground costs no more than poor. */
+const CIRCLES_M = [12, 25, 50, 100, NEARBY_M];
+
+const WINDS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+/** The closest finds, closest first. */
+export function nearestTo(here: LatLng, index: Cell): Spot[] {
+  let found: { spot: Spot; metres: number }[] = [];
+  for (const radius of CIRCLES_M) {
+    found = index
+      .within(frameAround(here, radius), (metres) => metres < radius / 2)
+      .flatMap(({ spots }) => spots)
+      .map((spot) => ({ spot, metres: distanceM(here, spot.find) }))
+      .filter(({ metres }) => metres <= radius);
+    if (found.length >= MOST_NEARBY) break;
+  }
+  return found
+    .sort((a, b) => a.metres - b.metres || b.spot.grams - a.spot.grams)
+    .slice(0, MOST_NEARBY)
+    .map(({ spot }) => spot);
+}
+
+/** On a plane, which is exact enough within a walk. `degrees` run clockwise from north. */
+export function wayTo(here: LatLng, there: LatLng) {
+  const east = (there.lng - here.lng) * Math.cos((here.lat * Math.PI) / 180);
+  const degrees = ((Math.atan2(east, there.lat - here.lat) * 180) / Math.PI + 360) % 360;
+  const wind = WINDS[Math.round(degrees / 45) % WINDS.length] ?? 'n';
+  return { metres: distanceM(here, there), degrees, wind };
+}

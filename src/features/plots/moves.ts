@@ -1,0 +1,52 @@
+import { plotAt, type Land, type LatLng } from '@/domain/geometry';
+
+export type NamedLand = Land & { id: string; name: string };
+
+interface Filed {
+  plotId: string | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+}
+
+export interface Move<Row> {
+  from: string | null;
+  to: NamedLand;
+  rows: Row[];
+}
+
+/**
+ * The finds that a new boundary has left under the wrong plot, by where they are filed and where
+ * they now lie. Those that it enclosed `before` too were filed elsewhere on purpose, and stay.
+ */
+export function movesFor<Row extends Filed>(
+  saved: NamedLand,
+  before: Land | undefined,
+  others: readonly NamedLand[],
+  rows: readonly Row[],
+): Move<Row>[] {
+  const moves = new Map<string, Move<Row>>();
+  const liesIn = (land: Land | undefined, position: LatLng & Pick<Filed, 'accuracyM'>) =>
+    land !== undefined && plotAt([{ ...land, name: '' }], position) !== undefined;
+
+  function destinationOf({ plotId, lat, lng, accuracyM }: Row) {
+    if (lat === null || lng === null) return undefined;
+    const position = { lat, lng, accuracyM };
+    if (!liesIn(saved, position)) {
+      return plotId === saved.id && liesIn(before, position) ? plotAt(others, position) : undefined;
+    }
+    if (plotId === saved.id) return undefined;
+    const hasPlot = others.some(({ id }) => id === plotId);
+    return hasPlot && liesIn(before, position) ? undefined : saved;
+  }
+
+  for (const row of rows) {
+    const to = destinationOf(row);
+    if (!to) continue;
+    const key = `${row.plotId} ${to.id}`;
+    const move = moves.get(key) ?? { from: row.plotId, to, rows: [] };
+    moves.set(key, move);
+    move.rows.push(row);
+  }
+  return [...moves.values()];
+}

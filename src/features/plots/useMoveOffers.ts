@@ -1,0 +1,53 @@
+import { confirm } from '@/components/Dialog';
+import { useT } from '@/core/i18n';
+import { strayPoint, type Land } from '@/domain/geometry';
+import { rowsOf } from '@/domain/totals';
+import { useDays, useRepository, useRows, useRowsById } from '@/stores/rows';
+
+import { movesFor, type NamedLand } from './moves';
+
+/** After a boundary is saved, offers to file finds and hoses under the plots that they now lie in. */
+export function useMoveOffers() {
+  const t = useT();
+  const plots = useRowsById('plots');
+  const allHoses = useRows('hoses');
+  const [finds, dug] = [useDays('harvests'), useDays('digs')];
+  const harvests = useRepository('harvests');
+  const digs = useRepository('digs');
+  const hoses = useRepository('hoses');
+  const agrees = (title: string, message: string) =>
+    confirm({ title, message, action: t('plots.assign'), cancel: t('plots.notNow') });
+
+  async function offerFinds(saved: NamedLand, before: Land | undefined) {
+    const others = [...plots.values()].filter(({ id, deletedAt }) => id !== saved.id && !deletedAt);
+    const all = [...rowsOf(finds), ...rowsOf(dug)];
+    for (const { from, to, rows } of movesFor(saved, before, others, all)) {
+      const weighed = rows.filter((row) => 'weightG' in row);
+      const holes = rows.filter((row) => 'condition' in row);
+      const bagIds = new Set(weighed.map(({ digId }) => digId));
+      const count = weighed.length + holes.filter(({ id }) => !bagIds.has(id)).length;
+      const name = from === saved.id ? saved.name : plots.get(from ?? '')?.name;
+      const message = name ? t('plots.moveMessage', { name }) : t('plots.assignMessage');
+      if (!(await agrees(t('plots.assignTitle', { count, name: to.name }), message))) continue;
+      await digs.update(holes, { plotId: to.id });
+      await harvests.update(weighed, { plotId: to.id });
+    }
+  }
+
+  async function offerHoses({ id, name, polygon }: NamedLand) {
+    const homeless = allHoses.filter(({ plotId, path }) => {
+      const own = plots.get(plotId);
+      if (plotId === id || strayPoint(path, polygon)) return false;
+      return own?.deletedAt !== null || (own.polygon.length > 0 && strayPoint(path, own.polygon));
+    });
+    if (homeless.length === 0) return;
+    const title = t('plots.hoses.assignTitle', { count: homeless.length, name });
+    const labels = homeless.map(({ label }) => label).join(', ');
+    if (await agrees(title, labels)) await hoses.update(homeless, { plotId: id });
+  }
+
+  return async (saved: NamedLand, before: Land | undefined) => {
+    await offerFinds(saved, before);
+    await offerHoses(saved);
+  };
+}
