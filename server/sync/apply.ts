@@ -15,6 +15,7 @@ import type { Request } from './pushBody';
 import { checkReferences, measurements, protectUsed } from './rules';
 import type { ServerRow } from './tables';
 import { fieldsAfter, limitFields, wantedFields } from './typeFields';
+import { tieToBag } from './weighing';
 import type { WorkingSet } from './workingSet';
 
 /** Past this, taking back a new entry is a deletion like any other. */
@@ -23,6 +24,7 @@ const UNDO_WITHIN_MS = 12 * 3_600_000;
 const deletion = v.object({ deletedAt: orNull(instant) });
 
 async function store(set: WorkingSet, table: Table, row: AnyRow & Pick<ServerRow, 'stamps'>) {
+  if (table === 'harvests') await tieToBag(set, row);
   await checkReferences(set, table, row);
   set.put(table, Object.assign(row, measurements(table, row)));
 }

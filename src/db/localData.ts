@@ -4,6 +4,7 @@ import { FarmCache, isBulky } from './cache';
 import { isStorageFull, within, type Device, type Storage } from './device';
 import type { Draft } from './drafts';
 import { FarmView } from './farmView';
+import { upgradeFinds } from './firstFinds';
 import { ensureFormat } from './format';
 import { PhotoCache } from './photos';
 import { Queue } from './queue';
@@ -59,6 +60,8 @@ export class LocalData {
     if (deviceId !== known) await storage.write([[DEVICE_ID, deviceId]]);
     const local = new LocalData(device, userId, deviceId, storage);
     await Promise.all([local.queue, local.drafts, local.farms].map((records) => records.reload()));
+    // A full device still opens, with its drafts as they were until a later start.
+    await upgradeFinds(local).catch(() => undefined);
     return local;
   }
 

@@ -29,6 +29,13 @@ function Correction({ editing }: { editing: Editing<'harvests'> }) {
     const weightG = check.typedGrams();
     if (weightG === undefined) return false;
     const values = { ...factsOf(form.snapshot()), weightG };
+    const missing = (['dogId', 'plotId'] as const).find(
+      (column) => editing.dangling.includes(column) && values[column] === row[column],
+    );
+    if (missing) {
+      form.setError(t(`finds.missing.${missing}`));
+      return false;
+    }
     if (!(await check.passes([values], row.weightG))) return false;
     await editing.save(values);
     await kept.discard();

@@ -26,9 +26,9 @@ import {
 // The run of finds as a state machine. Nothing here reads a clock, a sensor or storage.
 
 /** Long enough to retype a weight. After that, an erased digit was a slip and marked no hole. */
-export const RETYPING_MS = 30_000;
+const RETYPING_MS = 30_000;
 /** After this long untouched, whoever comes back to the form expects an ordinary find. */
-export const ABANDONED_MS = 60 * 60_000;
+const ABANDONED_MS = 60 * 60_000;
 /** One more than a total has, so that a slip is refused instead of cut short. */
 const MAX_DIGITS = 8;
 
@@ -65,6 +65,8 @@ export interface Run {
   paper: (Choices & Pick<Details, 'plot' | 'isTotal'> & { time: number }) | null;
   /** When the user last set or stored anything. */
   activeAt: number;
+  /** The find was left for long. A weight makes it a real one; without, what was set for it lapses. */
+  stale: boolean;
   last: Stored | null;
   remark: Remark | null;
 }
@@ -97,14 +99,6 @@ function nextFind({ usual, paper }: Pick<Run, 'usual' | 'paper'>, id: string): F
   return { ...blankFind(id, paper), ...paper, source: 'none' };
 }
 
-/** Keeps what was typed, and leaves the rest to the clock, the GPS and the day's choices. */
-const inThePresent = (find: Find, { grade, species, dogId }: Usual): Find => ({
-  ...find,
-  ...AUTOMATIC,
-  ...((find.time !== null || find.isTotal) && { grade, species, dogId }),
-  isTotal: false,
-});
-
 const isSetByHand = ({ time, plot, source, isTotal }: Find) =>
   time !== null || plot !== null || source !== 'gps' || isTotal;
 
@@ -119,16 +113,18 @@ function catchUp(before: Run, { at, today, retiredDogs }: World): Run {
   if (unweighed && at - (run.find.heldAt ?? at) > RETYPING_MS) change({ find: release(run.find) });
 
   if (run.usual.day !== today) {
-    const usual = usualOn(today, run.usual);
-    change({ usual, last: null });
-    if (unweighed && !run.paper && run.find.time === null)
-      change({ find: { ...run.find, grade: usual.grade, dogId: null } });
+    const stale = run.stale || (!run.paper && run.find.time === null);
+    change({ usual: usualOn(today, run.usual), last: null, stale });
   }
-  if (at - run.activeAt > ABANDONED_MS) {
-    if (unweighed && isSetByHand(run.find))
-      change({ find: inThePresent(run.find, run.usual), remark: { about: 'backToPresent' } });
-    if (run.paper) change({ paper: null, remark: { about: 'paperEnded' } });
+  const abandoned = at - run.activeAt > ABANDONED_MS;
+  if (abandoned && !run.stale && isSetByHand(run.find)) change({ stale: true });
+  if (run.stale && unweighed) {
+    const { grade, species, dogId } = run.usual;
+    if (isSetByHand(run.find)) change({ remark: { about: 'backToPresent' } });
+    const find = { ...run.find, ...AUTOMATIC, grade, species, dogId, isTotal: false };
+    change({ find, stale: false });
   }
+  if (abandoned && run.paper) change({ paper: null, remark: { about: 'paperEnded' } });
 
   const retired = (dogId: string | null): dogId is string => retiredDogs.includes(dogId ?? '');
   if (retired(run.usual.dogId)) change({ usual: { ...run.usual, dogId: null } });
@@ -169,7 +165,7 @@ function afterStoring(run: Run, find: Find, as: StoredAs, world: World): Run {
   // One that a kill left behind is bagged while the form holds another.
   if (find.id !== run.find.id) return { ...run, last };
   const carried = carryOver(run, find, as, world.at);
-  const next = { ...run, ...carried, find: nextFind(carried, world.freshId) };
+  const next = { ...run, ...carried, find: nextFind(carried, world.freshId), stale: false };
   // Digits typed while this find was being written belong to the next.
   const { weight } = run.find;
   const ahead = weight.startsWith(find.weight) ? weight.slice(find.weight.length) : '';
@@ -179,9 +175,19 @@ function afterStoring(run: Run, find: Find, as: StoredAs, world: World): Run {
 function react(run: Run, event: RunEvent, world: World): Run {
   const { find, last } = run;
   const { at, here, freshId } = world;
-  const set = (changed: Find): Run => ({ ...run, find: changed, activeAt: at });
+  const set = (changed: Find): Run => ({
+    ...run,
+    find: changed,
+    activeAt: at,
+    stale: run.stale && changed.id === find.id,
+  });
   const bringBack = (earlier: Find) =>
-    set({ ...earlier, awaits: null, returned: (earlier.time ?? earlier.heldAt) !== null });
+    set({
+      ...blankFind(earlier.id, earlier),
+      ...earlier,
+      awaits: null,
+      returned: (earlier.time ?? earlier.heldAt) !== null,
+    });
 
   switch (event.type) {
     case 'digit':
@@ -217,7 +223,13 @@ function react(run: Run, event: RunEvent, world: World): Run {
         isTotal,
         time: event.time,
       } as const;
-      return { ...set(withoutPlace({ ...find, ...paper })), paper, last: null, remark: null };
+      return {
+        ...set(withoutPlace({ ...find, ...paper })),
+        paper,
+        stale: false,
+        last: null,
+        remark: null,
+      };
     }
     case 'stopPaper':
       return { ...set(isBlank(find) ? blankFind(freshId, run.usual) : find), paper: null };
@@ -239,7 +251,10 @@ function react(run: Run, event: RunEvent, world: World): Run {
 export function startRun(remembered: Usual | undefined, world: World): Run {
   const start = { usual: usualOn(world.today, remembered), paper: null };
   const find = nextFind(start, world.freshId);
-  return catchUp({ ...start, find, activeAt: world.at, last: null, remark: null }, world);
+  return catchUp(
+    { ...start, find, activeAt: world.at, stale: false, last: null, remark: null },
+    world,
+  );
 }
 
 export const step = (run: Run, event: RunEvent, world: World): Run =>

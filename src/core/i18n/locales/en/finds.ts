@@ -35,6 +35,10 @@ export const finds = {
   moveMessage: 'The place where it was dug is replaced when you save.',
   moveHere: 'Move it here',
   resumed: 'What you had typed is back',
+  missing: {
+    dogId: 'Its dog is not on the farm. Choose another under Details.',
+    plotId: 'Its plot is not on the farm. Choose another under Details.',
+  },
   remarks: {
     retiredDog: '{{dog}} is no longer active',
     paperEnded: 'Copying from paper has stopped',

@@ -37,6 +37,10 @@ export const finds: Translation['finds'] = {
   moveMessage: 'Al guardar se sustituye el lugar donde se sacó.',
   moveHere: 'Moverla aquí',
   resumed: 'Has recuperado lo que escribiste',
+  missing: {
+    dogId: 'Su perro no está en la finca. Elige otro en Detalles.',
+    plotId: 'Su parcela no está en la finca. Elige otra en Detalles.',
+  },
   remarks: {
     retiredDog: '{{dog}} ya no está en activo',
     paperEnded: 'La copia de la libreta ha terminado',

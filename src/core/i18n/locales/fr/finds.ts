@@ -37,6 +37,10 @@ export const finds: Translation['finds'] = {
   moveMessage: 'Le lieu où elle a été cavée sera remplacé quand vous validerez.',
   moveHere: 'La déplacer ici',
   resumed: 'Votre saisie est de retour',
+  missing: {
+    dogId: 'Son chien n’est pas dans la truffière. Choisissez-en un autre dans Détails.',
+    plotId: 'Sa parcelle n’est pas dans la truffière. Choisissez-en une autre dans Détails.',
+  },
   remarks: {
     retiredDog: '{{dog}} n’est plus en activité',
     paperEnded: 'La copie du carnet est arrêtée',

@@ -37,6 +37,10 @@ export const finds: Translation['finds'] = {
   moveMessage: 'Salvando, sostituisci il punto in cui è stato cavato.',
   moveHere: 'Spostalo qui',
   resumed: 'Hai ritrovato ciò che avevi scritto',
+  missing: {
+    dogId: 'Il suo cane non è nella tartufaia. Scegline un altro in Dettagli.',
+    plotId: 'Il suo appezzamento non è nella tartufaia. Scegline un altro in Dettagli.',
+  },
   remarks: {
     retiredDog: '{{dog}} non è più in attività',
     paperEnded: 'La copia dal quaderno è finita',
