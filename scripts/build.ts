@@ -55,8 +55,8 @@ async function buildWeb() {
 
 const buildServer = () =>
   build({
-    entryPoints: ['server/main.ts'],
-    outfile: 'dist/server.js',
+    entryPoints: { server: 'server/main.ts', importWorker: 'server/import/worker.ts' },
+    outdir: 'dist',
     banner: { js: '#!/usr/bin/env node' },
     bundle: true,
     platform: 'node',

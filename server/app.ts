@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { except } from 'hono/combine';
 import { compress } from 'hono/compress';
 
 import { LIMITS } from '@/domain/limits';
@@ -14,6 +15,7 @@ import { changeRoutes } from './routes/changes';
 import { configRoutes } from './routes/config';
 import { farmRoutes } from './routes/farms';
 import { healthRoutes } from './routes/health';
+import { importRoutes, IMPORTS_PATH } from './routes/imports';
 import { inviteRoutes } from './routes/invites';
 import { meRoutes } from './routes/me';
 import { mediaRoutes } from './routes/media';
@@ -34,6 +36,7 @@ const ROUTES = [
   changeRoutes,
   bagRoutes,
   mediaRoutes,
+  importRoutes,
   tileRoutes,
 ];
 
@@ -43,12 +46,12 @@ export function createApp(services: Services, webRoot?: string): Hono {
     await next();
     if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
   });
-  app.use(
-    bodyLimit({
-      maxSize: LIMITS.bodyBytes,
-      onError: (c) => c.json(new Refusal(413, 'tooLarge').body, 413),
-    }),
-  );
+  const smallBody = bodyLimit({
+    maxSize: LIMITS.bodyBytes,
+    onError: (c) => c.json(new Refusal(413, 'tooLarge').body, 413),
+  });
+  // An import has limits of its own, and is read only once its sender is known.
+  app.use(except(IMPORTS_PATH, smallBody));
   for (const path of SIGNED_IN_PATHS) app.use(path, requireSession(services.database));
   for (const routes of ROUTES) app.route('/', routes(services) as Hono);
   if (webRoot) app.route('/', webApp(webRoot));

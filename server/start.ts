@@ -8,6 +8,7 @@ import { keepBackups } from './backup/keeper';
 import { upgraded } from './database/database';
 import { connectEmbedded } from './database/embedded';
 import { connectPostgres } from './database/postgres';
+import { settleImports } from './import/undo';
 import { listen } from './listen';
 import { WEB_DIR } from './paths';
 import { StartupError, type Settings } from './settings';
@@ -39,6 +40,7 @@ export async function startServer(settings: Settings) {
       explainFailure('Cannot repeat the removals in BACKUP_DIR'),
     );
     backUpNow = backups.backUpNow;
+    await settleImports(database, log);
     const services = { database, settings, mailer: createMailer(settings), log };
     const app = createApp(services, existsSync(WEB_DIR) ? WEB_DIR : undefined);
     const http = await listen(async (request, bindings) => {

@@ -15,6 +15,8 @@ export interface Database {
   /** Reaches the sign-in tables and nothing of any farm. */
   asGate<Result>(work: Work<Result>): Promise<Result>;
   readAsGate<Result>(work: Work<Result>): Promise<Result>;
+  /** Every other farm then waits for an open transaction. */
+  hasOneConnection: boolean;
   close(): Promise<void>;
 }
 
@@ -53,6 +55,7 @@ export async function upgraded(engine: Engine): Promise<Database> {
     readAsMember: (userId, work) => as('truffle_member', userId, work, READ_ONLY),
     asGate: (work) => as('truffle_gate', '', work),
     readAsGate: (work) => as('truffle_gate', '', work, READ_ONLY),
+    hasOneConnection: engine.hasOneConnection,
     close: () => engine.close(),
   };
 }

@@ -21,6 +21,7 @@ export interface Engine {
   upgrade(): Promise<void>;
   /** How many transactions one user may have open, so that some room is left for the others. */
   sharePerUser: number;
+  hasOneConnection: boolean;
   close(): Promise<void>;
 }
 

@@ -56,6 +56,7 @@ export function connectPostgres(connectionString: string): Engine {
         await applyTableAccess(connection);
       }),
     sharePerUser: 4,
+    hasOneConnection: false,
     close: () => pool.end(),
   };
 }

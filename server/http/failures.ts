@@ -1,4 +1,4 @@
-import type { ErrorHandler } from 'hono';
+import type { Context } from 'hono';
 import type { Logger } from 'pino';
 
 import { Unavailable } from '../database/engine';
@@ -13,7 +13,7 @@ const OUTAGES = {
 /** Every phone keeps trying through an outage, and the log may be on the disk that is full. */
 const OUTAGE_LOGGED_EVERY_MS = 60_000;
 
-export function answerFailures(log: Logger): ErrorHandler {
+export function answerFailures(log: Logger): (error: Error, c: Context) => Response {
   let quietUntil = 0;
   return (error, c) => {
     if (error instanceof Refusal) return c.json(error.body, error.status);

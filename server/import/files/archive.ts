@@ -1,0 +1,24 @@
+import { unzipSync } from 'fflate';
+
+import type { ImportLimits } from '@/domain/imports';
+
+import { pastLimit } from '../outcomes';
+
+export const extensionOf = (name: string): string =>
+  /\.(\w+)$/.exec(name)?.[1]?.toLowerCase() ?? '';
+
+/** macOS packs a hidden twin beside every file. */
+const isHidden = (path: string) => /(^|\/)(__MACOSX\/|\._)/.test(path);
+
+/** Sizes come from the zip's directory, and no entry is unpacked past the size given there. */
+export function unpack(
+  bytes: Uint8Array,
+  { unpackedBytes }: ImportLimits,
+  wanted: (path: string) => boolean,
+): Map<string, Uint8Array> {
+  let total = 0;
+  unzipSync(bytes, { filter: ({ originalSize }) => ((total += originalSize), false) });
+  if (total > unpackedBytes) throw pastLimit(unpackedBytes, 'bytes unpacked');
+  const files = unzipSync(bytes, { filter: ({ name }) => !isHidden(name) && wanted(name) });
+  return new Map(Object.entries(files));
+}

@@ -1,0 +1,46 @@
+import Papa from 'papaparse';
+import readExcelFile from 'read-excel-file/universal';
+
+import type { ImportLimits } from '@/domain/imports';
+
+import { pastLimit, refuseFile } from '../outcomes';
+import type { Cell } from '../table/cells';
+import { headingIndex, TITLE_ROWS } from '../table/headings';
+import { unpack } from './archive';
+import { decodeText } from './text';
+
+export interface Sheet {
+  name: string;
+  rows: Cell[][];
+  /** For rows that come from shapes, and so stand under no heading row. */
+  headings?: string[];
+  separator?: string;
+}
+
+export function readCsv(bytes: Uint8Array, limits: ImportLimits, named: string[]): Sheet {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  // The parser is shown the heading alone: titles and decimal commas would mislead it.
+  const lines = text.split('\n', TITLE_ROWS).map((line) => Papa.parse<string[]>(line));
+  const cells = lines.map(({ data }) => data[0] ?? []);
+  const heading = headingIndex(cells, named);
+  const separator = (cells[heading]?.length ?? 0) > 1 ? lines[heading]?.meta.delimiter : '\t';
+
+  const most = limits.rows + TITLE_ROWS;
+  const { data, errors, meta } = Papa.parse<string[]>(text, {
+    delimiter: separator,
+    preview: most + 1,
+  });
+  if (data.length > most) throw pastLimit(limits.rows, 'rows');
+  const unclosed = errors.find(({ code }) => code === 'MissingQuotes' || code === 'InvalidQuotes');
+  if (unclosed) {
+    const row = (unclosed.row ?? 0) + 1;
+    throw refuseFile({ code: 'brokenQuotes' }, `See row ${row}.`, { row });
+  }
+  return { name: '', rows: data, separator: meta.delimiter };
+}
+
+export async function readWorkbook(bytes: Uint8Array, limits: ImportLimits): Promise<Sheet[]> {
+  unpack(bytes, limits, () => false);
+  const sheets = await readExcelFile(Uint8Array.from(bytes).buffer);
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][] }));
+}

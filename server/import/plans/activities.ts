@@ -1,0 +1,231 @@
+import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
+import { dayOf } from '@/domain/calendar';
+import {
+  valueProblems,
+  type FieldDefinition,
+  type FieldSet,
+  type FieldValues,
+} from '@/domain/fields';
+import { treeKey } from '@/domain/trees';
+
+import { RowProblem } from '../outcomes';
+import { nameKey, remembered, textOf, wordsOf } from '../table/cells';
+import { dateColumn, mostlyDates } from '../table/dates';
+import type { Grid, Line } from '../table/grid';
+import type { Target } from '../table/headings';
+import { numberColumn } from '../table/numbers';
+import {
+  FIELD_HEADINGS,
+  HARVEST_NAMES,
+  HEADINGS,
+  TYPE_NAMES,
+  UNITS,
+  type Units,
+} from '../table/words';
+import {
+  ID_TARGET,
+  leaveOutTotals,
+  nameColumn,
+  planLines,
+  required,
+  type FarmFacts,
+  type Planned,
+  type Planner,
+} from './plan';
+
+interface Type extends FieldSet {
+  id: string;
+  /** A built-in type's key, or a custom type's id. */
+  handle: string;
+  names: string[];
+}
+
+/** What weather services write for rain too slight to measure. */
+const TRACE = /^(ip|tr?|trace|traces)$/i;
+
+const COMMON: Target[] = [
+  ID_TARGET,
+  { key: 'occurredAt', words: HEADINGS.date, loose: true, accepts: mostlyDates },
+  { key: 'time', words: HEADINGS.time },
+  { key: 'plotId', words: HEADINGS.plot },
+  { key: 'tree', words: HEADINGS.tree },
+  { key: 'notes', words: [...HEADINGS.notes, ...HEADINGS.description] },
+];
+
+const BUILT_IN: Type[] = BUILT_IN_TYPES.map((type) => ({
+  ...type,
+  handle: type.key,
+  names: TYPE_NAMES[type.key] ?? [],
+}));
+
+/** The farm's own types come first, as their names mean what the farm says. */
+const typesOf = ({ activityTypes }: FarmFacts): Type[] => [
+  ...activityTypes.map((type) => ({ ...type, handle: type.id, names: [wordsOf(type.name)] })),
+  ...BUILT_IN,
+];
+
+function unitsOf(type: Type, { key, unit }: FieldDefinition): Units | undefined {
+  const convertible = BUILT_IN.includes(type) ? (UNITS as Record<string, Units>)[key] : undefined;
+  return convertible ?? (unit ? { [wordsOf(unit)]: 1 } : undefined);
+}
+
+function fieldTarget(type: Type, field: FieldDefinition, key = field.key): Target {
+  const isBuiltIn = BUILT_IN.includes(type);
+  const label = wordsOf(field.label);
+  const labels = isBuiltIn
+    ? (FIELD_HEADINGS[field.label] ?? [label])
+    : [label, wordsOf(`${label} ${field.unit ?? ''}`)];
+  // The app's export heads them `Planting: Trees`.
+  const prefixed = type.names.flatMap((name) => labels.map((words) => `${name} ${words}`));
+  const onlyNumber = field.kind === 'number' && field.required ? HEADINGS.quantity : [];
+  return {
+    key,
+    words: [...prefixed, ...labels, ...onlyNumber],
+    units: unitsOf(type, field),
+    loose: type.handle === 'rainfall',
+    group: type.id,
+  };
+}
+
+/** The one type whose essential field has a column, as rain has in a weather station's export. */
+function typeFromHeadings(grid: Grid, types: Type[]): Type {
+  const isGiven = (type: Type, field: FieldDefinition) =>
+    field.key in { ...grid.choices.columns } ||
+    grid.candidates(fieldTarget(type, field)).length > 0;
+  const fitting = types.filter((type) =>
+    type.fields.some((field) => {
+      // Millimetres alone are rain, though watering can be given in them too.
+      const essential =
+        field.required || (field.key !== 'mm' && type.anyOf?.keys.includes(field.key));
+      return (essential || !BUILT_IN.includes(type)) && isGiven(type, field);
+    }),
+  );
+  if (fitting[0] && fitting.length === 1) return fitting[0];
+  throw askForType(grid, types);
+}
+
+const askForType = (grid: Grid, types: Type[]) =>
+  grid.ask('typeNeeded', {
+    choice: 'type',
+    answers: types.map(({ handle }) => ({ value: handle })),
+  });
+
+function fieldReader(grid: Grid, type: Type, field: FieldDefinition, key: string) {
+  if (field.kind === 'number') {
+    const units = unitsOf(type, field);
+    const column = numberColumn(grid, key, {
+      units,
+      ...(field.whole && { threeDigits: 'thousands' }),
+    });
+    return (line: Line) =>
+      type.handle === 'rainfall' && TRACE.test(grid.text(line, key)) ? 0 : column.read(line);
+  }
+  const options = [...(field.options ?? []), ...(field.retiredOptions ?? [])];
+  return (line: Line) => {
+    const text = grid.text(line, key);
+    return options.find((option) => nameKey(option) === nameKey(text)) ?? (text || null);
+  };
+}
+
+/** A caller may name a field without its type, or as `values.mm`. */
+function spreadChoices(grid: Grid, targets: Target[]): void {
+  for (const chosen of [grid.choices.columns, grid.choices.fill, grid.layout.fill]) {
+    for (const [name, value] of Object.entries(chosen ?? {})) {
+      const field = name.replace(/^values\./, '');
+      const meant = targets.filter(({ key }) => key === field || key.endsWith(`.${field}`));
+      if (!chosen || meant.length === 0 || meant.some(({ key }) => key === name)) continue;
+      delete chosen[name];
+      for (const { key } of meant) chosen[key] = value;
+    }
+  }
+}
+
+function plan(grid: Grid, farm: FarmFacts) {
+  const { timeZone, now } = farm;
+  const types = typesOf(farm);
+  const typeNamed = remembered((text) =>
+    types.find(
+      ({ id, handle, names }) => text === id || text === handle || names.includes(wordsOf(text)),
+    ),
+  );
+  const isHarvest = (text: string) => HARVEST_NAMES.includes(wordsOf(text));
+  const typeTarget: Target = {
+    key: 'typeId',
+    words: HEADINGS.type,
+    accepts: (cells) => cells.map(textOf).some((text) => typeNamed(text) ?? isHarvest(text)),
+  };
+  const { type: wanted = grid.choices.fill?.typeId, columns = {} } = grid.choices;
+  const mixed =
+    'typeId' in columns ? columns.typeId !== null : grid.candidates(typeTarget).length > 0;
+  const only =
+    wanted === undefined
+      ? mixed
+        ? undefined
+        : typeFromHeadings(grid, types)
+      : typeNamed(String(wanted));
+  if (wanted !== undefined && !only) throw askForType(grid, types);
+  grid.layout.typeId = only?.id;
+
+  const inPlay = only ? [only] : types;
+  const keyOf = (type: Type, { key }: FieldDefinition) => (only ? key : `${type.handle}.${key}`);
+  const fieldTargets = inPlay.flatMap((type) =>
+    type.fields.map((field) => fieldTarget(type, field, keyOf(type, field))),
+  );
+  spreadChoices(grid, fieldTargets);
+  grid.assign([typeTarget, ...COMMON.slice(0, 3), ...fieldTargets, ...COMMON.slice(3)]);
+  leaveOutTotals(grid, 'occurredAt');
+  if (!grid.has('occurredAt')) throw grid.askForColumn('occurredAt');
+  const essentials =
+    only?.anyOf?.keys ?? only?.fields.filter((field) => field.required).map(({ key }) => key);
+  if (essentials?.[0] && !essentials.some((key) => grid.has(key)))
+    throw grid.askForColumn(essentials[0]);
+
+  const dateOf = dateColumn(grid, 'occurredAt', timeZone, now);
+  const named: Planned[] = [];
+  const plotOf = nameColumn(grid, 'plots', farm, named);
+  const readers = new Map(
+    inPlay.map((type) => [
+      type,
+      type.fields.map(
+        (field) => [field.key, fieldReader(grid, type, field, keyOf(type, field))] as const,
+      ),
+    ]),
+  );
+
+  function typeOf(line: Line): Type {
+    const text = textOf(grid.own(line, 'typeId'));
+    const type = text ? typeNamed(text) : required(only ?? null, 'typeId');
+    if (type && readers.has(type)) return type;
+    throw new RowProblem({ code: type || isHarvest(text) ? 'otherKind' : 'unknownType' }, text);
+  }
+
+  const entries = planLines(grid, 'activities', (line) => {
+    const type = typeOf(line);
+    const moment = required(dateOf(line), 'occurredAt');
+    const values: FieldValues = {};
+    for (const [key, read] of readers.get(type) ?? []) {
+      const value = read(line);
+      if (value !== null) values[key] = value;
+    }
+    if (type.handle === 'rainfall' && values.mm === 0) throw new RowProblem({ code: 'dryDay' });
+    const [problem] = valueProblems(type, values);
+    if (problem) throw new RowProblem(problem, values[problem.field ?? '']?.toString());
+    const [plot, tree, notes] = [plotOf(line), grid.text(line, 'tree'), grid.text(line, 'notes')];
+    const said = Object.keys(values).length > 0 ? Object.entries(values).sort() : notes;
+    return {
+      values: { typeId: type.id, plotId: plot.id, occurredAt: moment.instant, values, tree, notes },
+      identity: [type.id, moment.key, plot.identity, treeKey(tree), said],
+      notes: [moment.day > dayOf(now, timeZone) && 'future'],
+    };
+  });
+  return { entries, named, skipped: grid.skipped, layout: grid.layout };
+}
+
+export const activityPlanner: Planner = {
+  targets: [
+    ...COMMON,
+    ...BUILT_IN.flatMap((type) => type.fields.map((field) => fieldTarget(type, field))),
+  ],
+  aliases: { date: 'occurredAt', plot: 'plotId', type: 'typeId' },
+  plan,
+};
