@@ -37,6 +37,13 @@ function spaceOutClicks() {
   addEventListener('click', date, true);
 }
 
+/** Dated a quarter of a second after the last click, however slow the machine is. */
+export async function secondTapAt(page, { x, y }) {
+  await page.evaluate(() => (window.nextClickAfterMs = 250));
+  await page.mouse.click(x, y);
+  await page.evaluate(() => delete window.nextClickAfterMs);
+}
+
 /** Taps twice on one spot, as a glove does. The second tap lands on whatever is there by then. */
 export async function doubleTap(control) {
   const page = control.page();
@@ -44,10 +51,7 @@ export async function doubleTap(control) {
   const { x, y, width, height } = await control.boundingBox();
   await control.click();
   await page.waitForTimeout(150);
-  // Dated a quarter of a second after the first, however slow the machine is.
-  await page.evaluate(() => (window.nextClickAfterMs = 250));
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await page.evaluate(() => delete window.nextClickAfterMs);
+  await secondTapAt(page, { x: x + width / 2, y: y + height / 2 });
 }
 
 /** Returns the page's uncaught errors, as they come. */

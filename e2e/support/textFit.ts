@@ -9,11 +9,19 @@ export const scaleText = (page, scale) =>
           .map((property) => ({ style, property, size: parseFloat(style[property]) })),
       ));
     for (const { style, property, size } of sizes) style[property] = `${size * factor}px`;
+    // What `maxFontSizeMultiplier` does on a phone.
+    const capped = (window.cappedSizes ??= document.body.appendChild(
+      document.createElement('style'),
+    ));
+    capped.textContent = `
+      h1 { zoom: ${Math.min(1, 1.3 / factor)} }
+      [role=tab] > [dir] { zoom: ${Math.min(1, 1.15 / factor)} }`;
   }, scale);
 
 /** Runs in the page. Text may be cut short only inside one of `names`. */
 function measure({ names, mapLabel }) {
   const SLACK = 1.5;
+  const LEAST_ROOM = 96;
   const surface = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
   const faults = new Set();
   const lines = [];
@@ -86,6 +94,14 @@ function measure({ names, mapLabel }) {
     }
   }
 
+  for (const view of [...surface.querySelectorAll('div')].filter(shown)) {
+    if (view.closest('[aria-hidden=true]') || view.clientHeight >= LEAST_ROOM) continue;
+    if (view.ariaLabel === mapLabel) faults.add('no room for the map');
+    const overflows = view.scrollHeight > Math.max(view.clientHeight, LEAST_ROOM);
+    if (overflows && /auto|scroll/.test(getComputedStyle(view).overflowY))
+      faults.add(`no room for: ${view.textContent.slice(0, 30)}`);
+  }
+
   const pen = new OffscreenCanvas(1, 1).getContext('2d');
   for (const input of [...surface.querySelectorAll('input[placeholder]')].filter(shown)) {
     pen.font = getComputedStyle(input).font;
@@ -96,6 +112,6 @@ function measure({ names, mapLabel }) {
   return [...faults];
 }
 
-/** The text in view that is cut off, broken inside a word or lying over other text. */
+/** The text in view that is cut off, broken inside a word, lying over other text or left no room. */
 export const textFaults = (page, { names = [], mapLabel = '' } = {}) =>
   page.evaluate(measure, { names, mapLabel });

@@ -15,45 +15,60 @@ export const settled = (page) =>
   });
 
 /** As the browser's Forward does: the app moves there without being loaded again. */
-const goTo = (page, path) =>
+export const goTo = (page, path) =>
   page.evaluate((url) => {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
 
+export const pathOf = ({ route, id, query }, { ids }) =>
+  `${route.replace('[id]', ids[id]).replace('+', '')}?${new URLSearchParams(query?.(ids))}`;
+
+/** Finds a control by the key of its name. */
+const controlsOf =
+  (page, t) =>
+  (key, role = 'button') => {
+    const name = new RegExp(`^${literally(t(key))}($|,|\\s?:| \\p{Lu}| \\d)`, 'u');
+    return page.getByRole(role, { name }).last();
+  };
+
+/** Signs in to a filled farm, and calls `look` at each step of that. */
+export async function enterFilledFarm(page, server, language, look = undefined) {
+  const t = i18n.getFixedT(language);
+  const control = controlsOf(page, t);
+  const farm = await createFilledFarm(server);
+  await page.goto(server.url);
+  await page.getByRole('textbox').fill(farm.owner.email);
+  await look?.('/sign-in');
+  await control('signIn.sendCode').click();
+  await control('signIn.signIn').waitFor();
+  await page.getByRole('textbox').fill(server.codeFor(farm.owner.email));
+  await look?.('/sign-in code');
+  await control('signIn.signIn').click();
+  await page.getByRole('button', { name: farm.name }).click();
+  await page.getByRole('heading', { name: t('home.latest') }).waitFor();
+  await page.getByText(t('common.incomplete')).waitFor({ state: 'hidden' });
+  return farm;
+}
+
 /**
- * Signs in to a filled farm and shows every screen, sheet and dialog of the list.
+ * Shows every screen, sheet and dialog of the list.
  * Returns what `inspect` found on each, one fault to a line.
  */
 export async function tour(page, server, language, inspect) {
   const t = i18n.getFixedT(language);
-  const farm = await createFilledFarm(server);
+  const control = controlsOf(page, t);
   const faults = [];
   const sheet = page.getByRole('dialog').last();
-  const control = (key, role = 'button') => {
-    const name = new RegExp(`^${literally(t(key))}($|,|\\s?:| \\p{Lu}| \\d)`, 'u');
-    return page.getByRole(role, { name }).last();
-  };
   async function look(place) {
     await settled(page);
     for (const fault of await inspect(place)) faults.push(`${place}: ${fault}`);
   }
 
-  await page.goto(server.url);
-  await page.getByRole('textbox').fill(farm.owner.email);
-  await look('/sign-in');
-  await control('signIn.sendCode').click();
-  await control('signIn.signIn').waitFor();
-  await page.getByRole('textbox').fill(server.codeFor(farm.owner.email));
-  await look('/sign-in code');
-  await control('signIn.signIn').click();
-  await page.getByRole('button', { name: farm.name }).click();
-  await page.getByRole('heading', { name: t('home.latest') }).waitFor();
-  await page.getByText(t('common.incomplete')).waitFor({ state: 'hidden' });
-
-  for (const { route, id, query, steps = [] } of SCREENS) {
-    const path = route.replace('[id]', farm.ids[id]).replace('+', '');
-    await goTo(page, `${path}?${new URLSearchParams(query?.(farm.ids))}`);
+  const farm = await enterFilledFarm(page, server, language, look);
+  for (const screen of SCREENS) {
+    const { route, steps = [] } = screen;
+    await goTo(page, pathOf(screen, farm));
     await page.getByRole('main').waitFor();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await look(route);
