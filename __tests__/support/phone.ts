@@ -5,13 +5,14 @@ import { createRepository } from '@/db/repository';
 import { createApi } from '@/services/api';
 import { createSyncer } from '@/sync/syncer';
 
+import { memoryFiles } from './memoryFiles';
 import { memoryStorage } from './memoryStorage';
 
 /** The app's real data and sync code, on a fake storage, clock and network switch. */
 export async function openPhone(server, farm, member, options = {}) {
   const { storage = memoryStorage(), clockErrorMs = 0, timeoutMs = 60_000 } = options;
-  const { now = () => Date.now() + clockErrorMs } = options;
-  const device = { storage, now, newId: randomUUID };
+  const { now = () => Date.now() + clockErrorMs, files = memoryFiles() } = options;
+  const device = { storage, files, now, newId: randomUUID };
   const local = await LocalData.open(device, member.user.id);
   const view = local.openFarm(farm.id, farm.timeZone);
   await view.refresh();
@@ -19,6 +20,7 @@ export async function openPhone(server, farm, member, options = {}) {
 
   const phone = {
     storage,
+    files,
     local,
     view,
     queue: local.queue,
@@ -34,7 +36,7 @@ export async function openPhone(server, farm, member, options = {}) {
     }),
     /** Kills the app and opens it again, perhaps as someone else. */
     restart: (as = member) =>
-      openPhone(server, farm, as, { ...options, storage, online: phone.online }),
+      openPhone(server, farm, as, { ...options, storage, files, online: phone.online }),
   };
   return phone;
 }

@@ -1,3 +1,5 @@
+import type { Files } from './fileTypes';
+
 /** A key-value store. One value is written whole or not at all; several are not. */
 export interface Storage {
   keys(prefix: string): Promise<string[]>;
@@ -13,6 +15,7 @@ export interface Storage {
 /** All that the data layer asks of the phone. */
 export interface Device {
   storage: Storage;
+  files: Files;
   now(): number;
   newId(): string;
 }

@@ -3,10 +3,11 @@ import * as v from 'valibot';
 import { FarmCache, isBulky } from './cache';
 import { isStorageFull, within, type Device, type Storage } from './device';
 import type { Draft } from './drafts';
+import { movePhotosToFiles } from './earlierPhotos';
 import { FarmView } from './farmView';
 import { upgradeFinds } from './firstFinds';
 import { ensureFormat } from './format';
-import { PhotoCache } from './photos';
+import { PhotoStore } from './photoStore';
 import { Queue } from './queue';
 import { Records } from './records';
 import { storedDeviceId, storedDraft, storedFarm } from './stored';
@@ -14,7 +15,6 @@ import { storedDeviceId, storedDraft, storedFarm } from './stored';
 const CACHES = 'cache/';
 const QUEUE = 'queue/';
 const DRAFTS = 'drafts/';
-const PHOTOS = 'photos/';
 const FARMS = 'farms/';
 const DEVICE_ID = 'device';
 
@@ -28,7 +28,7 @@ export class LocalData {
   readonly drafts: Records<Draft>;
   /** Every farm that was opened here, which outlives its membership. */
   readonly farms: Records<v.InferOutput<typeof storedFarm>>;
-  readonly photos: PhotoCache;
+  readonly photos: PhotoStore;
   readonly storage: Storage;
   private view: FarmView | null = null;
   private readonly stopFollowingTabs: () => void;
@@ -39,29 +39,36 @@ export class LocalData {
     /** Tells the server which changes were made one after another on this device. */
     readonly deviceId: string,
     storage: Storage,
+    photoFolder: string,
   ) {
     this.storage = storage;
     const firstInLine = { ...storage, write: this.writeMakingRoom };
     this.queue = new Queue({ ...device, storage: within(firstInLine, QUEUE) });
     this.drafts = new Records(within(firstInLine, DRAFTS), storedDraft);
     this.farms = new Records(within(storage, FARMS), storedFarm);
-    this.photos = new PhotoCache(within(storage, PHOTOS));
+    this.photos = new PhotoStore(device, photoFolder, this.drafts, this.queue);
     // What is missed here is read again before the next sync.
     this.stopFollowingTabs = storage.onOutsideChange(
       (keys) => void this.catchUp(keys).catch(() => undefined),
     );
   }
 
-  static async open(device: Device, userId: string): Promise<LocalData> {
+  static async open(
+    device: Device,
+    userId: string,
+    photoFolder = `photos/${userId}`,
+  ): Promise<LocalData> {
     await ensureFormat(device.storage);
     const storage = within(device.storage, `user/${userId}/`);
     const [known] = await storage.read([DEVICE_ID]);
     const deviceId = v.is(storedDeviceId, known) ? known : device.newId();
     if (deviceId !== known) await storage.write([[DEVICE_ID, deviceId]]);
-    const local = new LocalData(device, userId, deviceId, storage);
+    const local = new LocalData(device, userId, deviceId, storage, photoFolder);
     await Promise.all([local.queue, local.drafts, local.farms].map((records) => records.reload()));
     // A full device still opens, with its drafts as they were until a later start.
     await upgradeFinds(local).catch(() => undefined);
+    // What a full device cannot move now stays where it is, for the next start.
+    await movePhotosToFiles(local).catch(() => undefined);
     return local;
   }
 
@@ -106,13 +113,18 @@ export class LocalData {
     await Promise.all([this.queue.reload(under(QUEUE)), this.drafts.reload(under(DRAFTS))]);
   }
 
-  /** Leaves the queue and the drafts. */
+  async reviewPhotos(): Promise<void> {
+    if (this.view) await this.photos.review(this.view);
+  }
+
+  /** Leaves the queue, the drafts and unsent photos. */
   async clearCaches(which?: (chunk: string) => boolean): Promise<void> {
     for (const farmId of await this.cachedFarmIds()) await this.cache(farmId).clear(which);
     await this.photos.clear();
   }
 
   async erase(): Promise<void> {
+    await this.photos.erase();
     await this.storage.remove(await this.storage.keys(''));
   }
 

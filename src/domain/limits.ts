@@ -26,6 +26,7 @@ export const LIMITS = {
   batch: 500,
   bodyBytes: 4 * 1024 * 1024,
   nesting: 12,
-  /** As text, a photo has to fit Android's 2 MB for a stored value. */
+  /** On one entry. */
+  photos: 4,
   photoBytes: 1024 * 1024,
 } as const;

@@ -37,8 +37,8 @@ export const PHOTO_COLUMNS = TABLES.flatMap((table) =>
     .map(([column]): [Table, string] => [table, column]),
 );
 
-export const photoIdsOf = (table: Table, row: Fields): string[] =>
-  PHOTO_COLUMNS.flatMap(([other, column]) => (other === table ? row[column] : []))
+export const photoIdsOf = (table: Table, row: object): string[] =>
+  PHOTO_COLUMNS.flatMap(([other, column]) => (other === table ? (row as Fields)[column] : []))
     .filter((path) => typeof path === 'string')
     .map(photoIdIn);
 

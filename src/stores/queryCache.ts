@@ -34,7 +34,9 @@ export async function openQueryCache(storage: Storage) {
     queryClient,
     persister,
     // By default a failed refetch would drop the last good answer.
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
+    },
   });
   return { queryClient, stopSaving, forget: () => storage.remove([KEY]) };
 }

@@ -39,11 +39,16 @@ export interface Workspace {
   clearCaches(): Promise<void>;
 }
 
-export const openLocalData = async (server: string, userId: string): Promise<LocalData> =>
-  LocalData.open(
-    { storage: await storageFor(aheadOfTiles(storage, files), server, userId), now, newId },
-    userId,
-  );
+export async function openLocalData(server: string, userId: string): Promise<LocalData> {
+  const device = {
+    storage: await storageFor(aheadOfTiles(storage, files), server, userId),
+    files,
+    now,
+    newId,
+  };
+  const photoFolder = `photos/${`${server}/${userId}`.replace(/[^\w-]/g, '_')}`;
+  return LocalData.open(device, userId, photoFolder);
+}
 
 export async function openWorkspace(
   { server, token, user }: ServerSession,
@@ -64,7 +69,8 @@ export async function openWorkspace(
   const imagery = openImagery(api, queryClient, user.id);
   const { queue } = local;
   async function sendWaiting() {
-    if (queue.list().some(({ state }) => state === 'waiting')) await schedule.now();
+    const unsent = [...queue.list(), ...local.photos.uploads().map(({ value }) => value)];
+    if (unsent.some(({ state }) => state === 'waiting')) await schedule.now();
   }
   if (!usePresence.getState().inFront) schedule.setActive(false);
   const subscriptions = [

@@ -1,59 +1,92 @@
+import type { Draft } from '@/db/drafts';
 import type { LocalData } from '@/db/localData';
-import { UNSENT_PHOTO } from '@/db/photos';
+import type { Upload } from '@/db/photoStore';
 import type { NewChange } from '@/db/queue';
-import { photoPath, toDataUri } from '@/domain/photos';
-import type { ProblemCode } from '@/domain/problems';
+import { photoIdsOf, photoPath } from '@/domain/photos';
 import { ApiError, type Api } from '@/services/api';
 
-const FINAL_REFUSALS: ProblemCode[] = ['forbidden', 'memberRemoved', 'farmDeleted', 'notAnImage'];
+interface Line {
+  local: LocalData;
+  api: Api;
+}
 
-const toBytes = (dataUri: string) =>
-  Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (char) => char.charCodeAt(0));
+/** Answers that another try would only repeat. */
+const REFUSALS = [403, 409, 413, 422, 507];
 
-/** Sends the photos that wait. False when one has to be tried again. */
-export async function uploadPhotos({ drafts, queue, photos }: LocalData, api: Api) {
+async function upload({ local: { photos }, api }: Line, photo: Draft<Upload>) {
+  const { farmId, key, value } = photo;
+  const bytes = await photos.read(farmId, key);
+  if (!bytes) return photos.update([photo], { state: 'refused', problem: 'lost' });
+  try {
+    await api('POST', `/farms/${farmId}/media?id=${key}`, bytes);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const problem = error.code;
+    if (REFUSALS.includes(error.status))
+      return photos.update([photo], { state: 'refused', problem });
+    await photos.update([photo], { attempts: value.attempts + 1, problem });
+    throw error;
+  }
+  return photos.markSent(key);
+}
+
+/** Sends the photos whose entries the server has. False when one has to be tried again. */
+export async function uploadPhotos(line: Line): Promise<boolean> {
+  const { local } = line;
+  const { queue, photos } = local;
+  await local.reviewPhotos();
+  const waiting = photos.uploads().filter(({ value }) => value.state === 'waiting');
+  if (waiting.length === 0) return true;
+  const unsent = queue.list().filter(({ state }) => state !== 'conflict');
+  const behindEntry = new Set(unsent.flatMap(({ table, payload }) => photoIdsOf(table, payload)));
+  const entriesWaiting = queue.summary().waiting;
   let allSent = true;
-  for (const draft of drafts.list().filter((one) => UNSENT_PHOTO.owns(one))) {
-    const { key, farmId, value } = draft;
-    // The dog goes first, its conflicts settled: an upload clears out photos that no dog names.
-    if (queue.forRow(value.dogId).length > 0) continue;
+  // One that keeps failing goes last, so that it holds up no other.
+  for (const photo of waiting.sort((a, b) => a.value.attempts - b.value.attempts)) {
+    // An entry saved meanwhile goes first, in the sync that its save has asked for.
+    if (queue.summary().waiting > entriesWaiting) break;
+    if (behindEntry.has(photo.key)) continue;
     try {
-      await api('POST', `/farms/${farmId}/media?id=${key}`, toBytes(value.dataUri));
-      await photos.keep(farmId, value.dogId, photoPath(farmId, key), value.dataUri);
+      await upload(line, photo);
     } catch (error) {
-      if (!(error instanceof ApiError && FINAL_REFUSALS.includes(error.code))) {
-        allSent = false;
-        if (!value.failed) await drafts.replace([{ ...draft, value: { ...value, failed: true } }]);
-        continue;
-      }
+      if (!(error instanceof ApiError) || error.status !== 500) return false;
+      allSent = false;
     }
-    await drafts.remove([key]);
   }
   return allSent;
 }
 
 /** Lines up again the photos that these changes name, where this device has a copy. */
-export async function resendPhotos({ drafts, photos }: LocalData, changes: NewChange[]) {
+export async function resendPhotos({ photos }: LocalData, changes: NewChange[]) {
   for (const { farmId, table, payload } of changes) {
-    const { id: dogId, photoUrl } = payload;
-    if (table !== 'dogs' || typeof photoUrl !== 'string') continue;
-    const dataUri = await photos.read(farmId, dogId, photoUrl);
-    if (!dataUri) continue;
-    const key = photoUrl.slice(photoPath(farmId, '').length);
-    await drafts.put([{ key, farmId, kind: UNSENT_PHOTO.name, value: { dogId, dataUri } }]);
+    for (const id of photoIdsOf(table, payload)) {
+      if (await photos.read(farmId, id)) await photos.lineUp(farmId, id);
+    }
   }
 }
 
-/** A dog's photo as a data URI, from this device or else from the server. */
-export async function loadPhoto(
-  { local: { photos }, api }: { local: LocalData; api: Api },
-  { farmId, dogId, photoUrl }: { farmId: string; dogId: string; photoUrl: string },
-): Promise<string> {
-  const kept = await photos.read(farmId, dogId, photoUrl);
+/** A photo from this device, or else from the server. */
+export async function loadPhoto({ local, api }: Line, farmId: string, id: string) {
+  const kept = await local.photos.read(farmId, id);
   if (kept) return kept;
-  const bytes = await api<unknown>('GET', photoUrl);
+  const bytes = await api<unknown>('GET', photoPath(farmId, id));
   if (!(bytes instanceof Uint8Array)) throw new ApiError(0, 'unreachable');
-  const dataUri = toDataUri(bytes);
-  await photos.keep(farmId, dogId, photoUrl, dataUri);
-  return dataUri;
+  // On a full device it is simply fetched again.
+  await local.photos.keep(farmId, id, bytes).catch(() => undefined);
+  return bytes;
+}
+
+/** Fetches these photos for use without signal. Rejects while any is still missing. */
+export async function keepPhotos(line: Line, farmId: string, ids: string[], signal: AbortSignal) {
+  const { photos } = line.local;
+  let notYetSent: ApiError | undefined;
+  for (const id of await photos.missing(ids)) {
+    if (signal.aborted) return;
+    await loadPhoto(line, farmId, id).catch((error: unknown) => {
+      if (!(error instanceof ApiError) || error.status !== 404) throw error;
+      notYetSent = error;
+    });
+  }
+  await photos.trim(ids);
+  if (notYetSent) throw notYetSent;
 }

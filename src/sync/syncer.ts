@@ -35,7 +35,7 @@ export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
         allWell = false;
       }
     }
-    return (await uploadPhotos(local, api)) && allWell;
+    return (await uploadPhotos({ local, api })) && allWell;
   }
 
   // Without a network nothing is attempted, so nothing counts as a failure.

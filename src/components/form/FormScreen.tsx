@@ -9,6 +9,7 @@ import { Page } from '../Page';
 import { Screen } from '../Screen';
 import { focusFaultyClock } from './ClockInput';
 import { RefusalsContext, SubmitContext } from './formContexts';
+import { useHeldSave } from './heldSaves';
 import { ResumedNotice, type Resumed } from './ResumedNotice';
 import { useFormActions } from './useFormActions';
 
@@ -45,7 +46,7 @@ export function FormScreen(props: Props) {
     form.discard();
     return true;
   }
-  const submit = () => void finish(save, afterSave);
+  const submit = useHeldSave(() => finish(save, afterSave));
 
   async function remove() {
     const deleted = await onDelete?.();

@@ -4,13 +4,7 @@ import { confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
-import {
-  explain,
-  explainFailure,
-  ServerProgress,
-  useUnsentPhotos,
-  useUnweighedBags,
-} from '@/parts/sync';
+import { explain, explainFailure, ServerProgress, useUnsentPhotos } from '@/parts/sync';
 import { ApiError, createApi } from '@/services/api';
 import { usePresence } from '@/stores/presence';
 import { forgetAccount, signOut } from '@/stores/session';
@@ -32,16 +26,12 @@ export function AccountGroup({ children }: { children?: ReactNode }) {
   const send = useServerChange();
   const { run } = useAction();
   const photos = useUnsentPhotos();
-  const bags = useUnweighedBags();
   const online = usePresence((presence) => presence.online);
 
   async function askToSignOut() {
     const { waiting, attention } = workspace.local.queue.summary();
-    const count = waiting + attention + photos;
-    const unsent = [
-      ...(count > 0 ? [t('more.unsent', { count })] : []),
-      ...(bags > 0 ? [t('more.unweighed', { count: bags })] : []),
-    ];
+    const count = waiting + attention + photos.waiting + photos.attention;
+    const unsent = count > 0 ? [t('more.unsent', { count })] : [];
     const hasSignal = online && (await serverAnswers(workspace.server));
     const message = [
       unsent.join('\n\n') || t('more.allSent'),

@@ -1,19 +1,17 @@
 import { View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Dog } from '@/domain/rows';
+import { UnsentPhotoNotice } from '@/parts/photos';
 
-import { Portrait } from './Portrait';
-import { useDogPhoto } from './useDogPhoto';
+import { DogPortrait } from './Portrait';
 
 /** Beside the photo and not under it, so that a small phone still shows the care that is due. */
 export function DogFacts({ dog }: { dog: Dog }) {
   const t = useT();
   const format = useFormat();
-  const { dataUri, unsent, uploadFailed } = useDogPhoto(dog);
   const facts = [
     { label: t('dogs.status'), value: t(dog.active ? 'dogs.active' : 'dogs.inactive') },
     { label: t('dogs.breed'), value: dog.breed },
@@ -23,7 +21,7 @@ export function DogFacts({ dog }: { dog: Dog }) {
   return (
     <View className="gap-3 rounded-card border border-line bg-card p-3">
       <View className="flex-row gap-4">
-        <Portrait name={dog.name} dataUri={uploadFailed ? null : dataUri} size="page" />
+        <DogPortrait dog={dog} size="page" />
         <View className="flex-1 justify-center gap-1">
           {facts.map(({ label, value }) => (
             <View key={label}>
@@ -33,7 +31,7 @@ export function DogFacts({ dog }: { dog: Dog }) {
           ))}
         </View>
       </View>
-      <Notice message={unsent && t('dogs.photoWaiting')} />
+      <UnsentPhotoNotice paths={dog.photoUrl ? [dog.photoUrl] : null} />
     </View>
   );
 }

@@ -1,14 +1,10 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import type { Dog } from '@/domain/rows';
-
-import { useDogPhoto } from './useDogPhoto';
-
-const FILL = { width: '100%', height: '100%' } as const;
+import { Photo, usePhoto } from '@/parts/photos';
+import { useFarm } from '@/stores/farm';
 
 const SIZES = {
   row: { box: 'size-14 rounded-control', variant: 'strong' },
@@ -23,39 +19,20 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-interface Props {
-  name: string;
-  dataUri: string | null | undefined;
-  size: keyof typeof SIZES;
-}
-
-/** A photo or, without one, initials. */
-export function Portrait({ name, dataUri, size }: Props) {
+/** The dog's photo or, until this device has one, its initials. */
+export function DogPortrait({ dog, size }: { dog: Dog; size: keyof typeof SIZES }) {
   const t = useT();
+  const { uri } = usePhoto(useFarm().id, dog.photoUrl);
   const { box, variant } = SIZES[size];
-  const initials = initialsOf(name);
   return (
     <View className={`items-center justify-center overflow-hidden bg-soft ${box}`}>
-      {dataUri ? (
-        <Image
-          source={{ uri: dataUri }}
-          accessibilityLabel={name ? t('dogs.photoOf', { name }) : t('dogs.photo')}
-          // The notebook keeps the only copy on disk, so that signing out removes it.
-          cachePolicy="memory"
-          style={FILL}
-        />
-      ) : initials ? (
-        <Text aria-hidden allowFontScaling={false} variant={variant} tone="brand">
-          {initials}
-        </Text>
+      {uri ? (
+        <Photo uri={uri} label={t('dogs.photoOf', { name: dog.name })} />
       ) : (
-        <Icon name="paw-print" size={48} />
+        <Text aria-hidden allowFontScaling={false} variant={variant} tone="brand">
+          {initialsOf(dog.name)}
+        </Text>
       )}
     </View>
   );
-}
-
-export function DogPortrait({ dog, size }: { dog: Dog; size: Props['size'] }) {
-  const { dataUri, uploadFailed } = useDogPhoto(dog);
-  return <Portrait name={dog.name} dataUri={uploadFailed ? null : dataUri} size={size} />;
 }

@@ -4,6 +4,7 @@ import { useState, useSyncExternalStore } from 'react';
 
 import type { FarmView } from '@/db/farmView';
 import type { Farm } from '@/domain/farm';
+import { KeptPhotos } from '@/parts/photos';
 import { FarmContext } from '@/stores/farm';
 import { configQuery, farmsQuery, membersQuery } from '@/stores/queries';
 import { useAwaitedInvite, useSettings } from '@/stores/settings';
@@ -24,6 +25,7 @@ function OpenFarm({ farm }: { farm: Farm }) {
   if (!view) return null;
   return (
     <FarmContext value={{ ...farm, timeZone: view.timeZone, userId, view }}>
+      <KeptPhotos />
       <Stack screenOptions={stackOptions} />
     </FarmContext>
   );

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { EntryRow } from '@/components/EntryRow';
 import { Heading } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -11,12 +10,13 @@ import { toastFailure } from '@/components/Toast';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
-import { saveUnsentFile, useUnsentPhotos, useUnweighedBags } from '@/parts/sync';
+import { BrowserStorageNotice, saveUnsentFile, useUnsentPhotos } from '@/parts/sync';
 import { usePresence } from '@/stores/presence';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
 import { ChangeRow } from './ChangeRow';
+import { UnsentPhotos } from './UnsentPhotos';
 
 const isTroubled = ({ state, attempts }: PendingChange) =>
   state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
@@ -29,8 +29,7 @@ export function SyncScreen() {
   const { local, syncNow } = useWorkspace();
   const changes = useLive(local.queue, local.queue.list);
   const photos = useUnsentPhotos();
-  const bags = useUnweighedBags();
-  const allSent = changes.length + photos + bags === 0;
+  const allSent = changes.length + photos.waiting + photos.attention === 0;
   const online = usePresence((presence) => presence.online);
   const { run, busy } = useAction();
   const troubled = changes.filter(isTroubled);
@@ -65,19 +64,14 @@ export function SyncScreen() {
       ) : (
         <FlashList
           data={items}
+          ListHeaderComponent={
+            <View className="px-4 pt-2">
+              <BrowserStorageNotice />
+            </View>
+          }
           ListFooterComponent={
             <View className="gap-2 px-4 py-2">
-              {photos > 0 && (
-                <EntryRow icon="paw-print" title={t('sync.photos', { count: photos })} unsent />
-              )}
-              {bags > 0 && (
-                <EntryRow
-                  icon="scale"
-                  iconColour="warning"
-                  title={t('harvest.toWeigh', { count: bags })}
-                  notes={t('harvest.bagsHint')}
-                />
-              )}
+              <UnsentPhotos />
             </View>
           }
           keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}

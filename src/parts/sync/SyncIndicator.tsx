@@ -8,13 +8,14 @@ import { useT } from '@/core/i18n';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
-import { useUnsentPhotos } from './useDraftCount';
+import { useUnsentPhotos } from './useUnsentPhotos';
 
 function useStatus() {
   const t = useT();
   const { queue } = useWorkspace().local;
-  const { waiting: changes, attention } = useLive(queue, queue.summary);
-  const waiting = changes + useUnsentPhotos();
+  const [changes, photos] = [useLive(queue, queue.summary), useUnsentPhotos()];
+  const waiting = changes.waiting + photos.waiting;
+  const attention = changes.attention + photos.attention;
   if (attention > 0) {
     const label = t('sync.attention', { count: attention });
     return { label, count: attention, icon: 'triangle-alert', tone: 'warning' } as const;

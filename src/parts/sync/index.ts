@@ -1,5 +1,6 @@
 export { SyncIndicator } from './SyncIndicator';
-export { useUnsentPhotos, useUnweighedBags } from './useDraftCount';
+export { useUnsentPhotos } from './useUnsentPhotos';
+export { BrowserStorageNotice } from './BrowserStorageNotice';
 export { useSyncRefresh } from './useSyncRefresh';
 export { explain, explainFailure } from './explainFailure';
 export { ServerNotice, ServerProgress } from './ServerNotice';
