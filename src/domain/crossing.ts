@@ -1,7 +1,10 @@
-import type { LatLng } from './geometry';
+interface Point {
+  lat: number;
+  lng: number;
+}
 
 /** Longitudes and latitudes in turn, with the first corner again at the end. */
-function packed(corners: readonly LatLng[]): Float64Array {
+function packed(corners: readonly Point[]): Float64Array {
   const numbers = new Float64Array(2 * corners.length + 2);
   corners.forEach(({ lat, lng }, index) => {
     numbers[2 * index] = lng;
@@ -11,7 +14,7 @@ function packed(corners: readonly LatLng[]): Float64Array {
 }
 
 /** Where one side of `ring` meets a side of `other` that is not its neighbour. */
-function meeting(ring: Float64Array, side: number, other: Float64Array): LatLng | undefined {
+function meeting(ring: Float64Array, side: number, other: Float64Array): Point | undefined {
   const [x, y] = [ring[side] ?? 0, ring[side + 1] ?? 0];
   const [east, north] = [(ring[side + 2] ?? 0) - x, (ring[side + 3] ?? 0) - y];
   const isOwn = ring === other;
@@ -41,7 +44,7 @@ function meeting(ring: Float64Array, side: number, other: Float64Array): LatLng 
  * A point where the rings cross themselves or each other. The server asks this of every plot in a
  * push, so it works on plain numbers and stops at the first.
  */
-export function crossingOf(rings: readonly (readonly LatLng[])[]): LatLng | undefined {
+export function crossingOf(rings: readonly (readonly Point[])[]): Point | undefined {
   const all = rings.map(packed);
   for (const [index, ring] of all.entries()) {
     for (const other of all.slice(index)) {

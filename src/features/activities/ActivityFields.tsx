@@ -18,9 +18,10 @@ interface Props {
   activity: ActivityForm;
   /** A copy opens filled in, so it leads with the plots that it will be saved on. */
   mode: 'new' | 'copy' | 'edit';
+  plotError?: string | undefined;
 }
 
-export function ActivityFields({ activity, mode }: Props) {
+export function ActivityFields({ activity, mode, plotError }: Props) {
   const t = useT();
   const { type, form } = activity;
   const { plotIds, tree } = form.values;
@@ -44,6 +45,7 @@ export function ActivityFields({ activity, mode }: Props) {
       {mode === 'edit' ? (
         <PlotField
           value={plotIds[0] ?? null}
+          error={plotError}
           onChange={(id) => form.change({ plotIds: id ? [id] : [] })}
         />
       ) : (

@@ -6,6 +6,12 @@ import { useT } from '@/core/i18n';
 
 import { useActivityTypes } from './useActivityTypes';
 
+export function useTypeOptions() {
+  return [...useActivityTypes().values()]
+    .filter(({ offered }) => offered)
+    .map(({ id, name }) => ({ value: id, label: name }));
+}
+
 interface Props {
   typeId: string;
   onChange: (typeId: string) => void;
@@ -14,9 +20,7 @@ interface Props {
 export function ChangeTypeButton({ typeId, onChange }: Props) {
   const t = useT();
   const [open, setOpen] = useState(false);
-  const options = [...useActivityTypes().values()]
-    .filter(({ offered }) => offered)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const options = useTypeOptions();
   const label = t('activities.changeType');
   return (
     <>

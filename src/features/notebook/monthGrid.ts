@@ -1,24 +1,26 @@
-import { addDays, makeDay, monthOf, utcMidnightOf, yearOf, type Day } from '@/domain/calendar';
+import type { Day as Weekday } from 'date-fns';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
-const WEEK = 7;
+import { addDays, type Day } from '@/domain/calendar';
+
+// A day goes into date-fns and comes out in the phone's own zone, so that zone cancels out.
+const dayOfDate = (date: Date) => lightFormat(date, 'yyyy-MM-dd') as Day;
 
 /** The same date some months away, or that month's last day if it is shorter. */
-export function addMonths(day: Day, months: number): Day {
-  const same = makeDay(yearOf(day), monthOf(day) + months, Number(day.slice(8)));
-  const last = makeDay(yearOf(day), monthOf(day) + months + 1, 0);
-  return same < last ? same : last;
-}
+export const addMonths = (day: Day, months: number): Day =>
+  dayOfDate(addMonthsToDate(parseISO(day), months));
 
 /** The whole weeks that cover a day's month. `firstWeekday` is 0 for Sunday. */
 export function weeksAround(day: Day, firstWeekday: number): Day[][] {
-  const first = makeDay(yearOf(day), monthOf(day), 1);
-  const last = makeDay(yearOf(day), monthOf(day) + 1, 0);
-  const lead = (new Date(utcMidnightOf(first)).getUTCDay() - firstWeekday + WEEK) % WEEK;
-  const weeks: Day[][] = [];
-  for (let start = addDays(first, -lead); start <= last; start = addDays(start, WEEK)) {
-    weeks.push(Array.from({ length: WEEK }, (_, index) => addDays(start, index)));
-  }
-  return weeks;
+  const month = { start: startOfMonth(parseISO(day)), end: endOfMonth(parseISO(day)) };
+  return eachWeekOfInterval(month, { weekStartsOn: firstWeekday as Weekday }).map((start) =>
+    Array.from({ length: 7 }, (_, index) => addDays(dayOfDate(start), index)),
+  );
 }
 
 const monthKey = (day: Day) => day.slice(0, 7);

@@ -5,10 +5,11 @@ import { useRowsById } from '@/stores/rows';
 
 interface Props {
   value: string | null;
+  error?: string | undefined;
   onChange: (plotId: string | null) => void;
 }
 
-export function PlotField({ value, onChange }: Props) {
+export function PlotField({ value, error, onChange }: Props) {
   const t = useT();
   const plots = [...useRowsById('plots').values()]
     .filter(({ id, deletedAt }) => deletedAt === null || id === value)
@@ -22,6 +23,7 @@ export function PlotField({ value, onChange }: Props) {
         ...plots.map(({ id, name }) => ({ value: id, label: name })),
       ]}
       value={value}
+      error={error}
       onChange={onChange}
     />
   );

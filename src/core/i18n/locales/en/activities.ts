@@ -78,4 +78,6 @@ export const activities = {
   veryMuch: '{{amount}} at one time is unusually much.',
   largerThanPlot: '{{amount}} is more than {{name}}, which has {{area}}.',
   numberOfAnother: 'This authorisation number was used before for {{product}}.',
+  typeMissing: 'The farm does not have this entry’s type. Choose another.',
+  plotMissing: 'The farm does not have this entry’s plot. Choose another, or none.',
 } as const;

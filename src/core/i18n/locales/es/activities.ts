@@ -84,4 +84,6 @@ export const activities: Translation['activities'] = {
   veryMuch: '{{amount}} de una vez es muchísimo.',
   largerThanPlot: '{{amount}} es más de lo que mide {{name}}: {{area}}.',
   numberOfAnother: 'Este número de registro se anotó antes para {{product}}.',
+  typeMissing: 'La finca no tiene el tipo de este apunte. Elige otro.',
+  plotMissing: 'La finca no tiene la parcela de este apunte. Elige otra, o ninguna.',
 };

@@ -84,4 +84,7 @@ export const activities: Translation['activities'] = {
   veryMuch: '{{amount}} en une fois, c’est beaucoup.',
   largerThanPlot: '{{amount}}, c’est plus que {{name}}, qui fait {{area}}.',
   numberOfAnother: 'Ce numéro d’AMM a déjà servi pour {{product}}.',
+  typeMissing: 'La truffière n’a pas le type de cette saisie. Choisissez-en un autre.',
+  plotMissing:
+    'La truffière n’a pas la parcelle de cette saisie. Choisissez-en une autre, ou aucune.',
 };

@@ -84,4 +84,6 @@ export const activities: Translation['activities'] = {
   veryMuch: '{{amount}} in una volta sono davvero tanti.',
   largerThanPlot: '{{amount}} è più di quanto misura {{name}}: {{area}}.',
   numberOfAnother: 'Questo numero di registrazione è già stato usato per {{product}}.',
+  typeMissing: 'La tartufaia non ha il tipo di questa voce. Scegline un altro.',
+  plotMissing: 'La tartufaia non ha l’appezzamento di questa voce. Scegline un altro, o nessuno.',
 };
