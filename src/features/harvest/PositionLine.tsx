@@ -11,6 +11,7 @@ import { useRow } from '@/stores/rows';
 
 import { FactRow } from './FactRow';
 import { isBackdated } from './find';
+import { NearbyButton } from './NearbyButton';
 import type { FindForm } from './useFindForm';
 import { listed, useFindWords } from './useFindWords';
 
@@ -94,6 +95,7 @@ export function PositionLine({ form, locked = false }: { form: FindForm; locked?
           />
         </View>
       )}
+      {!locked && <NearbyButton />}
       {pinning && (
         <PinPicker
           start={position}
