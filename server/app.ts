@@ -23,7 +23,7 @@ import { memberRoutes } from './routes/members';
 import { signInRoutes } from './routes/signIn';
 import { tileRoutes } from './routes/tiles';
 
-const SIGNED_IN_PATHS = ['/me', '/farms/*', '/invites/*', '/tiles/*'];
+const SIGNED_IN_PATHS = ['/me/*', '/farms/*', '/invites/*', '/tiles/*'];
 
 const ROUTES = [
   healthRoutes,

@@ -28,15 +28,18 @@ export async function issueCode(tx: Queries, email: string, digits: number): Pro
 }
 
 /** Reports a wrong code rather than throwing, so that the try it used is committed. */
-export async function redeemCode(tx: Queries, email: string, code: string): Promise<boolean> {
+export async function redeemCode(tx: Queries, email: string, code: string) {
   const forEmail = eq(signInCodes.emailHash, digest(email));
-  const hasTries = code.length === LONG_CODE ? undefined : lt(signInCodes.tries, MAX_TRIES);
   const [issued] = await tx
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(and(forEmail, hasTries, gt(signInCodes.expiresAt, sql`now()`)))
+    .where(and(forEmail, gt(signInCodes.expiresAt, sql`now()`)))
     .returning();
-  if (issued?.codeHash !== digest(`${email} ${code}`)) return false;
+  if (!issued) return 'wrong';
+  const triesLeft = code.length === LONG_CODE ? Infinity : MAX_TRIES - issued.tries;
+  if (triesLeft < 0 || issued.codeHash !== digest(`${email} ${code}`)) {
+    return triesLeft > 0 ? 'wrong' : 'spent';
+  }
   await tx.delete(signInCodes).where(forEmail);
-  return true;
+  return 'right';
 }

@@ -14,13 +14,6 @@ export interface Identity {
 
 export const emailIdentity = (email: string): Identity => ({ issuer: 'email', subject: email });
 
-/** `ana.marin@…` starts out as "Ana Marin". */
-export const nameFromEmail = (email: string): string =>
-  email
-    .replace(/(?<=.)[+@].*/, '')
-    .replace(/(?<=\w)[._-]+(?=\w)/g, ' ')
-    .replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
-
 /** The user behind the first known of these proven identities, or a new one. Links them all. */
 export async function userFor(tx: Queries, proven: Identity[], name: string): Promise<string> {
   let userId: string | undefined;

@@ -1,11 +1,11 @@
 import * as oidc from 'openid-client';
 import * as v from 'valibot';
 
-import { emailAddress } from '@/domain/account';
+import { emailAddress, nameFromEmail } from '@/domain/account';
 import { storableText } from '@/domain/values';
 
 import type { ProviderSettings } from '../settings';
-import { emailIdentity, nameFromEmail, type Identity } from './identities';
+import { emailIdentity, type Identity } from './identities';
 import { digest } from './secrets';
 
 const TIMEOUT_S = 8;

@@ -1,5 +1,7 @@
 import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
+import { SESSION_ENDINGS } from '@/domain/account';
+
 export const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 });
 
 export const users = pgTable('users', {
@@ -25,9 +27,18 @@ export const sessions = pgTable(
     tokenHash: text('token_hash').primaryKey(),
     userId: userId(),
     expiresAt: instant('expires_at').notNull(),
+    /** Such as "Android" or "Safari, macOS". Null until the token is first used. */
+    device: text('device'),
   },
   (table) => [index().on(table.userId)],
 );
+
+/** Lets the server tell a device to drop its copy, which a missing session cannot. */
+export const endedSessions = pgTable('ended_sessions', {
+  tokenHash: text('token_hash').primaryKey(),
+  ending: text('ending', { enum: SESSION_ENDINGS }).notNull(),
+  expiresAt: instant('expires_at').notNull(),
+});
 
 export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text('email_hash').primaryKey(),

@@ -1,4 +1,5 @@
 import {
+  boolean,
   customType,
   index,
   integer,
@@ -33,12 +34,16 @@ export const farmId = () =>
     .notNull()
     .references(() => farms.id, { onDelete: 'cascade' });
 
+/** Whether a Worker or a Viewer sees where others dug. Owners and Managers always do. */
+const seesPositions = () => boolean('sees_positions').notNull().default(true);
+
 export const memberships = pgTable(
   'memberships',
   {
     farmId: farmId(),
     userId: userId(),
     role: role('role').notNull(),
+    seesPositions: seesPositions(),
     joinedAt: instant('joined_at').notNull().defaultNow(),
   },
   (table) => [primaryKey({ columns: [table.farmId, table.userId] }), index().on(table.userId)],
@@ -61,6 +66,9 @@ export const invites = pgTable(
     code: text('code').primaryKey(),
     farmId: farmId(),
     role: role('role').notNull(),
+    seesPositions: seesPositions(),
+    /** Chosen by the sender, so that asking again after a lost reply makes no second invite. */
+    requestId: uuid('request_id'),
     /** An open invite past `expiresAt` is an expired one. */
     status: text('status', { enum: ['open', 'used', 'revoked'] })
       .notNull()

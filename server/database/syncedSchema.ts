@@ -195,6 +195,8 @@ export const careEvents = pgTable(
     product: text('product'),
     notes: text('notes'),
     nextDueDate: date('next_due_date'),
+    dismissed: boolean('dismissed'),
+    settlesId: uuid('settles_id'),
   },
   (table) => [...syncKeys(table), withinFarm('care_events_dog', table, table.dogId, dogs)],
 );

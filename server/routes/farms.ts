@@ -14,7 +14,11 @@ import { checkMayCreateFarms, checkRoomForFarm } from '../quotas';
 
 export const farmsOf = (tx: Queries, userId: string, farmId?: string) =>
   tx
-    .select({ ...getTableColumns(farms), role: memberships.role })
+    .select({
+      ...getTableColumns(farms),
+      role: memberships.role,
+      seesPositions: memberships.seesPositions,
+    })
     .from(farms)
     .innerJoin(memberships, eq(memberships.farmId, farms.id))
     .where(and(eq(memberships.userId, userId), farmId ? eq(farms.id, farmId) : undefined))

@@ -1,11 +1,18 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { Hono } from 'hono';
-import * as v from 'valibot';
 
-import { INVITE_ALPHABET, INVITE_LENGTH, roleChoice, tidyInviteCode } from '@/domain/farm';
+import {
+  INVITE_ALPHABET,
+  INVITE_LENGTH,
+  inviteAnswer,
+  newInvite,
+  tidyInviteCode,
+} from '@/domain/farm';
 import { LIMITS } from '@/domain/limits';
+import { hidesPositions } from '@/domain/secrets';
 
 import { randomCode } from '../auth/secrets';
+import { users } from '../database/accountSchema';
 import { rowsOf } from '../database/database';
 import { invites } from '../database/farmSchema';
 import { readFarm, writeFarm } from '../http/access';
@@ -15,7 +22,12 @@ import { spendTry } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { farmsOf } from './farms';
 
-const shown = { code: invites.code, role: invites.role, expiresAt: invites.expiresAt };
+const shown = {
+  code: invites.code,
+  role: invites.role,
+  seesPositions: invites.seesPositions,
+  expiresAt: invites.expiresAt,
+};
 
 const openIn = (farmId: string) =>
   and(eq(invites.farmId, farmId), eq(invites.status, 'open'), gt(invites.expiresAt, sql`now()`));
@@ -30,19 +42,26 @@ export function inviteRoutes(services: Services) {
       return c.json({ invites: open });
     })
     .post('/farms/:farmId/invites', async (c) => {
-      const { role } = await readBody(c, roleChoice);
-      const [invite] = await writeFarm(database, c, 'owner', ({ tx, farmId, userId }) =>
-        tx
+      const wanted = await readBody(c, newInvite);
+      const [invite] = await writeFarm(database, c, 'owner', async ({ tx, farmId, userId }) => {
+        const asked = sql`${invites.requestId} = ${wanted.requestId ?? null}`;
+        const made = await tx
+          .select(shown)
+          .from(invites)
+          .where(and(openIn(farmId), asked));
+        if (made.length > 0) return made;
+        return tx
           .insert(invites)
           .values({
             code: randomCode(INVITE_ALPHABET, INVITE_LENGTH),
             farmId,
-            role,
+            ...wanted,
+            seesPositions: !hidesPositions(wanted),
             createdBy: userId,
             expiresAt: sql`now() + make_interval(days => ${LIMITS.inviteDays})`,
           })
-          .returning(shown),
-      );
+          .returning(shown);
+      });
       return c.json(invite);
     })
     .delete('/farms/:farmId/invites/:code', async (c) => {
@@ -56,17 +75,22 @@ export function inviteRoutes(services: Services) {
       return c.body(null, 204);
     })
     .post('/invites/accept', async (c) => {
-      const { code } = await readBody(c, v.object({ code: v.string() }));
+      const { code, displayName } = await readBody(c, inviteAnswer);
       const userId = c.get('userId');
       await spendTry(services, c, 'tryInvite', userId);
-      const [farm] = await database.asMember(userId, async (tx) => {
-        const [accepted] = await rowsOf<{ id: string | null }>(
+      const joined = await database.asMember(userId, async (tx) => {
+        const [accepted] = await rowsOf<{ farmId: string; alreadyMember: boolean }>(
           tx,
-          sql`select accept_invite(${tidyInviteCode(code)}) id`,
+          sql`select farm "farmId", already_member "alreadyMember" from use_invite(${tidyInviteCode(code)})`,
         );
-        if (!accepted?.id) throw new Refusal(404, 'inviteNotValid');
-        return farmsOf(tx, userId, accepted.id);
+        if (!accepted) throw new Refusal(404, 'inviteNotValid');
+        const { farmId, alreadyMember } = accepted;
+        if (displayName && !alreadyMember) {
+          await tx.update(users).set({ displayName }).where(eq(users.id, userId));
+        }
+        const [farm] = await farmsOf(tx, userId, farmId);
+        return { ...farm, alreadyMember };
       });
-      return c.json(farm);
+      return c.json(joined);
     });
 }

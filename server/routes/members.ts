@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import equal from 'fast-deep-equal';
 import { Hono } from 'hono';
 
-import { roleChoice } from '@/domain/farm';
+import { memberRights, type Author } from '@/domain/farm';
 
 import { users } from '../database/accountSchema';
+import { rowsOf } from '../database/database';
 import { memberships } from '../database/farmSchema';
 import { readFarm, writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
@@ -22,27 +24,40 @@ function explainLastOwner(error: Error): never {
 export const memberRoutes = ({ database }: Services) =>
   new Hono<SignedIn>()
     .get('/farms/:farmId/members', async (c) => {
-      const members = await readFarm(database, c, 'viewer', ({ tx, farmId }) =>
-        tx
+      const team = await readFarm(database, c, 'viewer', async ({ tx, farmId }) => ({
+        members: await tx
           .select({
             userId: memberships.userId,
             displayName: users.displayName,
+            email: sql<string | null>`email_of(${users.id}, ${farmId})`,
             role: memberships.role,
+            seesPositions: memberships.seesPositions,
             joinedAt: memberships.joinedAt,
           })
           .from(memberships)
           .innerJoin(users, eq(users.id, memberships.userId))
           .where(eq(memberships.farmId, farmId))
           .orderBy(memberships.role, users.displayName),
-      );
-      return c.json({ members });
+        former: await rowsOf<Author>(
+          tx,
+          sql`select user_id "userId", display_name "displayName" from former_members(${farmId})`,
+        ),
+      }));
+      return c.json(team);
     })
     .patch('/farms/:farmId/members/:userId', async (c) => {
       const target = idParam(c, 'userId');
-      const { role } = await readBody(c, roleChoice);
-      const [member] = await writeFarm(database, c, 'owner', ({ tx, farmId }) =>
-        tx.update(memberships).set({ role }).where(membership(farmId, target)).returning(),
-      ).catch(explainLastOwner);
+      const rights = await readBody(c, memberRights);
+      const [member] = await writeFarm(database, c, 'viewer', async (caller) => {
+        const { tx, farmId } = caller;
+        const seat = membership(farmId, target);
+        if (caller.role === 'owner')
+          return tx.update(memberships).set(rights).where(seat).returning();
+        // Someone who stepped down and lost the reply asks again for the role that they now have.
+        if (target === caller.userId && equal(rights, { role: caller.role }))
+          return tx.select().from(memberships).where(seat);
+        throw new Refusal(403, 'forbidden');
+      }).catch(explainLastOwner);
       if (!member) throw new Refusal(404, 'notFound');
       return c.json(member);
     })

@@ -2,14 +2,14 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { Hono } from 'hono';
 
-import { codeAnswer, codeRequest } from '@/domain/account';
+import { codeAnswer, codeRequest, nameFromEmail, sessionName } from '@/domain/account';
 
 import { admitAnswer, digitsToSend, noteAnswer } from '../auth/codeLimits';
 import { issueCode, redeemCode } from '../auth/codes';
-import { emailIdentity, nameFromEmail, userFor } from '../auth/identities';
-import { closeSession, openSession } from '../auth/sessions';
+import { emailIdentity, userFor } from '../auth/identities';
+import { closeSession, openSession, sessionIdOf } from '../auth/sessions';
 import type { Services } from '../http/context';
-import { readBody } from '../http/input';
+import { readBody, validated } from '../http/input';
 import { Refusal } from '../http/refusal';
 import { socialRoutes } from './social';
 
@@ -36,15 +36,20 @@ export function signInRoutes(services: Services) {
       const { email, code } = await readBody(c, codeAnswer);
       await admitAnswer(services, c, email, code);
       const session = await database.asGate(async (tx) => {
-        if (!(await redeemCode(tx, email, code))) return null;
+        const verdict = await redeemCode(tx, email, code);
+        if (verdict !== 'right') return verdict;
         return openSession(tx, await userFor(tx, [emailIdentity(email)], nameFromEmail(email)));
       });
-      await noteAnswer(services, email, session !== null);
-      if (!session) throw new Refusal(401, 'wrongCode');
+      await noteAnswer(services, email, typeof session !== 'string');
+      if (typeof session === 'string') {
+        throw new Refusal(401, 'wrongCode', { spent: session === 'spent' });
+      }
       return c.json(session);
     })
     .post('/auth/sign-out', async (c) => {
-      await database.asGate((tx) => closeSession(tx, c));
+      // A device that signed out without signal has kept the session's id, and not its token.
+      const sessionId = validated(sessionName, c.req.query('session') ?? sessionIdOf(c));
+      await database.asGate((tx) => closeSession(tx, sessionId));
       return c.body(null, 204);
     });
 }

@@ -75,6 +75,19 @@ export interface User {
   createdAt: string;
 }
 
+/** From `GET /me`. A provider need not give an address. */
+export interface Account extends User {
+  email: string | null;
+}
+
+export interface SignedInDevice {
+  id: string;
+  device: string | null;
+  /** To within a day. */
+  usedAt: string;
+  isThisOne: boolean;
+}
+
 export interface Session {
   token: string;
   user: User;

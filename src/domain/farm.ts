@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { profile } from './account';
 import { timeZoneNamed } from './calendar';
 import { LIMITS } from './limits';
 import { ROLES, type Role } from './roles';
@@ -37,22 +38,51 @@ export interface Farm extends FarmSettings {
   createdBy: string;
   createdAt: string;
   role: Role;
+  /** Absent in a list that 0.1.0 stored, as in members and invites. */
+  seesPositions?: boolean;
 }
 
-export interface Member {
+/** `POST /invites/accept` leaves the code unused for someone who is in the farm already. */
+export type JoinedFarm = Farm & { alreadyMember: boolean };
+
+/** Someone whose name stands on entries: a member, or a former one who still has an account. */
+export interface Author {
   userId: string;
   displayName: string;
+}
+
+export interface Member extends Author {
   role: Role;
+  seesPositions?: boolean;
+  /** Told only to Owners, and to the member. */
+  email?: string | null;
   joinedAt: string;
 }
 
 export interface Invite {
   code: string;
   role: Role;
+  seesPositions?: boolean;
   expiresAt: string;
 }
 
-export const roleChoice = v.object({ role: v.picklist(ROLES) });
+const role = v.picklist(ROLES);
+
+export const newInvite = v.object({
+  role,
+  seesPositions: v.nullish(v.boolean(), true),
+  requestId: v.optional(uuid),
+});
+
+export const memberRights = v.pipe(
+  v.partial(v.object({ role, seesPositions: v.boolean() })),
+  v.check((rights) => Object.keys(rights).length > 0, 'required'),
+);
+
+export const inviteAnswer = v.object({
+  code: v.string(),
+  displayName: v.optional(profile.entries.displayName),
+});
 
 /** No 0, O, 1, I or L, which are mistaken for each other. */
 export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

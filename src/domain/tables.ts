@@ -216,6 +216,9 @@ export const DECLARATIONS = {
       product: { kind: 'text', schema: optionalText(LIMITS.shortText) },
       notes,
       nextDueDate: { kind: 'day', schema: orNull(day) },
+      // Null in care from 0.1.0, which did not say what it settled.
+      dismissed: { ...flag, since: 2 },
+      settlesId: { kind: 'hidden', schema: orNull(uuid), since: 2 },
     },
   },
   transactions: {
@@ -236,6 +239,7 @@ export const DECLARATIONS = {
       harvestIds: {
         kind: 'reference',
         refersTo: 'harvests',
+        mergesWith: 'kind',
         schema: orNull(v.pipe(v.array(uuid), v.maxLength(LIMITS.linkedHarvests, 'tooMany'))),
       },
     },

@@ -38,6 +38,7 @@ export const fields = {
     date: 'Date',
     product: 'Product',
     nextDueDate: 'Next due',
+    dismissed: 'Reminder dismissed',
     category: 'Category',
     amountCents: 'Amount',
     description: 'Description',

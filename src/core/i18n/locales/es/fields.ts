@@ -40,6 +40,7 @@ export const fields: Translation['fields'] = {
     date: 'Fecha',
     product: 'Producto',
     nextDueDate: 'Próxima fecha',
+    dismissed: 'Aviso descartado',
     category: 'Categoría',
     amountCents: 'Importe',
     description: 'Descripción',

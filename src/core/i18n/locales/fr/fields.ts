@@ -40,6 +40,7 @@ export const fields: Translation['fields'] = {
     date: 'Date',
     product: 'Produit',
     nextDueDate: 'Prochaine échéance',
+    dismissed: 'Rappel ignoré',
     category: 'Catégorie',
     amountCents: 'Montant',
     description: 'Description',

@@ -40,6 +40,7 @@ export const fields: Translation['fields'] = {
     date: 'Data',
     product: 'Prodotto',
     nextDueDate: 'Prossima scadenza',
+    dismissed: 'Promemoria ignorato',
     category: 'Categoria',
     amountCents: 'Importo',
     description: 'Descrizione',
