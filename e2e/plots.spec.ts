@@ -1,7 +1,8 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
+import { at, box } from '../__tests__/support/ground';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 import { setVisibility, stored } from './support/harvest';
-import { CENTRE, centreOf, drag, drawn, standingAt, tapMap } from './support/map';
+import { CENTRE, centreOf, drag, drawn, standingAt, tapMap, tapOn } from './support/map';
 import { storedKeys } from './support/team';
 
 const point = (page, number) => page.getByRole('img', { name: `Point ${number}` });
@@ -18,6 +19,7 @@ test('Acceptance 2: Draw a plot', async ({ farm, openApp }) => {
   await tapMap(page, -60, 60);
   await tapMap(page, 60, 60);
   await expect(text(page, 'The boundary crosses itself.')).toBeVisible();
+  await expect(drawn(page, 'halo')).toBeVisible();
   await button(page, 'Undo').click();
   await button(page, 'Undo').click();
   await tapMap(page, 60, 60);
@@ -50,7 +52,7 @@ test('a walked plot takes in its finds, which keep its name once it is deleted',
 }) => {
   const [overlapped] = await farm.add('plots', [{ name: 'Zone', polygon: PLOT_A }]);
   await farm.add('harvests', [
-    aHarvest({ ...CENTRE, weightG: 120 }),
+    aHarvest({ ...CENTRE, weightG: 120, occurredAt: Date.now() + 1000 }),
     aHarvest({ ...CENTRE, plotId: overlapped }),
     aHarvest({ ...CENTRE, accuracyM: 2000 }),
     aHarvest({ lat: 40.15, lng: -0.83 }),
@@ -64,11 +66,24 @@ test('a walked plot takes in its finds, which keep its name once it is deleted',
     await button(page, 'Add point here').click();
     await expect(point(page, index + 1)).toBeInViewport();
   }
+  await page.context().setGeolocation(standingAt(at(2, -2), 4).geolocation);
+  await expect(text(page, 'GPS ±4 m')).toBeVisible();
+  await button(page, 'Add point here').click();
+  await expect(text(page, /the boundary is closed/)).toBeVisible();
   await button(page, 'Next').click();
-  await field(page, 'Name').fill('Peña');
+  await field(page, 'Name').fill('zone ');
+  await field(page, 'Planting year').fill('2105');
   await button(page, 'Save').click();
+  await expect(text(page, /2105[^]*already a plot called Zone/)).toBeVisible();
+  await button(page, 'Correct it').click();
+  await field(page, 'Name').fill('Peña');
+  await field(page, 'Planting year').fill('2015');
+  await button(page, 'Save').click();
+  await expect(text(page, /that have no plot/)).toBeVisible();
   await expect(text(page, 'Assign 1 find to Peña?')).toBeVisible();
   await button(page, 'Assign').click();
+  await expect(text(page, /filed under Zone/)).toBeVisible();
+  await button(page, 'Not now').click();
 
   // Where plots overlap, the first by name opens.
   await expect(drawn(page, 'plot-lines')).toBeVisible();
@@ -157,7 +172,7 @@ test('a hose is drawn within its plot, changed and deleted', async ({ farm, open
   await expect(text(page, 'GPS ±5 m')).toBeVisible();
   const here = await centreOf(page.getByRole('img', { name: 'You are here' }));
   await page.mouse.click(here.x - 76, here.y);
-  await tapMap(page, 0, 200);
+  await tapMap(page, 0, 185);
   await button(page, 'Next').click();
   await expect(text(page, /This hose runs outside Plot A/)).toBeVisible();
   await button(page, 'Undo').click();
@@ -180,4 +195,54 @@ test('a hose is drawn within its plot, changed and deleted', async ({ farm, open
   await expect(text(page, 'No hoses drawn.')).toBeVisible();
   await button(page, 'Notebook entries').click();
   await expect(text(page, /^1\sentry/)).toBeVisible();
+});
+
+test('an edit undoes only its own steps, keeps the holes, and asks about a hose left outside', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const holes = [box(70, 10, 90, 30)];
+  const [id] = await farm.add('plots', [{ name: 'Plot A', polygon: box(0, 0, 100, 100), holes }]);
+  await farm.add('hoses', [{ plotId: id, label: 'North row', path: [at(5, 90), at(95, 90)] }]);
+  const page = await openApp(farm, farm.owner, standingAt(at(50, -20)));
+  await page.goto(`${server.url}/plots/${id}`);
+  await button(page, 'Edit plot').click();
+  await button(page, 'Edit points').click();
+  await expect(text(page, 'GPS ±5 m')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await button(page, 'Add point here').click();
+  await expect(text(page, '5 points · 1.06 ha')).toBeVisible();
+  await button(page, 'Next').click();
+  await button(page, 'Edit points').click();
+  await button(page, 'Undo').click();
+  await expect(text(page, '4 points · 0.96 ha')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await button(page, 'Redo').click();
+
+  await tapOn(page, point(page, 5));
+  await button(page, 'Remove point 5').click();
+  await button(page, 'Next').click();
+  await field(page, 'Flow rate').fill('1200');
+  await field(page, 'Host species').fill('Quercus ilex');
+  await field(page, 'Parcel reference').fill('44:222:0:0:12:34');
+  await button(page, 'Save').click();
+  await expect(text(page, 'The hose North row runs outside this boundary.')).toBeVisible();
+  await button(page, 'Yes, save it').click();
+  await expect(text(page, 'Quercus ilex')).toBeVisible();
+  await expect
+    .poll(() => farm.rows('plots'))
+    .toMatchObject([{ holes, areaM2: expect.closeTo(5600, -1), flowLitresPerHour: 1200 }]);
+
+  await button(page, 'Delete plot').click();
+  await expect(text(page, /Its hose North row goes with it/)).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect.poll(() => farm.rows('plots')).toMatchObject([{ deletedAt: expect.anything() }]);
+  await farm.add('hoses', [{ plotId: id, label: 'Drawn offline', path: [at(9, 5), at(60, 5)] }]);
+  await page.goto(`${server.url}/plots`);
+  await button(page, /Plot A.*Drawn offline/).click();
+  await button(page, 'Restore plot').click();
+  await page.goto(`${server.url}/map`);
+  await expect(text(page, 'North row')).toBeVisible();
+  await expect(text(page, 'Drawn offline')).toBeVisible();
 });

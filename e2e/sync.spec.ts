@@ -2,6 +2,7 @@ import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { openPhone } from '../__tests__/support/phone';
 import { isPush } from '../__tests__/support/standIn';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { tapMap } from './support/map';
 
 test('a refused find with a dropped pin stays readable, and can be sent again', async ({
   server,
@@ -14,8 +15,7 @@ test('a refused find with a dropped pin stays readable, and can be sent again', 
   await button(page, '+ Harvest').click();
   await button(page, /Searching for GPS|Location is not allowed/).click();
   await button(page, 'Drop a pin').click();
-  await button(page, /zoom in/i).waitFor();
-  await page.mouse.click(180, 300);
+  await tapMap(page, 0, 0);
   await button(page, 'Use this spot').click();
   await field(page, 'Weight').fill('620');
   await button(page, 'Save').click();

@@ -1,7 +1,7 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
+import { down, startTileService } from '../__tests__/support/tileService';
 import { test as base, button, expect, openTab, text } from './support/fixtures';
 import { canvas, centreOf, drag, drawn, pinch, tapOn } from './support/map';
-import { startTileServer } from './support/tileServer';
 
 const MARK = { lat: 40.14035, lng: -0.8196 };
 
@@ -9,7 +9,7 @@ const test = base.extend({
   tiles: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here
     async ({}, provide) => {
-      const tiles = await startTileServer(MARK);
+      const tiles = await startTileService(MARK);
       await provide(tiles);
       await tiles.stop();
     },
@@ -17,11 +17,11 @@ const test = base.extend({
   ],
   serverEnv: [
     ({ tiles }, provide) =>
-      provide({ TILE_URL: tiles.template, TILE_ATTRIBUTION: 'Test imagery', TILE_MAX_ZOOM: '19' }),
+      provide({ TILE_URL: tiles.template, TILE_ATTRIBUTION: 'Test imagery', TILE_RATE: '1000' }),
     { scope: 'worker' },
   ],
   mapPage: async ({ farm, openApp, tiles }, provide) => {
-    Object.assign(tiles, { failing: false, requests: [] });
+    Object.assign(tiles, { answer: undefined, requests: [] });
     await farm.add('plots', [{ name: 'Plot A', polygon: PLOT_A }]);
     await farm.add('harvests', [aHarvest(MARK)]);
     await provide(await openApp(farm, farm.owner, { hasTouch: true }));
@@ -50,6 +50,25 @@ async function paintedMark(page) {
 }
 
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+// First, while the server has no tile in its cache.
+test('failing tiles leave a plain map that works, says so, and tries again', async ({
+  mapPage: page,
+  tiles,
+}) => {
+  tiles.answer = down;
+  await openTab(page, 'Map');
+  await expect.poll(() => tiles.requests.length).toBeGreaterThan(0);
+  await expect(drawn(page, 'plot-lines')).toBeVisible();
+  await button(page, 'Zoom out').click();
+  await expect(text(page, '50 m')).toBeVisible();
+  expect(await paintedMark(page)).toEqual({ x: NaN, y: NaN });
+  await expect(text(page, 'Imagery is missing here')).toBeVisible();
+  tiles.answer = undefined;
+  await expect(text(page, 'Imagery is missing here')).toBeHidden({ timeout: 40_000 });
+  await tapOn(page, drawn(page, 'first-pins'));
+  await expect(page.getByRole('img', { name: 'Where it was found' })).toBeVisible();
+});
 
 test('a pin stays on its spot of the imagery through pan, pinch and wheel', async ({
   mapPage: page,
@@ -89,14 +108,38 @@ test('a pin stays on its spot of the imagery through pan, pinch and wheel', asyn
   await expectAligned();
 });
 
-test('failing tiles leave a plain map that works', async ({ mapPage: page, tiles }) => {
-  tiles.failing = true;
-  await openTab(page, 'Map');
-  await expect.poll(() => tiles.requests.length).toBeGreaterThan(0);
-  await expect(drawn(page, 'plot-lines')).toBeVisible();
-  await button(page, 'Zoom out').click();
-  await expect(text(page, '50 m')).toBeVisible();
-  expect(await paintedMark(page)).toEqual({ x: NaN, y: NaN });
-  await tapOn(page, drawn(page, 'first-pins'));
-  await expect(page.getByRole('img', { name: 'Where it was found' })).toBeVisible();
+test('a kept map opens without signal, and can be removed', async ({ mapPage: page, server }) => {
+  const hosts = new Set();
+  page.on('request', (request) => hosts.add(new URL(request.url()).host));
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await openTab(page, 'More');
+  await button(page, 'Map without signal').click();
+  await expect(text(page, /^about [\d.]+ MB$/)).toBeVisible();
+  server.misbehave({ offline: true, when: ({ url }) => url.includes('/tiles/18/') });
+  await button(page, 'Keep this farm’s map on the phone').click();
+  await expect(button(page, 'Download the rest')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  // Only the coarser tiles are there, and they are enlarged.
+  await page.context().setOffline(true);
+  await page.goto(`${server.url}/map`);
+  await button(page, 'Zoom in').click();
+  await expect
+    .poll(async () => gap(await paintedMark(page), await centreOf(drawn(page, 'first-pins'))))
+    .toBeLessThan(12);
+
+  server.behave();
+  await page.context().setOffline(false);
+  await button(page, 'Map without signal').click();
+  await button(page, 'Download the rest').click();
+  await expect(text(page, 'This farm’s map works without signal.')).toBeVisible({
+    timeout: 60_000,
+  });
+  await page.context().setOffline(true);
+  await button(page, 'Remove the imagery').click();
+  await button(page.getByRole('dialog'), 'Remove the imagery').click();
+  await expect(button(page, 'Keep this farm’s map on the phone')).toBeVisible();
+  await page.goto(`${server.url}/map`);
+  await expect(text(page, 'Imagery is missing here')).toBeVisible();
+  expect([...hosts].filter(Boolean)).toEqual([new URL(server.url).host]);
 });

@@ -20,13 +20,18 @@ export async function tapMap(page, dx, dy) {
   await canvas(page).click({ position: { x: width / 2 + dx, y: height / 2 + dy } });
 }
 
+/** A map that places points takes none in its first moments. */
+const settled = (page) => canvas(page).hover({ trial: true });
+
 /** For what is only painted on the map, and takes no clicks of its own. */
 export async function tapOn(page, target) {
+  await settled(page);
   const { x, y } = await centreOf(target);
   await page.mouse.click(x, y);
 }
 
 export async function drag(page, target, dx, dy) {
+  await settled(page);
   const { x, y } = await centreOf(target);
   await page.mouse.move(x, y);
   await page.mouse.down();

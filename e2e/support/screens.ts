@@ -80,7 +80,12 @@ export const SCREENS = [
   },
   { route: '/recently-deleted' },
   { route: '/charts' },
-  { route: '/map' },
+  {
+    route: '/map',
+    steps: [...openAndClose('map.filter.title'), ...openAndClose('map.goTo')],
+  },
+  { route: '/nearby' },
+  { route: '/offline-map' },
   { route: '/plots' },
   { route: '/plots/new' },
   { route: '/plots/[id]', id: 'plots' },

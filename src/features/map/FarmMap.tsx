@@ -8,6 +8,7 @@ import type { Plot } from '@/domain/rows';
 import {
   bestFirst,
   clustersIn,
+  densityIn,
   Lands,
   Lines,
   MapCanvas,
@@ -24,7 +25,6 @@ import {
 } from '@/parts/map';
 import { useFarmStatus, useRows } from '@/stores/rows';
 
-import { densityIn } from './density';
 import { Heat, HeatLegend } from './Heat';
 import { LabelMarkers } from './LabelMarkers';
 import { covers, placeLabels } from './labels';

@@ -5,8 +5,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { usePalette } from '@/core/theme';
-
-import type { Band } from './density';
+import type { Band } from '@/parts/map';
 
 const COLOURS = ['heat1', 'heat2', 'heat3', 'heat4', 'heat5'] as const;
 

@@ -19,16 +19,18 @@ import {
   Lands,
   Lines,
   MapCanvas,
+  NEARBY_M,
+  nearestTo,
   Pins,
   spotsUnder,
   toScreen,
   useFarmOutline,
   useMyPosition,
+  wayTo,
   type Spot,
 } from '@/parts/map';
 import { useRows } from '@/stores/rows';
 
-import { NEARBY_M, nearestTo, wayTo } from './nearby';
 import { openSpot, SpotRow, useSpotWords } from './SpotRow';
 import { ALL_DAYS, useFindIndex } from './useFindIndex';
 

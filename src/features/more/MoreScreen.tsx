@@ -7,15 +7,18 @@ import { canCreate, manages } from '@/domain/roles';
 import { AccountGroup, DisplayNameRow } from '@/features/account';
 import { TabScreen } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
+import { useTileSource } from '@/stores/imagery';
 
 import { DisplayGroup } from './DisplayGroup';
 
 export function MoreScreen() {
   const t = useT();
   const { name, role } = useFarm();
+  const hasImagery = Boolean(useTileSource());
   const links = [
     { icon: 'wallet', label: t('accounting.title'), to: '/accounting', shown: manages(role) },
     { icon: 'shapes', label: t('more.types'), to: '/types', shown: manages(role) },
+    { icon: 'map', label: t('map.kept.title'), to: '/offline-map', shown: hasImagery },
     { icon: 'users', label: t('members.title'), to: '/members', shown: true },
     { icon: 'settings', label: t('account.farmSettings'), to: '/farm/edit', shown: manages(role) },
     {

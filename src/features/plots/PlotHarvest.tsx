@@ -33,6 +33,11 @@ export function PlotHarvest({ plot }: { plot: Plot }) {
           label={t('plots.entries')}
           onPress={() => router.dismissTo({ pathname: '/log', params: { plot: plot.id } })}
         />
+        <GroupRow
+          icon="droplets"
+          label={t('water.title')}
+          onPress={() => router.push({ pathname: '/water', params: { plot: plot.id } })}
+        />
       </Group>
       <IncompleteNotice />
     </View>

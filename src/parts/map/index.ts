@@ -1,15 +1,15 @@
 export { clustersIn, spotsUnder } from './clusters';
+export { densityIn, type Band } from './density';
 export { Lands, Lines } from './Lines';
 export { MapCanvas, type MapHandle } from './MapCanvas';
 export { Marker } from './Marker';
+export { NEARBY_M, nearestTo, wayTo } from './nearby';
 export { PinPicker } from './PinPicker';
 export { Halo, MarkIcon, Pins } from './Pins';
 export {
-  frameAround,
   isCamera,
   isInside,
   metresPerPixel,
-  onScreen,
   toScreen,
   type Camera,
   type Frame,

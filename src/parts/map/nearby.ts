@@ -1,5 +1,7 @@
 import { distanceM, type LatLng } from '@/domain/geometry';
-import { frameAround, type Cell, type Spot } from '@/parts/map';
+
+import { frameAround } from './projection';
+import type { Cell, Spot } from './spots';
 
 export const NEARBY_M = 200;
 const MOST_NEARBY = 50;

@@ -1,6 +1,7 @@
 import { contourDensity } from 'd3-contour';
 
-import { metresPerPixel, onScreen, type Cell, type Frame, type Point } from '@/parts/map';
+import { metresPerPixel, onScreen, type Frame, type Point } from './projection';
+import type { Cell } from './spots';
 
 // In d3-contour since 4.0, but not yet in its types.
 declare module 'd3-contour' {
