@@ -56,6 +56,9 @@ function settle(id: number, answer: unknown) {
   if (Platform.OS !== 'ios') deliverAnswer();
 }
 
+/** Closes every question. Whatever waited for an answer never goes on. */
+export const dropQuestions = (): void => useQuestions.setState({ waiting: [], closing: null });
+
 interface Confirmation {
   title: string;
   message?: string | undefined;

@@ -20,6 +20,8 @@ interface Props {
   chips?: readonly (string | null | undefined)[];
   notes?: string | null | undefined;
   unsent?: boolean;
+  /** Changed since it was logged. */
+  edited?: boolean;
   /** For a row that folds others. */
   expanded?: boolean | undefined;
   onPress?: (() => unknown) | undefined;
@@ -51,6 +53,11 @@ export function EntryRow(props: Props) {
             </Text>
             {aside ? <Text variant="secondary">{aside}</Text> : null}
           </View>
+          {props.edited && (
+            <View accessible role="img" aria-label={t('history.edited')}>
+              <Icon name="pencil" size={14} colour="muted" />
+            </View>
+          )}
           {unsent && (
             <View accessible role="img" aria-label={t('common.unsent')}>
               <Icon name="cloud-upload" size={16} colour="muted" />

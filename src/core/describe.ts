@@ -33,19 +33,18 @@ function rowNamed({ t, rowOf }: Wording, table: Table, id: unknown): Fields | un
   return builtIn ? translatedType(builtIn, t) : (rowOf(table, String(id)) as Fields | undefined);
 }
 
-function numberText(
-  { format, farm }: Wording,
-  field: FieldDeclaration,
-  value: number,
-  row: Fields,
-) {
+export const instantText = ({ format, farm: { timeZone } }: Wording, instant: number): string =>
+  `${format.day(dayOf(instant, timeZone))} ${format.time(instant, timeZone)}`;
+
+function numberText(wording: Wording, field: FieldDeclaration, value: number, row: Fields) {
+  const { format, farm } = wording;
   switch (field.kind) {
     case 'grams':
       return format.grams(value);
     case 'money':
       return format.money(value, farm.currency);
     case 'instant':
-      return `${format.day(dayOf(value, farm.timeZone))} ${format.time(value, farm.timeZone)}`;
+      return instantText(wording, value);
     case 'position':
       return `${value.toFixed(5)},\u00a0${Number(row.lng).toFixed(5)}`;
     case 'year':
@@ -109,9 +108,11 @@ export function describeRow(wording: Wording, table: Table, row: Fields): Descri
   });
 }
 
-/** What tells this entry from the others in its table. */
-export const rowTitle = (wording: Wording, table: Table, row: Fields): string =>
-  declarationOf(table)
-    .knownBy.map((column) => fieldText(wording, table, column, row))
+/** What kind of entry it is, and what tells it from the others. */
+export const entryTitle = (wording: Wording, table: Table, row: Fields): string =>
+  [
+    wording.t(`sync.tables.${table}`),
+    ...declarationOf(table).knownBy.map((column) => fieldText(wording, table, column, row)),
+  ]
     .filter(Boolean)
     .join(' · ');

@@ -5,6 +5,7 @@ import { RELEASE } from '@/domain/declaration';
 import { declarationOf, TABLES, type Table } from '@/domain/rows';
 
 import type { Device } from './device';
+import type { Holding } from './holdings';
 import { readStored, storedChunk, storedManifest } from './stored';
 
 const MANIFEST = 'cursor';
@@ -43,19 +44,30 @@ function intoChunks(tables: TableRows): Chunks {
 
 const isOlder = (row: StoredRow, instant: number) => Number(row.occurredAt) < instant;
 
+const holdingOf = (manifest: Manifest | null): Holding => ({
+  pulled: manifest !== null && manifest.complete && manifest.release >= RELEASE,
+  keepsFrom: manifest?.keepsFrom,
+});
+
 /** Whether the device has all that the server had at the last pull. */
-export const isWhole = ({ manifest }: CacheIndex): boolean =>
-  manifest !== null && manifest.complete && manifest.release >= RELEASE && !manifest.keepsFrom;
+export function isWhole({ manifest }: CacheIndex): boolean {
+  const { pulled, keepsFrom } = holdingOf(manifest);
+  return pulled && !keepsFrom;
+}
 
 /** One farm's rows as the server last gave them. Nothing here is the only copy of anything. */
 export class FarmCache {
-  constructor(private readonly device: Device) {}
+  constructor(
+    private readonly device: Device,
+    private readonly report: (holding: Holding) => void,
+  ) {}
 
   async index(): Promise<CacheIndex> {
     const [text] = await this.device.storage.read([MANIFEST]);
     const names = new Set((await this.device.storage.keys('')).filter(isChunk));
     const manifest = readStored(storedManifest, text);
     const whole = manifest && Object.keys(manifest.chunks).every((name) => names.has(name));
+    this.report(holdingOf(whole ? manifest : null));
     return { manifest: whole ? manifest : null, names: [...names] };
   }
 
@@ -107,7 +119,7 @@ export class FarmCache {
       keepsFrom,
       chunks: { ...index.manifest?.chunks, ...marks },
     };
-    await this.device.storage.write([[MANIFEST, JSON.stringify(manifest)]]);
+    await this.writeManifest(manifest);
     return { chunks, index: { manifest, names: [...new Set([...index.names, ...chunks.keys()])] } };
   }
 
@@ -130,7 +142,12 @@ export class FarmCache {
     const { manifest } = await this.drop(index, old);
     if (!manifest) return;
     const keepsFrom = Math.max(instant, manifest.keepsFrom ?? 0);
-    await this.device.storage.write([[MANIFEST, JSON.stringify({ ...manifest, keepsFrom })]]);
+    await this.writeManifest({ ...manifest, keepsFrom });
+  }
+
+  private async writeManifest(manifest: Manifest) {
+    await this.device.storage.write([[MANIFEST, JSON.stringify(manifest)]]);
+    this.report(holdingOf(manifest));
   }
 
   private async drop({ manifest, names }: CacheIndex, dropped: string[]): Promise<CacheIndex> {
@@ -146,6 +163,7 @@ export class FarmCache {
 
   /** Makes the next pull start afresh. */
   distrust(): Promise<void> {
+    this.report(holdingOf(null));
     return this.device.storage.remove([MANIFEST]);
   }
 

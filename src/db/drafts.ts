@@ -22,3 +22,7 @@ export const draftKind = <Value>(name: string): DraftKind<Value> => ({
 
 /** Named here because the screens outside a farm count these drafts too. */
 export const BAG_KIND = 'bag';
+
+/** A half-filled form, as against what the app merely remembers between entries. */
+export const isUnfinished = ({ kind, value }: Draft): boolean =>
+  kind === 'find' || 'form' in (value as object);

@@ -7,6 +7,7 @@ import { movePhotosToFiles } from './earlierPhotos';
 import { FarmView } from './farmView';
 import { upgradeFinds } from './firstFinds';
 import { ensureFormat } from './format';
+import { Holdings } from './holdings';
 import { PhotoStore } from './photoStore';
 import { Queue } from './queue';
 import { Records } from './records';
@@ -29,6 +30,7 @@ export class LocalData {
   /** Every farm that was opened here, which outlives its membership. */
   readonly farms: Records<v.InferOutput<typeof storedFarm>>;
   readonly photos: PhotoStore;
+  readonly holdings = new Holdings();
   readonly storage: Storage;
   private view: FarmView | null = null;
   private readonly stopFollowingTabs: () => void;
@@ -73,7 +75,10 @@ export class LocalData {
   }
 
   cache(farmId: string): FarmCache {
-    return new FarmCache({ ...this.device, storage: within(this.storage, `${CACHES}${farmId}/`) });
+    const storage = within(this.storage, `${CACHES}${farmId}/`);
+    return new FarmCache({ ...this.device, storage }, (holding) =>
+      this.holdings.set(farmId, holding),
+    );
   }
 
   async cachedFarmIds(): Promise<string[]> {

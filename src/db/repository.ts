@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { builtInType } from '@/domain/builtInTypes';
 import { diff, withParts, type Fields } from '@/domain/edits';
+import { problemOf, type Problem } from '@/domain/problems';
 import {
   editSchema,
   REFERENCES,
@@ -42,6 +43,14 @@ export interface Repository<T extends Table> {
   restore(...ids: string[]): Promise<void>;
 }
 
+const failure = ({ code }: Problem) => Object.assign(new Error(code), { code });
+
+function valid<Schema extends v.GenericSchema>(schema: Schema, input: unknown) {
+  const result = v.safeParse(schema, input);
+  if (!result.success) throw failure(problemOf(result.issues[0]));
+  return result.output;
+}
+
 export function createRepository<T extends Table>(
   { queue, drafts, userId }: LocalData,
   view: FarmView,
@@ -53,9 +62,9 @@ export function createRepository<T extends Table>(
 
   function changeTo(id: string, before: AnyRow | undefined, values: Fields): NewChange[] {
     if (!before)
-      return [{ ...target, op: 'insert', payload: { ...v.parse(SCHEMAS[table], values), id } }];
-    const valid = v.parse(editSchema(table, before, values), values);
-    const edit = diff(table, before, { ...before, ...valid });
+      return [{ ...target, op: 'insert', payload: { ...valid(SCHEMAS[table], values), id } }];
+    const typed = valid(editSchema(table, before, values), values);
+    const edit = diff(table, before, { ...before, ...typed });
     return edit
       ? [{ ...target, op: 'update', payload: { ...edit.payload, id }, base: edit.base }]
       : [];
@@ -112,7 +121,7 @@ export function createRepository<T extends Table>(
     restore: (...ids) => queue.add(ids.map(restoration)),
     async putBack(id, { deletedAt, ...parts }) {
       const row = shown(id);
-      if (!row) throw Object.assign(new Error('No such row'), { code: 'missingRow' });
+      if (!row) throw failure({ code: 'missingRow' });
       if (deletedAt) return queue.add([deletion({ id })]);
       const edit = changeTo(id, row, withParts(table, row, parts));
       await queue.add(row.deletedAt === null ? edit : [restoration(id), ...edit]);

@@ -29,7 +29,10 @@ export async function openQueryCache(storage: Storage) {
       await storage.write([[KEY, JSON.stringify(client)]]).catch(() => (lastData = ''));
     },
   };
-  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
+  // A damaged record is removed, and its answers are asked for again.
+  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(
+    () => undefined,
+  );
   const stopSaving = persistQueryClientSubscribe({
     queryClient,
     persister,

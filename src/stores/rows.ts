@@ -39,6 +39,12 @@ export function useRow<T extends Table>(table: T, id: string | null | undefined)
   return useLive(rows, (): Row<T> | undefined => (id ? rows.get(id) : undefined));
 }
 
+/** As the server last gave it, without unsent changes. */
+export function useStoredRow(table: Table, id: string) {
+  const rows = useTable(table);
+  return useLive(rows, () => rows.getCached(id));
+}
+
 export function useFarmStatus() {
   const { view } = useFarm();
   return useLive(view, view.status);

@@ -1,1 +1,1 @@
-export { RecentlyDeletedScreen as default } from '@/features/notebook/RecentlyDeletedScreen';
+export { RecentlyDeletedScreen as default } from '@/features/history/RecentlyDeletedScreen';

@@ -48,6 +48,7 @@ function TransactionRow({ row }: { row: Transaction }) {
       ]}
       notes={row.description}
       unsent={useIsUnsent(row.id)}
+      edited={row.editedAt !== null}
       onPress={() => router.push(`/accounting/${row.id}/edit`)}
     >
       {deleted > 0 && (

@@ -19,6 +19,7 @@ import {
   useDoubts,
   useKeptForm,
 } from '@/parts/farm';
+import { HistoryLink } from '@/parts/history';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository } from '@/stores/rows';
 
@@ -104,6 +105,7 @@ function TransactionForm({ title, row, store }: Props) {
         multiline
         {...form.field('description')}
       />
+      <HistoryLink table="transactions" id={row?.id} />
     </FormScreen>
   );
 }

@@ -22,6 +22,7 @@ export function ActivityRow({ activity, when }: Props) {
       {...useActivityLook(activity)}
       aside={when ?? format.time(activity.occurredAt, timeZone)}
       unsent={useIsUnsent(activity.id)}
+      edited={activity.editedAt !== null}
       onPress={() => router.push({ pathname: '/activities/[id]', params: { id: activity.id } })}
     />
   );

@@ -14,6 +14,7 @@ import { goBack } from '@/core/navigation';
 import { dayOf } from '@/domain/calendar';
 import { canChange, canCreate } from '@/domain/roles';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { History } from '@/parts/history';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
@@ -88,6 +89,7 @@ export function ActivityScreen() {
           </Group>
         ) : null}
         <Notice message={unsent && t('common.unsent')} />
+        <History table="activities" id={id} />
       </Page>
     </Screen>
   );

@@ -13,6 +13,7 @@ import { problemOf, type Problem } from '@/domain/problems';
 import { SCHEMAS, type ActivityType, type Values } from '@/domain/rows';
 import { useActivityTypes } from '@/features/activities';
 import { useKeptForm } from '@/parts/farm';
+import { HistoryLink } from '@/parts/history';
 import { newId } from '@/services/ids';
 
 import { askAboutUnits } from './askAboutUnits';
@@ -126,6 +127,7 @@ export function TypeForm({ title, saved, onSave }: Props) {
         <Notice message={t('problems.tooManyFields')} />
       )}
       <Notice message={saved && t('types.keepsOld')} />
+      <HistoryLink table="activityTypes" id={saved?.id} />
     </FormScreen>
   );
 }

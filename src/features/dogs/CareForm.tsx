@@ -9,6 +9,7 @@ import { useT } from '@/core/i18n';
 import { manages } from '@/domain/roles';
 import { CARE_KINDS, SCHEMAS, type CareEvent, type Values } from '@/domain/rows';
 import { Absent, Allowed, useDeleteWithUndo, useDoubts, useKeptForm } from '@/parts/farm';
+import { HistoryLink } from '@/parts/history';
 import { useFarm, useToday } from '@/stores/farm';
 import { useEditing, useRepository, useRow } from '@/stores/rows';
 
@@ -69,6 +70,7 @@ function CareForm({ title, dogId, event, store }: Props) {
         <TextField label={t('dogs.product')} optional {...form.field('product')} />
         <DayField label={t('dogs.nextDue')} optional {...form.field('nextDueDate')} />
         <TextField label={t('common.notes')} optional multiline {...form.field('notes')} />
+        <HistoryLink table="careEvents" id={event?.id} />
       </FormScreen>
     </Allowed>
   );

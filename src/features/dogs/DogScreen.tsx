@@ -14,6 +14,7 @@ import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
 import type { Dog } from '@/domain/rows';
 import { Absent, useDayLabel, useDeleteWithUndo } from '@/parts/farm';
+import { HistoryLink } from '@/parts/history';
 import { useFarm } from '@/stores/farm';
 import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
 
@@ -104,6 +105,7 @@ export function DogScreen() {
             </EntryRow>
           ))}
         </View>
+        <HistoryLink table="dogs" id={id} />
       </Page>
     </Screen>
   );

@@ -38,6 +38,7 @@ export function DigRow({ dig, ticked, when, onPress }: Props) {
       ]}
       notes={dig.notes}
       unsent={useIsUnsent(dig.id)}
+      edited={dig.editedAt !== null}
       onPress={onPress ?? (() => router.push({ pathname: '/digs/[id]', params: { id: dig.id } }))}
     />
   );

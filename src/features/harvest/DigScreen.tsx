@@ -14,6 +14,7 @@ import { goBack } from '@/core/navigation';
 import type { Editing } from '@/db/repository';
 import { canChange, canCreate } from '@/domain/roles';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { History } from '@/parts/history';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRow } from '@/stores/rows';
 
@@ -97,6 +98,7 @@ export function DigScreen() {
         <Hole row={dig}>
           <GroupRow label={t('bags.digger')} value={authorName(dig.createdBy)} />
         </Hole>
+        <History table="digs" id={id} />
       </Page>
       {editing && <Correction editing={editing} onClose={() => setEditing(undefined)} />}
     </Screen>

@@ -12,6 +12,7 @@ import { goBack } from '@/core/navigation';
 import { canChange } from '@/domain/roles';
 import { speciesKeyOf } from '@/domain/species';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { History } from '@/parts/history';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useRow } from '@/stores/rows';
 
@@ -67,6 +68,7 @@ export function FindDetailScreen() {
             value={authorName(find.createdBy)}
           />
         </Hole>
+        <History table="harvests" id={id} />
       </Page>
     </Screen>
   );

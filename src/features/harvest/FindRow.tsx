@@ -26,6 +26,7 @@ export function FindRow({ find, when }: { find: Harvest; when?: string }) {
       chips={[t(`common.grades.${find.grade ?? 'none'}`), plot?.name, dog?.name, find.tree]}
       notes={find.notes}
       unsent={useIsUnsent(find.id)}
+      edited={find.editedAt !== null}
       onPress={() => router.push({ pathname: '/finds/[id]', params: { id: find.id } })}
     />
   );
@@ -48,6 +49,7 @@ export function FindsSummaryRow({ finds, onPress, when, expanded }: SummaryProps
       title={words.total(totalOf(finds))}
       aside={when}
       unsent={unsent}
+      edited={finds.some(({ editedAt }) => editedAt !== null)}
       expanded={expanded}
       onPress={onPress}
     />

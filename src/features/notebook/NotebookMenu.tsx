@@ -12,7 +12,7 @@ export function NotebookMenu({ filters }: { filters: Filters }) {
   const { role } = useFarm();
 
   async function open() {
-    const restoring = [{ label: t('notebook.deleted.title'), value: '/recently-deleted' }] as const;
+    const restoring = [{ label: t('history.bin.title'), value: '/recently-deleted' }] as const;
     const choice = await ask({
       title: t('notebook.menu'),
       answers: [

@@ -10,6 +10,7 @@ import { lengthM, strayPoint, withoutRepeats } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
 import { SCHEMAS, type Hose, type Plot } from '@/domain/rows';
 import { Absent, Allowed, useDeleteWithUndo, useKeptForm } from '@/parts/farm';
+import { HistoryLink } from '@/parts/history';
 import { Lands, Lines, useFarmOutline } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRow, useRows } from '@/stores/rows';
@@ -96,6 +97,7 @@ function HoseForm({ title, plot, editing }: Props) {
         kind="count"
         {...form.field('dripperSpacingCm')}
       />
+      <HistoryLink table="hoses" id={editing?.row.id} />
     </ShapeForm>
   );
 }

@@ -10,6 +10,7 @@ import { describeRow } from '@/core/describe';
 import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { HistoryLink } from '@/parts/history';
 import { Lands, Lines, StillMap } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow, useRows } from '@/stores/rows';
@@ -103,6 +104,7 @@ export function PlotScreen() {
         {mayEdit && (
           <Button kind="danger" icon="trash" label={t('plots.delete')} onPress={remove} />
         )}
+        <HistoryLink table="plots" id={id} />
       </Page>
     </Screen>
   );

@@ -1,25 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import equal from 'fast-deep-equal';
+import { useEffect } from 'react';
 
+import { dropQuestions } from '@/components/Dialog';
 import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 
-import { useConflictPrompt } from './useConflictPrompt';
-
 const FARM_LIST_POLL_MS = 15_000;
 
-/** Keeps the farm list and roles fresh, syncs when they change, and raises conflicts. */
+/** Keeps the farm list and roles fresh, and syncs when they change. */
 export function SyncCompanion() {
   const { api, local, syncNow } = useWorkspace();
   const { data: farms } = useQuery({ ...farmsQuery(api), refetchInterval: FARM_LIST_POLL_MS });
   useEffect(() => void syncNow(), [farms, syncNow]);
 
-  const { queue } = local;
-  const conflict = useSyncExternalStore(queue.subscribe, () =>
-    queue.summary().attention > 0
-      ? queue.list().find(({ state }) => state === 'conflict')
-      : undefined,
-  );
-  useConflictPrompt(conflict);
+  useEffect(() => {
+    const changed = (farms ?? [])
+      .map(({ id, name, timeZone, currency }) => ({ key: id, name, timeZone, currency }))
+      .filter((farm) => !equal(farm, local.farms.get(farm.key)));
+    local.farms.put(changed).catch(() => undefined);
+  }, [farms, local]);
+
+  // A question must not stay over Sign in, and then write to the data of a user who has left.
+  useEffect(() => dropQuestions, []);
   return null;
 }

@@ -9,35 +9,65 @@ import { Screen } from '@/components/Screen';
 import { toastFailure } from '@/components/Toast';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
-import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
-import { BrowserStorageNotice, saveUnsentFile, useUnsentPhotos } from '@/parts/sync';
+import { BrowserStorageNotice, saveUnsentFile, useSyncStatus } from '@/parts/sync';
 import { usePresence } from '@/stores/presence';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
 
-import { ChangeRow } from './ChangeRow';
-import { UnsentPhotos } from './UnsentPhotos';
+import { ChangeCard } from './ChangeCard';
+import { ConflictCard } from './ConflictCard';
+import { DeviceCards } from './DeviceCards';
+import { entriesOf, type QueuedEntry } from './entries';
+import { InFarm } from './InFarm';
 
-const isTroubled = ({ state, attempts }: PendingChange) =>
-  state !== 'waiting' || attempts >= FLAG_AFTER_ATTEMPTS;
+const section = (heading: string, entries: QueuedEntry[]) =>
+  entries.length > 0 ? [heading, ...entries] : [];
 
-const section = (heading: string, changes: PendingChange[]) =>
-  changes.length > 0 ? [heading, ...changes] : [];
+function Item({ item }: { item: string | QueuedEntry }) {
+  if (typeof item === 'string') {
+    return (
+      <View className="px-4 pb-2 pt-4">
+        <Heading>{item}</Heading>
+      </View>
+    );
+  }
+  return (
+    <View className="min-h-16 px-4 pb-2">
+      <InFarm farmId={item.changes[0].farmId}>
+        {item.state === 'conflict' ? <ConflictCard entry={item} /> : <ChangeCard entry={item} />}
+      </InFarm>
+    </View>
+  );
+}
 
 export function SyncScreen() {
   const t = useT();
   const { local, syncNow } = useWorkspace();
-  const changes = useLive(local.queue, local.queue.list);
-  const photos = useUnsentPhotos();
-  const allSent = changes.length + photos.waiting + photos.attention === 0;
+  const { queue } = local;
+  const changes = useLive(queue, queue.list);
+  const { allSent, photos, damaged, unfinished } = useSyncStatus();
   const online = usePresence((presence) => presence.online);
   const { run, busy } = useAction();
-  const troubled = changes.filter(isTroubled);
-  const failing = changes.some(({ state, attempts }) => state === 'waiting' && attempts > 0);
+
+  const entries = entriesOf(queue, changes);
+  const troubled = entries.filter(({ state }) => state === 'troubled');
   const items = [
-    ...section(t('sync.attentionHeading'), troubled),
-    ...section(t('sync.waitingHeading'), changes.filter((change) => !isTroubled(change)).reverse()),
+    ...section(
+      t('sync.attentionHeading'),
+      entries.filter(({ state }) => state !== 'waiting'),
+    ),
+    ...section(
+      t('sync.waitingHeading'),
+      entries.filter(({ state }) => state === 'waiting').reverse(),
+    ),
   ];
+  const waiting = changes.filter(({ state }) => state === 'waiting');
+  const held = waiting.some(({ lastError }) => lastError?.code === 'serverTooOld');
+  const failing = waiting.some(({ attempts }) => attempts > 0);
+  const hasUnsent =
+    entries.some(({ state }) => state !== 'conflict') || photos + damaged + unfinished.length > 0;
+  const retryAll = () =>
+    queue.retry(troubled.flatMap((entry) => entry.changes)).then(syncNow, toastFailure);
 
   return (
     <Screen
@@ -45,7 +75,8 @@ export function SyncScreen() {
       dock={
         <>
           <Notice message={online ? failing && t('sync.failing') : t('sync.offline')} />
-          {!allSent && (
+          <Notice tone="warning" message={held && t('problems.serverTooOld')} />
+          {hasUnsent && (
             <Button
               kind="quiet"
               icon="download"
@@ -54,12 +85,28 @@ export function SyncScreen() {
             />
           )}
           {online && (
-            <Button label={t('sync.syncNow')} disabled={busy} onPress={() => run(syncNow)} />
+            <View className="flex-row gap-2">
+              {troubled.length > 1 && (
+                <Button
+                  kind="secondary"
+                  className="flex-1"
+                  label={t('sync.retryAll')}
+                  disabled={busy}
+                  onPress={() => run(retryAll)}
+                />
+              )}
+              <Button
+                className="flex-1"
+                label={t('sync.syncNow')}
+                disabled={busy}
+                onPress={() => run(syncNow)}
+              />
+            </View>
           )}
         </>
       }
     >
-      {allSent ? (
+      {allSent && changes.length === 0 ? (
         <EmptyState icon="cloud-check" message={t('sync.nothingWaiting')} />
       ) : (
         <FlashList
@@ -69,24 +116,10 @@ export function SyncScreen() {
               <BrowserStorageNotice />
             </View>
           }
-          ListFooterComponent={
-            <View className="gap-2 px-4 py-2">
-              <UnsentPhotos />
-            </View>
-          }
+          ListFooterComponent={<DeviceCards />}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
-          getItemType={(item) => typeof item}
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <View className="px-4 pb-2 pt-4">
-                <Heading>{item}</Heading>
-              </View>
-            ) : (
-              <View className="px-4 pb-2">
-                <ChangeRow change={item} troubled={isTroubled(item)} />
-              </View>
-            )
-          }
+          getItemType={(item) => (typeof item === 'string' ? 'heading' : item.state)}
+          renderItem={({ item }) => <Item item={item} />}
         />
       )}
     </Screen>

@@ -1,12 +1,12 @@
 import { Screen, type ScreenProps } from '@/components/Screen';
-import { SyncIndicator } from '@/parts/sync';
+import { ConflictBanner, SyncIndicator } from '@/parts/sync';
 
 interface Props extends Omit<ScreenProps, 'kind'> {
   /** The actions leave no room for the sync state's words. */
   crowded?: boolean;
 }
 
-export function TabScreen({ actions, crowded, ...screen }: Props) {
+export function TabScreen({ actions, crowded, children, ...screen }: Props) {
   return (
     <Screen
       {...screen}
@@ -17,6 +17,9 @@ export function TabScreen({ actions, crowded, ...screen }: Props) {
           {actions}
         </>
       }
-    />
+    >
+      <ConflictBanner />
+      {children}
+    </Screen>
   );
 }

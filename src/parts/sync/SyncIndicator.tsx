@@ -1,33 +1,30 @@
 import { router } from 'expo-router';
 
 import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/icons';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { useLive } from '@/stores/useLive';
-import { useWorkspace } from '@/stores/workspace';
 
-import { useUnsentPhotos } from './useUnsentPhotos';
+import { useSyncStatus } from './useSyncStatus';
 
 function useStatus() {
   const t = useT();
-  const { queue } = useWorkspace().local;
-  const [changes, photos] = [useLive(queue, queue.summary), useUnsentPhotos()];
-  const waiting = changes.waiting + photos.waiting;
-  const attention = changes.attention + photos.attention;
+  const { attention, waiting, unfinished, downloading, shortened } = useSyncStatus();
+  const muted = (label: string, icon: IconName, count = 0) =>
+    ({ label, icon, count, tone: 'muted' }) as const;
   if (attention > 0) {
     const label = t('sync.attention', { count: attention });
     return { label, count: attention, icon: 'triangle-alert', tone: 'warning' } as const;
   }
-  return waiting > 0
-    ? ({
-        label: t('sync.waiting', { count: waiting }),
-        count: waiting,
-        icon: 'cloud-upload',
-        tone: 'muted',
-      } as const)
-    : ({ label: t('sync.allSent'), count: 0, icon: 'cloud-check', tone: 'muted' } as const);
+  if (waiting > 0) return muted(t('sync.waiting', { count: waiting }), 'cloud-upload', waiting);
+  if (downloading.length > 0) return muted(t('sync.downloading'), 'download');
+  if (unfinished.length > 0)
+    return muted(t('sync.unfinished', { count: unfinished.length }), 'pencil');
+  return shortened.length > 0
+    ? muted(t('sync.shortened'), 'info')
+    : muted(t('sync.allSent'), 'cloud-check');
 }
 
 /** `brief` shows the count without its words. */

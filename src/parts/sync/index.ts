@@ -5,3 +5,5 @@ export { useSyncRefresh } from './useSyncRefresh';
 export { explain, explainFailure } from './explainFailure';
 export { ServerNotice, ServerProgress } from './ServerNotice';
 export { saveUnsentFile } from './unsentFile';
+export { ConflictBanner } from './ConflictBanner';
+export { useSyncStatus } from './useSyncStatus';

@@ -7,6 +7,7 @@ export function saveUnsentFile({ queue, drafts }: LocalData): Promise<void> {
   const unsent = queue
     .list()
     .map(({ farmId, table, op, payload }) => ({ farmId, table, op, ...toWire(payload) }));
-  const text = JSON.stringify({ unsent, drafts: drafts.list() }, null, 2);
+  const damaged = { ...queue.damaged(), ...drafts.damaged() };
+  const text = JSON.stringify({ unsent, drafts: drafts.list(), damaged }, null, 2);
   return offerFile({ name: 'unsent-entries.json', mimeType: 'application/json', text });
 }

@@ -12,6 +12,7 @@ import { farms } from './farms';
 import { fields } from './fields';
 import { finds } from './finds';
 import { harvest } from './harvest';
+import { history } from './history';
 import { home } from './home';
 import { input } from './input';
 import { map } from './map';
@@ -43,6 +44,7 @@ export const fr: Translation = {
   fields,
   finds,
   harvest,
+  history,
   home,
   input,
   map,

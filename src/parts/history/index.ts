@@ -1,0 +1,3 @@
+export { History } from './History';
+export { HistoryLink, openHistory } from './HistoryLink';
+export { Outline } from './Outline';
