@@ -62,7 +62,6 @@ module.exports = defineConfig([
     },
     rules: {
       ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'boundaries/dependencies': [
         'error',
         {
