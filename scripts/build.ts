@@ -11,7 +11,7 @@ import { ROOT, runExpo } from './run';
 const WEB_DIR = 'dist/web';
 const STAMP = 'dist/web.stamp';
 const WEB_SOURCES = [
-  ...['app', 'src', 'public', 'assets', 'scripts/build.ts'],
+  ...['index.ts', 'app', 'src', 'public', 'assets', 'scripts/build.ts'],
   ...['app.json', 'pnpm-lock.yaml', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
 ];
 

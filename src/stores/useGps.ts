@@ -48,7 +48,6 @@ export function useGps(wanted: boolean, onFix: (fix: Position) => void) {
     shown: 'fix' in latest ? latest.fix : null,
     /** Why there is no position. */
     problem: 'problem' in latest ? latest.problem : null,
-    denied: 'problem' in latest && latest.problem === 'denied',
     here: () => freshPosition(latest),
     restart: () => {
       askForLocationAgain();

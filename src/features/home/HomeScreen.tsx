@@ -9,7 +9,7 @@ import { CareDue } from '@/features/dogs';
 import { DryPlotsInSummer } from '@/features/water';
 import { TabScreen } from '@/parts/farm';
 import { AddHarvestButton, BagsToWeigh } from '@/features/harvest';
-import { useSyncRefresh } from '@/parts/sync';
+import { BrowserStorageNotice, useSyncRefresh } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
 
 import { LatestEntries } from './LatestEntries';
@@ -38,6 +38,7 @@ export function HomeScreen() {
     >
       <Page refreshControl={useSyncRefresh()}>
         <SeasonCard />
+        <BrowserStorageNotice />
         <UnfinishedForms />
         <BagsToWeigh />
         <DryPlotsInSummer />

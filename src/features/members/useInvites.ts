@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { Platform, Share } from 'react-native';
 
 import { ask } from '@/components/Dialog';
@@ -7,6 +8,7 @@ import { showToast } from '@/components/Toast';
 import { now } from '@/core/clock';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { inviteLink } from '@/domain/addresses';
 import { dayOf } from '@/domain/calendar';
 import type { Invite } from '@/domain/farm';
 import { ROLES } from '@/domain/roles';
@@ -21,7 +23,7 @@ export function useInvites() {
   const t = useT();
   const format = useFormat();
   const farm = useFarm();
-  const { api } = useWorkspace();
+  const { api, server } = useWorkspace();
   const request = useTeamRequest();
   const { data } = useQuery({
     queryKey: ['invites', farm.id],
@@ -38,18 +40,23 @@ export function useInvites() {
       title: code,
       message: t(`members.admits.${role}`, { date }),
       answers: [
-        { label: t('members.copy'), value: 'copy', kind: 'primary' },
+        { label: t('phone.invite.show'), value: 'link', kind: 'primary' },
+        { label: t('members.copy'), value: 'copy' },
         ...(canShare() ? [{ label: t('members.share'), value: 'share' }] : []),
         { label: t('members.revoke'), value: 'revoke', kind: 'danger' },
         { label: t('common.close'), value: 'close', kind: 'quiet' },
       ],
     });
+    if (answer === 'link') router.push({ pathname: '/invite', params: { code } });
     if (answer === 'copy') {
       const copied = await setStringAsync(code).catch(() => false);
       showToast(t(copied ? 'members.copied' : 'members.notCopied'));
     }
     if (answer === 'share') {
-      const message = t('members.inviteText', { farm: farm.name, code });
+      const message = [
+        t('members.inviteText', { farm: farm.name, code }),
+        inviteLink(server, code),
+      ].join('\n');
       // A browser rejects when its share sheet is dismissed.
       await Share.share({ message }).catch(() => undefined);
     }
