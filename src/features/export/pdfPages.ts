@@ -1,21 +1,30 @@
 import fontkit from '@pdf-lib/fontkit';
-import { PageSizes, PDFDocument, rgb, type PDFFont } from 'pdf-lib';
+import {
+  beginText,
+  endText,
+  moveText,
+  PageSizes,
+  PDFDocument,
+  PDFHexString,
+  PDFName,
+  rgb,
+  setFillingColor,
+  setFontAndSize,
+  showText,
+} from 'pdf-lib';
 
 import palettes from '@/core/palettes.json';
+import { sumOf } from '@/domain/totals';
 
 export const MARGIN = 36;
 export const LEADING = 1.35;
 
-const colourOf = (hex: string) =>
-  rgb(
-    ...([1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255) as [
-      number,
-      number,
-      number,
-    ]),
-  );
+type Ink = keyof typeof palettes.light;
 
-type Ink = 'ink' | 'muted' | 'brand' | 'danger' | 'line' | 'soft';
+function colourOf(ink: Ink) {
+  const part = (at: number) => parseInt(palettes.light[ink].slice(at, at + 2), 16) / 255;
+  return rgb(part(1), part(3), part(5));
+}
 
 export interface Pen {
   size: number;
@@ -46,17 +55,32 @@ function wrap(text: string, room: number, widthOf: (text: string) => number): st
   return lines;
 }
 
-/** Letter by letter, as the text is drawn. Asking the font about whole words is far slower. */
-function measurer(font: PDFFont) {
-  const widths = new Map<string, number>();
-  return (text: string) => {
-    let sum = 0;
-    for (const letter of text) {
-      let width = widths.get(letter);
-      if (width === undefined) widths.set(letter, (width = font.widthOfTextAtSize(letter, 1)));
-      sum += width;
-    }
-    return sum;
+/** Sets text letter by letter. Having the font shape each line costs ten times as much. */
+async function embedFace(document: PDFDocument, file: Uint8Array, name: string) {
+  const font = await document.embedFont(file);
+  const letters = new Map<string, { code: string; width: number }>();
+  const lettersOf = (text: string) =>
+    Array.from(text, (letter) => {
+      let known = letters.get(letter);
+      if (!known) {
+        known = {
+          code: font.encodeText(letter).asString(),
+          width: font.widthOfTextAtSize(letter, 1),
+        };
+        letters.set(letter, known);
+      }
+      return known;
+    });
+  return {
+    name: PDFName.of(name),
+    ref: font.ref,
+    widthOf: (text: string) => sumOf(lettersOf(text), ({ width }) => width),
+    encode: (text: string) =>
+      PDFHexString.of(
+        lettersOf(text)
+          .map(({ code }) => code)
+          .join(''),
+      ),
   };
 }
 
@@ -66,24 +90,31 @@ export async function openPages(title: string, landscape: boolean, files: FontFi
   document.setTitle(title);
   // PDF's own fonts lack Ș, Ł, Greek and Cyrillic, which a crew's names may hold.
   document.registerFontkit(fontkit);
-  // Inter's alternate glyphs stand for no character, so text with them could not be searched.
-  const embed = (bytes: Uint8Array) =>
-    document.embedFont(bytes, { features: { calt: false, ccmp: false } });
-  const regular = await embed(files.regular);
-  const strong = await embed(files.strong);
-  const measure = { regular: measurer(regular), strong: measurer(strong) };
+  const regular = await embedFace(document, files.regular, 'Regular');
+  const strong = await embedFace(document, files.strong, 'Strong');
   const [short, long] = PageSizes.A4;
   const [width, height] = landscape ? [long, short] : [short, long];
-  let page = document.addPage([width, height]);
 
-  const widthOf = (text: string, pen: Pen) =>
-    measure[pen.strong ? 'strong' : 'regular'](text) * pen.size;
+  function addPage() {
+    const added = document.addPage([width, height]);
+    for (const { name, ref } of [regular, strong]) added.node.setFontDictionary(name, ref);
+    return added;
+  }
+  let page = addPage();
+
+  const faceOf = (pen: Pen) => (pen.strong ? strong : regular);
+  const widthOf = (text: string, pen: Pen) => faceOf(pen).widthOf(text) * pen.size;
 
   function text(line: string, x: number, top: number, pen: Pen) {
     if (!line) return;
-    const font = pen.strong ? strong : regular;
-    const color = colourOf(palettes.light[pen.ink ?? 'ink']);
-    page.drawText(line, { x, y: height - top - pen.size, size: pen.size, font, color });
+    page.pushOperators(
+      beginText(),
+      setFillingColor(colourOf(pen.ink ?? 'ink')),
+      setFontAndSize(faceOf(pen).name, pen.size),
+      moveText(x, height - top - pen.size),
+      showText(faceOf(pen).encode(line)),
+      endText(),
+    );
   }
 
   return {
@@ -100,11 +131,11 @@ export async function openPages(title: string, landscape: boolean, files: FontFi
         x,
         y: height - top - size.height,
         ...size,
-        color: colourOf(palettes.light[ink]),
+        color: colourOf(ink),
       });
     },
     turn() {
-      page = document.addPage([width, height]);
+      page = addPage();
     },
     finish(footer: string): Promise<Uint8Array> {
       const pen: Pen = { size: 7, ink: 'muted' };
