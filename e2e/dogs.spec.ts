@@ -20,10 +20,7 @@ test('Acceptance 7: Dog care due', async ({ farm, openApp }) => {
   await expect(button(page, /Luna · Vaccination.*Due in 10 days/)).toBeVisible();
 });
 
-test('overdue care is settled by a later event of its kind and product', async ({
-  farm,
-  openApp,
-}) => {
+test('Done, Dismiss and new care each settle one reminder', async ({ farm, openApp }) => {
   const [dogId] = await farm.add('dogs', [{ name: 'Luna' }]);
   const given = { dogId, kind: 'treatment', date: inDays(farm, -90) };
   await farm.add('careEvents', [
@@ -38,19 +35,30 @@ test('overdue care is settled by a later event of its kind and product', async (
   await expect(button(page, /Ear drops/)).toBeHidden();
 
   await page.context().setOffline(true);
-  await overdue.click();
-  await button(page, 'Add care').click();
-  await page.getByRole('radio', { name: 'Treatment' }).click();
-  await field(page, 'Product').fill('wormer');
+  await button(page, 'Done').first().click();
+  await expect(field(page, 'Product')).toHaveValue('Wormer');
+  await expect(page.getByLabel('Next due date')).toHaveValue(inDays(farm, 87));
+  await field(page, 'Product').fill('Milbemax');
   await page.getByLabel('Next due date').fill(inDays(farm, -1));
   await button(page, 'Save').click();
   await expect(text(page, /cannot be before the date/)).toBeVisible();
   await page.getByLabel('Next due date').fill(inDays(farm, 90));
   await button(page, 'Save').click();
-  await expect(button(page, /Tick collar.*Due in 14 days/)).toBeVisible();
+  await expect(button(page, /Tick collar/)).toBeVisible();
   await expect(overdue).toBeHidden();
 
-  await button(page, /Today.*wormer/).click();
+  await button(page, 'Dismiss').click();
+  await expect(text(page, 'Dog care due')).toBeHidden();
+  await button(page, 'Undo').click();
+  await button(page, /Tick collar/).click();
+  await button(page, 'Add care').click();
+  await page.getByRole('radio', { name: 'Treatment' }).click();
+  await button(page, 'Save').click();
+  await confirmWith(page, /^Tick collar/);
+  await expect(button(page, 'Done')).toHaveCount(2);
+  await expect(text(page, 'Due in 14 days')).toBeHidden();
+
+  await button(page, /Today.*Milbemax/).click();
   await button(page, 'Delete').click();
   await confirmWith(page, 'Delete');
   await expect(overdue).toBeVisible();

@@ -36,12 +36,14 @@ export function Group({ caption, children }: { caption?: string; children: React
 interface RowProps {
   label: string;
   value?: string | null | undefined;
+  /** Small, on a line of its own. */
+  detail?: string | null | undefined;
   icon?: IconName;
   danger?: boolean;
   onPress?: (() => unknown) | undefined;
 }
 
-export function GroupRow({ label, value, icon, danger, onPress }: RowProps) {
+export function GroupRow({ label, value, detail, icon, danger, onPress }: RowProps) {
   const Box = onPress ? Tappable : View;
   return (
     <Box
@@ -56,6 +58,11 @@ export function GroupRow({ label, value, icon, danger, onPress }: RowProps) {
         {value ? (
           <Text tone={onPress ? 'muted' : 'ink'} className="max-w-full">
             {value}
+          </Text>
+        ) : null}
+        {detail ? (
+          <Text variant="secondary" className="w-full">
+            {detail}
           </Text>
         ) : null}
       </View>

@@ -7,7 +7,7 @@ import type { FarmView } from '@/db/farmView';
 import { dayOf, type Day } from '@/domain/calendar';
 import type { Farm } from '@/domain/farm';
 
-import { membersQuery } from './queries';
+import { authorsQuery } from './queries';
 import { useWorkspace } from './workspace';
 
 /** The open farm, and the member who has it open. */
@@ -35,12 +35,13 @@ export function useToday(): Day {
   return useSyncExternalStore(everyHalfMinute, () => dayOf(now(), timeZone));
 }
 
+/** Sync learns each author's name before storing their rows, so an unknown one has no account. */
 export function useAuthorName(): (userId: string) => string {
   const t = useT();
-  const { data: members } = useQuery(membersQuery(useWorkspace().api, useFarm().id));
+  const { data: authors } = useQuery(authorsQuery(useWorkspace().api, useFarm().id));
   return (userId) => {
-    if (!members) return '…';
-    const member = members.find((candidate) => candidate.userId === userId);
-    return member?.displayName ?? t('common.formerMember');
+    if (!authors) return '…';
+    const author = authors.find((candidate) => candidate.userId === userId);
+    return author?.displayName ?? t('common.formerMember');
   };
 }

@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import type { ServerConfig } from '@/domain/account';
-import type { Farm, Member } from '@/domain/farm';
+import type { Account, ServerConfig } from '@/domain/account';
+import type { Author, Farm, Member } from '@/domain/farm';
 import type { Api } from '@/services/api';
 
 export const farmsQuery = (api: Api) =>
@@ -11,12 +11,28 @@ export const farmsQuery = (api: Api) =>
     staleTime: 5000,
   });
 
-export const membersQuery = (api: Api, farmId: string) =>
+export const accountQuery = (api: Api) =>
+  queryOptions({ queryKey: ['account'], queryFn: () => api<Account>('GET', '/me') });
+
+/** Everyone whose name can stand on an entry: the members, then the former ones. */
+export const authorsQuery = (api: Api, farmId: string) =>
   queryOptions({
     queryKey: ['members', farmId],
-    queryFn: async () =>
-      (await api<{ members: Member[] }>('GET', `/farms/${farmId}/members`)).members,
+    queryFn: async (): Promise<(Member | Author)[]> => {
+      const { members, former = [] } = await api<{ members: Member[]; former?: Author[] }>(
+        'GET',
+        `/farms/${farmId}/members`,
+      );
+      return [...members, ...former];
+    },
   });
+
+const onlyMembers = (authors: (Member | Author)[]) => authors.filter((author) => 'role' in author);
+
+export const membersQuery = (api: Api, farmId: string) => ({
+  ...authorsQuery(api, farmId),
+  select: onlyMembers,
+});
 
 export const configQuery = (api: Api) =>
   queryOptions({ queryKey: ['config'], queryFn: () => api<ServerConfig>('GET', '/config') });

@@ -92,14 +92,6 @@ export const signOut = (): Promise<void> =>
     await Promise.all([revoke(workspace.server, workspace.token), workspace.clearCaches()]);
   });
 
-export function rememberUser(user: User): Promise<void> {
-  const state = useSession.getState();
-  if (state.status !== 'signedIn') return Promise.resolve();
-  become({ ...state, user });
-  const { server, token } = state.workspace;
-  return keychain.write(JSON.stringify({ server, token, user } satisfies ServerSession));
-}
-
 /** Clears the device of an account that its user has just deleted here. */
 export const forgetAccount = (): Promise<void> =>
   leave('accountDeleted', async (workspace) => {

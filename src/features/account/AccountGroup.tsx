@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
 
 import { confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
@@ -8,6 +8,7 @@ import { explain, explainFailure, ServerProgress, useUnsentPhotos } from '@/part
 import { ApiError, createApi } from '@/services/api';
 import { usePresence } from '@/stores/presence';
 import { forgetAccount, signOut } from '@/stores/session';
+import { useAccount } from '@/stores/useAccount';
 import { useServerChange } from '@/stores/useServerChange';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -20,9 +21,10 @@ const serverAnswers = (baseUrl: string) =>
     () => false,
   );
 
-export function AccountGroup({ children }: { children?: ReactNode }) {
+export function AccountGroup({ hasFarm }: { hasFarm: boolean }) {
   const t = useT();
   const workspace = useWorkspace();
+  const { displayName, email } = useAccount();
   const send = useServerChange();
   const { run } = useAction();
   const photos = useUnsentPhotos();
@@ -63,7 +65,20 @@ export function AccountGroup({ children }: { children?: ReactNode }) {
   return (
     <>
       <Group caption={t('account.title')}>
-        {children}
+        {hasFarm && (
+          <GroupRow
+            icon="user"
+            label={t('account.displayName')}
+            value={displayName}
+            onPress={() => router.push('/profile/edit')}
+          />
+        )}
+        {email && <GroupRow icon="mail" label={t('signIn.email')} value={email} />}
+        <GroupRow
+          icon="lock"
+          label={t('account.devices')}
+          onPress={() => router.push('/devices')}
+        />
         <GroupRow icon="log-out" label={t('more.signOut')} onPress={() => run(askToSignOut)} />
         <GroupRow
           icon="trash"

@@ -1,2 +1,1 @@
 export { AccountGroup } from './AccountGroup';
-export { DisplayNameRow } from './DisplayNameRow';

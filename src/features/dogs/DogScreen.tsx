@@ -8,6 +8,7 @@ import { EntryRow } from '@/components/EntryRow';
 import { Heading } from '@/components/Group';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { toastFailure } from '@/components/Toast';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
@@ -15,12 +16,12 @@ import { manages } from '@/domain/roles';
 import type { Dog } from '@/domain/rows';
 import { Absent, useDayLabel, useDeleteWithUndo } from '@/parts/farm';
 import { HistoryLink } from '@/parts/history';
-import { useFarm } from '@/stores/farm';
+import { useFarm, useToday } from '@/stores/farm';
 import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
 
 import { CARE_ICONS, dueItems, oldestFirst } from './care';
 import { DogFacts } from './DogFacts';
-import { DueText } from './DueText';
+import { Reminder } from './Reminder';
 
 function DeleteDogButton({ dog }: { dog: Dog }) {
   const t = useT();
@@ -59,7 +60,7 @@ export function DogScreen() {
   const events = useRows('careEvents')
     .filter(({ dogId }) => dogId === id)
     .sort((a, b) => oldestFirst(b, a));
-  const due = new Set(dueItems(events).map((item) => item.id));
+  const due = dueItems(events, useToday());
   if (!dog || dog.deletedAt !== null) return <Absent title={t('common.dog')} />;
   return (
     <Screen
@@ -88,6 +89,14 @@ export function DogScreen() {
     >
       <Page>
         <DogFacts dog={dog} />
+        {due.length > 0 && (
+          <View className="gap-2">
+            <Heading>{t('dogs.reminders')}</Heading>
+            {due.map((item) => (
+              <Reminder key={item.id} due={item} title={t(`dogs.kinds.${item.kind}`)} />
+            ))}
+          </View>
+        )}
         <View className="grow gap-2">
           <Heading>{t('dogs.care')}</Heading>
           {events.length === 0 && <EmptyState icon="heart-pulse" message={t('dogs.noCare')} />}
@@ -98,10 +107,10 @@ export function DogScreen() {
               title={t(`dogs.kinds.${event.kind}`)}
               aside={dayLabel(event.date, 'short')}
               chips={[event.product]}
-              notes={event.notes}
               onPress={editable ? () => router.push(`/care/${event.id}/edit`) : undefined}
             >
-              {event.nextDueDate && due.has(event.id) && <DueText day={event.nextDueDate} />}
+              {/* Whole, since a Worker has no form in which to read on. */}
+              {event.notes ? <Text variant="secondary">{event.notes}</Text> : null}
             </EntryRow>
           ))}
         </View>

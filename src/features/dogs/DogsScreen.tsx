@@ -10,7 +10,7 @@ import { byName } from '@/domain/geometry';
 import { manages } from '@/domain/roles';
 import { TabScreen } from '@/parts/farm';
 import { useSyncRefresh } from '@/parts/sync';
-import { useFarm } from '@/stores/farm';
+import { useFarm, useToday } from '@/stores/farm';
 import { useFarmStatus, useRows } from '@/stores/rows';
 
 import { dueItems } from './care';
@@ -24,7 +24,7 @@ export function DogsScreen() {
   const dogs = [...useRows('dogs')].sort(
     (a, b) => Number(b.active) - Number(a.active) || byName(a, b),
   );
-  const due = dueItems(useRows('careEvents'));
+  const due = dueItems(useRows('careEvents'), useToday());
   return (
     <TabScreen
       title={t('common.tabs.dogs')}

@@ -62,7 +62,7 @@ export function FarmPickerScreen() {
           />
         ))}
         {/* Someone without a farm has no More tab. */}
-        {!farms?.length && !isLoading && <AccountGroup />}
+        {!farms?.length && !isLoading && <AccountGroup hasFarm={false} />}
       </Page>
     </Screen>
   );

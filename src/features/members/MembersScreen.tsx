@@ -68,6 +68,7 @@ export function MembersScreen() {
                     : member.displayName
                 }
                 value={t(`common.roles.${member.role}`)}
+                detail={member.email}
                 onPress={owns && ready ? () => manage(member) : undefined}
               />
             ))}

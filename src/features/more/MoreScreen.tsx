@@ -4,7 +4,7 @@ import { Group, GroupRow } from '@/components/Group';
 import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
 import { canCreate, manages } from '@/domain/roles';
-import { AccountGroup, DisplayNameRow } from '@/features/account';
+import { AccountGroup } from '@/features/account';
 import { TabScreen } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useTileSource } from '@/stores/imagery';
@@ -45,9 +45,7 @@ export function MoreScreen() {
           />
         </Group>
         <DisplayGroup />
-        <AccountGroup>
-          <DisplayNameRow />
-        </AccountGroup>
+        <AccountGroup hasFarm />
       </Page>
     </TabScreen>
   );

@@ -22,4 +22,12 @@ export const account = {
   noAnswer: 'No answer',
   signOutOffline:
     'The server cannot be reached. Until it can, nobody can sign in or log anything on this device.',
+  devices: 'Signed-in devices',
+  devicesHint: 'Tap a device that you have lost to sign it out.',
+  thisDevice: 'This device',
+  unknownDevice: 'Unknown device',
+  lastUsed: 'Last used around {{date}}',
+  signOutDeviceTitle: 'Sign out {{name}}?',
+  signOutDeviceWarning:
+    'It can no longer send or fetch anything, and drops its copy of your farms when it next connects. Its unsent entries stay on it.',
 } as const;

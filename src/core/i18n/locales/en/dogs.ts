@@ -36,4 +36,11 @@ export const dogs = {
   dueIn_other: 'Due in {{count, number}} days',
   overdue_one: 'Overdue by {{count, number}} day',
   overdue_other: 'Overdue by {{count, number}} days',
+  reminders: 'Reminders',
+  done: 'Done',
+  dismiss: 'Dismiss',
+  dismissed: 'Reminder dismissed',
+  settlesTitle: 'Which reminder does this settle?',
+  settlesNone: 'None of them',
+  datedAhead: 'Care that is dated ahead settles no reminder until that day.',
 } as const;

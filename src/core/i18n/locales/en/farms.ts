@@ -11,4 +11,7 @@ export const farms = {
   lost: 'The farm that was open is no longer among yours.',
   unsentKept: 'What you had not sent or not finished is kept on this device.',
   seeUnsent: 'See unsent entries',
+  alreadyMember: 'Already a member',
+  codeUnused:
+    'You are already in {{name}}, as {{role}}. The code stays unused. Only an Owner can change your role.',
 } as const;

@@ -29,7 +29,7 @@ export const members = {
   leave: 'Leave farm',
   leaveTitle: 'Leave {{name}}?',
   removeWarning:
-    'Their entries stay with the farm, by “Former member”. Any that their device has not sent yet will be refused.',
+    'Their entries stay with the farm, under their name. Any that their device has not sent yet will be refused.',
   leaveWarning: 'Your entries stay with the farm. Coming back takes a new invite.',
   leaveUnsent_one:
     '{{count, number}} change has not been sent, and will be refused if you leave now.',

@@ -24,4 +24,12 @@ export const account: Translation['account'] = {
   noAnswer: 'Sin respuesta',
   signOutOffline:
     'No hay conexión con el servidor. Hasta que vuelva, nadie podrá iniciar sesión ni anotar nada en este dispositivo.',
+  devices: 'Dispositivos con sesión',
+  devicesHint: 'Toca un dispositivo que hayas perdido para cerrar su sesión.',
+  thisDevice: 'Este dispositivo',
+  unknownDevice: 'Dispositivo desconocido',
+  lastUsed: 'Último uso hacia el {{date}}',
+  signOutDeviceTitle: '¿Cerrar la sesión de {{name}}?',
+  signOutDeviceWarning:
+    'Ya no podrá enviar ni recibir nada, y borrará su copia de tus fincas la próxima vez que se conecte. Sus apuntes sin enviar se quedan en él.',
 };

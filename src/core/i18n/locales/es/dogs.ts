@@ -40,4 +40,11 @@ export const dogs: Translation['dogs'] = {
   overdue_one: '{{count, number}} día de retraso',
   overdue_many: '{{count, number}} de días de retraso',
   overdue_other: '{{count, number}} días de retraso',
+  reminders: 'Avisos',
+  done: 'Hecho',
+  dismiss: 'Descartar',
+  dismissed: 'Aviso descartado',
+  settlesTitle: '¿Qué aviso queda cumplido?',
+  settlesNone: 'Ninguno',
+  datedAhead: 'Un cuidado con fecha futura no cumple ningún aviso hasta ese día.',
 };

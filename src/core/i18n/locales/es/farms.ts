@@ -13,4 +13,7 @@ export const farms: Translation['farms'] = {
   lost: 'La finca que tenías abierta ya no está entre las tuyas.',
   unsentKept: 'Lo que no habías enviado o terminado se conserva en este dispositivo.',
   seeUnsent: 'Ver los apuntes sin enviar',
+  alreadyMember: 'Ya eres miembro',
+  codeUnused:
+    'Ya estás en {{name}} como {{role}}. El código queda sin usar. Solo un Propietario puede cambiar tu rol.',
 };

@@ -31,7 +31,7 @@ export const members: Translation['members'] = {
   leave: 'Salir de la finca',
   leaveTitle: '¿Salir de {{name}}?',
   removeWarning:
-    'Sus apuntes se quedan en la finca, a nombre de «Antiguo miembro». Los que su dispositivo aún no haya enviado se rechazarán.',
+    'Sus apuntes se quedan en la finca, a su nombre. Los que su dispositivo aún no haya enviado se rechazarán.',
   leaveWarning: 'Tus apuntes se quedan en la finca. Para volver necesitarás otra invitación.',
   leaveUnsent_one: 'Hay {{count, number}} cambio sin enviar, que se rechazará si sales ahora.',
   leaveUnsent_many:

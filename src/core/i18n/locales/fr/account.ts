@@ -24,4 +24,12 @@ export const account: Translation['account'] = {
   noAnswer: 'Pas de réponse',
   signOutOffline:
     'Le serveur est injoignable. D’ici son retour, personne ne pourra se connecter ni rien noter sur cet appareil.',
+  devices: 'Appareils connectés',
+  devicesHint: 'Touchez un appareil perdu pour le déconnecter.',
+  thisDevice: 'Cet appareil',
+  unknownDevice: 'Appareil inconnu',
+  lastUsed: 'Dernier usage vers le {{date}}',
+  signOutDeviceTitle: 'Déconnecter {{name}} ?',
+  signOutDeviceWarning:
+    'Il ne pourra plus rien envoyer ni recevoir, et effacera sa copie de vos truffières à sa prochaine connexion. Ses saisies non envoyées y restent.',
 };

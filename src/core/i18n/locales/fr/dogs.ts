@@ -41,4 +41,11 @@ export const dogs: Translation['dogs'] = {
   overdue_one: '{{count, number}} jour de retard',
   overdue_many: '{{count, number}} de jours de retard',
   overdue_other: '{{count, number}} jours de retard',
+  reminders: 'Rappels',
+  done: 'Fait',
+  dismiss: 'Ignorer',
+  dismissed: 'Rappel ignoré',
+  settlesTitle: 'À quel rappel ce soin répond-il ?',
+  settlesNone: 'Aucun',
+  datedAhead: 'Un soin daté dans le futur ne lève aucun rappel avant ce jour.',
 };

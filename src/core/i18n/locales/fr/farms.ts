@@ -13,4 +13,7 @@ export const farms: Translation['farms'] = {
   lost: 'La truffière qui était ouverte ne fait plus partie des vôtres.',
   unsentKept: 'Ce que vous n’aviez pas envoyé ou pas terminé est gardé sur cet appareil.',
   seeUnsent: 'Voir les saisies non envoyées',
+  alreadyMember: 'Déjà membre',
+  codeUnused:
+    'Vous faites déjà partie de {{name}} comme {{role}}. Le code reste inutilisé. Seul un Propriétaire peut changer votre rôle.',
 };

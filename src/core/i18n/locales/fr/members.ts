@@ -31,7 +31,7 @@ export const members: Translation['members'] = {
   leave: 'Quitter la truffière',
   leaveTitle: 'Quitter {{name}} ?',
   removeWarning:
-    'Ses saisies restent dans la truffière, au nom de « Ancien membre ». Celles que son appareil n’a pas encore envoyées seront refusées.',
+    'Ses saisies restent dans la truffière, à son nom. Celles que son appareil n’a pas encore envoyées seront refusées.',
   leaveWarning:
     'Vos saisies restent dans la truffière. Pour revenir, il faudra une nouvelle invitation.',
   leaveUnsent_one:

@@ -24,4 +24,12 @@ export const account: Translation['account'] = {
   noAnswer: 'Nessuna risposta',
   signOutOffline:
     'Il server non è raggiungibile. Finché non lo sarà, nessuno potrà accedere né registrare nulla su questo dispositivo.',
+  devices: 'Dispositivi collegati',
+  devicesHint: 'Tocca un dispositivo che hai perso per disconnetterlo.',
+  thisDevice: 'Questo dispositivo',
+  unknownDevice: 'Dispositivo sconosciuto',
+  lastUsed: 'Ultimo uso: circa {{date}}',
+  signOutDeviceTitle: 'Disconnettere {{name}}?',
+  signOutDeviceWarning:
+    'Non potrà più inviare né ricevere nulla e cancellerà la sua copia delle tue tartufaie al prossimo collegamento. Le sue voci non inviate restano lì.',
 };

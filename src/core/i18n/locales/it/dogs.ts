@@ -40,4 +40,11 @@ export const dogs: Translation['dogs'] = {
   overdue_one: '{{count, number}} giorno di ritardo',
   overdue_many: '{{count, number}} di giorni di ritardo',
   overdue_other: '{{count, number}} giorni di ritardo',
+  reminders: 'Promemoria',
+  done: 'Fatto',
+  dismiss: 'Ignora',
+  dismissed: 'Promemoria ignorato',
+  settlesTitle: 'Quale promemoria chiude questa cura?',
+  settlesNone: 'Nessuno',
+  datedAhead: 'Una cura con data futura non chiude alcun promemoria fino a quel giorno.',
 };

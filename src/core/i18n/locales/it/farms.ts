@@ -13,4 +13,7 @@ export const farms: Translation['farms'] = {
   lost: 'La tartufaia che era aperta non è più tra le tue.',
   unsentKept: 'Ciò che non avevi inviato o finito resta su questo dispositivo.',
   seeUnsent: 'Vedi le voci non inviate',
+  alreadyMember: 'Sei già membro',
+  codeUnused:
+    'Sei già in {{name}} come {{role}}. Il codice resta inutilizzato. Solo un Titolare può cambiare il tuo ruolo.',
 };

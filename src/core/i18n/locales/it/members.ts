@@ -31,7 +31,7 @@ export const members: Translation['members'] = {
   leave: 'Lascia la tartufaia',
   leaveTitle: 'Lasciare {{name}}?',
   removeWarning:
-    'Le sue voci restano nella tartufaia, a nome di «Ex membro». Quelle che il suo dispositivo non ha ancora inviato saranno rifiutate.',
+    'Le sue voci restano nella tartufaia, a suo nome. Quelle che il suo dispositivo non ha ancora inviato saranno rifiutate.',
   leaveWarning: 'Le tue voci restano nella tartufaia. Per tornare servirà un nuovo invito.',
   leaveUnsent_one: '{{count, number}} modifica non è stata inviata e sarà rifiutata se esci ora.',
   leaveUnsent_many:
