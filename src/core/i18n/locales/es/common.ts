@@ -21,7 +21,7 @@ export const common: Translation['common'] = {
   none: 'Ninguna',
   choose: 'Elegir',
   search: 'Buscar',
-  clear: 'Borrar',
+  clear: 'Quitar',
   loading: 'Cargando…',
   today: 'Hoy',
   yesterday: 'Ayer',

@@ -55,7 +55,7 @@ export const exporting: Translation['exporting'] = {
   created: 'Creado: {{name}}',
   failed:
     'No se ha podido crear el archivo. Comprueba que el dispositivo tiene espacio libre e inténtalo de nuevo.',
-  dugBy: 'Recogida por',
+  dugBy: 'La sacó',
   details: 'Detalles',
   pricePerKg: 'Precio por kg',
   issued: 'Creado el {{day}}',
@@ -66,7 +66,7 @@ export const exporting: Translation['exporting'] = {
     incomplete_many: 'A {{count, number}} de apuntes les falta un dato obligatorio.',
     incomplete_other: 'A {{count, number}} apuntes les falta un dato obligatorio.',
     disclaimer:
-      'Las columnas siguen el Reglamento (UE) 2023/564. La app no comprueba que este registro cumpla la ley: tu país puede pedir más, como los códigos EPPO del cultivo o el estado fenológico.',
+      'Las columnas siguen el Reglamento (UE) 2023/564. La aplicación no comprueba que este registro cumpla la ley: tu país puede pedir más, como los códigos EPPO del cultivo o el estado fenológico.',
   },
   report: {
     others_one: '{{count, number}} más',

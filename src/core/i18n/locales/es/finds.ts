@@ -15,7 +15,7 @@ export const finds: Translation['finds'] = {
     unripe: 'Guardada como inmadura',
   },
   countsApart: 'Se cuenta aparte de la cosecha',
-  deleteDig: '¿Eliminar este pozo?',
+  deleteDig: '¿Eliminar este hoyo?',
   logTotal: 'Anotar el total de una cesta',
   logFind: 'Anotar una sola trufa',
   totalWeight: 'Peso total',
@@ -36,7 +36,7 @@ export const finds: Translation['finds'] = {
   moveTitle: '¿Moverla a donde estás ahora?',
   moveMessage: 'Al guardar se sustituye el lugar donde se sacó.',
   moveHere: 'Moverla aquí',
-  resumed: 'Has recuperado lo que escribiste',
+  resumed: 'Se ha recuperado lo que escribiste',
   missing: {
     dogId: 'Su perro no está en la finca. Elige otro en Detalles.',
     plotId: 'Su parcela no está en la finca. Elige otra en Detalles.',
@@ -44,7 +44,7 @@ export const finds: Translation['finds'] = {
   remarks: {
     retiredDog: '{{dog}} ya no está en activo',
     paperEnded: 'La copia de la libreta ha terminado',
-    backToPresent: 'De vuelta al aquí y ahora',
+    backToPresent: 'De nuevo con la hora actual',
     otherTab: 'Guardada en otra pestaña',
   },
   remarkHints: {

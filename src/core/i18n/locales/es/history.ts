@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 
 export const history: Translation['history'] = {
   title: 'Historial',
-  entry: 'Anotación',
+  entry: 'Apunte',
   created: 'Anotado',
   edited: 'Modificado',
   deleted: 'Eliminado',

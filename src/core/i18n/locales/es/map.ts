@@ -31,7 +31,7 @@ export const map: Translation['map'] = {
     mostG: 'Como máximo',
   },
   where: {
-    unknown: 'La app aún no sabe dónde está la finca.',
+    unknown: 'La aplicación aún no sabe dónde está la finca.',
     vague: 'Tu posición solo se conoce con ±{{accuracy}}.',
     locate: 'Usar mi ubicación',
     coordinates: 'O escribe sus coordenadas',

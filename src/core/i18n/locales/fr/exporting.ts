@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const exporting: Translation['exporting'] = {
   title: 'Exporter',
   intro:
-    'Votre carnet dans un fichier à garder, imprimer ou transmettre. Cela marche sans connexion.',
+    'Votre carnet dans un fichier à garder, imprimer ou transmettre. Fonctionne sans connexion.',
   subjects: {
     entries: {
       name: 'Truffes et activités',

@@ -36,7 +36,7 @@ export const finds: Translation['finds'] = {
   moveTitle: 'La déplacer là où vous êtes ?',
   moveMessage: 'Le lieu où elle a été cavée sera remplacé quand vous validerez.',
   moveHere: 'La déplacer ici',
-  resumed: 'Votre saisie est de retour',
+  resumed: 'Votre saisie a été reprise',
   missing: {
     dogId: 'Son chien n’est pas dans la truffière. Choisissez-en un autre dans Détails.',
     plotId: 'Sa parcelle n’est pas dans la truffière. Choisissez-en une autre dans Détails.',

@@ -40,7 +40,7 @@ export const map: Translation['map'] = {
     browse: 'La chercher sur les images',
   },
   nearby: {
-    title: 'Anciennes truffes autour',
+    title: 'Anciens cavages à proximité',
     choose: 'Des saisons passées, les plus proches d’abord. Choisissez-en une pour vous y rendre.',
     none: 'Aucune truffe d’une saison passée à moins de {{distance}} de vous.',
     way: '{{distance}} {{wind}}',

@@ -36,7 +36,7 @@ export const phone: Translation['phone'] = {
     copy: 'Copier le lien',
     copied: 'Lien copié',
     share: 'Partager le lien',
-    invited: 'Une truffière vous invite sur {{host}}.',
+    invited: 'Vous avez une invitation pour une truffière sur {{host}}.',
     signInFirst: 'Connectez-vous pour accepter votre invitation.',
     openApp: 'Ouvrir dans l’application installée',
     otherServer:

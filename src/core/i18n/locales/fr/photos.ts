@@ -9,7 +9,7 @@ export const photos: Translation['photos'] = {
   preparing: 'Préparation de la photo…',
   unreadable: 'Ce fichier n’a pas pu être lu comme une photo. Choisissez-en un autre.',
   cameraDenied:
-    'L’appareil photo est refusé. Autorisez-le dans les réglages du téléphone, ou choisissez dans la galerie.',
+    'L’accès à l’appareil photo est refusé. Autorisez-le dans les réglages du téléphone, ou choisissez dans la galerie.',
   notHere: 'Cette photo n’est pas encore sur cet appareil.',
   tooMany: 'Trop de photos : il reste de la place pour {{count, number}}.',
   waiting_one: '{{count, number}} photo en attente d’envoi',

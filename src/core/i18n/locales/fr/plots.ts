@@ -65,7 +65,7 @@ export const plots: Translation['plots'] = {
   drawBoundary: 'Tracer la limite',
   noBoundary: 'Pas encore de limite',
   referenceHint: 'Comme au cadastre.',
-  flowHint: 'Pour toute la parcelle. Il convertit les minutes d’irrigation en litres.',
+  flowHint: 'Pour toute la parcelle. Il convertit les minutes d’arrosage en litres.',
   sameName: 'Une parcelle s’appelle déjà {{name}}. Rien ne les distinguerait dans les listes.',
   holesLost_one: 'Une enclave n’est plus entièrement dans la limite et sera retirée.',
   holesLost_many:

@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const water: Translation['water'] = {
   title: 'Eau',
   noPlots:
-    'Dessinez une parcelle sur la carte pour voir ici sa pluie et son arrosage en millimètres.',
+    'Tracez une parcelle sur la carte pour voir ici sa pluie et son arrosage en millimètres.',
   notLogged: 'non noté',
   rain: 'Pluie',
   irrigation: 'Arrosage',
@@ -28,7 +28,7 @@ export const water: Translation['water'] = {
   from: '{{amount}} mm ou plus',
   unknownAmount: 'quantité inconnue',
   unmeasured:
-    '* Sans les arrosages qui ne donnent pas de millimètres. Il faut le débit de la parcelle pour les minutes, et son contour pour les litres.',
+    '* Sans les arrosages qui ne donnent pas de millimètres. Il faut le débit de la parcelle pour les minutes, et sa limite pour les litres.',
   legend:
     'Un tiret signifie que rien n’a été noté. La pluie sans parcelle compte pour toutes ; l’arrosage sans parcelle, pour aucune.',
   summerAndCrop: 'Chaque récolte face à l’été qui la précède',

@@ -36,7 +36,7 @@ export const finds: Translation['finds'] = {
   moveTitle: 'Spostarlo dove sei ora?',
   moveMessage: 'Salvando, sostituisci il punto in cui è stato cavato.',
   moveHere: 'Spostalo qui',
-  resumed: 'Hai ritrovato ciò che avevi scritto',
+  resumed: 'Recuperato ciò che avevi scritto',
   missing: {
     dogId: 'Il suo cane non è nella tartufaia. Scegline un altro in Dettagli.',
     plotId: 'Il suo appezzamento non è nella tartufaia. Scegline un altro in Dettagli.',
@@ -44,7 +44,7 @@ export const finds: Translation['finds'] = {
   remarks: {
     retiredDog: '{{dog}} non è più in attività',
     paperEnded: 'La copia dal quaderno è finita',
-    backToPresent: 'Di nuovo qui e ora',
+    backToPresent: 'Di nuovo con l’ora attuale',
     otherTab: 'Salvato in un’altra scheda',
   },
   remarkHints: {

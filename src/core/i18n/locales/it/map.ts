@@ -18,7 +18,7 @@ export const map: Translation['map'] = {
   pins_other: '{{count, number}} tartufi sulla mappa',
   allSeasons: 'Tutte le stagioni',
   goTo: 'Vai all’appezzamento',
-  spoiled: 'Marcio o acerbo',
+  spoiled: 'Marcio o immaturo',
   here: 'Cavato qui',
   heaviestFirst: 'Prima i più pesanti',
   zoomHere: 'Ingrandisci qui',
@@ -40,7 +40,7 @@ export const map: Translation['map'] = {
     browse: 'Cercala sulle immagini',
   },
   nearby: {
-    title: 'Tartufi passati qui vicino',
+    title: 'Ritrovamenti qui vicino',
     choose: 'Delle stagioni passate, dal più vicino. Scegline uno per raggiungerlo.',
     none: 'Nessun tartufo delle stagioni passate entro {{distance}} da te.',
     way: '{{distance}} {{wind}}',

@@ -48,9 +48,9 @@ export const plots: Translation['plots'] = {
     outside: 'Questo tubo esce da {{name}}. Trascina i suoi punti nell’appezzamento, o annullali.',
     goWithIt_one: 'Il suo tubo {{labels}} sparisce con lui, e torna se viene ripristinato.',
     goWithIt_many:
-      'I suoi {{count, number}} tubi spariscono con lui, e tornano se viene ripristinato: {{labels}}.',
+      'I suoi {{count, number}} tubi vengono eliminati insieme, e tornano se lo ripristini: {{labels}}.',
     goWithIt_other:
-      'I suoi {{count, number}} tubi spariscono con lui, e tornano se viene ripristinato: {{labels}}.',
+      'I suoi {{count, number}} tubi vengono eliminati insieme, e tornano se lo ripristini: {{labels}}.',
     left_one: 'Il tubo {{labels}} esce da questo confine.',
     left_many: '{{count, number}} tubi escono da questo confine: {{labels}}.',
     left_other: '{{count, number}} tubi escono da questo confine: {{labels}}.',
