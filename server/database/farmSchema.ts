@@ -115,6 +115,8 @@ export const media = pgTable(
     id: uuid('id').notNull(),
     contentType: text('content_type').notNull(),
     bytes: bytes('bytes').notNull(),
+    /** When it was first found to be on no entry. */
+    unusedSince: instant('unused_since'),
   },
   (table) => [primaryKey({ columns: [table.farmId, table.id] })],
 );

@@ -49,6 +49,11 @@ const syncKeys = (table: Keyed & { version: PgColumn }) => [
     .where(sql`version > 0`),
 ];
 
+const withPhotos = (table: Keyed) =>
+  index()
+    .on(table.farmId)
+    .where(sql`photos is not null`);
+
 const withinFarm = (name: string, table: Keyed, column: PgColumn, target: Keyed) =>
   foreignKey({ name, columns: [table.farmId, column], foreignColumns: [target.farmId, target.id] });
 
@@ -123,9 +128,11 @@ export const activities = pgTable(
     values: jsonb('values').notNull(),
     tree: text('tree'),
     notes: text('notes'),
+    photos: text('photos').array(),
   },
   (table) => [
     ...syncKeys(table),
+    withPhotos(table),
     withinFarm('activities_plot', table, table.plotId, plots),
     withinFarm('activities_type', table, table.customTypeId, activityTypes),
   ],
@@ -144,6 +151,7 @@ const holeColumns = () => ({
   count: integer('count'),
   inNest: boolean('in_nest'),
   notes: text('notes'),
+  photos: text('photos').array(),
 });
 
 export const digs = pgTable(
@@ -157,6 +165,7 @@ export const digs = pgTable(
   },
   (table) => [
     ...syncKeys(table),
+    withPhotos(table),
     withinFarm('digs_plot', table, table.plotId, plots),
     withinFarm('digs_dog', table, table.dogId, dogs),
   ],
@@ -176,6 +185,7 @@ export const harvests = pgTable(
   },
   (table) => [
     ...syncKeys(table),
+    withPhotos(table),
     withinFarm('harvests_plot', table, table.plotId, plots),
     withinFarm('harvests_dog', table, table.dogId, dogs),
     withinFarm('harvests_dig', table, table.digId, digs),

@@ -69,7 +69,9 @@ export function fieldText(wording: Wording, table: Table, column: string, row: F
   const field = declarationOf(table).fields[column];
   const value = row[column];
   if (!field || value === null || value === undefined) return '';
-  if (field.kind === 'photo') return t('fields.photo');
+  if (field.kind === 'photo') {
+    return Array.isArray(value) ? t('fields.photos', { count: value.length }) : t('fields.photo');
+  }
   if (typeof value === 'number') return numberText(wording, field, value, row);
   if (typeof value === 'boolean') return t(value ? 'fields.yes' : 'fields.no');
   if (Array.isArray(value)) return listText(wording, field, value);

@@ -32,6 +32,13 @@ const grade = {
 const species = { ...name, kind: 'species' } as const;
 const count = { kind: 'number', schema: orNull(wholeIn(1, 1_000_000)) } as const;
 const hiddenId = { kind: 'hidden', schema: orNull(uuid) } as const;
+// Only a path on this server, so a row cannot make a phone contact anyone else.
+const photoPath = v.pipe(v.string(), v.regex(/^\/farms\/[\da-f-]{36}\/media\/[\da-f-]{36}$/));
+const photos = {
+  kind: 'photo',
+  schema: orNull(v.pipe(v.array(photoPath), v.maxLength(LIMITS.photos, 'tooMany'))),
+  since: 2,
+} as const;
 const wholePosition = {
   fields: ['lat', 'lng'],
   code: 'halfPosition',
@@ -109,11 +116,7 @@ export const DECLARATIONS = {
       breed: shortName,
       chipId: shortName,
       active: { kind: 'flag', schema: v.nullish(v.boolean(), true) },
-      photoUrl: {
-        kind: 'photo',
-        // Only a path on this server, so a row cannot make a phone contact anyone else.
-        schema: orNull(v.pipe(v.string(), v.regex(/^\/farms\/[\da-f-]{36}\/media\/[\da-f-]{36}$/))),
-      },
+      photoUrl: { kind: 'photo', schema: orNull(photoPath) },
     },
   },
   activities: {
@@ -133,6 +136,7 @@ export const DECLARATIONS = {
       },
       tree: { ...shortName, since: 2 },
       notes,
+      photos,
     },
   },
   // A hole that has no weight: a bag for the scale, or with a `condition` a truffle that was no good.
@@ -160,6 +164,7 @@ export const DECLARATIONS = {
       count,
       inNest: flag,
       notes,
+      photos,
     },
     rules: [wholePosition],
   },
@@ -189,6 +194,7 @@ export const DECLARATIONS = {
       // The server sets it from the dig. A phone does too, so that it shows before it is sent.
       dugBy: { ...hiddenId, since: 2 },
       notes,
+      photos,
     },
     rules: [
       wholePosition,

@@ -17,6 +17,7 @@ export const fields = {
     breed: 'Breed',
     chipId: 'Microchip',
     active: 'Active',
+    photos: 'Photos',
     photoUrl: 'Photo',
     typeId: 'Type',
     occurredAt: 'Date and time',
@@ -50,6 +51,8 @@ export const fields = {
   no: 'No',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
+  photos_one: '{{count, number}} photo',
+  photos_other: '{{count, number}} photos',
   photo: 'A photo',
   unknownRow: 'Not on this device',
 } as const;

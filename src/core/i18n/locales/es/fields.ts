@@ -19,6 +19,7 @@ export const fields: Translation['fields'] = {
     breed: 'Raza',
     chipId: 'Microchip',
     active: 'En activo',
+    photos: 'Fotos',
     photoUrl: 'Foto',
     typeId: 'Tipo',
     occurredAt: 'Fecha y hora',
@@ -53,6 +54,9 @@ export const fields: Translation['fields'] = {
   points_one: '{{count, number}} punto',
   points_many: '{{count, number}} de puntos',
   points_other: '{{count, number}} puntos',
+  photos_one: '{{count, number}} foto',
+  photos_many: '{{count, number}} fotos',
+  photos_other: '{{count, number}} fotos',
   photo: 'Una foto',
   unknownRow: 'No está en este dispositivo',
 };

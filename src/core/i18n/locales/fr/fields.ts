@@ -19,6 +19,7 @@ export const fields: Translation['fields'] = {
     breed: 'Race',
     chipId: 'Puce',
     active: 'En activité',
+    photos: 'Photos',
     photoUrl: 'Photo',
     typeId: 'Type',
     occurredAt: 'Date et heure',
@@ -53,6 +54,9 @@ export const fields: Translation['fields'] = {
   points_one: '{{count, number}} point',
   points_many: '{{count, number}} de points',
   points_other: '{{count, number}} points',
+  photos_one: '{{count, number}} photo',
+  photos_many: '{{count, number}} photos',
+  photos_other: '{{count, number}} photos',
   photo: 'Une photo',
   unknownRow: 'Absent de cet appareil',
 };

@@ -19,6 +19,7 @@ export const fields: Translation['fields'] = {
     breed: 'Razza',
     chipId: 'Microchip',
     active: 'In attività',
+    photos: 'Foto',
     photoUrl: 'Foto',
     typeId: 'Tipo',
     occurredAt: 'Data e ora',
@@ -53,6 +54,9 @@ export const fields: Translation['fields'] = {
   points_one: '{{count, number}} punto',
   points_many: '{{count, number}} di punti',
   points_other: '{{count, number}} punti',
+  photos_one: '{{count, number}} foto',
+  photos_many: '{{count, number}} foto',
+  photos_other: '{{count, number}} foto',
   photo: 'Una foto',
   unknownRow: 'Non è su questo dispositivo',
 };
