@@ -1,5 +1,6 @@
 import { aHarvest } from '../__tests__/support/farm';
-import { button, expect, field, test, text } from './support/fixtures';
+import { dayOf } from '../src/domain/calendar';
+import { button, expect, field, openTab, test, text } from './support/fixtures';
 import { confirmWith, openFromMore } from './support/team';
 
 test('Acceptance 8: Profitability', async ({ farm, openApp }) => {
@@ -74,4 +75,51 @@ test('offline in Santiago, a sale keeps its date and cents, is linked, edited an
   await expect(text(page, /No income or expenses/)).toBeVisible();
   await button(page, 'Undo').click();
   await expect(button(page, /Market.*€19\.99/)).toBeVisible();
+});
+
+test('a sale has a buyer and a price, and no find is sold twice or deleted unawares', async ({
+  farm,
+  openApp,
+}) => {
+  const finds = [200, 100, 85, 40].map((weightG, index) =>
+    aHarvest({ weightG, occurredAt: Date.now() - index }),
+  );
+  const ids = await farm.add('harvests', finds);
+  const sale = {
+    kind: 'income',
+    date: dayOf(Date.now(), farm.timeZone),
+    category: 'truffle SALES',
+  };
+  await farm.add('transactions', [
+    { ...sale, amountCents: 2000, harvestIds: [ids[3]] },
+    { ...sale, amountCents: 100, date: '2024-12-01' },
+  ]);
+  const page = await openApp(farm);
+  await openFromMore(page, 'Accounting');
+  await button(page, 'Earlier season').click();
+  await button(page, 'Add transaction').click();
+  await field(page, 'Amount').fill('308');
+  await button(page, 'truffle SALES').click();
+  await field(page, 'Buyer').fill('Casa Pepe');
+  await button(page, /^Linked harvests/).click();
+  await page.getByRole('checkbox', { name: /3 finds · 385 g · 1 sold/ }).click();
+  await button(page, 'Done').click();
+  await expect(field(page, 'Weight')).toHaveValue('385');
+  await field(page, 'Category').fill('Truffle sales');
+  await button(page, 'Save').click();
+  await expect(text(page, /^Saved in the/)).toBeVisible();
+  await expect(button(page, /Casa Pepe.*385 g · €800\.00\/kg.*3 finds/)).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Income' })).toHaveText(
+    'Income€328.00Truffle sales€328.00',
+  );
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Harvest');
+  await button(page, /^200 g/).click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText(/This find was sold on .*Casa Pepe/);
+  await confirmWith(page, 'Delete');
+  await openFromMore(page, 'Accounting');
+  await button(page, /Casa Pepe.*2 finds.*1 linked find was deleted/).click();
+  await expect(text(page, '2 finds · 185 g')).toBeVisible();
 });

@@ -29,6 +29,7 @@ async function inviteCode() {
 
 async function accept(code) {
   await screen.findByDisplayValue(code);
+  await type('Your name', 'Ana');
   await press('Accept invite');
   await screen.findByRole('tab', { name: 'Home' });
   expect(screen.getByText('Far Oaks')).toBeOnTheScreen();

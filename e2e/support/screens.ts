@@ -115,5 +115,6 @@ export const SCREENS = [
   { route: '/choose-farm' },
   { route: '/new-farm' },
   { route: '/join-farm' },
+  { route: '/devices' },
   { route: '/+not-found' },
 ];

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { NOT_A_SALE } from '@/domain/accounts';
 import { builtInType } from '@/domain/builtInTypes';
 import type { Fields } from '@/domain/edits';
 import { valueProblems } from '@/domain/fields';
@@ -62,6 +63,8 @@ export function measurements(table: Table, row: AnyRow): Fields {
     return { areaM2: areaM2(polygon, holes) };
   }
   if (table === 'hoses') return { lengthM: lengthM((row as unknown as Hose).path) };
+  // One member may have made it an expense while another filled in the sale.
+  if (table === 'transactions' && row.kind === 'expense') return NOT_A_SALE;
   return {};
 }
 

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
 import { LONG_LIST } from '@/components/longList';
@@ -73,6 +73,15 @@ export function AccountingScreen() {
     <Allowed when={manages(role)} title={t('accounting.title')}>
       <Screen
         title={t('accounting.title')}
+        actions={
+          <IconButton
+            icon="download"
+            label={t('exporting.title')}
+            onPress={() =>
+              router.push({ pathname: '/export', params: { what: 'accounts', ...range } })
+            }
+          />
+        }
         dock={
           <Button
             icon="plus"

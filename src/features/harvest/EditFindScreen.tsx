@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { confirm } from '@/components/Dialog';
 import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
 import type { Editing } from '@/db/repository';
 import { canChange } from '@/domain/roles';
-import { Absent, Allowed } from '@/parts/farm';
+import { Absent, Allowed, useSoldWarning } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
 
@@ -24,6 +25,7 @@ function Correction({ editing }: { editing: Editing<'harvests'> }) {
   const kept = useKeptFind({ kind: 'findEdit', edits: row.id, stored: findOf(row) });
   const { form } = kept;
   const check = useFindCheck(form);
+  const sold = useSoldWarning(row.id);
 
   async function save() {
     const weightG = check.typedGrams();
@@ -37,6 +39,12 @@ function Correction({ editing }: { editing: Editing<'harvests'> }) {
       return false;
     }
     if (!(await check.passes([values], row.weightG))) return false;
+    const question = {
+      title: t('accounting.changeSoldTitle'),
+      message: sold,
+      action: t('common.save'),
+    };
+    if (sold && kept.changed && !(await confirm(question))) return false;
     await editing.save(values);
     await kept.discard();
     buzzSaved();

@@ -11,7 +11,7 @@ import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { canChange } from '@/domain/roles';
 import { speciesKeyOf } from '@/domain/species';
-import { Absent, useDeleteWithUndo } from '@/parts/farm';
+import { Absent, useDeleteWithUndo, useSoldWarning } from '@/parts/farm';
 import { History } from '@/parts/history';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useRow } from '@/stores/rows';
@@ -27,13 +27,14 @@ export function FindDetailScreen() {
   const deleteFind = useDeleteWithUndo('harvests');
   const { id } = useLocalSearchParams<{ id: string }>();
   const find = useRow('harvests', id);
+  const sold = useSoldWarning(id);
   const bag = useRow('digs', find?.digId);
   if (!find || find.deletedAt !== null) return <Absent title={t('harvest.title')} />;
 
   const editable = canChange(farm, 'harvests', find);
   const question = {
     title: t(find.isTotal ? 'finds.deleteTotal' : 'harvest.deleteTitle'),
-    ...(bag?.deletedAt === null && { message: t('bags.reopens') }),
+    message: [sold, bag?.deletedAt === null && t('bags.reopens')].filter(Boolean).join(' '),
   };
   const remove = async () => (await deleteFind(id, question)) && goBack();
   return (
@@ -60,6 +61,7 @@ export function FindDetailScreen() {
           </Text>
         </View>
         <Notice message={find.isShared && t('bags.wasShared')} />
+        <Notice message={sold} />
         <Hole row={find}>
           {bag?.label ? <GroupRow label={t('bags.label')} value={bag.label} /> : null}
           {find.dugBy && <GroupRow label={t('bags.digger')} value={authorName(find.dugBy)} />}

@@ -8,6 +8,8 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
+import type { Invite, Member } from '@/domain/farm';
+import { hidesPositions } from '@/domain/secrets';
 import { ServerProgress } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
 import { usePresence } from '@/stores/presence';
@@ -31,6 +33,8 @@ export function MembersScreen() {
   const invites = useInvites();
   const busy = useIsMutating() > 0;
   const ready = online && !busy;
+  const positionsOf = (who: Member | Invite) =>
+    hidesPositions(who) ? t('members.positionsHidden') : null;
   const owns = farm.role === 'owner';
 
   return (
@@ -68,7 +72,7 @@ export function MembersScreen() {
                     : member.displayName
                 }
                 value={t(`common.roles.${member.role}`)}
-                detail={member.email}
+                detail={[member.email, positionsOf(member)].filter(Boolean).join(' · ')}
                 onPress={owns && ready ? () => manage(member) : undefined}
               />
             ))}
@@ -82,6 +86,7 @@ export function MembersScreen() {
                 icon="mail"
                 label={invite.code}
                 value={t(`common.roles.${invite.role}`)}
+                detail={positionsOf(invite)}
                 onPress={() => invites.show(invite)}
               />
             ))}

@@ -11,7 +11,9 @@ import { useT } from '@/core/i18n';
 import { inviteLink } from '@/domain/addresses';
 import { dayOf } from '@/domain/calendar';
 import type { Invite } from '@/domain/farm';
-import { ROLES } from '@/domain/roles';
+import { manages, ROLES } from '@/domain/roles';
+import { hidesPositions } from '@/domain/secrets';
+import { newId } from '@/services/ids';
 import { useFarm } from '@/stores/farm';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -34,11 +36,15 @@ export function useInvites() {
     select: ({ invites }) => invites.filter(({ expiresAt }) => Date.parse(expiresAt) > now()),
   });
 
-  async function show({ code, role, expiresAt }: Invite) {
+  async function show(invite: Invite) {
+    const { code, role, expiresAt } = invite;
     const date = format.day(dayOf(Date.parse(expiresAt), farm.timeZone));
     const answer = await ask<string>({
       title: code,
-      message: t(`members.admits.${role}`, { date }),
+      message: [
+        t(`members.admits.${role}`, { date }),
+        t(hidesPositions(invite) ? 'members.willNotSee' : 'members.willSee'),
+      ].join(' '),
       answers: [
         { label: t('phone.invite.show'), value: 'link', kind: 'primary' },
         { label: t('members.copy'), value: 'copy' },
@@ -64,15 +70,20 @@ export function useInvites() {
   }
 
   async function create() {
-    const role = await ask<string>({
+    const wanted = await ask<Pick<Invite, 'role' | 'seesPositions'> | null>({
       title: t('members.inviteAs'),
       message: t('members.rolesExplained'),
       answers: [
-        ...ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) })),
-        { label: t('common.cancel'), value: '', kind: 'quiet' },
+        ...ROLES.map((role) => ({ value: { role }, label: t(`common.roles.${role}`) })),
+        ...ROLES.filter((role) => !manages(role)).map((role) => ({
+          value: { role, seesPositions: false },
+          label: t('members.withoutPositions', { role: t(`common.roles.${role}`) }),
+        })),
+        { label: t('common.cancel'), value: null, kind: 'quiet' },
       ],
     });
-    const invite = role && (await request<Invite>('POST', '/invites', { role }));
+    const invite =
+      wanted && (await request<Invite>('POST', '/invites', { ...wanted, requestId: newId() }));
     if (invite) await show(invite);
   }
 

@@ -1,7 +1,8 @@
 import { ask, confirm } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
 import type { Member } from '@/domain/farm';
-import { ROLES, type Role } from '@/domain/roles';
+import { manages, ROLES, type Role } from '@/domain/roles';
+import { hidesPositions } from '@/domain/secrets';
 import { explain, explainFailure } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
 import { useQuitFarm } from '@/stores/useQuitFarm';
@@ -47,7 +48,8 @@ export function useMemberActions(members: readonly Member[]) {
 
   async function manage(member: Member) {
     const isSelf = member.userId === farm.userId;
-    const answer = await ask<Role | 'remove' | null>({
+    const hidden = hidesPositions(member);
+    const answer = await ask<Role | 'positions' | 'remove' | null>({
       title: member.displayName,
       message: t('members.rolesExplained'),
       answers: [
@@ -55,6 +57,14 @@ export function useMemberActions(members: readonly Member[]) {
           value: role,
           label: t(`members.make.${role}`),
         })),
+        ...(manages(member.role)
+          ? []
+          : [
+              {
+                label: t(hidden ? 'members.showPositions' : 'members.hidePositions'),
+                value: 'positions',
+              } as const,
+            ]),
         ...(isSelf
           ? []
           : [{ label: t('members.remove'), value: 'remove', kind: 'danger' } as const]),
@@ -63,6 +73,8 @@ export function useMemberActions(members: readonly Member[]) {
     });
     if (!answer) return;
     if (answer === 'remove') return remove(member);
+    if (answer === 'positions')
+      return request('PATCH', `/members/${member.userId}`, { seesPositions: hidden });
     if (isSelf && isLastOwner) return refuseLastOwner();
     if (!(await agreesTo(answer, member))) return;
     // What waits may need the role that is being given up.

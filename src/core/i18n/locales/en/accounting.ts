@@ -36,4 +36,5 @@ export const accounting = {
     plants: 'Plants and substrate',
     machinery: 'Machinery',
   },
+  changeSoldTitle: 'Change a sold find?',
 } as const;

@@ -46,4 +46,10 @@ export const members = {
   demoteWarning:
     'They will no longer invite people or change roles. Open invites that they made are cancelled.',
   invitesCancelled: 'Open invites that they made are cancelled.',
+  withoutPositions: '{{role}}, others’ positions hidden',
+  willSee: 'They will see where everyone dug.',
+  willNotSee: 'They will not see where others dug, or at which trees.',
+  hidePositions: 'Hide others’ positions',
+  showPositions: 'Show others’ positions',
+  positionsHidden: 'Others’ positions are hidden',
 } as const;

@@ -42,4 +42,5 @@ export const accounting: Translation['accounting'] = {
     plants: 'Plantas y sustrato',
     machinery: 'Maquinaria',
   },
+  changeSoldTitle: '¿Cambiar una trufa vendida?',
 };

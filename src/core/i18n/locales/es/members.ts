@@ -48,4 +48,10 @@ export const members: Translation['members'] = {
   demoteWarning:
     'Ya no podrá invitar ni cambiar roles. Las invitaciones pendientes que creó se anulan.',
   invitesCancelled: 'Las invitaciones pendientes que creó se anulan.',
+  withoutPositions: '{{role}}, sin posiciones ajenas',
+  willSee: 'Verá dónde ha sacado trufas cada uno.',
+  willNotSee: 'No verá dónde ni en qué árboles han sacado trufas los demás.',
+  hidePositions: 'Ocultar las posiciones ajenas',
+  showPositions: 'Mostrar las posiciones ajenas',
+  positionsHidden: 'Las posiciones ajenas están ocultas',
 };

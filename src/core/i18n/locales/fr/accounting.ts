@@ -42,4 +42,5 @@ export const accounting: Translation['accounting'] = {
     plants: 'Plants et substrat',
     machinery: 'Matériel',
   },
+  changeSoldTitle: 'Modifier une truffe vendue ?',
 };

@@ -51,4 +51,10 @@ export const members: Translation['members'] = {
   demoteWarning:
     'Cette personne ne pourra plus inviter ni changer les rôles. Les invitations en cours qu’elle a créées sont annulées.',
   invitesCancelled: 'Les invitations en cours que cette personne a créées sont annulées.',
+  withoutPositions: '{{role}}, sans les positions des autres',
+  willSee: 'Cette personne verra où chacun a cavé.',
+  willNotSee: 'Cette personne ne verra pas où les autres ont cavé, ni sous quels arbres.',
+  hidePositions: 'Masquer les positions des autres',
+  showPositions: 'Montrer les positions des autres',
+  positionsHidden: 'Les positions des autres sont masquées',
 };

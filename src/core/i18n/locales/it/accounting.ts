@@ -42,4 +42,5 @@ export const accounting: Translation['accounting'] = {
     plants: 'Piante e substrato',
     machinery: 'Macchinari',
   },
+  changeSoldTitle: 'Modificare un tartufo venduto?',
 };

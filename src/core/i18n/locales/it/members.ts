@@ -49,4 +49,10 @@ export const members: Translation['members'] = {
   demoteWarning:
     'Non potrà più invitare né cambiare i ruoli. Gli inviti aperti che ha creato vengono annullati.',
   invitesCancelled: 'Gli inviti aperti che ha creato vengono annullati.',
+  withoutPositions: '{{role}}, senza le posizioni altrui',
+  willSee: 'Vedrà dove ha cavato ognuno.',
+  willNotSee: 'Non vedrà dove hanno cavato gli altri, né sotto quali piante.',
+  hidePositions: 'Nascondi le posizioni altrui',
+  showPositions: 'Mostra le posizioni altrui',
+  positionsHidden: 'Le posizioni altrui sono nascoste',
 };
