@@ -29,10 +29,17 @@ export class Tally {
   private readonly report: ImportReport;
 
   constructor(private readonly plan: Plan) {
-    const { skipped, layout, photos } = plan;
+    const { skipped, layout, photos, settings } = plan;
     this.report = {
       ...{ id: null, added: 0, skipped: [...skipped], addedTo: {}, sums: {} },
-      ...{ first: [], creates: [], notes: {}, layout, photos: photos?.length },
+      ...{
+        first: [],
+        creates: [],
+        notes: {},
+        layout,
+        photos: photos?.length,
+        takesSettings: settings && true,
+      },
     };
   }
 

@@ -105,9 +105,11 @@ export interface ImportReport {
   layout?: Layout | undefined;
   parcels?: Parcel[] | undefined;
   photos?: number | undefined;
+  /** An empty farm takes the season, currency and time zone of the one that it is filled from. */
+  takesSettings?: true | undefined;
 }
 
-export type RowNote = 'rounded' | 'ungraded' | 'future' | 'total' | 'outlined';
+export type RowNote = 'rounded' | 'ungraded' | 'future' | 'total' | 'bySeason' | 'outlined';
 
 export interface PastImport {
   id: string;

@@ -13,6 +13,8 @@ interface Settings {
   waterInput: 'litres' | 'cubicMetres' | 'mm';
   /** The farm that each user last had open. */
   farmOf: Partial<Record<string, string>>;
+  /** The farms whose list of things to set up was put away. */
+  setUpHidden: string[];
   /** Kept, because a phone may close the app while its user reads the mail. */
   awaitedCode: { email: string; sentAt: number } | null;
   /** Sessions that were signed out here, and that their server has not yet heard of. */
@@ -32,6 +34,7 @@ export const useSettings = create<Settings>()(
       language: 'system',
       waterInput: 'litres',
       farmOf: {},
+      setUpHidden: [],
       awaitedCode: null,
       toRevoke: [],
       deletedAccounts: [],

@@ -237,6 +237,7 @@ function plan(grid: Grid, farm: FarmFacts) {
         values.grade === null && 'ungraded',
         moment.day > dayOf(now, timeZone) && 'future',
         total === true && 'total',
+        !date && 'bySeason',
       ],
     };
   });

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
+import { DownloadFarm } from '@/features/import';
 import { Allowed } from '@/parts/farm';
 import { ServerNotice } from '@/parts/sync';
 import { useFarm } from '@/stores/farm';
@@ -39,6 +40,7 @@ export function DeleteFarmScreen() {
         <Page>
           <ServerNotice />
           <Notice tone="warning" message={t('account.deleteFarmWarning', { name })} />
+          <DownloadFarm />
           <TextField label={t('account.typeName')} autoCorrect={false} {...form.field('name')} />
           <Notice tone="danger" message={failure} />
         </Page>

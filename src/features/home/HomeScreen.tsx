@@ -14,6 +14,7 @@ import { useFarm } from '@/stores/farm';
 
 import { LatestEntries } from './LatestEntries';
 import { SeasonCard } from './SeasonCard';
+import { SetUpList } from './SetUpList';
 import { UnfinishedForms } from './UnfinishedForms';
 
 export function HomeScreen() {
@@ -43,6 +44,7 @@ export function HomeScreen() {
         <BagsToWeigh />
         <DryPlotsInSummer />
         <CareDue />
+        <SetUpList />
         <LatestEntries />
       </Page>
     </TabScreen>

@@ -44,6 +44,13 @@ export function PlotListScreen() {
     >
       <Page>
         {plots.length === 0 && <EmptyState icon="land-plot" message={t('plots.empty')} />}
+        {mayEdit && (
+          <Button
+            kind="outline"
+            label={t('importing.bringIn')}
+            onPress={() => router.push('/import/new?into=plots')}
+          />
+        )}
         {plots.map(row)}
         {deleted.length > 0 && <Heading>{t('plots.deletedWithHoses')}</Heading>}
         {deleted.map(row)}

@@ -8,6 +8,7 @@ import { toScreen, type Frame } from './projection';
 const STYLES = {
   plot: { colour: 'brand', width: 2 },
   hose: { colour: 'second', width: 1.5 },
+  ticked: { colour: 'brand', width: 4 },
   way: { colour: 'danger', width: 2 },
   // What lies around the shape being drawn.
   otherPlot: { colour: 'edge', width: 1.5 },

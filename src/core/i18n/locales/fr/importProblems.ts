@@ -5,7 +5,7 @@ export const importProblems = {
   emptyFile: 'Ce fichier ne contient rien à importer.',
   brokenQuotes: 'Un guillemet de ce fichier n’est jamais refermé.',
   newerArchive:
-    'Cette exploitation a été exportée par une version plus récente. Mettez d’abord le serveur à jour.',
+    'Cette truffière a été exportée par une version plus récente. Mettez d’abord le serveur à jour.',
   unknownColumn: 'Le fichier n’a pas cette colonne ou cette feuille.',
   importRunning: 'D’autres fichiers sont en cours de lecture. Réessayez dans un instant.',
   columnNeeded:
@@ -15,7 +15,7 @@ export const importProblems = {
   unitNeeded: 'Les poids sont-ils en grammes ou en kilos ?',
   ambiguousDate: 'Ces dates peuvent se lire de deux façons.',
   systemNeeded: 'Le fichier n’indique aucun système de coordonnées connu. Dans lequel est-il ?',
-  alreadyImported: 'L’exploitation l’a déjà.',
+  alreadyImported: 'La truffière l’a déjà.',
   deletedSince: 'Déjà présent auparavant, puis supprimé.',
   totalsRow: 'Cette ligne additionne d’autres lignes.',
   headingRow: 'Cette ligne répète les en-têtes.',
@@ -23,7 +23,7 @@ export const importProblems = {
   zeroWeight: 'Rien n’a été récolté.',
   dryDay: 'Il n’a pas plu.',
   otherKind: 'Cette ligne est une saisie d’un autre genre.',
-  unknownType: 'L’exploitation n’a aucun type d’activité de ce nom.',
+  unknownType: 'La truffière n’a aucun type d’activité de ce nom.',
   unknownWord: 'Ce mot ne fait pas partie des choix.',
   notAnArea: 'Cette forme n’est pas une surface.',
 };

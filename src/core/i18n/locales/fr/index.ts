@@ -14,6 +14,7 @@ import { finds } from './finds';
 import { harvest } from './harvest';
 import { history } from './history';
 import { home } from './home';
+import { importing } from './importing';
 import { input } from './input';
 import { map } from './map';
 import { members } from './members';
@@ -46,6 +47,7 @@ export const fr: Translation = {
   harvest,
   history,
   home,
+  importing,
   input,
   map,
   members,

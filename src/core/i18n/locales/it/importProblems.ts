@@ -5,7 +5,7 @@ export const importProblems = {
   emptyFile: 'Questo file non contiene nulla da importare.',
   brokenQuotes: 'In questo file ci sono virgolette mai chiuse.',
   newerArchive:
-    'Questa azienda è stata esportata da una versione più recente. Aggiorna prima il server.',
+    'Questa tartufaia è stata esportata da una versione più recente. Aggiorna prima il server.',
   unknownColumn: 'Il file non ha questa colonna o questo foglio.',
   importRunning: 'Altri file sono in lettura. Riprova tra poco.',
   columnNeeded:
@@ -15,15 +15,15 @@ export const importProblems = {
   unitNeeded: 'I pesi sono in grammi o in chili?',
   ambiguousDate: 'Queste date si possono leggere in due modi.',
   systemNeeded: 'Il file non indica un sistema di coordinate noto. In quale si trova?',
-  alreadyImported: 'L’azienda lo ha già.',
-  deletedSince: 'Era già nell’azienda ed è stato eliminato.',
+  alreadyImported: 'La tartufaia lo ha già.',
+  deletedSince: 'Era già nella tartufaia ed è stato eliminato.',
   totalsRow: 'Questa riga somma altre righe.',
   headingRow: 'Questa riga ripete le intestazioni.',
   extraCells: 'Questa riga ha più celle che intestazioni.',
   zeroWeight: 'Non è stato raccolto nulla.',
   dryDay: 'Non è piovuto.',
   otherKind: 'Questa riga è una voce di altro tipo.',
-  unknownType: 'L’azienda non ha un tipo di attività con questo nome.',
+  unknownType: 'La tartufaia non ha un tipo di attività con questo nome.',
   unknownWord: 'Questa parola non è tra le scelte.',
   notAnArea: 'Questa forma non è una superficie.',
 };

@@ -1,0 +1,1 @@
+export { NewImportScreen as default } from '@/features/import/NewImportScreen';

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Loading } from '@/components/EmptyState';
+import { EntryRow } from '@/components/EntryRow';
+import { Heading } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { useFormat } from '@/core/format';
+import { useT } from '@/core/i18n';
+import { dayOf } from '@/domain/calendar';
+import { DESTINATIONS } from '@/domain/imports';
+import { manages } from '@/domain/roles';
+import { Allowed } from '@/parts/farm';
+import { ServerNotice } from '@/parts/sync';
+import { useFarm } from '@/stores/farm';
+
+import { DESTINATION_ICONS } from './destinations';
+import { DownloadFarm } from './DownloadFarm';
+import { usePastImports, useUndoImport } from './usePastImports';
+
+function PastImports() {
+  const t = useT();
+  const format = useFormat();
+  const { timeZone } = useFarm();
+  const past = usePastImports();
+  const { undo, busy, failure } = useUndoImport();
+  if (past.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <Heading>{t('importing.past')}</Heading>
+      <Notice tone="danger" message={failure} />
+      {busy && <Loading />}
+      {past.map((each) => (
+        <EntryRow
+          key={each.id}
+          icon={DESTINATION_ICONS[each.into]}
+          title={each.name}
+          aside={format.day(dayOf(Date.parse(each.createdAt), timeZone))}
+          chips={[
+            t('importing.entries', { count: each.added }),
+            each.undoneAt && t('importing.undone'),
+          ]}
+        >
+          {!each.undoneAt && (
+            <Button
+              kind="outline"
+              icon="undo-2"
+              label={t('importing.undo')}
+              disabled={busy}
+              onPress={() => undo(each)}
+            />
+          )}
+        </EntryRow>
+      ))}
+    </View>
+  );
+}
+
+export function ImportsScreen() {
+  const t = useT();
+  const { role } = useFarm();
+  const title = t('importing.title');
+  return (
+    <Allowed when={manages(role)} title={title}>
+      <Screen title={title}>
+        <Page>
+          <ServerNotice />
+          <View className="gap-2">
+            <Heading>{t('importing.bringIn')}</Heading>
+            {DESTINATIONS.map((into) => (
+              <EntryRow
+                key={into}
+                icon={DESTINATION_ICONS[into]}
+                title={t(`importing.into.${into}`)}
+                notes={t(`importing.formats.${into}`)}
+                onPress={() => router.push({ pathname: '/import/new', params: { into } })}
+              />
+            ))}
+          </View>
+          {role === 'owner' && <DownloadFarm />}
+          <PastImports />
+        </Page>
+      </Screen>
+    </Allowed>
+  );
+}

@@ -1,0 +1,1 @@
+export { DownloadFarm } from './DownloadFarm';
