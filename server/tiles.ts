@@ -6,7 +6,7 @@ import { imageTypeOf } from '@/domain/photos';
 import type { Services } from './http/context';
 import { Refusal } from './http/refusal';
 
-const CACHE_BYTES = 128 * 1024 * 1024;
+const CACHE_BYTES = 32 * 1024 * 1024;
 const CACHE_MS = 7 * 24 * 3600 * 1000;
 /** Counted for each entry, so that tiles which the service lacks fill the cache too. */
 const ENTRY_BYTES = 512;

@@ -14,17 +14,6 @@ export function imageTypeOf(bytes: Uint8Array): string | undefined {
   return Object.entries(SIGNATURES).find(([, signature]) => signature.test(start))?.[0];
 }
 
-/** As many as one call takes for arguments. */
-const BYTES_AT_ONCE = 8192;
-
-export function toDataUri(bytes: Uint8Array): string {
-  let latin1 = '';
-  for (let start = 0; start < bytes.length; start += BYTES_AT_ONCE) {
-    latin1 += String.fromCharCode(...bytes.subarray(start, start + BYTES_AT_ONCE));
-  }
-  return `data:${imageTypeOf(bytes)};base64,${btoa(latin1)}`;
-}
-
 export const photoPath = (farmId: string, photoId: string): string =>
   `/farms/${farmId}/media/${photoId}`;
 

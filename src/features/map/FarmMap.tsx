@@ -56,12 +56,13 @@ export function FarmMap({ map, finds, season, layers, onMove }: Props) {
   const isLoading = useFarmStatus() === 'loading';
   const [under, setUnder] = useState<{ ids: Set<string>; plot: Plot | undefined }>();
   const clusters = (frame: Frame) => (layers.harvests ? clustersIn(frame, finds) : []);
+  const labels = (frame: Frame) => placeLabels(frame, plots, hoses, clusters(frame));
   const density = (frame: Frame) => (layers.heat ? densityIn(frame, finds) : []);
   const openPlot = (id: string) => router.push({ pathname: '/plots/[id]', params: { id, season } });
 
   function open(place: LatLng, frame: Frame) {
     const touch = toScreen(frame, place);
-    const label = placeLabels(frame, plots, hoses).find((one) => covers(one, touch));
+    const label = labels(frame).find((one) => covers(one, touch));
     const spots = spotsUnder(clusters(frame), touch, label ? 0 : undefined);
     const plot = label
       ? allPlots.find(({ id }) => id === label.plotId)
@@ -96,7 +97,7 @@ export function FarmMap({ map, finds, season, layers, onMove }: Props) {
         )}
         overlay={(frame) => (
           <>
-            <LabelMarkers labels={placeLabels(frame, plots, hoses)} />
+            <LabelMarkers labels={labels(frame)} />
             <HeatLegend bands={density(frame)} />
           </>
         )}

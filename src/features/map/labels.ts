@@ -3,14 +3,16 @@ import type { Hose, Plot } from '@/domain/rows';
 import { isInside, toScreen, type Frame, type Point } from '@/parts/map';
 
 export const LABEL_WIDTH = 132;
-export const LABEL_HEIGHT = 20;
+const LABEL_HEIGHT = 20;
 /** A plot's name stands clear of its boundary, where it hides no pin. */
 export const NAME_LIFT = 14;
 const LETTER_WIDTH = 7;
 /** A shorter hose would be hidden by its own label. */
-const SHORTEST_HOSE = 90;
+const SHORTEST_HOSE = 150;
 /** Where along a hose its label may stand, in order of choice, so that close rows take turns. */
-const ALONG_A_HOSE = [0.5, 0.2, 0.8, 0.35, 0.65, 0.05, 0.95];
+const ALONG_A_HOSE = [0.5, 0.2, 0.8, 0.35, 0.65, 0.05, 0.95, -0.1, 1.1];
+/** Pins and counts are about this wide. */
+const PIN = 26;
 const MOST_LABELS = 40;
 
 export interface Label extends Point {
@@ -49,20 +51,35 @@ export const covers = (label: Label, { x, y }: Point, width = 0, height = 8) =>
   Math.abs(label.x - x) < (label.width + width) / 2 &&
   Math.abs(label.y - y) < (LABEL_HEIGHT + height) / 2;
 
-/** The names that there is room for, the plots' first. Even a speck of a plot gets its name. */
-export function placeLabels(frame: Frame, plots: readonly Plot[], hoses: readonly Hose[]): Label[] {
+/**
+ * The names that there is room for. Even a speck of a plot gets its name, over a pin if it must;
+ * a hose's label waits until it would hide none.
+ */
+export function placeLabels(
+  frame: Frame,
+  plots: readonly Plot[],
+  hoses: readonly Hose[],
+  pins: readonly Point[],
+): Label[] {
   const labels: Label[] = [];
-  function add(label: Omit<Label, 'x' | 'y' | 'place' | 'width'>, places: readonly LatLng[]) {
+  const isFree = (label: Label) =>
+    isInside(frame, label) && !labels.some((one) => covers(one, label, label.width, LABEL_HEIGHT));
+  const hidesNoPin = (label: Label) => !pins.some((pin) => covers(label, pin, PIN, PIN));
+
+  function add(name: Pick<Label, 'id' | 'kind' | 'plotId' | 'text'>, places: readonly LatLng[]) {
     if (labels.length >= MOST_LABELS) return;
-    const width = Math.min(LABEL_WIDTH, (label.text.length + 2) * LETTER_WIDTH);
-    for (const place of places) {
-      const { x, y } = toScreen(frame, place);
-      const at = { x, y: label.kind === 'plot' ? y - NAME_LIFT : y };
-      if (!isInside(frame, at) || labels.some((other) => covers(other, at, width, LABEL_HEIGHT)))
-        continue;
-      return void labels.push({ ...label, ...at, place, width });
-    }
+    const isPlot = name.kind === 'plot';
+    const width = Math.min(LABEL_WIDTH, (name.text.length + 3) * LETTER_WIDTH);
+    const free = places
+      .map((place) => {
+        const { x, y } = toScreen(frame, place);
+        return { ...name, place, width, x, y: isPlot ? y - NAME_LIFT : y };
+      })
+      .filter(isFree);
+    const label = isPlot ? free[0] : free.find(hidesNoPin);
+    if (label) labels.push(label);
   }
+
   for (const { id, name, polygon } of plots) {
     add({ id, kind: 'plot', plotId: id, text: name }, middlesOf(polygon));
   }

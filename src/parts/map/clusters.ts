@@ -1,3 +1,4 @@
+import { perView } from './perView';
 import { PIN_RADIUS } from './pinShapes';
 import { onScreen, type Frame, type Point } from './projection';
 import { bestFirst, type Cell, type Spot } from './spots';
@@ -21,8 +22,7 @@ export const radiusOf = ({ count }: { count: number }) =>
 const gapBetween = (cluster: Cluster, point: Point) =>
   Math.hypot(cluster.x - point.x, cluster.y - point.y) - radiusOf(cluster);
 
-/** Every find in the frame is in exactly one. */
-export function clustersIn(frame: Frame, index: Cell): Cluster[] {
+function gather(frame: Frame, index: Cell): Cluster[] {
   const cells = index
     .within(frame, (pixels, count) => pixels < (count > CROWD ? PATCH : PIN_RADIUS))
     .sort((a, b) => b.spots.length - a.spots.length);
@@ -51,6 +51,9 @@ export function clustersIn(frame: Frame, index: Cell): Cluster[] {
   }
   return clusters;
 }
+
+/** Every find in the frame is in exactly one. */
+export const clustersIn = perView(gather);
 
 /** How far beside a pin a thumb may land. */
 const REACH = 16;

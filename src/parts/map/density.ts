@@ -1,5 +1,6 @@
 import { contourDensity } from 'd3-contour';
 
+import { perView } from './perView';
 import { metresPerPixel, onScreen, type Frame, type Point } from './projection';
 import type { Cell } from './spots';
 
@@ -54,13 +55,5 @@ function measure(frame: Frame, index: Cell): Band[] {
   });
 }
 
-const latest = new WeakMap<Cell, { view: string; bands: Band[] }>();
-
-/** Thinnest first. The layer and its legend ask in turn, so the last answer is kept. */
-export function densityIn(frame: Frame, index: Cell): Band[] {
-  const view = [frame.x, frame.y, frame.scale, frame.width, frame.height].join();
-  const known = latest.get(index);
-  const bands = known?.view === view ? known.bands : measure(frame, index);
-  latest.set(index, { view, bands });
-  return bands;
-}
+/** Thinnest first. */
+export const densityIn = perView(measure);

@@ -1,7 +1,7 @@
 import { QueryClient, queryOptions, useQueries } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { toDataUri } from '@/domain/photos';
+import { dataUriOf } from '@/domain/photos';
 import { useImagery } from '@/stores/imagery';
 import type { Imagery } from '@/sync/imagery';
 
@@ -23,7 +23,7 @@ function clientFor(imagery: Imagery): QueryClient {
   return client;
 }
 
-const pictureOf = (bytes: Uint8Array | undefined) => (bytes?.length ? toDataUri(bytes) : null);
+const pictureOf = (bytes: Uint8Array | undefined) => (bytes?.length ? dataUriOf(bytes) : null);
 
 const distinct = (tiles: Tile[]) => [...new Set(tiles.map(keyOf))];
 
