@@ -16,11 +16,13 @@ export function MoreScreen() {
   const { name, role } = useFarm();
   const hasImagery = Boolean(useTileSource());
   const links = [
+    { icon: 'land-plot', label: t('plots.title'), to: '/plots', shown: true },
     { icon: 'wallet', label: t('accounting.title'), to: '/accounting', shown: manages(role) },
     { icon: 'shapes', label: t('more.types'), to: '/types', shown: manages(role) },
     { icon: 'map', label: t('map.kept.title'), to: '/offline-map', shown: hasImagery },
     { icon: 'users', label: t('members.title'), to: '/members', shown: true },
     { icon: 'settings', label: t('account.farmSettings'), to: '/farm/edit', shown: manages(role) },
+    { icon: 'download', label: t('importing.title'), to: '/import', shown: manages(role) },
     {
       icon: 'trash',
       label: t('notebook.deleted.title'),
