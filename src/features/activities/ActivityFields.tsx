@@ -4,6 +4,7 @@ import { TextField } from '@/components/form/TextField';
 import { fieldLabel } from '@/core/describe';
 import { useT } from '@/core/i18n';
 import { PlotField } from '@/parts/farm';
+import { PhotosField } from '@/parts/photos';
 
 import { inputName, isAsked } from './formValues';
 import { PlotAmounts } from './PlotAmounts';
@@ -77,6 +78,7 @@ export function ActivityFields({ activity, mode, plotError }: Props) {
         />
       )}
       <TextField label={t('common.notes')} optional multiline {...form.field('notes')} />
+      <PhotosField {...form.field('photos')} />
     </>
   );
 }

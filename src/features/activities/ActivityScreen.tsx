@@ -15,6 +15,7 @@ import { dayOf } from '@/domain/calendar';
 import { canChange, canCreate } from '@/domain/roles';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
 import { History } from '@/parts/history';
+import { PhotoStrip, UnsentPhotoNotice } from '@/parts/photos';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useIsUnsent, useRow } from '@/stores/rows';
 
@@ -61,6 +62,8 @@ export function ActivityScreen() {
       }
     >
       <Page>
+        <PhotoStrip paths={activity.photos} />
+        <UnsentPhotoNotice paths={activity.photos} />
         {values.length > 0 && (
           <Group>
             {values.map(({ key, label, text }) => (

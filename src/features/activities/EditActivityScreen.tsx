@@ -42,6 +42,7 @@ function EditActivityForm({ savedType, editing }: Props) {
       waterInput: waterInputFor(row.values, 'litres'),
       tree: row.tree ?? '',
       notes: row.notes ?? '',
+      photos: row.photos,
     }),
   });
   const type = useActivityTypes().get(form.values.typeId) ?? savedType;

@@ -52,6 +52,7 @@ function useFreshValues({ type, params: { day, plot, tree }, source }: Props) {
       waterInput: waterInputFor(values, useSettings.getState().waterInput),
       tree: tree ?? source?.tree ?? '',
       notes: source?.notes ?? '',
+      photos: null,
     };
   };
 }

@@ -28,6 +28,7 @@ export interface ActivityFormValues extends Inputs {
   waterInput: WaterInput;
   tree: string;
   notes: string;
+  photos: string[] | null;
 }
 
 export const ACTIVITY_DRAFT = draftKind<{ typeId?: string; form: ActivityFormValues }>('activity');

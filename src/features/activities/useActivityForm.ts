@@ -29,7 +29,7 @@ export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activ
   const plotsById = useRowsById('plots');
   const earlier = useEarlierValues(storedType.id);
   const type = asTyped(storedType, t);
-  const { plotIds, shared, occurredAt, tree, notes } = form.values;
+  const { plotIds, shared, occurredAt, tree, notes, photos } = form.values;
 
   const { values, errors } = readForm(type, form.values, t, format);
   const plots = plotIds.flatMap((id) => plotsById.get(id) ?? []);
@@ -59,7 +59,7 @@ export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activ
     form.setErrors(faults);
     if (Object.values(faults).some(Boolean) || !(await confirmUnlikely(...doubtsNow())))
       return null;
-    const common = { typeId: type.id, occurredAt, tree, notes };
+    const common = { typeId: type.id, occurredAt, tree, notes, photos };
     // A plot that this device lacks stays named.
     if (parts.length === 0) return [{ ...common, plotId: plotIds[0] ?? null, values }];
     return parts.map((part) => ({ ...common, plotId: part.plot.id, values: part.values }));

@@ -42,6 +42,7 @@ export function DetailsLine({ form, locked = false }: Props) {
     !isTotal && tree && t('trees.named', { tree: glimpse(tree) }),
     count && `× ${count}`,
     inNest && !isTotal && t('finds.inNest'),
+    find.photos && t('fields.photos', { count: find.photos.length }),
     glimpse(notes),
   );
   return (
@@ -72,6 +73,7 @@ export function DetailsLine({ form, locked = false }: Props) {
           mayUseClock={!run.paper && (!find.returned || find.heldAt !== null)}
           locked={locked}
           onClose={close}
+          onPhotos={(photos) => form.send({ type: 'edit', details: { photos } })}
           onDone={(details) => {
             form.send({ type: 'edit', details });
             close();

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { focusFaultyClock } from '@/components/form/ClockInput';
 import { MomentField } from '@/components/form/DateFields';
+import { useHeldSave } from '@/components/form/heldSaves';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
@@ -15,6 +16,7 @@ import { useT } from '@/core/i18n';
 import { byName } from '@/domain/geometry';
 import { DECLARATIONS } from '@/domain/tables';
 import { PlotField } from '@/parts/farm';
+import { PhotosField } from '@/parts/photos';
 import { useFarm } from '@/stores/farm';
 import { useRows } from '@/stores/rows';
 
@@ -37,16 +39,20 @@ interface Props {
   mayUseClock: boolean;
   locked?: boolean;
   onDone: (details: Partial<Details>) => void;
+  /** Told at once, since the phone may close the app behind its camera. */
+  onPhotos?: (photos: string[] | null) => void;
   onClose: () => void;
 }
 
 /** Works on a copy, which only Done hands back. */
-export function DetailsSheet({ details, automatic, mayUseClock, locked, onDone, onClose }: Props) {
+export function DetailsSheet(props: Props) {
+  const { details, automatic, mayUseClock, locked, onDone, onPhotos, onClose } = props;
   const t = useT();
   const { timeZone } = useFarm();
   const timeCheck = useTimeCheck();
   const { species, dogId, count, inNest, tree, notes, time, plot, isTotal } = details;
-  const form = useFormValues({ species, dogId, count, inNest, tree, notes, time, plot });
+  const { photos = null } = details;
+  const form = useFormValues({ photos, species, dogId, count, inNest, tree, notes, time, plot });
   const { values, change } = form;
   const backdated = values.time !== null && Math.abs(values.time - automatic.time) > SAME_VISIT_MS;
   const dogs = useRows('dogs')
@@ -59,13 +65,22 @@ export function DetailsSheet({ details, automatic, mayUseClock, locked, onDone, 
     onDone({ ...values, count: String(typed.count ?? '') });
   }
 
+  const doneWithPhotos = useHeldSave(done);
+
   return (
     <Sheet
       title={t('harvest.details')}
       onClose={onClose}
-      dock={<Button label={t('common.done')} onPress={done} />}
+      dock={<Button label={t('common.done')} onPress={doneWithPhotos} />}
     >
       <Page>
+        <PhotosField
+          value={values.photos}
+          onChange={(paths) => {
+            change({ photos: paths });
+            onPhotos?.(paths);
+          }}
+        />
         <NumberField kind="count" label={t('finds.count')} optional {...form.field('count')} />
         {!isTotal && (
           <Chip

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useHeldSave } from '@/components/form/heldSaves';
 import { Segments } from '@/components/form/Segments';
 import { useFormActions } from '@/components/form/useFormActions';
 import { Notice } from '@/components/Notice';
@@ -52,6 +53,7 @@ export function FindScreen(props: Props) {
   const sideways = useRoom() === 'sideways';
   const { run, finish, failure } = useFormActions(props.changed, props.onDiscard);
   const take: Take = ({ act, leaves }) => void (leaves ? finish(act) : run(act));
+  const press = useHeldSave((key: 'main' | 'side' | 'corner') => props[key] && take(props[key]));
   const { grade, isTotal } = form.find;
   useStayAwake();
 
@@ -62,14 +64,14 @@ export function FindScreen(props: Props) {
         display={
           <View className="gap-1">
             <Notice tone="danger" message={form.error ?? failure} />
-            <WeightField form={form} onEnter={() => take(main)} />
+            <WeightField form={form} onEnter={() => press('main')} />
           </View>
         }
         keypad={
           <Keypad
             onKey={(digit) => form.send({ type: 'digit', digit })}
             onErase={() => form.send({ type: 'erase' })}
-            corner={corner && { label: corner.label, onPress: () => take(corner) }}
+            corner={corner && { label: corner.label, onPress: () => press('corner') }}
           />
         }
         buttons={
@@ -79,10 +81,10 @@ export function FindScreen(props: Props) {
                 kind="secondary"
                 className={sideways ? 'grow' : 'max-w-[45%] grow'}
                 label={side.label}
-                onPress={() => take(side)}
+                onPress={() => press('side')}
               />
             )}
-            <Button className="shrink grow-[2]" label={main.label} onPress={() => take(main)} />
+            <Button className="shrink grow-[2]" label={main.label} onPress={() => press('main')} />
           </>
         }
       >

@@ -8,6 +8,7 @@ import { useT } from '@/core/i18n';
 import { LIMITS } from '@/domain/limits';
 import type { Dig, Harvest } from '@/domain/rows';
 import { SpotMap } from '@/parts/map';
+import { PhotoStrip, UnsentPhotoNotice } from '@/parts/photos';
 import { useRow } from '@/stores/rows';
 import { useLive } from '@/stores/useLive';
 import { useWorkspace } from '@/stores/workspace';
@@ -38,6 +39,8 @@ export function Hole({ row, children }: { row: Harvest | Dig; children: ReactNod
   const isTotal = 'isTotal' in row && row.isTotal;
   return (
     <>
+      <PhotoStrip paths={row.photos} />
+      <UnsentPhotoNotice paths={row.photos} />
       {position && <SpotMap point={position} grade={row.grade} />}
       <Notice
         tone="warning"

@@ -40,6 +40,7 @@ export function factsOf(snapshot: Snapshot) {
     occurredAt: instantOf(snapshot),
     plotId: plotOf(find, moment, plots),
     count: Number(find.count) || null,
+    photos: find.photos ?? null,
     tree: isTotal ? null : find.tree,
     inNest: (find.inNest && !isTotal) || null,
     isTotal: isTotal || null,
@@ -67,7 +68,7 @@ export function weighed(
   if (shares.includes(null)) return null;
   const weighingId = newId();
   return bags.flatMap((bag, place) => {
-    const { id: digId, createdBy: dugBy, species, inNest, notes, count } = bag;
+    const { id: digId, createdBy: dugBy, species, inNest, notes, photos, count } = bag;
     const counts =
       count &&
       shareOut(
@@ -76,7 +77,7 @@ export function weighed(
       );
     return portions.map(({ grade }, part) => ({
       ...(pick({ ...bag }, FROM_THE_DIG) as Pick<Dig, (typeof FROM_THE_DIG)[number]>),
-      ...{ id: newId(), digId, dugBy, weighingId, grade, species, inNest, notes },
+      ...{ id: newId(), digId, dugBy, weighingId, grade, species, inNest, notes, photos },
       weightG: shares[part]?.[place] ?? 0,
       count: (counts && counts[part]) || null,
       isShared: bags.length > 1 || null,

@@ -30,6 +30,8 @@ export interface Details extends Choices {
   isTotal: boolean;
   tree: string;
   notes: string;
+  /** Absent when it has none. */
+  photos?: string[] | null;
   /** The grades of a split bag that have been on the scale already. */
   portions: Portion[];
   /** Set by hand or stored. Null leaves it to the clock. */
@@ -79,8 +81,8 @@ export const blankFind = (id: string, { grade, species, dogId }: Choices): Find 
 });
 
 /** Whether there is nothing in it to lose. */
-export const isBlank = ({ weight, count, tree, notes, source, returned }: Find): boolean =>
-  weight + count + tree + notes === '' && source !== 'given' && !returned;
+export const isBlank = ({ weight, count, tree, notes, photos, source, returned }: Find): boolean =>
+  weight + count + tree + notes === '' && !photos && source !== 'given' && !returned;
 
 /** Reads the time and the place of the hole, once. */
 export function hold(find: Find, { at, here }: Moment): Find {
@@ -168,6 +170,7 @@ export function findOf(row: Harvest | Dig): Find {
     inNest: row.inNest === true,
     tree: row.tree ?? '',
     notes: row.notes ?? '',
+    photos: row.photos,
     time: row.occurredAt,
     position,
     source: position ? 'given' : 'none',
