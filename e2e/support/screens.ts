@@ -114,6 +114,8 @@ export const SCREENS = [
   { route: '/farm/delete' },
   { route: '/choose-farm' },
   { route: '/new-farm' },
+  { route: '/invite', query: () => ({ code: 'ABCD2345' }) },
+  { route: '/join' },
   { route: '/join-farm' },
   { route: '/devices' },
   { route: '/+not-found' },
