@@ -22,6 +22,7 @@ import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
 import { signInRoutes } from './routes/signIn';
 import { tileRoutes } from './routes/tiles';
+import { watchRoutes } from './routes/watch';
 
 const SIGNED_IN_PATHS = ['/me/*', '/farms/*', '/invites/*', '/tiles/*'];
 
@@ -30,6 +31,7 @@ const ROUTES = [
   configRoutes,
   signInRoutes,
   meRoutes,
+  watchRoutes,
   farmRoutes,
   memberRoutes,
   inviteRoutes,

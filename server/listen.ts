@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { getRequestListener } from '@hono/node-server';
+import { getRequestListener, type HttpBindings } from '@hono/node-server';
 
 import { StartupError, type Settings } from './settings';
 
@@ -11,11 +11,16 @@ const GRACE_MS = 5000;
 const KEEP_ALIVE_MS = 125_000;
 const SILENCE_MS = 5 * 60_000;
 
+export type Bindings = HttpBindings & { stopping: AbortSignal };
+
 export async function listen(
-  handle: Parameters<typeof getRequestListener>[0],
+  handle: (request: Request, bindings: Bindings) => unknown,
   { HOST, PORT }: Pick<Settings, 'HOST' | 'PORT'>,
 ) {
-  const listener = getRequestListener(handle);
+  const stop = new AbortController();
+  const listener = getRequestListener((request, bindings) =>
+    handle(request, { ...(bindings as HttpBindings), stopping: stop.signal }),
+  );
   const server = createServer((request, response) => void listener(request, response));
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   // An upload on one bar of signal may take any time, as long as it keeps coming.
@@ -33,9 +38,12 @@ export async function listen(
     url: `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`,
     /** Lets requests in flight finish, for a while. */
     async close() {
+      stop.abort();
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
       const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
       await once(server.close(), 'close');
       clearTimeout(deadline);
+      clearInterval(sweep);
     },
   };
 }

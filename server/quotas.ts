@@ -8,6 +8,7 @@ import type { FarmAccess } from './http/access';
 import type { Services } from './http/context';
 import { Refusal } from './http/refusal';
 import type { Settings } from './settings';
+import type { Commit } from './sync/commits';
 
 /** Only a proven address counts: one that a code was sent to, or that a provider verified. */
 export async function checkMayCreateFarms({ database, settings }: Services, userId: string) {
@@ -44,4 +45,14 @@ export async function checkRoomForPhotos({ MAX_PHOTO_MB }: Settings, { tx, farmI
     .from(media)
     .where(eq(media.farmId, farmId));
   if ((used?.bytes ?? 0) > MAX_PHOTO_MB * MB) throw new Refusal(507, 'photosFull');
+}
+
+const entriesAt = ({ rowCounts }: Commit) =>
+  Object.values(rowCounts).reduce((sum, rows) => sum + rows, 0);
+
+/** Call it before the transaction ends. A full farm can still be edited. */
+export function checkRoomForEntries({ MAX_ENTRIES }: Settings, before: Commit, after: Commit) {
+  if (entriesAt(after) > Math.max(MAX_ENTRIES, entriesAt(before))) {
+    throw new Refusal(507, 'farmFull');
+  }
 }

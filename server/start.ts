@@ -23,7 +23,7 @@ export const explainFailure =
   };
 
 /** Pushes are most of the writes, and take nobody's access away. */
-const mayRemoveAccess = ({ method, url }: Request) => method !== 'GET' && !url.endsWith('/changes');
+const mayRemoveAccess = ({ method, url }: Request) => method !== 'GET' && !url.includes('/changes');
 
 export async function startServer(settings: Settings) {
   const { DATABASE_URL, DATA_DIR } = settings;

@@ -85,4 +85,5 @@ export async function startStandIn({ env = {}, webRoot = undefined, log = pino()
   };
 }
 
-export const isPush = (request) => request.method === 'POST' && request.url.endsWith('/changes');
+export const isPush = (request) =>
+  request.method === 'POST' && new URL(request.url).pathname.endsWith('/changes');

@@ -1,8 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 
+import type { Marks } from '@/domain/wire';
+
 import { takeTurnsByKey } from '../turns';
 import { READ_ONLY, Unavailable, type Engine, type Queries, type Work } from './engine';
+import { readMarks } from './marks';
 
 export type { Queries };
 
@@ -17,6 +20,7 @@ export interface Database {
   readAsGate<Result>(work: Work<Result>): Promise<Result>;
   /** Every other farm then waits for an open transaction. */
   hasOneConnection: boolean;
+  marksOf(userIds: string[]): Promise<Map<string, Marks>>;
   close(): Promise<void>;
 }
 
@@ -56,6 +60,7 @@ export async function upgraded(engine: Engine): Promise<Database> {
     asGate: (work) => as('truffle_gate', '', work),
     readAsGate: (work) => as('truffle_gate', '', work, READ_ONLY),
     hasOneConnection: engine.hasOneConnection,
+    marksOf: (userIds) => engine.transact((tx) => readMarks(tx, userIds), READ_ONLY),
     close: () => engine.close(),
   };
 }

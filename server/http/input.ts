@@ -1,3 +1,6 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+
 import type { Context } from 'hono';
 import * as v from 'valibot';
 
@@ -36,8 +39,18 @@ function parsed(json: string): unknown {
   }
 }
 
+async function bodyText(c: Context): Promise<string> {
+  if (c.req.header('content-encoding') !== 'gzip') return c.req.text();
+  const unpacking = promisify(gunzip)(await c.req.arrayBuffer(), {
+    maxOutputLength: LIMITS.bodyBytes,
+  });
+  return unpacking.then(String, (error) => {
+    throw error instanceof RangeError ? new Refusal(413, 'tooLarge') : new Refusal(400, 'notJson');
+  });
+}
+
 export async function readBody<Schema extends v.GenericSchema>(c: Context, schema: Schema) {
-  return validated(schema, parsed(await c.req.text()));
+  return validated(schema, parsed(await bodyText(c)));
 }
 
 export function idParam(c: Context, name: string): string {

@@ -6,7 +6,7 @@ import { declarationOf, TABLES, type Table } from '@/domain/rows';
 import { uuid } from '@/domain/values';
 import { MAX_RECEIPTS, toWire } from '@/domain/wire';
 
-import { callerOf, enterFarm, readFarm } from '../http/access';
+import { callerOf, readFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { idParam, readBody, validated } from '../http/input';
 import { historyOf } from '../sync/history';
@@ -21,13 +21,21 @@ const pullQuery = v.object({
     v.transform((receipts) => receipts.split(',')),
     v.maxLength(MAX_RECEIPTS, 'tooMany'),
   ),
-  table: v.optional(v.picklist(TABLES)),
+  table: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((tables) => tables.split(',')),
+      v.array(v.picklist(TABLES)),
+    ),
+  ),
+  maxBytes: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number))),
   device: v.optional(uuid),
   format: v.optional(v.picklist(['rows', 'columns']), 'rows'),
 });
 
-export const changeRoutes = ({ database }: Services) =>
-  new Hono<SignedIn>()
+export function changeRoutes(services: Services) {
+  const { database } = services;
+  return new Hono<SignedIn>()
     .get('/farms/:farmId/changes', async (c) => {
       const { format, ...query } = validated(pullQuery, c.req.query());
       const page = await readFarm(database, c, 'viewer', (access) => pull(access, query));
@@ -52,9 +60,8 @@ export const changeRoutes = ({ database }: Services) =>
       // Taken before the wait for the farm's lock, which is no part of the device's clock error.
       const receivedAt = Date.now();
       const body = await readBody(c, pushBody);
-      const caller = callerOf(c);
-      const reply = await database.asMember(caller.userId, async (tx) =>
-        push(await enterFarm({ ...caller, tx }, 'viewer'), body, receivedAt),
-      );
-      return c.json(reply);
+      const reply = await push(services, callerOf(c), body, receivedAt);
+      if (c.req.query('results') !== 'exceptions') return c.json(reply);
+      return c.json({ ...reply, results: reply.results.filter(({ code }) => code) });
     });
+}

@@ -1,27 +1,31 @@
 import { RELEASE } from '@/domain/declaration';
+import { LIMITS } from '@/domain/limits';
 import { canRead } from '@/domain/roles';
-import { TABLES, type Table } from '@/domain/rows';
+import { declarationOf, TABLES, type Table } from '@/domain/rows';
 import type { PullPage } from '@/domain/wire';
 
 import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { latestCommit, readCursor, scopeOf, wasRestored, writeCursor } from './commits';
 import { overruledBetween } from './history';
+import { pageEnd } from './pageEnd';
 import { selectColumns } from './tables';
 
 /** Every written row takes its own version, so a span of versions bounds a page. */
 const PAGE_VERSIONS = 5000;
+const MAX_LATER = 20;
 
 interface PullQuery {
   since: string;
   receipt: string[];
-  table?: Table | undefined;
+  table?: Table[] | undefined;
+  maxBytes?: number | undefined;
   device?: string | undefined;
 }
 
 export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPage> {
   const { role } = access;
-  if (query.table && !canRead(role, query.table)) throw new Refusal(403, 'forbidden');
+  if (query.table?.some((table) => !canRead(role, table))) throw new Refusal(403, 'forbidden');
 
   const head = await latestCommit(access);
   const cursor = query.since ? readCursor(query.since) : null;
@@ -30,18 +34,27 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
   else if (cursor && cursor.scope !== scopeOf(role)) reset = 'role';
 
   const from = reset ? 0 : (cursor?.position ?? 0);
-  const to = Math.min(head.version, from + PAGE_VERSIONS);
+  const tables = TABLES.filter(
+    (table) => canRead(role, table) && (query.table?.includes(table) ?? true),
+  );
+  const filled = from < head.version ? tables.filter((table) => head.rowCounts[table]) : [];
+  // The few rows of small tables are spread over all the versions.
+  const span = tables.some((table) => declarationOf(table).large) ? PAGE_VERSIONS : Infinity;
+  const maxBytes = Math.min(query.maxBytes ?? Infinity, LIMITS.pageBytes);
+  const furthest = Math.min(head.version, from + span);
+  const to =
+    filled.length > 0 ? await pageEnd(access, filled, { from, to: furthest, maxBytes }) : furthest;
   const changes: PullPage['changes'] = {};
-  for (const table of query.table ? [query.table] : TABLES) {
-    if (!canRead(role, table)) continue;
-    const unchanged = from >= to || !head.rowCounts[table];
-    changes[table] = unchanged ? {} : await selectColumns(access, table, { from, to });
+  for (const table of tables) {
+    changes[table] = filled.includes(table) ? await selectColumns(access, table, { from, to }) : {};
   }
   const writers = [access.userId, ...(query.device ? [query.device] : [])];
   const overruled = from < to ? await overruledBetween(access, writers, { from, to }) : [];
   // Never the last page: read after the others, it holds any row that moved out of them meanwhile.
   const later: string[] = [];
-  for (let start = to + PAGE_VERSIONS; start + PAGE_VERSIONS < head.version;) {
+  // Only a client that names a size knows that a page may end before the next one's start.
+  const last = query.maxBytes === undefined ? 0 : head.version - PAGE_VERSIONS;
+  for (let start = to + PAGE_VERSIONS; start < last && later.length < MAX_LATER;) {
     later.push(writeCursor(head, start, role));
     start += PAGE_VERSIONS;
   }

@@ -2,13 +2,16 @@ import { canRead } from '@/domain/roles';
 import type { ChangeResult, PushReply } from '@/domain/wire';
 
 import type { RememberedOutcome } from '../database/farmSchema';
-import { lockFarm, type FarmAccess } from '../http/access';
+import { enterFarm, lockFarm, type FarmAccess } from '../http/access';
+import type { Services } from '../http/context';
 import { Refusal } from '../http/refusal';
+import { checkRoomForEntries } from '../quotas';
 import { applyChange } from './apply';
 import { latestCommit, wasRestored, writeCursor } from './commits';
 import { amend, claim, type Outcomes } from './outcomes';
-import type { PushBody } from './pushBody';
+import { readChange, type PushBody, type Request } from './pushBody';
 import { referencesOf } from './rules';
+import { inSlices } from './slices';
 import { WorkingSet, type RowKey } from './workingSet';
 
 function refused(error: unknown): RememberedOutcome {
@@ -28,7 +31,12 @@ function resultOf(
   return { id, ...result, losing, ...(displaced && { displaced }) };
 }
 
-function rowsNamed(changes: PushBody['changes']): RowKey[] {
+interface Slice extends Omit<PushBody, 'changes'> {
+  changes: { id: string; request: Request | Refusal }[];
+  receivedAt: number;
+}
+
+function rowsNamed(changes: Slice['changes']): RowKey[] {
   const named: RowKey[] = [];
   for (const { request } of changes) {
     if (request instanceof Refusal) continue;
@@ -38,10 +46,10 @@ function rowsNamed(changes: PushBody['changes']): RowKey[] {
 }
 
 /** A farm's pushes take turns under its lock, so all that can be done before it is. */
-export async function push(
+async function pushSlice(
   member: FarmAccess,
-  { sentAt, deviceId, seen, changes }: PushBody,
-  receivedAt: number,
+  { sentAt, deviceId, seen, changes, receivedAt }: Slice,
+  settings: Services['settings'],
 ): Promise<PushReply> {
   if (await wasRestored(member, seen)) throw new Refusal(409, 'restored');
   const ids = changes.map(({ id }) => id);
@@ -49,7 +57,8 @@ export async function push(
   const named = rowsNamed(changes.filter(({ id }) => !outcomes.has(id)));
 
   const access = await lockFarm(member, 'viewer');
-  const set = new WorkingSet(access, await latestCommit(access));
+  const head = await latestCommit(access);
+  const set = new WorkingSet(access, head);
   await set.load(named);
 
   const clockError = receivedAt - (sentAt ?? receivedAt);
@@ -72,9 +81,30 @@ export async function push(
   }
 
   const commit = await set.commit();
+  checkRoomForEntries(settings, head, commit);
   await amend(access, toAmend);
   return {
     results: ids.map((id) => resultOf(access, id, outcomes.get(id))),
     receipt: writeCursor(commit, 0, access.role),
   };
+}
+
+/** If a later slice fails, the earlier ones stay applied, and a repeat gets their results again. */
+export async function push(
+  { database, settings }: Services,
+  caller: { farmId: string; userId: string },
+  body: PushBody,
+  receivedAt: number,
+): Promise<PushReply> {
+  const reply: PushReply = { results: [], receipt: '' };
+  for (const sent of inSlices(body.changes)) {
+    const changes = sent.map((change) => ({ id: change.id, request: readChange(change) }));
+    const slice = { ...body, changes, receivedAt };
+    const { results, receipt } = await database.asMember(caller.userId, async (tx) =>
+      pushSlice(await enterFarm({ ...caller, tx }, 'viewer'), slice, settings),
+    );
+    reply.results.push(...results);
+    reply.receipt = receipt;
+  }
+  return reply;
 }

@@ -40,7 +40,7 @@ export interface Request extends Pick<Change, 'table' | 'op'> {
 }
 
 /** A malformed change is refused alone, and does not fail its batch. */
-function readChange(change: unknown): Request | Refusal {
+export function readChange(change: unknown): Request | Refusal {
   const { success, output, issues } = v.safeParse(changeShape, change);
   if (!success) return new Refusal(422, problemOf(issues[0]));
   const { table, op, updatedAt, late } = output;
@@ -63,8 +63,8 @@ export const pushBody = v.object({
     v.custom<unknown[]>(Array.isArray),
     v.maxLength(LIMITS.batch, 'tooMany'),
     v.array(v.looseObject({ id: uuid })),
-    v.mapItems((change) => ({ id: change.id, request: readChange(change) })),
   ),
 });
 
 export type PushBody = v.InferOutput<typeof pushBody>;
+export type SentChange = PushBody['changes'][number];

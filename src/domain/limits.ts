@@ -25,6 +25,8 @@ export const LIMITS = {
   inviteDays: 7,
   batch: 500,
   bodyBytes: 4 * 1024 * 1024,
+  /** Of each table, in one page of a pull. */
+  pageBytes: 1_500_000,
   nesting: 12,
   /** On one entry. */
   photos: 4,

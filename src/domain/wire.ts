@@ -72,6 +72,18 @@ export const MAX_RECEIPTS = 10;
 /** `<commit version>.<commit token>.<version read up to>.<what the role may read>` */
 export const CURSOR = /^(\d{1,9})\.([\da-f]{1,32})\.(\d{1,9})\.([a-z]+)$/;
 
+/** How far a cursor has read, and how far the farm's history went when it was given. */
+export function spanOf(cursor: string): { position: number; head: number } {
+  const [, head = 0, , position = 0] = CURSOR.exec(cursor) ?? [];
+  return { position: Number(position), head: Number(head) };
+}
+
+/** Opaque. Each changes when the user's farms do: their entries, or their members and settings. */
+export interface Marks {
+  entries: string;
+  team: string;
+}
+
 export interface PullPage {
   cursor: string;
   more: boolean;

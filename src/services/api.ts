@@ -1,7 +1,13 @@
+import { gzipSync } from 'fflate';
+
 import { SESSION_ENDINGS, type SessionEnding } from '@/domain/account';
 import { isProblemCode, type ProblemCode } from '@/domain/problems';
 
-const TIMEOUT_MS = 30_000;
+/** A request is given up when nothing has come for this long, however long it has run. */
+const SILENCE_MS = 30_000;
+/** `fetch` tells nothing of an upload's progress, so it is given the time that 16 kbit/s needs. */
+const SLOWEST_BYTES_PER_MS = 2;
+const WORTH_COMPRESSING = 1000;
 
 /** Status 0 means that our server did not answer, whatever else on the way did. */
 export class ApiError extends Error {
@@ -16,8 +22,10 @@ export class ApiError extends Error {
 
 type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
+type Call = [method: Method, path: string, body?: unknown, options?: { compress: boolean }];
+
 /** Bodies and replies are JSON, but an image travels as a `Uint8Array`. */
-export type Api = <Reply = void>(method: Method, path: string, body?: unknown) => Promise<Reply>;
+export type Api = <Reply = void>(...call: Call) => Promise<Reply>;
 
 export interface Connection {
   baseUrl: string;
@@ -29,30 +37,56 @@ export interface Connection {
   signal?: AbortSignal;
 }
 
-async function exchange(connection: Connection, method: Method, path: string, body: unknown) {
-  const { baseUrl, token, signal, fetch: send = fetch, timeoutMs = TIMEOUT_MS } = connection;
+function encode(body: unknown, compress = false) {
+  if (body instanceof Uint8Array) {
+    return { sent: body, headers: { 'Content-Type': 'application/octet-stream' } };
+  }
+  const json = body === undefined ? undefined : JSON.stringify(body);
+  const headers = { 'Content-Type': 'application/json' };
+  if (!compress || !json || json.length < WORTH_COMPRESSING) return { sent: json, headers };
+  const sent = gzipSync(new TextEncoder().encode(json), { level: 1 });
+  return { sent, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+}
+
+async function readAll({ body }: Response, onBytes: () => void): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  const reader = body?.getReader();
+  for (let part = await reader?.read(); part?.done === false; part = await reader?.read()) {
+    parts.push(part.value);
+    onBytes();
+  }
+  const whole = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0));
+  parts.reduce((at, part) => (whole.set(part, at), at + part.length), 0);
+  return whole;
+}
+
+async function exchange(connection: Connection, ...[method, path, body, options]: Call) {
+  const { baseUrl, token, signal, fetch: send = fetch, timeoutMs = SILENCE_MS } = connection;
+  const { sent, headers } = encode(body, options?.compress);
   const abort = new AbortController();
   const giveUp = () => abort.abort();
-  const timer = setTimeout(giveUp, signal?.aborted ? 0 : timeoutMs);
+  const uploadMs = (sent?.length ?? 0) / SLOWEST_BYTES_PER_MS;
+  let timer = setTimeout(giveUp, signal?.aborted ? 0 : timeoutMs + uploadMs);
+  function heard() {
+    clearTimeout(timer);
+    timer = setTimeout(giveUp, timeoutMs);
+  }
   signal?.addEventListener('abort', giveUp);
-  const isBytes = body instanceof Uint8Array;
   try {
     const response = await send(baseUrl + path, {
       method,
       signal: abort.signal,
-      headers: {
-        'Content-Type': isBytes ? 'application/octet-stream' : 'application/json',
-        ...(token && { Authorization: `Bearer ${token}` }),
-      },
-      ...(body !== undefined && { body: isBytes ? (body as BodyInit) : JSON.stringify(body) }),
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      ...(sent !== undefined && { body: sent as BodyInit }),
     });
+    heard();
     const { status } = response;
     // A proxy's own "too large" page is not JSON, but means the same as ours.
     if (status === 413) return { status, reply: { error: { code: 'tooLarge' } } };
-    if (response.headers.get('Content-Type')?.startsWith('image/')) {
-      return { status, reply: new Uint8Array(await response.arrayBuffer()) };
-    }
-    return { status, reply: status === 204 ? undefined : ((await response.json()) as unknown) };
+    if (status === 204) return { status, reply: undefined };
+    const bytes = await readAll(response, heard);
+    if (response.headers.get('Content-Type')?.startsWith('image/')) return { status, reply: bytes };
+    return { status, reply: JSON.parse(new TextDecoder().decode(bytes)) as unknown };
   } catch {
     throw new ApiError(0, 'unreachable');
   } finally {
@@ -63,8 +97,8 @@ async function exchange(connection: Connection, method: Method, path: string, bo
 
 export const createApi =
   (connection: Connection): Api =>
-  async <Reply>(method: Method, path: string, body?: unknown) => {
-    const { status, reply } = await exchange(connection, method, path, body);
+  async <Reply>(...call: Call) => {
+    const { status, reply } = await exchange(connection, ...call);
     if (status < 300) return reply as Reply;
     const { error } = (reply ?? {}) as { error?: Record<string, unknown> };
     if (typeof error?.code !== 'string') throw new ApiError(0, 'unreachable');

@@ -13,11 +13,14 @@ import { newId } from '@/services/ids';
 import type { Imagery } from '@/sync/imagery';
 import { SyncSchedule } from '@/sync/schedule';
 import { createSyncer } from '@/sync/syncer';
+import { watchServer } from '@/sync/watch';
 
 import { openImagery } from './openImagery';
 import { usePresence } from './presence';
 import { farmsQuery } from './queries';
 import { openQueryCache } from './queryCache';
+
+const TEAM_QUERIES = ['farms', 'members'];
 
 /** A token is kept with the address that gave it, and is sent to no other. */
 export type ServerSession = Session & { server: string };
@@ -57,7 +60,8 @@ export async function openWorkspace(
   const local = await openLocalData(server, user.id);
   const { queryClient, stopSaving, forget } = await openQueryCache(local.storage);
   const closing = new AbortController();
-  const api = createApi({ baseUrl: server, token, onSignedOut, signal: closing.signal });
+  const connection = { baseUrl: server, token, onSignedOut };
+  const api = createApi({ ...connection, signal: closing.signal });
   const schedule = new SyncSchedule(
     createSyncer({
       local,
@@ -73,8 +77,27 @@ export async function openWorkspace(
     if (unsent.some(({ state }) => state === 'waiting')) await schedule.now();
   }
   if (!usePresence.getState().inFront) schedule.setActive(false);
+
+  let stopWatching: (() => void) | undefined;
+  function watchIfPresent() {
+    const { online, inFront } = usePresence.getState();
+    stopWatching?.();
+    if (!online || !inFront) return;
+    stopWatching = watchServer(connection, {
+      onWatching: (isWatching) => schedule.setWatched(isWatching),
+      onNews({ team }) {
+        for (const name of team ? TEAM_QUERIES : []) {
+          void queryClient.invalidateQueries({ queryKey: [name] });
+        }
+        void schedule.now();
+      },
+    });
+  }
+  watchIfPresent();
+
   const subscriptions = [
     stopSaving,
+    () => stopWatching?.(),
     imagery.close,
     queue.subscribe((touched) => {
       if (touched.some((change) => queue.get(change.key) && queue.statusOf(change) === 'waiting')) {
@@ -82,6 +105,8 @@ export async function openWorkspace(
       }
     }),
     usePresence.subscribe((presence, before) => {
+      if (presence.inFront !== before.inFront || presence.online !== before.online)
+        watchIfPresent();
       if (presence.inFront !== before.inFront) schedule.setActive(presence.inFront);
       else if (presence.online && !before.online) void schedule.now();
       if (before.inFront && !presence.inFront) void sendWaiting();

@@ -2,9 +2,9 @@ import type { LocalData } from '@/db/localData';
 import type { PendingChange } from '@/db/queue';
 import type { Api } from '@/services/api';
 
+import type { Pace } from './pace';
+
 export const SIDE_BY_SIDE = 3;
-/** On a slower line, requests side by side would time out where one at a time gets through. */
-export const QUICK_REPLY_MS = 2000;
 
 /** One farm's line to the server. */
 export interface Link {
@@ -15,6 +15,9 @@ export interface Link {
   receipts: string[];
   /** As the last pull gave it. */
   serverRelease?: number;
+  pace: { up: Pace; down: Pace };
+  /** Whether the pull under way has already fetched the plots, dogs and types. */
+  hasEssentials?: boolean;
 }
 
 const waitingChanges = ({ local, farmId }: Link) =>

@@ -4,10 +4,10 @@ import { unpackRows } from '@/domain/columns';
 import { RELEASE } from '@/domain/declaration';
 import { sameIn } from '@/domain/edits';
 import { canRead } from '@/domain/roles';
-import { declarationOf, TABLES } from '@/domain/rows';
-import type { PullPage } from '@/domain/wire';
+import { declarationOf, REFERENCES, TABLES } from '@/domain/rows';
+import { CURSOR, spanOf, type PullPage } from '@/domain/wire';
 
-import { answered, QUICK_REPLY_MS, type Link } from './link';
+import { answered, unanswered, type Link } from './link';
 import { noteOverrulings } from './notices';
 import { createPager, fetchPage } from './pages';
 import { resendPhotos } from './photos';
@@ -85,13 +85,36 @@ async function pullSkippedTables(link: Link, stored: CacheIndex, last: PullPage)
   await store(link, index, [], { ...positionAfter(last), release: RELEASE });
 }
 
-/** Brings the cache up to date. True when it was rebuilt, which may have queued changes. */
+/** The small tables that entries name: without them a form has no plots, dogs or types to offer. */
+const ESSENTIALS = TABLES.filter(
+  (table) =>
+    !declarationOf(table).large &&
+    TABLES.some((other) => REFERENCES[other].some(([, target]) => target === table)),
+);
+
+/** Fetches those tables ahead of a long pull, which goes on from `reached` as if it had not. */
+async function pullEssentials(link: Link, stored: CacheIndex, reached: PullPage) {
+  const tables = ESSENTIALS.filter((table) => table in reached.changes);
+  const { position } = spanOf(reached.cursor);
+  let index = stored;
+  for (let page = reached; page.more;) {
+    page = await fetchPage({ ...link, receipts: [] }, page.cursor, ...tables);
+    if (page.reset) return index;
+    // It names the later commit, so that a restore which undoes these rows is noticed.
+    const cursor = page.cursor.replace(CURSOR, `$1.$2.${position}.$4`);
+    index = await store(link, index, rowsOf(page), { ...positionAfter(reached), cursor });
+  }
+  link.hasEssentials = true;
+  return index;
+}
+
+/** Brings the cache up to date. True when it stopped because there is something to push first. */
 export async function pullChanges(link: Link): Promise<boolean> {
   const cache = link.local.cache(link.farmId);
   let index = await cache.index();
-  const askedAt = link.local.device.now();
+  const waitingBefore = unanswered(link).length;
   let page = await fetchPage(link, index.manifest?.cursor ?? '');
-  const pageAfter = createPager(link, link.local.device.now() - askedAt < QUICK_REPLY_MS);
+  const pageAfter = createPager(link);
   for (;;) {
     if (page.reset === 'restore' || (!index.manifest && index.names.length > 0)) {
       await rebuild(link, index, page);
@@ -99,17 +122,25 @@ export async function pullChanges(link: Link): Promise<boolean> {
     }
     const position = positionAfter(page);
     if (index.manifest && sameIn(Object.keys(position), position, index.manifest)) break;
-    // The next pages travel while this one is stored.
-    const next = pageAfter(page);
+    const isLong = page.more && !link.pace.down.isQuick;
+    // On a quick line the next pages travel while this one is stored.
+    let next = isLong ? undefined : pageAfter(page);
     if (next) await nextTurn();
     for (const table of TABLES) {
       if (!canRead(page.role, table)) index = await cache.dropTable(index, table);
     }
     await noteOverrulings(link.local, link.farmId, page.overruled ?? []);
     index = await store(link, index, rowsOf(page), position);
+    if (isLong) {
+      if (!link.hasEssentials && page.release) index = await pullEssentials(link, index, page);
+      // A find saved meanwhile must not wait for the rest.
+      if (unanswered(link).length > waitingBefore) return true;
+      next = pageAfter({ ...page, cursor: index.manifest?.cursor ?? page.cursor });
+    }
     if (!next) break;
     page = await next;
   }
+  link.hasEssentials = false;
   await pullSkippedTables(link, index, page);
   return false;
 }

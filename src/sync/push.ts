@@ -2,7 +2,7 @@ import { FLAG_AFTER_ATTEMPTS, type PendingChange } from '@/db/queue';
 import { RELEASE } from '@/domain/declaration';
 import type { Fields } from '@/domain/edits';
 import { isProblemCode, type ProblemCode } from '@/domain/problems';
-import { toWire, type ChangeResult, type PushReply } from '@/domain/wire';
+import { CURSOR, toWire, type ChangeResult, type PushReply } from '@/domain/wire';
 import { ApiError } from '@/services/api';
 
 import { inBatches } from './batches';
@@ -11,6 +11,7 @@ import { releaseNeeded } from './releases';
 
 /** So many changes failing alone means that the server is at fault, not they. */
 const MAX_LONE_FAILURES = 10;
+const COMPRESSION_SINCE = 2;
 
 const refusedWith = (change: PendingChange, code: ProblemCode): PendingChange => ({
   ...change,
@@ -52,17 +53,28 @@ function turnedDown(
 async function send(link: Link, batch: PendingChange[], cursor: string) {
   const { local, api, farmId } = link;
   const { receipts } = link;
-  const reply = await api<Partial<PushReply>>('POST', `/farms/${farmId}/changes`, {
+  const body = {
     sentAt: new Date(local.device.now()).toISOString(),
     deviceId: local.deviceId,
     seen: [cursor, ...receipts],
     changes: batch.map(onTheWire),
-  });
+  };
+  const compress = (link.serverRelease ?? 1) >= COMPRESSION_SINCE;
+  const path = `/farms/${farmId}/changes?results=exceptions`;
+  const reply = await api<Partial<PushReply> | null>('POST', path, body, { compress }).catch(
+    (error: unknown) => {
+      // The server may have been put back to a release that cannot read it.
+      if (!compress || !(error instanceof ApiError) || error.status !== 400) throw error;
+      return api<Partial<PushReply> | null>('POST', path, body);
+    },
+  );
+  // Silence about a change means that it was taken, so the reply must surely be our server's.
+  if (!CURSOR.test(reply?.receipt ?? '') || !reply?.results) throw new ApiError(0, 'unreachable');
+  const exceptions = new Map(reply.results.map((result) => [result.id, result]));
   const taken: [PendingChange, ChangeResult][] = [];
   const refused: PendingChange[] = [];
-  batch.forEach((change, index) => {
-    const result = reply.results?.[index];
-    if (result?.id !== change.id) throw new ApiError(0, 'unreachable');
+  batch.forEach((change) => {
+    const result = exceptions.get(change.id) ?? { id: change.id, status: 200 };
     if (result.status === 200 || result.losing) taken.push([change, result]);
     else refused.push(turnedDown(link, change, result));
   });
@@ -126,10 +138,13 @@ export async function pushChanges(link: Link, cursor: string): Promise<boolean> 
     }
   }
 
+  const stepsBefore = link.pace.up.steps;
   try {
-    await inBatches(link.local, waiting, sendOrSplit);
+    await inBatches(link, waiting, sendOrSplit);
   } catch (error) {
-    if (error instanceof ApiError && (error.status === 0 || error.status >= 500)) {
+    // A backlog that is getting through, cut by cut, is not failing.
+    const isStuck = link.pace.up.steps === stepsBefore;
+    if (isStuck && error instanceof ApiError && (error.status === 0 || error.status >= 500)) {
       const tried = new Set(waiting.map(({ key }) => key).filter((key) => !failedAlone.has(key)));
       const failed = unanswered(link).filter(({ key }) => tried.has(key));
       await countAttempt(link, failed, error);

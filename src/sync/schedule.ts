@@ -1,6 +1,8 @@
 import type { Syncer } from './syncer';
 
 const POLL_MS = 10_000;
+/** While the server tells of news itself, asking is only a safeguard. */
+const WATCHED_POLL_MS = 30 * 60_000;
 /** Lets the form get ready for the next find first. */
 const AFTER_SAVE_MS = 400;
 const FIRST_RETRY_MS = 4000;
@@ -14,6 +16,7 @@ export class SyncSchedule {
   private failures = 0;
   private active = true;
   private savePending = false;
+  private watched = false;
 
   constructor(private readonly sync: Syncer) {}
 
@@ -38,6 +41,12 @@ export class SyncSchedule {
     else clearTimeout(this.timer);
   }
 
+  setWatched(watched: boolean): void {
+    const lostWatch = this.watched && !watched;
+    this.watched = watched;
+    if (lostWatch && this.active && this.failures === 0 && !this.savePending) this.wait(POLL_MS);
+  }
+
   async stop(): Promise<void> {
     this.active = false;
     clearTimeout(this.timer);
@@ -47,10 +56,12 @@ export class SyncSchedule {
   private async run() {
     clearTimeout(this.timer);
     this.savePending = false;
-    this.failures = (await this.sync()) ? 0 : this.failures + 1;
+    const progress = this.sync.progress();
+    if (await this.sync()) this.failures = 0;
+    else this.failures = this.sync.progress() > progress ? 1 : this.failures + 1;
     if (!this.active || this.savePending) return;
     const backOff = Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LAST_RETRY_MS);
-    this.wait(this.failures > 0 ? backOff : POLL_MS);
+    this.wait(this.failures > 0 ? backOff : this.watched ? WATCHED_POLL_MS : POLL_MS);
   }
 
   private wait(delayMs: number) {

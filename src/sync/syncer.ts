@@ -2,6 +2,7 @@ import type { LocalData } from '@/db/localData';
 import { ApiError, type Api } from '@/services/api';
 
 import type { Link } from './link';
+import { Pace } from './pace';
 import { uploadPhotos } from './photos';
 import { syncFarm } from './syncFarm';
 
@@ -13,10 +14,15 @@ interface Setup {
 }
 
 /** Syncs all the user's farms once. Resolves to whether all went well, and never rejects. */
-export type Syncer = () => Promise<boolean>;
+export interface Syncer {
+  (): Promise<boolean>;
+  /** Grows while a long transfer gets somewhere, even if each run ends in a cut. */
+  progress(): number;
+}
 
 export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
   const links = new Map<string, Link>();
+  const pace = { up: new Pace(local.device.now), down: new Pace(local.device.now) };
 
   async function syncAll() {
     await local.catchUp();
@@ -25,7 +31,7 @@ export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
     let allWell = true;
     // A farm that left the list is asked too: only its answer can say that we were removed.
     for (const farmId of new Set([...queued, ...farmIds(), ...(await local.cachedFarmIds())])) {
-      const link = links.get(farmId) ?? { local, api, farmId, receipts: [] };
+      const link = links.get(farmId) ?? { local, api, farmId, receipts: [], pace };
       links.set(farmId, link);
       try {
         if (!(await syncFarm(link))) allWell = false;
@@ -39,5 +45,6 @@ export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
   }
 
   // Without a network nothing is attempted, so nothing counts as a failure.
-  return async () => !isOnline() || local.storage.exclusively(syncAll).catch(() => false);
+  const sync = async () => !isOnline() || local.storage.exclusively(syncAll).catch(() => false);
+  return Object.assign(sync, { progress: () => pace.up.steps + pace.down.steps });
 }

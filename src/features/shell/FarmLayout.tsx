@@ -20,7 +20,7 @@ function OpenFarm({ farm }: { farm: Farm }) {
   const [view, setView] = useState<FarmView | null>(null);
   if (!opening && view !== latest) setView(latest);
   // Asked for now, so that authors' names and the tile address are at hand in the field.
-  useQuery({ ...membersQuery(api, farm.id), refetchInterval: 60_000, notifyOnChangeProps: [] });
+  useQuery({ ...membersQuery(api, farm.id), notifyOnChangeProps: [] });
   useQuery({ ...configQuery(api), notifyOnChangeProps: [] });
   if (!view) return null;
   return (

@@ -6,12 +6,10 @@ import { dropQuestions } from '@/components/Dialog';
 import { farmsQuery } from '@/stores/queries';
 import { useWorkspace } from '@/stores/workspace';
 
-const FARM_LIST_POLL_MS = 15_000;
-
 /** Keeps the farm list and roles fresh, and syncs when they change. */
 export function SyncCompanion() {
   const { api, local, syncNow } = useWorkspace();
-  const { data: farms } = useQuery({ ...farmsQuery(api), refetchInterval: FARM_LIST_POLL_MS });
+  const { data: farms } = useQuery(farmsQuery(api));
   useEffect(() => void syncNow(), [farms, syncNow]);
 
   useEffect(() => {
