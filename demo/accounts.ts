@@ -3,11 +3,9 @@ import { LIMITS } from '@/domain/limits';
 
 import { FARM, spreadOver, type Authored, type Plan } from './plan';
 
-const COSTS = ['Water', 'Diesel', 'Substrate', 'Vet', 'Fencing', 'Wages'];
-
 /** A sale for each day's finds, and a cost or two a month. */
 export function generateAccounts(plan: Plan, harvests: Authored<'harvests'>[]) {
-  const { chance } = plan;
+  const { chance, words } = plan;
   const findsByDay = new Map<Day, Authored<'harvests'>[]>();
   for (const find of harvests) {
     const day = dayOf(find.occurredAt, FARM.timeZone);
@@ -18,7 +16,7 @@ export function generateAccounts(plan: Plan, harvests: Authored<'harvests'>[]) {
     by: 'manager',
     date,
     kind: 'income',
-    category: 'Truffle sales',
+    category: words.sales,
     amountCents: finds.reduce((grams, find) => grams + find.weightG, 0) * chance.whole(45, 85),
     harvestIds: finds.slice(0, LIMITS.linkedHarvests).map(({ id }) => id),
   }));
@@ -28,7 +26,7 @@ export function generateAccounts(plan: Plan, harvests: Authored<'harvests'>[]) {
       by: 'owner',
       date,
       kind: 'expense',
-      category: chance.oneOf(COSTS),
+      category: chance.oneOf(words.costs),
       amountCents: chance.whole(4000, 90_000),
     }),
   );

@@ -1,3 +1,4 @@
+import type { Language } from '@/domain/account';
 import { addDays, daysBetween, seasonOf, seasonRange, type Day } from '@/domain/calendar';
 import type { Table } from '@/domain/rows';
 
@@ -7,6 +8,7 @@ import { generateHarvests } from './harvests';
 import { generateKennel } from './kennel';
 import { generateLand } from './land';
 import { FARM, type Authored, type Plan } from './plan';
+import { WORDS } from './words';
 import { generateWork } from './work';
 
 export interface FarmSize {
@@ -21,12 +23,12 @@ export interface FarmSize {
 export type FarmRows = { [T in Table]: Authored<T>[] };
 
 /** An invented plantation. The same size gives the same rows. */
-export function generateFarm(size: FarmSize): FarmRows {
+export function generateFarm(size: FarmSize, language: Language = 'en'): FarmRows {
   const { today } = size;
   const firstSeason = seasonOf(today, FARM.seasonStartMonth) - size.seasons;
   const { from } = seasonRange(firstSeason, FARM.seasonStartMonth);
   const days = Array.from({ length: daysBetween(from, today) }, (_, index) => addDays(from, index));
-  const plan: Plan = { chance: createChance(size.seed), today, days };
+  const plan: Plan = { chance: createChance(size.seed), words: WORDS[language], today, days };
 
   const land = generateLand(plan);
   const kennel = generateKennel(plan);

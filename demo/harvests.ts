@@ -7,11 +7,10 @@ import { FARM, spreadOver, type Authored, type Plan } from './plan';
 /** How heavy the black truffle's crop is in each month that has one. */
 const CROP: Partial<Record<number, number>> = { 11: 1, 12: 3, 1: 5, 2: 4, 3: 1 };
 const GRADE_ODDS = ['extra', 'first', 'first', 'first', 'second', 'second', 'broken'] as const;
-const NOTES = ['Deep, about 25 cm', 'Inside a nest', 'Frost on one side', 'Beetle holes'];
 const MORNING_MS = 5 * 3_600_000;
 
 export function generateHarvests(plan: Plan, land: Land, dogIds: string[], count: number) {
-  const { chance } = plan;
+  const { chance, words } = plan;
   const hunts = plan.days
     .filter(() => chance.happens(0.4))
     .flatMap((day) => Array<Day>(CROP[monthOf(day)] ?? 0).fill(day));
@@ -32,7 +31,7 @@ export function generateHarvests(plan: Plan, land: Land, dogIds: string[], count
         plotId: field.plot.id,
         dogId: chance.oneOf(dogIds),
         tree: chance.happens(0.2) ? tree : null,
-        notes: chance.happens(0.04) ? chance.oneOf(NOTES) : null,
+        notes: chance.happens(0.04) ? chance.oneOf(words.findNotes) : null,
       };
     })
     .sort((a, b) => a.occurredAt - b.occurredAt);

@@ -2,20 +2,17 @@ import { addDays } from '@/domain/calendar';
 
 import type { Authored, Plan } from './plan';
 
-const DOGS = [
-  { name: 'Luna', breed: 'Lagotto Romagnolo', active: true },
-  { name: 'Trufo', breed: 'Spanish Water Dog', active: true },
-  { name: 'Canela', breed: 'Labrador Retriever', active: false },
-];
-
 const CARE = [
-  { kind: 'vaccination', product: 'Rabies', everyDays: 365, firstDueIn: 10 },
-  { kind: 'treatment', product: 'Worming tablet', everyDays: 90, firstDueIn: 35 },
+  { kind: 'vaccination', everyDays: 365, firstDueIn: 10 },
+  { kind: 'treatment', everyDays: 90, firstDueIn: 35 },
 ] as const;
 
-export function generateKennel({ chance, today }: Plan) {
-  const dogs = DOGS.map((dog, index): Authored<'dogs'> => ({
-    ...dog,
+export function generateKennel({ chance, today, words }: Plan) {
+  const dogs = words.dogs.map((name, index): Authored<'dogs'> => ({
+    name,
+    breed: words.breeds[index] ?? null,
+    // The oldest has retired.
+    active: index < words.dogs.length - 1,
     id: chance.id(),
     by: 'owner',
     birthDate: addDays(today, -1400 * (index + 1)),
@@ -23,7 +20,7 @@ export function generateKennel({ chance, today }: Plan) {
   const careEvents = dogs
     .filter(({ active }) => active)
     .flatMap((dog, index) =>
-      CARE.flatMap(({ kind, product, everyDays, firstDueIn }) =>
+      CARE.flatMap(({ kind, everyDays, firstDueIn }) =>
         [3, 2, 1].map((roundsAgo): Authored<'careEvents'> => {
           const date = addDays(today, firstDueIn + index * 40 - roundsAgo * everyDays);
           const nextDueDate = addDays(date, everyDays);
@@ -32,7 +29,7 @@ export function generateKennel({ chance, today }: Plan) {
             by: 'manager',
             dogId: dog.id,
             kind,
-            product,
+            product: words.care[kind],
             date,
             nextDueDate,
           };

@@ -9,10 +9,10 @@ const TREE_SPACING_M = 6;
 
 /** Each plot's south-west corner and size, in metres from the origin. */
 const LAYOUT = [
-  { name: 'El Llano', east: 0, north: 0, width: 168, depth: 120 },
-  { name: 'La Solana', east: 200, north: 20, width: 132, depth: 156 },
-  { name: 'Peña Alta', east: 24, north: 156, width: 144, depth: 96 },
-  { name: 'El Barranco', east: 216, north: 210, width: 96, depth: 84 },
+  { east: 0, north: 0, width: 168, depth: 120 },
+  { east: 200, north: 20, width: 132, depth: 156 },
+  { east: 24, north: 156, width: 144, depth: 96 },
+  { east: 216, north: 210, width: 96, depth: 84 },
 ];
 
 const pointAt = (east: number, north: number): LatLng => ({
@@ -22,14 +22,14 @@ const pointAt = (east: number, north: number): LatLng => ({
 
 export type Land = ReturnType<typeof generateLand>;
 
-export function generateLand({ chance }: Plan) {
-  return LAYOUT.map(({ name, east, north, width, depth }, index) => {
+export function generateLand({ chance, words }: Plan) {
+  return LAYOUT.map(({ east, north, width, depth }, index) => {
     const [rows, columns] = [depth / TREE_SPACING_M - 1, width / TREE_SPACING_M - 1];
     const verge = () => chance.between(0, 12);
     const plot: Authored<'plots'> = {
       id: chance.id(),
       by: 'owner',
-      name,
+      name: words.plots[index] ?? '',
       polygon: [
         pointAt(east - verge(), north - verge()),
         pointAt(east + width + verge(), north - verge()),
@@ -44,7 +44,7 @@ export function generateLand({ chance }: Plan) {
       id: chance.id(),
       by: 'manager',
       plotId: plot.id,
-      label: `Line ${line}`,
+      label: `${words.hose} ${line}`,
       path: [3, width - 3].map((along) => pointAt(east + along, north + (depth * line) / 4)),
       dripperSpacingCm: 75,
     }));

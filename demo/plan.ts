@@ -4,9 +4,10 @@ import type { Role } from '@/domain/roles';
 import type { Table } from '@/domain/rows';
 
 import type { Chance } from './chance';
+import { WORDS, type Words } from './words';
 
 export const FARM = {
-  name: 'Los Carrascales',
+  name: WORDS.en.farm,
   seasonStartMonth: 11,
   currency: 'EUR',
   timeZone: 'Europe/Madrid',
@@ -18,6 +19,7 @@ export type Authored<T extends Table> = Entry<T> & { by: Role };
 /** What each part of the generator works from. */
 export interface Plan {
   chance: Chance;
+  words: Words;
   /** Nothing is dated later than this day's start. */
   today: Day;
   /** Every day of the farm's history, oldest first. */

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import * as v from 'valibot';
 
+import { LANGUAGES, type Language } from '@/domain/account';
 import { dayOf } from '@/domain/calendar';
 import { ROLES } from '@/domain/roles';
 
@@ -12,6 +13,7 @@ import { generateFarm } from './generate';
 import { FARM } from './plan';
 import { startServerProcess } from './serverProcess';
 import { emailOf, uploadFarm } from './upload';
+import { WORDS } from './words';
 
 const DATA_DIR = path.join(ROOT, 'data-demo');
 const SHARED_SETTINGS = /^(PORT|HOST|TILE_\w+)$/;
@@ -22,27 +24,44 @@ const count = v.pipe(
   v.transform(Number),
 );
 
+const language = v.picklist(LANGUAGES, `--language must be one of ${LANGUAGES.join(', ')}.`);
+
+function systemLanguage(): Language {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+  return LANGUAGES.find((code) => locale.split('-')[0] === code) ?? 'en';
+}
+
 /** Filled under another name, so that an interrupted run leaves no half-made farm. */
-async function plant(harvests: number) {
+async function plant(harvests: number, spoken: Language) {
   console.log(`Generating a farm with ${harvests} harvests…`);
   const unfinished = `${DATA_DIR}.tmp.new`;
   rmSync(unfinished, { recursive: true, force: true });
-  const rows = generateFarm({
-    seed: 'demo',
-    today: dayOf(Date.now(), FARM.timeZone),
-    seasons: Math.max(3, Math.ceil(harvests / 5000)),
-    harvests,
-    activities: Math.max(400, Math.round(harvests / 10)),
-  });
+  const rows = generateFarm(
+    {
+      seed: 'demo',
+      today: dayOf(Date.now(), FARM.timeZone),
+      seasons: Math.max(3, Math.ceil(harvests / 5000)),
+      harvests,
+      activities: Math.max(400, Math.round(harvests / 10)),
+    },
+    spoken,
+  );
   const server = await startServerProcess({ DATA_DIR: unfinished, PORT: '0' });
-  await uploadFarm(server, rows).finally(() => server.stop());
+  await uploadFarm(server, rows, { name: WORDS[spoken].farm }).finally(() => server.stop());
   rmSync(DATA_DIR, { recursive: true, force: true });
   renameSync(unfinished, DATA_DIR);
 }
 
 async function main() {
-  const { harvests } = parseArgs({ options: { harvests: { type: 'string' } } }).values;
-  if (harvests || !existsSync(DATA_DIR)) await plant(v.parse(count, harvests ?? '3000'));
+  const { values } = parseArgs({
+    options: { harvests: { type: 'string' }, language: { type: 'string' } },
+  });
+  if (values.harvests || values.language || !existsSync(DATA_DIR)) {
+    await plant(
+      v.parse(count, values.harvests ?? '3000'),
+      v.parse(language, values.language ?? systemLanguage()),
+    );
+  }
 
   const shared = Object.entries(process.env).filter(([name]) => SHARED_SETTINGS.test(name));
   const server = await startServerProcess({ ...Object.fromEntries(shared), DATA_DIR });

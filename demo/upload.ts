@@ -15,9 +15,13 @@ export type Crew = Record<Role, Awaited<ReturnType<ServerProcess['signIn']>>>;
 export const emailOf = (role: Role, domain = 'example.com'): string => `${role}@${domain}`;
 
 /** Creates the farm with a member in each role, who then send their rows as a phone would. */
-export async function uploadFarm(server: ServerProcess, rows: FarmRows, domain?: string) {
+export async function uploadFarm(
+  server: ServerProcess,
+  rows: FarmRows,
+  { domain, name = FARM.name }: { domain?: string; name?: string },
+) {
   const owner = await server.signIn(emailOf('owner', domain));
-  const farm = await owner.api<Farm>('POST', '/farms', { ...FARM, id: randomUUID() });
+  const farm = await owner.api<Farm>('POST', '/farms', { ...FARM, name, id: randomUUID() });
   const crew = { owner } as Crew;
   for (const role of ROLES.slice(1)) {
     crew[role] = await server.signIn(emailOf(role, domain));

@@ -4,40 +4,43 @@ import { instantAt, monthOf } from '@/domain/calendar';
 import type { Chance } from './chance';
 import type { Land } from './land';
 import { FARM, spreadOver, type Authored, type Plan } from './plan';
+import type { Words } from './words';
 
 type Values = Record<string, string | number>;
 type Job = (typeof BUILT_IN_TYPES)[number]['key'] | 'soilTest';
 
-const VALUES: Record<Job, (chance: Chance) => Values> = {
+const VALUES: Record<Job, (chance: Chance, words: Words) => Values> = {
   irrigation: ({ whole }) => ({ litres: whole(20, 90) * 500, minutes: whole(4, 16) * 15 }),
   rainfall: ({ whole }) => ({ mm: whole(2, 60) / 2 }),
-  planting: ({ whole, oneOf }) => ({
+  planting: ({ whole, oneOf }, words) => ({
     treeCount: whole(5, 40),
-    species: oneOf(['Holm oak', 'Portuguese oak']),
+    species: oneOf(words.hostTrees),
   }),
   substrateNest: ({ whole }) => ({ count: whole(8, 40) * 5 }),
   pruning: ({ whole }) => ({ treeCount: whole(20, 120) }),
   treatment: () => ({ product: 'Bacillus thuringiensis', dose: 0.75, unit: 'kg/ha' }),
-  soilTest: ({ whole, oneOf }) => ({ ph: whole(76, 84) / 10, soil: oneOf(['Dry', 'Moist']) }),
+  soilTest: ({ whole, oneOf }, words) => ({
+    ph: whole(76, 84) / 10,
+    soil: oneOf(words.dampness.slice(0, 2)),
+  }),
 };
 
 const WINTER: Job[] = ['rainfall', 'rainfall', 'rainfall', 'planting', 'soilTest'];
 const SPRING: Job[] = ['rainfall', 'pruning', 'pruning', 'substrateNest', 'treatment'];
 const SUMMER: Job[] = ['irrigation', 'irrigation', 'irrigation', 'irrigation', 'rainfall'];
-const NOTES = ['Stopped early for wind', 'Two drippers replaced', 'Boar tracks by the fence'];
 
 const jobsOf = (month: number) => (month < 3 || month > 9 ? WINTER : month < 6 ? SPRING : SUMMER);
 
 export function generateWork(plan: Plan, land: Land, count: number) {
-  const { chance } = plan;
+  const { chance, words } = plan;
   const soilTest: Authored<'activityTypes'> = {
     id: chance.id(),
     by: 'owner',
-    name: 'Soil test',
+    name: words.soilTest,
     icon: 'flask-conical',
     fields: [
       { key: 'ph', label: 'pH', kind: 'number' },
-      { key: 'soil', label: 'Soil', kind: 'choice', options: ['Dry', 'Moist', 'Wet'] },
+      { key: 'soil', label: words.soil, kind: 'choice', options: words.dampness },
     ],
   };
   const activities = spreadOver(plan.days, count, plan).map((day): Authored<'activities'> => {
@@ -48,8 +51,8 @@ export function generateWork(plan: Plan, land: Land, count: number) {
       typeId: BUILT_IN_TYPES.find(({ key }) => key === job)?.id ?? soilTest.id,
       plotId: job === 'rainfall' ? null : chance.oneOf(land).plot.id,
       occurredAt: instantAt(day, '07:00', FARM.timeZone) + chance.whole(0, 720) * 60_000,
-      values: VALUES[job](chance),
-      notes: chance.happens(0.12) ? chance.oneOf(NOTES) : null,
+      values: VALUES[job](chance, words),
+      notes: chance.happens(0.12) ? chance.oneOf(words.workNotes) : null,
     };
   });
   return { activityTypes: [soilTest], activities };
