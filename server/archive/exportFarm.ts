@@ -64,6 +64,6 @@ export async function exportFarm(
   step: Step,
   abandoned: AbortSignal,
 ): Promise<AsyncIterable<Uint8Array>> {
-  const files = await archiveInWorker(await contentsOf(step), abandoned);
-  return zipped(Object.entries(files), photoFiles(step));
+  const { files, photoIds } = await archiveInWorker(await contentsOf(step), abandoned);
+  return zipped(Object.entries(files), photoFiles(step, photoIds));
 }

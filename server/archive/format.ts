@@ -16,3 +16,9 @@ export interface FarmContents {
 }
 
 export type Page = Partial<Record<Table, Columns>>;
+
+export interface Archive {
+  files: Record<string, Uint8Array>;
+  /** The photos that its rows name. */
+  photoIds: string[];
+}

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { RELEASE } from '@/domain/declaration';
 import { farmSettings } from '@/domain/farm';
 import { importLimits, type Skipped } from '@/domain/imports';
-import { photoPath } from '@/domain/photos';
+import { photoIdIn, photoPath } from '@/domain/photos';
 import { TABLES } from '@/domain/rows';
 import { uuid } from '@/domain/values';
 import { fromWire } from '@/domain/wire';
@@ -37,10 +37,11 @@ export function planFarm(bytes: Uint8Array, target: FarmFacts): Plan {
   const { farm, tables } = v.parse(archive, json);
   if (Object.values(tables).flat().length > limits.rows) throw pastLimit(limits.rows, 'rows');
 
-  const moved = (value: unknown) =>
-    typeof value === 'string'
-      ? value.replace(photoPath(farm.id, ''), photoPath(target.id, ''))
-      : value;
+  const moved = (value: unknown): unknown => {
+    if (Array.isArray(value)) return value.map(moved);
+    const isPhoto = typeof value === 'string' && value.startsWith(photoPath(farm.id, ''));
+    return isPhoto ? photoPath(target.id, photoIdIn(value)) : value;
+  };
   const entries: Planned[] = [];
   const skipped = TABLES.flatMap((table) => {
     const refused: Skipped[] = [];

@@ -5,6 +5,7 @@ import { unpackRows } from '@/domain/columns';
 import { RELEASE } from '@/domain/declaration';
 import { pick } from '@/domain/edits';
 import { ringsOf, type LatLng } from '@/domain/geometry';
+import { photoIdsOf } from '@/domain/photos';
 import {
   byTable,
   declarationOf,
@@ -18,7 +19,7 @@ import {
 } from '@/domain/rows';
 import { toWire } from '@/domain/wire';
 
-import { DATA_FILE, WORKBOOK_FILE, type FarmContents, type Page } from './format';
+import { DATA_FILE, WORKBOOK_FILE, type Archive, type FarmContents, type Page } from './format';
 import { readableColumns, toWorkbook, type Rows } from './workbook';
 
 /** The live rows, and the deleted ones that those still name. */
@@ -74,7 +75,7 @@ const isOnTheMap = (table: Table) =>
   fieldsOf(table).some(([, { kind }]) => kind === 'shape' || kind === 'position');
 
 /** All of a farm's zip but its photos. The tables and fields follow from their declarations. */
-export async function archiveFiles(contents: FarmContents): Promise<Record<string, Uint8Array>> {
+export async function archiveFiles(contents: FarmContents): Promise<Archive> {
   const rows = keptRows(contents.pages);
   const tables = byTable((table) => {
     const { serverSets = [] } = declarationOf(table);
@@ -83,7 +84,7 @@ export async function archiveFiles(contents: FarmContents): Promise<Record<strin
   });
   const { farm, authors } = contents;
   const json = (value: unknown) => strToU8(JSON.stringify(value));
-  return {
+  const files = {
     [WORKBOOK_FILE]: await toWorkbook(rows, contents),
     [DATA_FILE]: json({ release: RELEASE, farm, authors, tables }),
     ...Object.fromEntries(
@@ -93,4 +94,8 @@ export async function archiveFiles(contents: FarmContents): Promise<Record<strin
       ]),
     ),
   };
+  const photoIds = TABLES.flatMap((table) =>
+    tables[table].flatMap((row) => photoIdsOf(table, row)),
+  );
+  return { files, photoIds: [...new Set(photoIds)] };
 }

@@ -4,7 +4,7 @@ import { Worker } from 'node:worker_threads';
 
 import type { ProblemCode } from '@/domain/problems';
 
-import type { FarmContents } from '../archive/format';
+import type { Archive, FarmContents } from '../archive/format';
 import { Refusal } from '../http/refusal';
 import { IMPORT_WORKER } from '../paths';
 import { refuseFile } from './outcomes';
@@ -21,7 +21,7 @@ export interface Reply {
   refusal?: { status: Refusal['status']; code: ProblemCode };
   plan?: Plan;
   pieces?: string[];
-  files?: Record<string, Uint8Array>;
+  archive?: Archive;
 }
 
 /** A thread for each job: one that runs away is ended, and takes its memory with it. */
@@ -58,4 +58,4 @@ export async function planInWorker(upload: Upload, farm: FarmFacts, abandoned: A
 }
 
 export const archiveInWorker = async (contents: FarmContents, abandoned: AbortSignal) =>
-  (await inWorker({ kind: 'archive', contents }, abandoned)).files ?? {};
+  (await inWorker({ kind: 'archive', contents }, abandoned)).archive as Archive;

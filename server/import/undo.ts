@@ -34,6 +34,13 @@ async function namedByLiveRows({ tx, farmId }: FarmAccess, target: Table, ids: s
   return named;
 }
 
+async function remove(set: WorkingSet, table: Table, id: string) {
+  await applyAsImport(set, [table, id], 'delete', {});
+  // However old the import, only a row that someone has worked on is offered in Recently deleted.
+  const row = set.get(table, id);
+  if (row?.deletedAt && row.editedAt === null) row.undone = true;
+}
+
 async function takeBack(access: FarmAccess, written: Written[], report: UndoReport) {
   const set = new WorkingSet(access, await latestCommit(access));
   await set.load(written.map(([table, id]) => [table, id]));
@@ -51,7 +58,7 @@ async function takeBack(access: FarmAccess, written: Written[], report: UndoRepo
     for (const [, id, outlined] of rows) {
       const stays = !outlined && inUse.has(id);
       if (outlined) await applyAsImport(set, [table, id], 'update', { polygon: [], holes: null });
-      else if (!stays) await applyAsImport(set, [table, id], 'delete', { undone: true });
+      else if (!stays) await remove(set, table, id);
       report[stays ? 'kept' : 'removed']++;
     }
   }

@@ -9,7 +9,7 @@ import { planFile } from './planFile';
 // The thread in which files are read and written, so that the server's own goes on answering.
 
 async function run(job: Job): Promise<Reply> {
-  if (job.kind === 'archive') return { files: await archiveFiles(job.contents) };
+  if (job.kind === 'archive') return { archive: await archiveFiles(job.contents) };
   const { entries, skipped, parcels, photos, ...rest } = await planFile(job.upload, job.farm);
   const lists = Object.entries({ entries, skipped, parcels });
   // As text in small pieces, since the server would stop for as long as one message takes to clone.

@@ -146,7 +146,8 @@ function leaveOutBareSum(grid: Grid, weights: number[]): void {
 /** Where most rows outweigh all but the rarest truffle, they are baskets. */
 function areTotals(grid: Grid, weights: number[]): boolean {
   const weighed = weights.filter((grams) => grams > 0);
-  return weighed.length >= 3 && median(weighed) > LIMITS.confirmWeightG && !grid.has('lat');
+  const mayBeBaskets = weighed.length >= 3 && !grid.has('lat') && !grid.has('id');
+  return mayBeBaskets && median(weighed) > LIMITS.confirmWeightG;
 }
 
 function plan(grid: Grid, farm: FarmFacts) {
