@@ -3,6 +3,7 @@ import type { InferOutput } from 'valibot';
 import { packRows, unpackRows, type Columns, type StoredRow } from '@/domain/columns';
 import { RELEASE } from '@/domain/declaration';
 import { declarationOf, TABLES, type Table } from '@/domain/rows';
+import { spanOf } from '@/domain/wire';
 
 import type { Device } from './device';
 import type { Holding } from './holdings';
@@ -44,8 +45,14 @@ function intoChunks(tables: TableRows): Chunks {
 
 const isOlder = (row: StoredRow, instant: number) => Number(row.occurredAt) < instant;
 
+function shareRead(cursor: string) {
+  const { position, head } = spanOf(cursor);
+  return position / head;
+}
+
 const holdingOf = (manifest: Manifest | null): Holding => ({
   pulled: manifest !== null && manifest.complete && manifest.release >= RELEASE,
+  progress: manifest && !manifest.complete ? shareRead(manifest.cursor) : null,
   keepsFrom: manifest?.keepsFrom,
 });
 

@@ -6,6 +6,8 @@ import { Observable } from './observable';
 export interface Holding {
   /** Whether a pull has reached the end of every table. */
   pulled: boolean;
+  /** From 0 to 1 while a pull has more pages to come, else null. */
+  progress: number | null;
   /** For want of space, large tables' rows from before this instant are left out. */
   keepsFrom: number | undefined;
 }

@@ -13,9 +13,12 @@ export function IncompleteNotice() {
   const format = useFormat();
   const { id, timeZone } = useFarm();
   const { holdings } = useWorkspace().local;
-  const keepsFrom = useLive(holdings, holdings.all)[id]?.keepsFrom;
+  const { keepsFrom, progress } = useLive(holdings, holdings.all)[id] ?? {};
+  const partial = progress
+    ? t('sync.downloaded', { percent: Math.floor(progress * 100) })
+    : t('common.incomplete');
   const message = keepsFrom
     ? t('sync.shortenedHint', { day: format.day(addDays(dayOf(keepsFrom, timeZone), 1)) })
-    : t('common.incomplete');
+    : partial;
   return <Notice message={useFarmStatus() === 'incomplete' && message} />;
 }

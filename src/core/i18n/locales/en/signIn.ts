@@ -3,7 +3,7 @@ export const signIn = {
   email: 'Email',
   sendCode: 'Send code',
   code: 'Code',
-  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  codeSent: 'We sent a code to {{email}}. It works for 10 minutes.',
   codePrinted: 'This server sends no mail. The code for {{email}} is printed in its terminal.',
   signIn: 'Sign in',
   otherEmail: 'Change email or send a new code',

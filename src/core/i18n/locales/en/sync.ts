@@ -47,6 +47,8 @@ export const sync = {
   shortened: 'Storage is full',
   shortenedHint:
     'To make room, this device leaves out finds and activities from before {{day}}. The server has them all.',
+  downloaded:
+    '{{percent}}% of the farm is downloaded. You can log already, but totals are too low until the rest arrives.',
   downloadAll: 'Download them again',
   conflict: {
     title: 'Changed in two places',

@@ -5,7 +5,7 @@ export const signIn: Translation['signIn'] = {
   email: 'Correo electrónico',
   sendCode: 'Enviar código',
   code: 'Código',
-  codeSent: 'Hemos enviado un código de 6 cifras a {{email}}. Vale durante 10 minutos.',
+  codeSent: 'Hemos enviado un código a {{email}}. Vale durante 10 minutos.',
   codePrinted: 'Este servidor no envía correos. El código de {{email}} aparece en su terminal.',
   signIn: 'Iniciar sesión',
   otherEmail: 'Cambiar de correo o pedir otro código',

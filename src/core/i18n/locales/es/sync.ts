@@ -56,6 +56,8 @@ export const sync: Translation['sync'] = {
   shortened: 'Memoria llena',
   shortenedHint:
     'Para hacer sitio, este dispositivo no guarda las trufas ni las labores anteriores al {{day}}. El servidor las tiene todas.',
+  downloaded:
+    'Se ha descargado el {{percent}} % de la finca. Ya puedes apuntar, pero los totales saldrán bajos hasta que llegue el resto.',
   downloadAll: 'Descargarlas de nuevo',
   conflict: {
     title: 'Cambiado en dos sitios',

@@ -5,7 +5,7 @@ export const signIn: Translation['signIn'] = {
   email: 'E-mail',
   sendCode: 'Envoyer le code',
   code: 'Code',
-  codeSent: 'Nous avons envoyé un code à 6 chiffres à {{email}}. Il est valable 10 minutes.',
+  codeSent: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
   codePrinted:
     'Ce serveur n’envoie pas d’e-mail. Le code pour {{email}} s’affiche dans son terminal.',
   signIn: 'Se connecter',

@@ -5,7 +5,7 @@ export const signIn: Translation['signIn'] = {
   email: 'Email',
   sendCode: 'Invia codice',
   code: 'Codice',
-  codeSent: 'Abbiamo inviato un codice di 6 cifre a {{email}}. Vale per 10 minuti.',
+  codeSent: 'Abbiamo inviato un codice a {{email}}. Vale per 10 minuti.',
   codePrinted: 'Questo server non invia email. Il codice per {{email}} compare nel suo terminale.',
   signIn: 'Accedi',
   otherEmail: 'Cambia email o chiedi un altro codice',

@@ -55,6 +55,8 @@ export const sync: Translation['sync'] = {
   shortened: 'Memoria piena',
   shortenedHint:
     'Per fare spazio, questo dispositivo non tiene i tartufi e le attività precedenti al {{day}}. Il server li ha tutti.',
+  downloaded:
+    'È stato scaricato il {{percent}}% della tartufaia. Puoi già registrare, ma i totali saranno bassi finché non arriva il resto.',
   downloadAll: 'Scaricali di nuovo',
   conflict: {
     title: 'Modificato in due posti',
