@@ -82,7 +82,7 @@ test('changing a type leaves what its old entries hold', async ({ farm, openApp 
   await button(page, 'It is a new unit').click();
   await backToLog(page);
 
-  await button(page, /Tilling.*Wet.*15 cm.*Harrow/).click();
+  await button(page, /Tilling.*15 cm.*Wet.*Harrow/).click();
   await expect(text(page, 'Ground')).toBeVisible();
   await button(page, 'Edit').click();
   await field(page, 'Notes').fill('North half');
