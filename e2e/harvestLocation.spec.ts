@@ -1,7 +1,6 @@
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 import {
   addPlotA,
-  backdate,
   harvestsOf,
   inDetails,
   logFind,
@@ -46,6 +45,7 @@ test('a correction in the shed moves nothing until a new position is asked for',
 
   await button(page, 'Edit').click();
   await button(page, 'Capture location').click();
+  await button(page, 'Move it here').click();
   await expect(button(page, /^Position, ±4 m/)).toBeVisible();
   await button(page, 'Save').click();
   await harvestsOf(farm).toMatchObject([{ lat: SHED.latitude, plotId: null, occurredAt }]);
@@ -63,11 +63,18 @@ test('the fix from before the phone was pocketed is not attached', async ({ farm
   await harvestsOf(farm).toMatchObject([HOLE, { lat: null }]);
 });
 
-test('a GPS that never answers holds up no save', async ({ farm, openApp }) => {
-  const { page } = await openForm(farm, openApp, null);
+test('a silent GPS holds up no save, and a fix that comes just after is added', async ({
+  farm,
+  openApp,
+}) => {
+  const { page, plotId } = await openForm(farm, openApp, null);
+  await page.clock.setFixedTime(Date.now());
   await logFind(page, 7);
   await expect(text(page, 'Without a position')).toBeVisible();
   await harvestsOf(farm).toMatchObject([{ weightG: 7, lat: null }]);
+  await walkTo(page, spot());
+  await expect(text(page, 'First · ±5 m')).toBeVisible();
+  await harvestsOf(farm).toMatchObject([{ weightG: 7, ...HOLE, plotId }]);
 });
 
 test('an approximate position saves with its warning, and fills in no plot', async ({
@@ -80,22 +87,7 @@ test('an approximate position saves with its warning, and fills in no plot', asy
   await harvestsOf(farm).toMatchObject([{ ...HOLE, accuracyM: 2000, plotId: null }]);
 });
 
-test('finds typed in at home get no position unless one is asked for', async ({
-  farm,
-  openApp,
-}) => {
-  const { page } = await openForm(farm, openApp, SHED);
-  await backdate(page, new Date(Date.now() - 86_400_000).toISOString().slice(0, 10));
-  await logFind(page, 1);
-  await logFind(page, 2);
-  await button(page, 'Capture location').click();
-  await expect(button(page, /^Position, ±4 m/)).toBeVisible();
-  await logFind(page, 3);
-  await logFind(page, 4);
-  await harvestsOf(farm).toMatchObject([null, null, SHED.latitude, null].map((lat) => ({ lat })));
-});
-
-test('"No location" holds for the run, also past a pin', async ({ farm, openApp }) => {
+test('"No location" and a pin are for one find each', async ({ farm, openApp }) => {
   const { page, plotId } = await openForm(farm, openApp, SHED);
   await button(page, /^Position/).click();
   await button(page, 'No location').click();
@@ -113,7 +105,7 @@ test('"No location" holds for the run, also past a pin', async ({ farm, openApp 
   await harvestsOf(farm).toMatchObject([
     { lat: null },
     { lat: expect.any(Number), accuracyM: null, plotId },
-    { lat: null },
+    { lat: SHED.latitude, plotId: null },
   ]);
 });
 

@@ -35,14 +35,14 @@ test('signing out first says how many changes are unsent', async ({ farm, openAp
   await page.context().setOffline(true);
   await button(page, '+ Harvest').click();
   await button(page, 'Weigh later').click();
-  await expect(text(page, /^Bag /)).toBeVisible();
+  await expect(text(page, 'Undo')).toBeVisible();
   await page.goto(server.url);
   await openTab(page, 'Dogs');
   await button(page, 'Add dog').click();
   await field(page, 'Name').fill('Luna');
   await button(page, 'Save').click();
   await openFromMore(page, 'Sign out');
-  await expect(text(page, /^1 change has not been sent[^]*1 bag to weigh/)).toBeVisible();
+  await expect(text(page, /^2 changes have not been sent/)).toBeVisible();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(field(page, 'Email')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { dayOf } from '@/domain/calendar';
-import { digOf, factsOf } from '@/features/harvest/entries';
+import { digOf, factsOf, placeFactsOf } from '@/features/harvest/entries';
 import { hold } from '@/features/harvest/find';
 import { odditiesOf } from '@/features/harvest/oddities';
 import { startRun, step } from '@/features/harvest/run';
@@ -49,7 +49,11 @@ export class Digger {
 
   walkTo(place) {
     this.here = place;
-    return this.send('fix');
+    const before = this.run.last;
+    const { last } = this.send('fix').run;
+    if (last?.settled && !before.settled)
+      Object.assign(this.rows.at(-1), placeFactsOf({ ...this.snapshot(), find: last.find }));
+    return this;
   }
 
   pocket() {

@@ -65,6 +65,10 @@ class Witness extends Digger {
         const lng = IN_A.lng + this.fixes.size / 1e7;
         this.fixes.set(lng, { from: this.at, until: this.at });
         this.walkTo({ ...(event.inB ? IN_B : IN_A), lng, accuracyM: event.accuracyM });
+        const last = this.rows.at(-1);
+        if (last?.lng !== lng || this.didLast.capture) return;
+        const allowed = this.didLast.time || this.didLast.paper ? 31 * MINUTE : 20 * SECOND;
+        expect(this.at - last.occurredAt, 'a late fix').toBeLessThanOrEqual(allowed);
       },
       setTime: () => this.mark('time', () => this.set({ time })),
       setDog: () => this.mark('dog', () => this.set({ dogId: event.dogId })),

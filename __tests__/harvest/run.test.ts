@@ -41,10 +41,25 @@ describe('time and place', () => {
     expect(digger.oddities).toEqual(['otherDay']);
   });
 
-  test('a bag made while the GPS searches says that it has no place', () => {
+  test('a bag made while the GPS searches warns, and takes the good fix that comes just after', () => {
     const digger = new Digger();
-    expect(digger.bag('A1')).toMatchObject(NOWHERE);
-    expect(digger.wait(SECOND).walkTo(IN_A).oddities).toEqual(['noPosition']);
+    const bag = digger.bag('A1');
+    expect(digger.wait(SECOND).walkTo({ ...IN_B, accuracyM: 900 }).oddities).toEqual([
+      'noPosition',
+    ]);
+    expect(digger.wait(SECOND).walkTo(IN_A).oddities).toEqual([]);
+    digger.wait(SECOND).walkTo({ ...IN_B, accuracyM: 1 });
+    expect(bag).toMatchObject({ occurredAt: TEN, ...IN_A, plotId: 'A' });
+  });
+
+  test.each([
+    ['comes late', (digger) => digger.wait(21 * SECOND)],
+    ['comes after the pocket', (digger) => digger.pocket()],
+  ])('but not one that %s', (_, meanwhile) => {
+    const digger = new Digger();
+    const bag = digger.bag('A1');
+    expect(meanwhile(digger).walkTo(IN_A).oddities).toEqual(['noPosition']);
+    expect(bag).toMatchObject(NOWHERE);
   });
 
   test('a fix that comes after the phone was pocketed is not the hole’s', () => {

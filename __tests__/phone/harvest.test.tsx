@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { PLOT_A } from '../support/farm';
-import { kill, launch, launchInFarm, press, setAppState, type } from './support/app';
+import { kill, launch, launchInFarm, pickOnClock, press, setAppState, type } from './support/app';
 import { gps } from './support/fakeGps';
 
 const HOLE = { lat: 40.1404, lng: -0.8195, accuracyM: 12 };
@@ -53,6 +52,7 @@ test('a silent GPS holds up no save, a stale fix is not attached, and a vague on
   const { onServer } = await openForm();
   await logFind('1');
   expect(screen.getByText('Without a position')).toBeOnTheScreen();
+  // It comes in time for the find that was just saved.
   report(HOLE);
   await logFind('2');
 
@@ -74,7 +74,7 @@ test('a silent GPS holds up no save, a stale fix is not attached, and a vague on
   await press('Save and next');
   await screen.findByText('Saved 5 g');
   expect(await onServer('harvests')).toMatchObject([
-    { lat: null },
+    HOLE,
     HOLE,
     { lat: null },
     { lat: HOLE.lat, accuracyM: 2000, plotId: null },
@@ -82,25 +82,22 @@ test('a silent GPS holds up no save, a stale fix is not attached, and a vague on
   ]);
 });
 
-test('yesterday’s finds typed in at home get no position unless one is asked for', async () => {
+test('a find of yesterday gets no position, and the next is today’s again', async () => {
   const { onServer } = await openForm();
   report(SHED);
   await press(/^Details/);
   await press(/^Date/);
-  const yesterday = new Date(Date.now() - 86_400_000);
-  const picker = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker'));
-  act(() => picker.props.onValueChange({}, yesterday));
-  if (Platform.OS === 'ios')
-    act(() => fireEvent.press(screen.getAllByRole('button', { name: 'Done' })[0]));
+  await pickOnClock(new Date(Date.now() - 86_400_000));
   await press('Done');
+  await screen.findByText('Left out: the find is of another time');
   await logFind('1');
-  await logFind('2');
-  expect(gps.isWatched()).toBe(false);
-  await press('Capture location');
-  await watched();
   report(SHED);
-  await logFind('3');
-  expect(await onServer('harvests')).toMatchObject([{ lat: null }, { lat: null }, SHED]);
+  await logFind('2');
+  const finds = await onServer('harvests');
+  expect(finds).toMatchObject([{ lat: null }, SHED]);
+  expect(Date.parse(finds[1].occurredAt) - Date.parse(finds[0].occurredAt)).toBeGreaterThan(
+    80_000_000,
+  );
 });
 
 test('a failed write shows an error and keeps the form, which also survives a kill', async () => {
@@ -128,7 +125,7 @@ test('a failed write shows an error and keeps the form, which also survives a ki
   await screen.findByDisplayValue('62');
   report(SHED);
   await press('Save');
-  await screen.findByText('Saved 62 g');
+  await screen.findByText(/^Saved 62 g/);
   const harvests = await onServer('harvests');
   expect(harvests).toMatchObject([{ weightG: 62, notes: 'Deep', ...HOLE }]);
   expect(Date.parse(harvests[0].occurredAt)).toBeLessThan(killedAt);
@@ -150,21 +147,17 @@ test('digits typed during a slow save go to the next find', async () => {
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('6');
 });
 
-test('a kill between storing a weighed bag and removing it leaves one find and no bag', async () => {
+test('a bag survives a kill, and is weighed with its place', async () => {
   const { onServer } = await openForm();
+  report(HOLE);
   await press('Weigh later');
-  await screen.findByText('Stays on this device until weighed');
-  await press('Close');
-  await press(/^1 to weigh/);
-  await press('9');
-  AsyncStorage.multiRemove.mockRejectedValueOnce(new Error('Killed'));
-  await press('Save and next');
-  await screen.findByText('Every bag is weighed.');
+  await screen.findByText('Write this on the bag');
 
   await relaunch();
-  await screen.findByText('9 g · 1 find');
-  expect(screen.queryByText('1 to weigh')).toBeNull();
-  expect(await onServer('harvests')).toMatchObject([{ weightG: 9 }]);
-  const everything = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(everything.join()).not.toContain('"kind":"bag"');
+  await press(/^1 to weigh/);
+  await press('Weigh in order');
+  await press('9');
+  await press('Save and next');
+  await screen.findByText('Every bag is weighed.');
+  expect(await onServer('harvests')).toMatchObject([{ weightG: 9, ...HOLE }]);
 });

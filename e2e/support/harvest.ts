@@ -60,3 +60,8 @@ export const setVisibility = (page, value) =>
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
+
+export async function fromMenu(page, choice) {
+  await button(page, 'More options').click();
+  await button(page, choice).click();
+}

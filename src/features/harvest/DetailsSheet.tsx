@@ -65,12 +65,17 @@ export function DetailsSheet(props: Props) {
     onDone({ ...values, count: String(typed.count ?? '') });
   }
 
+  function cancel() {
+    if (values.photos !== form.opened.photos) onPhotos?.(form.opened.photos);
+    onClose();
+  }
+
   const doneWithPhotos = useHeldSave(done);
 
   return (
     <Sheet
       title={t('harvest.details')}
-      onClose={onClose}
+      onClose={cancel}
       dock={<Button label={t('common.done')} onPress={doneWithPhotos} />}
     >
       <Page>

@@ -34,6 +34,7 @@ interface Props {
   /** Under the header, for a mode that must not be overlooked. */
   banner?: ReactNode;
   form: FindForm;
+  bag?: string | null | undefined;
   changed: boolean;
   onDiscard?: () => unknown;
   status: Status;
@@ -64,7 +65,7 @@ export function FindScreen(props: Props) {
         display={
           <View className="gap-1">
             <Notice tone="danger" message={form.error ?? failure} />
-            <WeightField form={form} onEnter={() => press('main')} />
+            <WeightField form={form} bag={props.bag} onEnter={() => press('main')} />
           </View>
         }
         keypad={
@@ -94,7 +95,7 @@ export function FindScreen(props: Props) {
           label={t('harvest.grade')}
           options={[
             ...GRADES.map((value) => ({ value, label: t(`common.grades.${value}`) })),
-            ...(isTotal || grade === null ? [{ value: null, label: t('finds.mixed') }] : []),
+            ...(isTotal || grade === null ? [{ value: null, label: t('common.grades.none') }] : []),
           ]}
           value={grade}
           onChange={(chosen) => form.send({ type: 'edit', details: { grade: chosen } })}

@@ -45,6 +45,7 @@ export function HarvestTabScreen() {
   const allDays = useDays('harvests');
   const season = useSeason(allDays);
   const days = daysWithin(allDays, season.range);
+  const total = harvestTotal(days);
   const loading = useFarmStatus() === 'loading';
   const items = loading ? [] : days.flatMap((day) => [day, ...day.rows]);
   const [depth, setDepth] = useState(FIRST_ROWS);
@@ -69,8 +70,8 @@ export function HarvestTabScreen() {
     >
       <View className="border-b border-line px-1 pb-3">
         <SeasonStepper {...season} />
-        <Text variant="large" className="-mt-1 px-3 text-center">
-          {loading ? '…' : words.total(harvestTotal(days))}
+        <Text variant={total.totals > 0 ? 'strong' : 'large'} className="-mt-1 px-3 text-center">
+          {loading ? '…' : words.total(total)}
         </Text>
       </View>
       <FlashList

@@ -7,9 +7,9 @@ import { useT } from '@/core/i18n';
 
 const ROWS = ['123', '456', '789'];
 // The keys share the height that is left, and give some up before the form would scroll.
-const ROW = 'min-h-12 grow flex-row gap-1';
+const ROW = 'grow flex-row gap-1';
 const KEY =
-  'flex-1 items-center justify-center rounded-control border border-edge px-1 web:select-none';
+  'min-h-12 flex-1 items-center justify-center rounded-control border border-edge px-1 web:select-none';
 const DIGIT = `${KEY} bg-card active:bg-soft`;
 const COMMAND = `${KEY} bg-soft active:opacity-70`;
 
@@ -38,7 +38,7 @@ export function Keypad({ onKey, onErase, corner }: Props) {
   return (
     <View className="max-h-[400px] grow-[100] gap-1">
       {ROWS.map((row) => (
-        <View key={row} className={`${ROW} basis-12`}>
+        <View key={row} className={ROW}>
           {[...row].map(key)}
         </View>
       ))}

@@ -28,7 +28,10 @@ function Run() {
   const { find, paper, last } = form.run;
   const day = dayOf(timeOf(find, form.at), useFarm().timeZone);
   const finds = useDays('harvests').find((group) => group.day === day)?.rows ?? [];
-  const { count, grams } = totalOf(finds);
+  const { count, totals, grams } = totalOf(finds);
+  const shownDay = dayLabel(day, 'short');
+  // The unit stays on its figure's line.
+  const weight = format.grams(grams).replace(' ', '\u00a0');
   const { status, ofStored } = useRunStatus(digging, finds);
 
   async function saveAndLeave() {
@@ -46,12 +49,9 @@ function Run() {
       actions={(take) => (
         <>
           <Text variant="secondary" maxFontSizeMultiplier={1.2} className="max-w-[42%] text-right">
-            {t('harvest.daySoFar', {
-              day: dayLabel(day, 'short'),
-              count,
-              // The unit stays on its figure's line.
-              weight: format.grams(grams).replace(' ', '\u00a0'),
-            })}
+            {totals > 0
+              ? t('common.labelled', { label: shownDay, value: weight })
+              : t('harvest.daySoFar', { day: shownDay, count, weight })}
           </Text>
           <RunMenu digging={digging} take={take} />
         </>

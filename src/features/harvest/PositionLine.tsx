@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { ask, confirm } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
-import { LIMITS } from '@/domain/limits';
 import { PinPicker } from '@/parts/map';
 import { openLocationSettings } from '@/services/location';
 import { useRow } from '@/stores/rows';
 
 import { FactRow } from './FactRow';
-import { isBackdated } from './find';
+import { isBackdated, isGood } from './find';
 import { NearbyButton } from './NearbyButton';
 import type { FindForm } from './useFindForm';
 import { listed, useFindWords } from './useFindWords';
@@ -20,13 +19,13 @@ const APPROXIMATE_M = 1000;
 
 function stateOf({ find, at, position, gps }: FindForm) {
   if (find.awaits?.fix === 'next') return position ? 'capturing' : 'searching';
-  if (find.source === 'none') return 'none';
+  if (find.source === 'none') return find.returned ? undefined : 'none';
   if (find.source === 'gps' && isBackdated(find, at)) return 'otherTime';
   if (!position) return find.heldAt === null || find.awaits ? 'searching' : 'missed';
   // The settings are to blame only while the phone still gives nothing better.
   const best = Math.min(position.accuracyM ?? 0, gps.shown?.accuracyM ?? 0);
   if (best >= APPROXIMATE_M) return 'approximate';
-  if ((position.accuracyM ?? 0) > LIMITS.warnAccuracyM) return 'weak';
+  if (!isGood(position)) return 'weak';
   if (find.source === 'given') return undefined;
   return find.heldAt === null ? 'following' : 'held';
 }

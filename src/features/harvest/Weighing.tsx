@@ -160,6 +160,7 @@ export function Weighing({ bags, open, typed, last, onNext }: Props) {
         </>
       )}
       form={form}
+      bag={alone ? bag.label : null}
       changed={kept.changed && !saving}
       onDiscard={kept.discard}
       status={status()}

@@ -11,7 +11,14 @@ import { catchDigits } from './catchDigits';
 import { useRoom } from './KeypadLayout';
 import type { FindForm } from './useFindForm';
 
-export function WeightField({ form, onEnter }: { form: FindForm; onEnter: () => void }) {
+interface Props {
+  form: FindForm;
+  /** The label of the bag that is on the scale. */
+  bag?: string | null | undefined;
+  onEnter: () => void;
+}
+
+export function WeightField({ form, bag, onEnter }: Props) {
   const t = useT();
   const format = useFormat();
   const tall = useRoom() === 'tall';
@@ -27,8 +34,13 @@ export function WeightField({ form, onEnter }: { form: FindForm; onEnter: () => 
   return (
     <View className={inputBox(form.error)}>
       <View className="max-w-[40%]">
-        <Text variant="strong" tone="muted" maxFontSizeMultiplier={1.4}>
-          {label}
+        <Text
+          variant={bag ? 'large' : 'strong'}
+          tone={bag ? 'brand' : 'muted'}
+          numberOfLines={bag ? 1 : 2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {bag || label}
         </Text>
         {isTotal && /^\d+$/.test(weight) && (
           <Text variant="caption">{format.kilograms(Number(weight))}</Text>

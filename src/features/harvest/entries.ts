@@ -30,15 +30,19 @@ function instantOf({ find, moment, sameDay }: Snapshot): number {
   return Math.max(time, ...inThatMinute.map(({ occurredAt }) => occurredAt + 1));
 }
 
+export const placeFactsOf = ({ find, moment, plots }: Snapshot) => ({
+  ...{ lat: null, lng: null, accuracyM: null, ...placeOf(find, moment) },
+  plotId: plotOf(find, moment, plots),
+});
+
 /** What a harvest and a dig both store. */
 export function factsOf(snapshot: Snapshot) {
-  const { find, moment, plots } = snapshot;
+  const { find } = snapshot;
   const { id, grade, species, dogId, notes, isTotal } = find;
   return {
     ...{ id, grade, species, dogId, notes },
-    ...{ lat: null, lng: null, accuracyM: null, ...placeOf(find, moment) },
+    ...placeFactsOf(snapshot),
     occurredAt: instantOf(snapshot),
-    plotId: plotOf(find, moment, plots),
     count: Number(find.count) || null,
     photos: find.photos ?? null,
     tree: isTotal ? null : find.tree,

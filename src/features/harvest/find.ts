@@ -1,9 +1,10 @@
 import { plotAt } from '@/domain/geometry';
+import { LIMITS } from '@/domain/limits';
 import type { Dig, Grade, Harvest, Plot } from '@/domain/rows';
 import type { Position } from '@/services/locationTypes';
 
 /** How long after the first digit a fix can still be of the same hole. */
-export const SETTLING_MS = 20_000;
+const SETTLING_MS = 20_000;
 /** A later fix has to be better by as far as the digger may have walked since. */
 const METRES_WALKED_PER_MS = 1 / 1000;
 /** How long "Capture location" waits for its fix. */
@@ -137,6 +138,13 @@ export const capturing = (find: Find, at: number): Find =>
 
 export const stillAwaits = ({ awaits }: Find, at: number): boolean =>
   awaits !== null && at - awaits.since <= (awaits.fix === 'next' ? CAPTURING_MS : SETTLING_MS);
+
+/** A pocketed phone is being carried away from the hole. */
+export const carriedOff = (find: Find): Find =>
+  find.awaits?.fix === 'better' ? { ...find, awaits: null } : find;
+
+export const isGood = (position: Position | null): boolean =>
+  position !== null && (position.accuracyM ?? 0) <= LIMITS.warnAccuracyM;
 
 export function withFix(find: Find, position: Position, at: number): Find {
   if (!find.awaits) return find;

@@ -2,14 +2,17 @@ import type { Day } from '@/domain/calendar';
 import type { LatLng } from '@/domain/geometry';
 import type { Condition } from '@/domain/rows';
 import { SPECIES } from '@/domain/species';
+import type { Position } from '@/services/locationTypes';
 
 import {
   AUTOMATIC,
   blankFind,
   capturing,
+  carriedOff,
   hold,
   isBackdated,
   isBlank,
+  isGood,
   release,
   SAME_VISIT_MS,
   stillAwaits,
@@ -52,6 +55,8 @@ export interface Stored {
   find: Find;
   as: StoredAs;
   at: number;
+  /** Its position came after it was stored, so its row has to follow. */
+  settled?: true;
 }
 
 /** What the run did by itself, and has to say. */
@@ -172,6 +177,14 @@ function afterStoring(run: Run, find: Find, as: StoredAs, world: World): Run {
   return withWeight({ ...next, last, remark: null }, ahead, world);
 }
 
+/** Saving never waits for the GPS, so the first good fix may come just after it. */
+function settle(last: Stored | null, fix: Position, at: number): Stored | null {
+  if (!last || last.find.awaits?.fix !== 'better' || !stillAwaits(last.find, at)) return last;
+  if (isGood(last.find.position) || !isGood(fix)) return last;
+  if (last.find.isTotal || isBackdated(last.find, at)) return last;
+  return { ...last, find: { ...last.find, position: fix, awaits: null }, settled: true };
+}
+
 function react(run: Run, event: RunEvent, world: World): Run {
   const { find, last } = run;
   const { at, here, freshId } = world;
@@ -204,13 +217,14 @@ function react(run: Run, event: RunEvent, world: World): Run {
       return set(withoutPlace(find));
     case 'capture':
       return set(capturing(find, at));
-    case 'fix': {
-      const settled = here ? withFix(find, here, at) : find;
-      return settled === find ? run : { ...run, find: settled };
-    }
+    case 'fix':
+      return here ? { ...run, find: withFix(find, here, at), last: settle(last, here, at) } : run;
     case 'background':
-      // A pocketed phone is being carried away from the hole.
-      return find.awaits?.fix === 'better' ? { ...run, find: { ...find, awaits: null } } : run;
+      return {
+        ...run,
+        find: carriedOff(find),
+        last: last && { ...last, find: carriedOff(last.find) },
+      };
     case 'clock':
       return run;
     case 'startPaper': {

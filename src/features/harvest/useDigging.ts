@@ -10,7 +10,7 @@ import { useDraftShelf, useKeptDraft } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow } from '@/stores/rows';
 
-import { digOf, factsOf, type Snapshot } from './entries';
+import { digOf, factsOf, placeFactsOf, type Snapshot } from './entries';
 import { isBlank, timeOf, type Find } from './find';
 import type { Stored, StoredAs, Usual } from './run';
 import { useBagLabels } from './useBags';
@@ -52,6 +52,14 @@ export function useDigging() {
     () => storing.current !== find.id && send({ type: 'storedElsewhere' }),
   );
   useEffect(() => void (hasRow && letGo()), [hasRow]);
+
+  const settledId = run.last?.settled && run.last.find.id;
+  const placeLast = useEffectEvent(async () => {
+    if (!run.last?.settled) return;
+    const place = placeFactsOf({ ...form.snapshot(), find: run.last.find });
+    await (run.last.as === 'find' ? harvests : digs).edit(run.last.find.id)?.save(place);
+  });
+  useEffect(() => void placeLast().catch(toastFailure), [settledId]);
 
   async function bag(hole: Snapshot, label: string) {
     const bagged = { ...hole.find, label };

@@ -5,7 +5,7 @@ export const bags = {
   useGivenLabels: 'Let the app label the bags',
   labelNeeded: 'Type the number on the bag or its token.',
   labelTaken: 'Bag {{label}} is still waiting to be weighed.',
-  notInTotals: 'They count in the harvest once weighed',
+  notInTotals: 'Not in the totals yet',
   count_one: '{{count, number}} bag',
   count_other: '{{count, number}} bags',
   find: 'Find a bag by its label',

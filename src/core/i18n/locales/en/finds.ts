@@ -2,7 +2,6 @@ export const finds = {
   more: 'More options',
   count: 'Number of truffles',
   inNest: 'In a nest',
-  mixed: 'Mixed',
   letters: 'ABC',
   note: {
     rotten: 'Log a rotten truffle',

@@ -7,7 +7,7 @@ export const bags: Translation['bags'] = {
   useGivenLabels: 'Que la aplicación etiquete las bolsas',
   labelNeeded: 'Escribe el número de la bolsa o de su ficha.',
   labelTaken: 'La bolsa {{label}} sigue sin pesar.',
-  notInTotals: 'Cuentan en la cosecha una vez pesadas',
+  notInTotals: 'Aún no suman en los totales',
   count_one: '{{count, number}} bolsa',
   count_many: '{{count, number}} bolsas',
   count_other: '{{count, number}} bolsas',

@@ -4,7 +4,6 @@ export const finds: Translation['finds'] = {
   more: 'Más opciones',
   count: 'Número de trufas',
   inNest: 'En un nido',
-  mixed: 'Mezcla',
   letters: 'ABC',
   note: {
     rotten: 'Anotar una trufa podrida',

@@ -7,7 +7,7 @@ export const bags: Translation['bags'] = {
   useGivenLabels: 'Laisser l’application étiqueter',
   labelNeeded: 'Saisissez le numéro du sachet ou de son jeton.',
   labelTaken: 'Le sachet {{label}} attend encore la pesée.',
-  notInTotals: 'Ils comptent dans la récolte une fois pesés',
+  notInTotals: 'Pas encore dans les totaux',
   count_one: '{{count, number}} sachet',
   count_many: '{{count, number}} sachets',
   count_other: '{{count, number}} sachets',

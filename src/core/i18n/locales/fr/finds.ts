@@ -4,7 +4,6 @@ export const finds: Translation['finds'] = {
   more: 'Plus d’options',
   count: 'Nombre de truffes',
   inNest: 'Dans un piège',
-  mixed: 'Mélange',
   letters: 'ABC',
   note: {
     rotten: 'Noter une truffe pourrie',

@@ -7,7 +7,7 @@ export const bags: Translation['bags'] = {
   useGivenLabels: 'Fai etichettare i sacchetti all’app',
   labelNeeded: 'Scrivi il numero del sacchetto o del suo gettone.',
   labelTaken: 'Il sacchetto {{label}} è ancora da pesare.',
-  notInTotals: 'Contano nel raccolto una volta pesati',
+  notInTotals: 'Non ancora nei totali',
   count_one: '{{count, number}} sacchetto',
   count_many: '{{count, number}} sacchetti',
   count_other: '{{count, number}} sacchetti',

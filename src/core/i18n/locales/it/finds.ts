@@ -4,7 +4,6 @@ export const finds: Translation['finds'] = {
   more: 'Altre opzioni',
   count: 'Numero di tartufi',
   inNest: 'In un nido',
-  mixed: 'Misto',
   letters: 'ABC',
   note: {
     rotten: 'Annota un tartufo marcio',
