@@ -101,6 +101,10 @@ export function problemOf(issue: v.BaseIssue<unknown>): Problem {
   return field ? { code, field } : { code };
 }
 
+/** A form offers only known choices, so another came with the row, from a later release. It stays. */
+export const faultsOf = ({ issues = [] }: { issues?: v.BaseIssue<unknown>[] | undefined }) =>
+  issues.filter(({ type, input }) => !(type === 'picklist' && input));
+
 export const describeProblem = ({ code, field }: Problem): string =>
   field ? `${field}: ${PROBLEMS[code]}` : PROBLEMS[code];
 

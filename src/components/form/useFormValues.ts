@@ -6,6 +6,7 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { issueText, typedNumberText } from '@/core/problemText';
 import type { NumberKind } from '@/domain/numbers';
+import { faultsOf } from '@/domain/problems';
 
 export type FieldErrors = Partial<Record<string, string | undefined>>;
 
@@ -47,11 +48,11 @@ export function useFormValues<Values extends object>(
       if (number.problem && number.problem !== 'required') found[name] = typedNumberText(t, number);
     }
     const result = v.safeParse(schema, read);
-    for (const issue of result.issues ?? []) {
+    for (const issue of faultsOf(result)) {
       found[v.getDotPath(issue)?.split('.')[0] ?? ''] ??= issueText(t, format, issue);
     }
     setErrors(found);
-    return result.success && Object.keys(found).length === 0 ? result.output : null;
+    return Object.keys(found).length === 0 ? result.output : null;
   }
 
   return {

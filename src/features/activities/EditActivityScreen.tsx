@@ -62,7 +62,12 @@ function EditActivityForm({ savedType, editing }: Props) {
   async function save() {
     if (lacksType || lacksPlot) return false;
     const [entry] = (await activity.entries()) ?? [];
-    return entry ? editing.save(entry) : false;
+    if (!entry) return false;
+    // A later release may have given this type a field that the form does not show.
+    const unshown = Object.entries(type.id === row.typeId ? row.values : {}).filter(
+      ([key]) => !type.fields.some((field) => field.key === key),
+    );
+    return editing.save({ ...entry, values: { ...Object.fromEntries(unshown), ...entry.values } });
   }
 
   function changeType(typeId: string) {

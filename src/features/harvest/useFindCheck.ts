@@ -6,6 +6,7 @@ import { useT } from '@/core/i18n';
 import { issueText, typedNumberText } from '@/core/problemText';
 import type { Entry } from '@/db/repository';
 import { LIMITS } from '@/domain/limits';
+import { faultsOf } from '@/domain/problems';
 import { SCHEMAS } from '@/domain/rows';
 
 import type { FindForm } from './useFindForm';
@@ -34,9 +35,7 @@ export function useFindCheck({ find, setError }: FindForm) {
     },
     /** Whether these may be stored. A weight that is `stored` already is not questioned again. */
     async passes(harvests: readonly Entry<'harvests'>[], stored?: number) {
-      const [issue] = harvests.flatMap(
-        (entry) => v.safeParse(SCHEMAS.harvests, entry).issues ?? [],
-      );
+      const [issue] = harvests.flatMap((entry) => faultsOf(v.safeParse(SCHEMAS.harvests, entry)));
       if (issue) return refuse(issueText(t, format, issue)) ?? false;
       const heaviest = Math.max(...harvests.map(({ weightG }) => weightG));
       const usual = find.isTotal ? CONFIRM_TOTAL_G : LIMITS.confirmWeightG;
