@@ -29,6 +29,12 @@ export async function createFilledFarm(server) {
   rows.harvests.reverse();
   Object.assign(rows.harvests[0], latest, { dogId: dog.id, weightG: 1250, grade: 'broken' });
   Object.assign(rows.activities[0], latest, { typeId: type.id, values: { ph: 7.9, soil: 'Dry' } });
+  const { species, lat, lng } = rows.harvests[0];
+  const hole = { ...latest, species, lat, lng, dogId: dog.id, tree: '12-34' };
+  rows.harvests[0].tree = hole.tree;
+  rows.digs = [{ label: 'KM1250', count: 3 }, { label: 'KM1251' }, { condition: 'rotten' }].map(
+    (dig) => ({ id: crypto.randomUUID(), ...hole, ...dig }),
+  );
   for (const table of TABLES) {
     await farm.add(
       table,

@@ -1,5 +1,5 @@
 /**
- * What stays on this device: a half-filled form, a bag to weigh, a photo to upload.
+ * What stays on this device: a half-filled form, a photo to upload.
  * A draft of an entry is keyed by the id that the entry will have.
  */
 export interface Draft<Value = unknown> {
@@ -19,9 +19,6 @@ export const draftKind = <Value>(name: string): DraftKind<Value> => ({
   name,
   owns: (draft): draft is Draft<Value> => draft.kind === name,
 });
-
-/** Named here because the screens outside a farm count these drafts too. */
-export const BAG_KIND = 'bag';
 
 /** A half-filled form, as against what the app merely remembers between entries. */
 export const isUnfinished = ({ kind, value }: Draft): boolean =>

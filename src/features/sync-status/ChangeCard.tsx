@@ -23,6 +23,7 @@ const EDIT_ROUTES = {
   activityTypes: '/types/[id]/edit',
   dogs: '/dogs/[id]/edit',
   activities: '/activities/[id]/edit',
+  digs: '/digs/[id]',
   harvests: '/finds/[id]/edit',
   careEvents: '/care/[id]/edit',
   transactions: '/accounting/[id]/edit',

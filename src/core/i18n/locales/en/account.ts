@@ -14,7 +14,7 @@ export const account = {
   deleteData: 'Delete my data',
   deleteDataTitle: 'Delete your data?',
   deleteDataWarning:
-    'This removes your profile, your memberships and everything on this device, unsent changes and unweighed bags included. Entries that you sent stay with their farm, by “Former member”. It cannot be undone.',
+    'This removes your profile, your memberships and everything on this device, unsent changes included. Entries that you sent stay with their farm, by “Former member”. It cannot be undone.',
   notDeleted: 'Your data was not deleted',
   soleOwner:
     'You are the only Owner of {{farms}}. Delete each farm or make someone else Owner first.',

@@ -42,7 +42,6 @@ export const harvest = {
   weighLater: 'Weigh later',
   bags: 'Bags to weigh',
   bag: 'Bag {{label}}',
-  bagsHint: 'Only on this device until weighed',
   toWeigh_one: '{{count, number}} to weigh',
   toWeigh_other: '{{count, number}} to weigh',
   weighBag: 'Weigh and grade this bag',

@@ -19,6 +19,8 @@ export const input = {
   unfinished: 'Not saved yet',
   forms: {
     activity: 'Activity',
+    findEdit: 'Find',
+    weighing: 'Weighing',
     plot: 'Plot',
     hose: 'Hose',
     dog: 'Dog',

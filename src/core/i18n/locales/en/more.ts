@@ -14,6 +14,4 @@ export const more = {
     '{{count, number}} change has not been sent. It stays on this device until you sign in here again.',
   unsent_other:
     '{{count, number}} changes have not been sent. They stay on this device until you sign in here again.',
-  unweighed_one: '{{count, number}} bag to weigh stays on this device for your next sign-in.',
-  unweighed_other: '{{count, number}} bags to weigh stay on this device for your next sign-in.',
 } as const;

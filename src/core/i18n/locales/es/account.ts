@@ -16,7 +16,7 @@ export const account: Translation['account'] = {
   deleteData: 'Eliminar mis datos',
   deleteDataTitle: '¿Eliminar tus datos?',
   deleteDataWarning:
-    'Se eliminan tu perfil, tu acceso a las fincas y todo lo que hay en este dispositivo, incluidos los cambios sin enviar y las bolsas sin pesar. Los apuntes que enviaste se quedan en su finca, a nombre de «Antiguo miembro». No se puede deshacer.',
+    'Se eliminan tu perfil, tu acceso a las fincas y todo lo que hay en este dispositivo, incluidos los cambios sin enviar. Los apuntes que enviaste se quedan en su finca, a nombre de «Antiguo miembro». No se puede deshacer.',
   notDeleted: 'Tus datos no se han eliminado',
   soleOwner:
     'Eres el único Propietario de {{farms}}. Antes, elimina cada finca o nombra a otro Propietario.',

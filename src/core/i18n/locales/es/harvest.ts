@@ -45,7 +45,6 @@ export const harvest: Translation['harvest'] = {
   weighLater: 'Pesar luego',
   bags: 'Bolsas por pesar',
   bag: 'Bolsa {{label}}',
-  bagsHint: 'Solo en este dispositivo hasta el pesaje',
   toWeigh_one: '{{count, number}} por pesar',
   toWeigh_many: '{{count, number}} por pesar',
   toWeigh_other: '{{count, number}} por pesar',

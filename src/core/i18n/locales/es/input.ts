@@ -22,6 +22,8 @@ export const input: Translation['input'] = {
   unfinished: 'Sin guardar',
   forms: {
     activity: 'Labor',
+    findEdit: 'Trufa',
+    weighing: 'Pesaje',
     plot: 'Parcela',
     hose: 'Manguera',
     dog: 'Perro',

@@ -18,10 +18,4 @@ export const more: Translation['more'] = {
     'Hay {{count, number}} de cambios sin enviar. Se quedan en este dispositivo hasta que vuelvas a iniciar sesión aquí.',
   unsent_other:
     'Hay {{count, number}} cambios sin enviar. Se quedan en este dispositivo hasta que vuelvas a iniciar sesión aquí.',
-  unweighed_one:
-    '{{count, number}} bolsa por pesar se queda en este dispositivo para tu próxima sesión.',
-  unweighed_many:
-    '{{count, number}} de bolsas por pesar se quedan en este dispositivo para tu próxima sesión.',
-  unweighed_other:
-    '{{count, number}} bolsas por pesar se quedan en este dispositivo para tu próxima sesión.',
 };

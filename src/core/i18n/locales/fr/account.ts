@@ -16,7 +16,7 @@ export const account: Translation['account'] = {
   deleteData: 'Supprimer mes données',
   deleteDataTitle: 'Supprimer vos données ?',
   deleteDataWarning:
-    'Votre profil, vos accès aux truffières et tout le contenu de cet appareil seront supprimés, y compris les modifications non envoyées et les sachets non pesés. Les saisies envoyées restent dans leur truffière, au nom de « Ancien membre ». C’est irréversible.',
+    'Votre profil, vos accès aux truffières et tout le contenu de cet appareil seront supprimés, y compris les modifications non envoyées. Les saisies envoyées restent dans leur truffière, au nom de « Ancien membre ». C’est irréversible.',
   notDeleted: 'Vos données n’ont pas été supprimées',
   soleOwner:
     'Vous êtes le seul Propriétaire de {{farms}}. Supprimez d’abord chaque truffière, ou nommez un autre Propriétaire.',

@@ -45,7 +45,6 @@ export const harvest: Translation['harvest'] = {
   weighLater: 'Peser après',
   bags: 'Sachets à peser',
   bag: 'Sachet {{label}}',
-  bagsHint: 'Sur cet appareil seulement, jusqu’à la pesée',
   toWeigh_one: '{{count, number}} à peser',
   toWeigh_many: '{{count, number}} à peser',
   toWeigh_other: '{{count, number}} à peser',

@@ -22,6 +22,8 @@ export const input: Translation['input'] = {
   unfinished: 'Non enregistré',
   forms: {
     activity: 'Activité',
+    findEdit: 'Truffe',
+    weighing: 'Pesée',
     plot: 'Parcelle',
     hose: 'Tuyau',
     dog: 'Chien',

@@ -18,10 +18,4 @@ export const more: Translation['more'] = {
     '{{count, number}} de modifications n’ont pas été envoyées. Elles restent sur cet appareil jusqu’à votre prochaine connexion ici.',
   unsent_other:
     '{{count, number}} modifications n’ont pas été envoyées. Elles restent sur cet appareil jusqu’à votre prochaine connexion ici.',
-  unweighed_one:
-    '{{count, number}} sachet à peser reste sur cet appareil pour votre prochaine connexion.',
-  unweighed_many:
-    '{{count, number}} de sachets à peser restent sur cet appareil pour votre prochaine connexion.',
-  unweighed_other:
-    '{{count, number}} sachets à peser restent sur cet appareil pour votre prochaine connexion.',
 };

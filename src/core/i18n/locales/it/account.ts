@@ -16,7 +16,7 @@ export const account: Translation['account'] = {
   deleteData: 'Elimina i miei dati',
   deleteDataTitle: 'Eliminare i tuoi dati?',
   deleteDataWarning:
-    'Vengono eliminati il tuo profilo, i tuoi accessi alle tartufaie e tutto ciò che è su questo dispositivo, comprese le modifiche non inviate e i sacchetti non pesati. Le voci inviate restano nella loro tartufaia, a nome di «Ex membro». Non si può annullare.',
+    'Vengono eliminati il tuo profilo, i tuoi accessi alle tartufaie e tutto ciò che è su questo dispositivo, comprese le modifiche non inviate. Le voci inviate restano nella loro tartufaia, a nome di «Ex membro». Non si può annullare.',
   notDeleted: 'I tuoi dati non sono stati eliminati',
   soleOwner:
     'Sei l’unico Titolare di {{farms}}. Prima elimina ogni tartufaia o nomina un altro Titolare.',

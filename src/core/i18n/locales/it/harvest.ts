@@ -45,7 +45,6 @@ export const harvest: Translation['harvest'] = {
   weighLater: 'Pesa dopo',
   bags: 'Sacchetti da pesare',
   bag: 'Sacchetto {{label}}',
-  bagsHint: 'Solo su questo dispositivo fino alla pesatura',
   toWeigh_one: '{{count, number}} da pesare',
   toWeigh_many: '{{count, number}} da pesare',
   toWeigh_other: '{{count, number}} da pesare',

@@ -22,6 +22,8 @@ export const input: Translation['input'] = {
   unfinished: 'Da salvare',
   forms: {
     activity: 'Attività',
+    findEdit: 'Tartufo',
+    weighing: 'Pesatura',
     plot: 'Appezzamento',
     hose: 'Tubo',
     dog: 'Cane',

@@ -18,10 +18,4 @@ export const more: Translation['more'] = {
     '{{count, number}} di modifiche non sono state inviate. Restano su questo dispositivo finché non accedi di nuovo da qui.',
   unsent_other:
     '{{count, number}} modifiche non sono state inviate. Restano su questo dispositivo finché non accedi di nuovo da qui.',
-  unweighed_one:
-    '{{count, number}} sacchetto da pesare resta su questo dispositivo per il tuo prossimo accesso.',
-  unweighed_many:
-    '{{count, number}} di sacchetti da pesare restano su questo dispositivo per il tuo prossimo accesso.',
-  unweighed_other:
-    '{{count, number}} sacchetti da pesare restano su questo dispositivo per il tuo prossimo accesso.',
 };
