@@ -7,3 +7,6 @@ onlyBuiltDependencies:
   - esbuild
 ignoredBuiltDependencies:
   - unrs-resolver
+overrides:
+  # Metro resolves tslib 1 to a module that throws as it loads.
+  pdf-lib>tslib: ^2.8.1
