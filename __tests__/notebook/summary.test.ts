@@ -154,10 +154,10 @@ test('plots stand by season, and seasons beside the same day of earlier ones', (
   expect(plotsBySeason(listsOf(days, 'finds'), 11, vocabulary)).toEqual({
     columns: ['Plot', '2025/26', '2024/25', '2023/24'],
     rows: [
-      ['A (deleted)', '0.70 kg', '–', '0.10 kg'],
-      ['No plot', '–', '–', '0.20 kg'],
+      ['A (deleted)', '0.70', '–', '0.10'],
+      ['No plot', '–', '–', '0.20'],
     ],
-    foot: ['In all', '0.70 kg', '–', '0.30 kg'],
+    foot: ['In all', '0.70', '–', '0.30'],
   });
   expect(seasonsToDate(listsOf(days, 'finds'), '2026-01-10', 11, vocabulary).rows).toEqual([
     ['2025/26', '0.70 kg', '–'],

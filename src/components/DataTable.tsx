@@ -4,7 +4,7 @@ import { Group } from './Group';
 import { Text } from './Text';
 
 const NAME_WIDTH = 100;
-const FIGURE_WIDTH = 74;
+const FIGURE_WIDTH = 64;
 
 interface Props {
   caption: string;

@@ -26,7 +26,9 @@ export function plotsBySeason(days: Days, startMonth: number, vocabulary: Vocabu
   }));
   const plotIds = [...new Set(seasons.flatMap(({ byPlot }) => [...byPlot.keys()]))];
   const weightOf = (plotId: string) => sumOf(seasons, ({ byPlot }) => byPlot.get(plotId) ?? 0);
-  const cell = (grams: number | undefined) => (grams ? format.kilograms(grams) : '–');
+  // The caption names the unit, which leaves room for one more season.
+  const cell = (grams: number | undefined) =>
+    grams ? format.kilograms(grams).replace(/\skg$/, '') : '–';
   return {
     columns: [t('common.plot'), ...seasons.map(({ label }) => label)],
     rows: plotIds

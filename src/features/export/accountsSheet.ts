@@ -25,7 +25,7 @@ export function accountsSheet(transactions: readonly Transaction[], wording: Wor
     return grams && centsPerKilogram(row.amountCents, grams) / 100;
   }
   const columns: Column<Transaction>[] = [
-    { title: fieldLabel(t, 'date'), kind: 'day', width: 11, cell: ({ date }) => date },
+    { title: fieldLabel(t, 'date'), kind: 'day', width: 13, cell: ({ date }) => date },
     words('kind', 9),
     words('category', 16),
     {

@@ -17,7 +17,7 @@ export const whenColumns = ({ t, timeZone }: Vocabulary): Column<Entry>[] => [
   {
     title: t('common.date'),
     kind: 'day',
-    width: 11,
+    width: 13,
     cell: (one) => dayOf(one.occurredAt, timeZone),
   },
   {

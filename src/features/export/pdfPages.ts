@@ -57,6 +57,7 @@ function wrap(text: string, room: number, widthOf: (text: string) => number): st
 
 /** Sets text letter by letter. Having the font shape each line costs ten times as much. */
 async function embedFace(document: PDFDocument, file: Uint8Array, name: string) {
+  // Whole, since the library drops glyphs from a subset of Inter.
   const font = await document.embedFont(file);
   const letters = new Map<string, { code: string; width: number }>();
   const lettersOf = (text: string) =>

@@ -61,7 +61,9 @@ export function NotebookScreen() {
       {searching && <SearchBox query={filters.query} onChange={(query) => show(search(query))} />}
     </View>
   );
-  const add = canCreate(role, 'activities') && <AddActivityButton day={view.calendarDay} />;
+  const add = mode !== 'summary' && canCreate(role, 'activities') && (
+    <AddActivityButton day={view.calendarDay} />
+  );
   // Other entries get a new list, which starts at its top. FlashList throws when a row that it is
   // still measuring lies past the end of a list that has just become shorter.
   const listKey = JSON.stringify([mode, view.applied]);

@@ -32,7 +32,7 @@ export function HeatMap({ days, range }: { days: readonly WaterDay[]; range: Day
   const outlined = { fill: 'none', stroke: palette.brand, strokeWidth: 0.8 };
 
   function paintOf(water: WaterDay | undefined) {
-    if (!water) return { fill: palette.line, fillOpacity: 0.5 };
+    if (!water) return { fill: palette.edge, fillOpacity: 0.2 };
     const mm = millimetresIn(water);
     return mm ? filled(SHADES.find(({ from }) => mm >= from)?.opacity ?? 1) : outlined;
   }
