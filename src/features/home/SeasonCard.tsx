@@ -19,7 +19,7 @@ function Links({ season }: { season: DayRange }) {
     { icon: 'scale', label: t('summary.title'), open: () => router.navigate(summary) },
     { icon: 'chart-column', label: t('charts.title'), open: () => router.push('/charts') },
     { icon: 'droplets', label: t('water.title'), open: () => router.push('/water') },
-    { icon: 'download', label: t('exporting.title'), open: () => router.push('/export') },
+    { icon: 'share-2', label: t('exporting.title'), open: () => router.push('/export') },
   ] as const;
   return (
     <View className="flex-row flex-wrap border-t border-line">

@@ -23,6 +23,7 @@ export function MoreScreen() {
     { icon: 'users', label: t('members.title'), to: '/members', shown: true },
     { icon: 'settings', label: t('account.farmSettings'), to: '/farm/edit', shown: manages(role) },
     { icon: 'download', label: t('importing.title'), to: '/import', shown: manages(role) },
+    { icon: 'share-2', label: t('exporting.title'), to: '/export', shown: true },
     {
       icon: 'trash',
       label: t('notebook.deleted.title'),
