@@ -18,8 +18,8 @@ const CODES = { 401: 'signedOut', 403: 'forbidden', 409: 'conflict', 429: 'tooMa
  * A fault is `{ slowMs }`, `{ offline: true }`, `{ dropReply: true }` or `{ status }`, and may be
  * narrowed by `when(request)` and `times`.
  */
-export async function startStandIn({ env = {}, webRoot = undefined, log = pino() } = {}) {
-  const database = await openTestDatabase();
+export async function startStandIn({ env = {}, webRoot = undefined, log = pino(), ...given } = {}) {
+  const database = given.database ?? (await openTestDatabase());
   const codes = new Map();
   const mailer = async (email, code) => void codes.set(email, code);
   const settings = readSettings({ PROXY_HOPS: '1', ...env });

@@ -45,8 +45,10 @@ async function exchange(link: Link): Promise<boolean> {
   const { manifest } = await link.local.cache(link.farmId).index();
   const pushedTo = (link.serverRelease ??= manifest?.serverRelease ?? 1);
   const allSent = await pushChanges(link, manifest?.cursor ?? '').catch((error: unknown) => {
-    // The pull will say so too, and recover.
-    if (error instanceof ApiError && error.code === 'restored') return false;
+    // The pull will tell of a restore too, and recover. A full server can still be read.
+    if (error instanceof ApiError && (error.code === 'restored' || error.status === 507)) {
+      return false;
+    }
     throw error;
   });
   const confirmed = answered(link);
