@@ -15,7 +15,7 @@ export function IncompleteNotice() {
   const { holdings } = useWorkspace().local;
   const { keepsFrom, progress } = useLive(holdings, holdings.all)[id] ?? {};
   const partial = progress
-    ? t('sync.downloaded', { percent: Math.floor(progress * 100) })
+    ? t('sync.downloaded', { percent: format.number(Math.floor(progress * 100)) })
     : t('common.incomplete');
   const message = keepsFrom
     ? t('sync.shortenedHint', { day: format.day(addDays(dayOf(keepsFrom, timeZone), 1)) })
