@@ -10,6 +10,7 @@ const step = (kind, fields = {}) =>
 
 const table = fc.oneof(
   often(5, fc.constant('harvests')),
+  often(3, fc.constant('digs')),
   often(3, fc.constantFrom('activities', 'dogs', 'plots', 'transactions')),
 );
 /** `killAt` counts the storage writes that still succeed. */
@@ -22,6 +23,7 @@ const requestFate = fc.oneof(
 const anyStep = fc.oneof(
   often(6, write('save')),
   often(6, write('edit')),
+  often(4, write('weigh')),
   often(2, write('remove')),
   often(1, write('restore')),
   often(6, step('sync', { fates: fc.array(requestFate, { maxLength: 3 }) })),

@@ -37,6 +37,16 @@ function expectKept(world, { phone, table, id, column, text, isEntry }, onServer
   expect(kept, `text ${text} is lost`).toBe(true);
 }
 
+function expectWeighedOnce({ harvests, digs }) {
+  const weighings = new Map();
+  for (const { digId, weighingId, dugBy, lat, deletedAt } of Object.values(harvests)) {
+    if (!digId || deletedAt) continue;
+    expect(weighings.get(digId) ?? weighingId, 'a bag counts twice').toBe(weighingId);
+    expect({ dugBy, lat }).toEqual({ dugBy: digs[digId].createdBy, lat: digs[digId].lat });
+    weighings.set(digId, weighingId);
+  }
+}
+
 /** What must hold once a history has settled. */
 export async function expectPromisesKept(world) {
   const { changes } = await world.farm.owner.api('GET', `${world.farm.path}/changes`);
@@ -49,6 +59,7 @@ export async function expectPromisesKept(world) {
   for (const record of world.ledger) {
     if (record.saved && record.text) expectKept(world, record, onServer);
   }
+  expectWeighedOnce(onServer);
   const entered = new Set(world.ledger.map(({ id }) => id));
   for (const row of Object.values(onServer).flatMap(Object.values)) {
     expect(entered.has(row.id), 'a row that nobody entered').toBe(true);

@@ -1,5 +1,7 @@
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
+import { openBags } from '@/domain/digs';
 import { canChange, canCreate } from '@/domain/roles';
+import { weighed } from '@/features/harvest/entries';
 
 import { aHarvest, createFarm, PLOT_A } from '../support/farm';
 import { FragilePhone } from './fragilePhone';
@@ -8,14 +10,21 @@ import { PHONES } from './history';
 /** Each table's text columns. Every save and edit writes a text of its own, so it can be traced. */
 export const TRACED = {
   harvests: ['notes', 'tree'],
+  digs: ['notes'],
   activities: ['notes'],
   dogs: ['breed', 'chipId'],
   plots: ['name'],
   transactions: ['category'],
 };
 
+const aBag = (values) => ({
+  ...{ occurredAt: Date.now(), species: 'Tuber melanosporum', lat: 40.14, lng: -0.82 },
+  ...values,
+});
+
 const NEW_ROW = {
   harvests: (named) => aHarvest({ plotId: named('plots'), dogId: named('dogs') }),
+  digs: (named) => aBag({ plotId: named('plots'), dogId: named('dogs') }),
   activities: (named) => ({
     typeId: BUILT_IN_TYPES[1].id,
     occurredAt: Date.now(),
@@ -41,6 +50,8 @@ export class World {
     const saveMeanwhile = (phone) => world.save(phone, { table: 'harvests', pick: 0 });
     const shared = await farm.add('harvests', [aHarvest(), aHarvest()]);
     world.ledger.push(...shared.map((id) => ({ table: 'harvests', id, isEntry: true })));
+    const bags = await farm.add('digs', [aBag(), aBag()]);
+    world.ledger.push(...bags.map((id) => ({ table: 'digs', id, isEntry: true })));
     for (const role of PHONES) {
       const member = await (role === 'owner' ? server.signIn(farm.owner.email) : farm.join(role));
       const phone = new FragilePhone({ server, farm, member, tamper, saveMeanwhile });
@@ -101,6 +112,30 @@ export class World {
       await phone.app.local.drafts.put([draft]);
       await phone.app.write(table).create(entry);
     });
+  }
+
+  /** Puts on the scale a bag that this phone believes to be open, perhaps in two grades. */
+  async weigh(phone, { pick }) {
+    const { view, write } = phone.app;
+    const bag = nth(openBags(view.table('digs').days(), view.table('harvests').days()), pick);
+    if (!bag) return;
+    const portions = ['first', 'broken'].slice(pick % 2).map((grade) => ({ weightG: 40, grade }));
+    const finds = weighed([bag], portions, () => crypto.randomUUID());
+    const records = finds.map((find, part) => {
+      find.notes = `#${this.ledger.length + part}`;
+      return {
+        phone,
+        table: 'harvests',
+        id: find.id,
+        column: 'notes',
+        text: find.notes,
+        isEntry: true,
+      };
+    });
+    const attempt = {};
+    this.ledger.push(...records);
+    await this.attempt(attempt, () => write('harvests').create(...finds));
+    for (const record of records) record.saved = attempt.saved;
   }
 
   async edit(phone, step) {
