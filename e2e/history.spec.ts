@@ -1,4 +1,3 @@
-import { setRole } from '../__tests__/support/crew';
 import { fillEveryTable, pushAs } from '../__tests__/support/everyTable';
 import { aHarvest, createFarm, PLOT_A } from '../__tests__/support/farm';
 import { openPhone } from '../__tests__/support/phone';
@@ -122,7 +121,7 @@ test('a find whose dog was refused is one card, and its form points at the dog',
   await button(page, 'Undo').click();
   await field(page, 'Weight').fill('86');
   await button(page, 'Save').click();
-  await setRole(farm, manager, 'worker');
+  await farm.owner.api('PATCH', `${farm.path}/members/${manager.user.id}`, { role: 'worker' });
   await page.context().setOffline(false);
 
   await button(page, '2 need attention').click();
