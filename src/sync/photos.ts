@@ -11,7 +11,8 @@ interface Line {
 }
 
 /** Answers that another try would only repeat. */
-const REFUSALS = [403, 409, 413, 422, 507];
+const isRefusal = ({ status, code }: ApiError) =>
+  [403, 409, 413, 422].includes(status) || code === 'photosFull';
 
 async function upload({ local: { photos }, api }: Line, photo: Draft<Upload>) {
   const { farmId, key, value } = photo;
@@ -22,8 +23,7 @@ async function upload({ local: { photos }, api }: Line, photo: Draft<Upload>) {
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const problem = error.code;
-    if (REFUSALS.includes(error.status))
-      return photos.update([photo], { state: 'refused', problem });
+    if (isRefusal(error)) return photos.update([photo], { state: 'refused', problem });
     await photos.update([photo], { attempts: value.attempts + 1, problem });
     throw error;
   }

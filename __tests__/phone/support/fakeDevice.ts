@@ -48,15 +48,15 @@ global.fetch = (url, { method, headers, body, signal } = {}) =>
     if (!require('./fakeRadio').radio.carries(url, headers)) return reject(new Error('No network'));
     // No kept connections: the server may close one while Jest is busy compiling a screen.
     const options = { method, headers, agent: false };
-    const request = require('node:http').request(url, options, async (response) => {
-      const bytes = await require('node:stream/consumers').buffer(response);
+    const request = require('node:http').request(url, options, (response) =>
+      // As expo/fetch, which phones have: the body is a stream.
       resolve({
         status: response.statusCode,
+        ok: response.statusCode < 300,
         headers: { get: (name) => response.headers[name.toLowerCase()] ?? null },
-        json: async () => JSON.parse(bytes.toString()),
-        arrayBuffer: async () => Uint8Array.from(bytes).buffer,
-      });
-    });
+        body: require('node:stream').Readable.toWeb(response),
+      }),
+    );
     signal?.addEventListener('abort', () => request.destroy(new Error('Aborted')));
     request.on('error', reject).end(body);
   });

@@ -86,7 +86,7 @@ export function PhotosField({ value, onChange, single = false }: Props) {
                 icon={source === 'camera' ? 'camera' : 'image'}
                 label={t(`photos.${source}`)}
                 disabled={busy}
-                className="grow basis-[140px]"
+                className="grow"
                 onPress={() => pick(source)}
               />
             ))}

@@ -9,5 +9,5 @@ export function UnsentPhotoNotice({ paths }: { paths: readonly string[] | null }
   const t = useT();
   const { drafts } = useWorkspace().local;
   const count = useLive(drafts, () => paths?.filter((path) => drafts.get(photoIdIn(path))).length);
-  return <Notice message={count ? t('photos.onlyHere') : null} />;
+  return <Notice message={count ? t('photos.onlyHere', { count }) : null} />;
 }

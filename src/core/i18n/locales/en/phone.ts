@@ -31,7 +31,6 @@ export const phone = {
       'This address works only on this computer. For other phones, open the notebook at its public address.',
     copy: 'Copy link',
     copied: 'Link copied',
-    share: 'Share link',
     invited: 'You are invited to a farm on {{host}}.',
     signInFirst: 'Sign in to accept your invite.',
     openApp: 'Open in the installed app',

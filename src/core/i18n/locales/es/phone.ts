@@ -35,7 +35,6 @@ export const phone: Translation['phone'] = {
       'Esta dirección solo funciona en este ordenador. Para otros teléfonos, abre el cuaderno en su dirección pública.',
     copy: 'Copiar enlace',
     copied: 'Enlace copiado',
-    share: 'Compartir enlace',
     invited: 'Te han invitado a una finca en {{host}}.',
     signInFirst: 'Inicia sesión para aceptar tu invitación.',
     openApp: 'Abrir en la aplicación instalada',

@@ -15,7 +15,11 @@ export const photos: Translation['photos'] = {
   waiting_one: '{{count, number}} foto pendiente de enviar',
   waiting_other: '{{count, number}} fotos pendientes de enviar',
   waiting_many: '{{count, number}} fotos pendientes de enviar',
-  onlyHere: 'Solo este dispositivo tiene la foto hasta que pueda enviarse.',
+  onlyHere_many:
+    'Solo este dispositivo tiene {{count, number}} de las fotos hasta que puedan enviarse.',
+  onlyHere_other:
+    'Solo este dispositivo tiene {{count, number}} de las fotos hasta que puedan enviarse.',
+  onlyHere_one: 'Solo este dispositivo tiene la foto hasta que pueda enviarse.',
   notSent: 'Foto sin enviar',
   lost: 'Su archivo ya no está en este dispositivo.',
   saveCopy: 'Guardar una copia',

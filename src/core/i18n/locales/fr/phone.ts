@@ -35,7 +35,6 @@ export const phone: Translation['phone'] = {
       'Cette adresse ne fonctionne que sur cet ordinateur. Pour d’autres téléphones, ouvrez le carnet à son adresse publique.',
     copy: 'Copier le lien',
     copied: 'Lien copié',
-    share: 'Partager le lien',
     invited: 'Vous avez une invitation pour une truffière sur {{host}}.',
     signInFirst: 'Connectez-vous pour accepter votre invitation.',
     openApp: 'Ouvrir dans l’application installée',

@@ -15,7 +15,11 @@ export const photos: Translation['photos'] = {
   waiting_one: '{{count, number}} photo en attente d’envoi',
   waiting_other: '{{count, number}} photos en attente d’envoi',
   waiting_many: '{{count, number}} photos en attente d’envoi',
-  onlyHere: 'Seul cet appareil a la photo tant qu’elle n’est pas envoyée.',
+  onlyHere_many:
+    'Seul cet appareil a {{count, number}} des photos tant qu’elles ne sont pas envoyées.',
+  onlyHere_other:
+    'Seul cet appareil a {{count, number}} des photos tant qu’elles ne sont pas envoyées.',
+  onlyHere_one: 'Seul cet appareil a la photo tant qu’elle n’est pas envoyée.',
   notSent: 'Photo non envoyée',
   lost: 'Son fichier n’est plus sur cet appareil.',
   saveCopy: 'Enregistrer une copie',

@@ -34,7 +34,6 @@ export const phone: Translation['phone'] = {
       'Questo indirizzo funziona solo su questo computer. Per altri telefoni, apri il quaderno al suo indirizzo pubblico.',
     copy: 'Copia link',
     copied: 'Link copiato',
-    share: 'Condividi link',
     invited: 'Hai un invito a una tartufaia su {{host}}.',
     signInFirst: 'Accedi per accettare il tuo invito.',
     openApp: 'Apri nell’app installata',

@@ -15,7 +15,11 @@ export const photos: Translation['photos'] = {
   waiting_one: '{{count, number}} foto in attesa di invio',
   waiting_other: '{{count, number}} foto in attesa di invio',
   waiting_many: '{{count, number}} foto in attesa di invio',
-  onlyHere: 'Solo questo dispositivo ha la foto finché non viene inviata.',
+  onlyHere_many:
+    'Solo questo dispositivo ha {{count, number}} delle foto finché non vengono inviate.',
+  onlyHere_other:
+    'Solo questo dispositivo ha {{count, number}} delle foto finché non vengono inviate.',
+  onlyHere_one: 'Solo questo dispositivo ha la foto finché non viene inviata.',
   notSent: 'Foto non inviata',
   lost: 'Il suo file non è più su questo dispositivo.',
   saveCopy: 'Salva una copia',
