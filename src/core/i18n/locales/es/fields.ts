@@ -3,11 +3,11 @@ import type { Translation } from '../../translation';
 export const fields: Translation['fields'] = {
   labels: {
     name: 'Nombre',
-    polygon: 'Contorno',
+    polygon: 'Linde',
     treeCount: 'Árboles',
     plantingYear: 'Año de plantación',
     reference: 'Referencia de la parcela',
-    hostSpecies: 'Especie huésped',
+    hostSpecies: 'Árbol huésped',
     flowLitresPerHour: 'Caudal',
     plotId: 'Parcela',
     label: 'Etiqueta',

@@ -13,7 +13,7 @@ export const accounting: Translation['accounting'] = {
   category: 'Catégorie',
   amount: 'Montant',
   description: 'Description',
-  linked: 'Récoltes liées',
+  linked: 'Truffes vendues',
   showFinds: 'Afficher les truffes : {{day}}',
   hideFinds: 'Masquer les truffes : {{day}}',
   noFinds: 'Aucune truffe notée jusqu’à cette date.',

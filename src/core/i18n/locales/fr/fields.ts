@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const fields: Translation['fields'] = {
   labels: {
     name: 'Nom',
-    polygon: 'Contour',
+    polygon: 'Limite',
     treeCount: 'Arbres',
     plantingYear: 'Année de plantation',
     reference: 'Référence de la parcelle',

@@ -89,7 +89,7 @@ export const importing: Translation['importing'] = {
       '{{count, number}} de lignes n’ont qu’une saison et sont datées de son premier jour.',
     bySeason_other:
       '{{count, number}} lignes n’ont qu’une saison et sont datées de son premier jour.',
-    outlined_one: '{{count, number}} parcelle du même nom reçoit son contour.',
+    outlined_one: '{{count, number}} parcelle du même nom reçoit sa limite.',
     outlined_many: '{{count, number}} de parcelles du même nom reçoivent leur contour.',
     outlined_other: '{{count, number}} parcelles du même nom reçoivent leur contour.',
   },

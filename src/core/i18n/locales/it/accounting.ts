@@ -13,7 +13,7 @@ export const accounting: Translation['accounting'] = {
   category: 'Categoria',
   amount: 'Importo',
   description: 'Descrizione',
-  linked: 'Raccolte collegate',
+  linked: 'Tartufi venduti',
   showFinds: 'Mostra i tartufi: {{day}}',
   hideFinds: 'Nascondi i tartufi: {{day}}',
   noFinds: 'Nessun tartufo registrato fino a questa data.',
