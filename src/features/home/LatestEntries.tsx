@@ -35,7 +35,9 @@ export function LatestEntries() {
             key={entry.day}
             finds={entry.finds}
             when={dayLabel(entry.day, 'short')}
-            onPress={() => router.navigate({ pathname: '/log', params: { day: entry.day } })}
+            onPress={() =>
+              router.navigate({ pathname: '/log', params: { from: entry.day, to: entry.day } })
+            }
           />
         ) : (
           <ActivityRow

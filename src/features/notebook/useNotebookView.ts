@@ -12,7 +12,7 @@ import {
 } from '@/core/notebook/filters';
 import type { Grouping } from '@/core/notebook/groups';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
-import { dayOf, isDay, isWithin, type Day } from '@/domain/calendar';
+import { dayOf, isWithin, type Day } from '@/domain/calendar';
 import { useFarm, useToday } from '@/stores/farm';
 import { useRow } from '@/stores/rows';
 
@@ -82,13 +82,18 @@ function showing(
   };
 }
 
-type Link = FilterParams & { view?: string; day?: string };
+type Link = FilterParams & { view?: string };
 
 function linkedView(link: Link): View {
   const filters = filtersFromParams(link);
-  const view = { ...FRESH, filters, searching: filters.query !== '' };
-  if (isDay(link.day)) return { ...view, mode: 'calendar', picked: link.day, openDays: [link.day] };
-  return { ...view, mode: MODES.find((mode) => mode === link.view) ?? 'list' };
+  const { range, query } = filters;
+  return {
+    ...FRESH,
+    filters,
+    mode: MODES.find((mode) => mode === link.view) ?? 'list',
+    searching: query !== '',
+    openDays: range && range.from === range.to ? [range.from] : [],
+  };
 }
 
 /** Calls `follow` while rendering, once for each new value of a link's parameter. */
@@ -100,8 +105,8 @@ function useLink(value: string | undefined, follow: (value: string) => void) {
 }
 
 /**
- * What the user has chosen to look at, and the entries that answer it. A link with filters, `view`
- * or `day` starts afresh on those; `saved` names new entries, joined by `_`.
+ * What the user has chosen to look at, and the entries that answer it. A link with filters or
+ * `view` starts afresh on those; `saved` names new entries, joined by `_`.
  */
 export function useNotebookView(vocabulary: Vocabulary) {
   const { timeZone } = useFarm();
