@@ -51,8 +51,9 @@ const inFarm = () => `farm_id = '${farm.id}'`;
 
 /** Takes its values from the Owner's row, so that only the policy for inserts is in the way. */
 async function insertInto(table) {
+  const source = ['activities', 'harvests'].includes(table) ? `${table}_seen` : table;
   const [{ row }] = await server.database.asMember(idOf('owner'), (tx) =>
-    rowsOf(tx, sql.raw(`select to_jsonb(t) - 'custom_type_id' as row from ${table} t limit 1`)),
+    rowsOf(tx, sql.raw(`select to_jsonb(t) - 'custom_type_id' as row from ${source} t limit 1`)),
   );
   const columns = Object.keys(row).map((name) => `"${name}"`);
   return (author) => {

@@ -20,7 +20,8 @@ describe.each(TABLES)('%s', (table) => {
   const sqlName = (key) => getTableColumns(schema[table])[key]?.name ?? `no column for ${key}`;
   const columns = () =>
     ask(`select attname, attnotnull,
-           has_column_privilege('truffle_member', attrelid, attname, 'update') updatable
+           has_column_privilege('truffle_member', attrelid, attname, 'update') updatable,
+           has_column_privilege('truffle_member', attrelid, attname, 'select') readable
          from pg_attribute
          where attrelid = '${name}'::regclass and attnum > 0 and not attisdropped and attgenerated = ''`);
 
@@ -50,6 +51,14 @@ describe.each(TABLES)('%s', (table) => {
     expect(fixed.filter(({ attname }) => writable.includes(attname))).toEqual([]);
   });
 
+  test('members may select every column but the secret ones', async () => {
+    const closed = (await columns()).filter(({ readable }) => !readable);
+    const secrets = fieldsOf(table).filter(([, { secret }]) => secret);
+    expect(closed.map(({ attname }) => attname).sort()).toEqual(
+      secrets.map(([key]) => sqlName(key)).sort(),
+    );
+  });
+
   test('its policies name the declared roles', async () => {
     const policies = await ask(
       `select cmd, concat(qual, with_check) rule from pg_policies where tablename = '${name}'`,
@@ -63,7 +72,9 @@ describe.each(TABLES)('%s', (table) => {
       INSERT: [declared.writers],
       UPDATE: [...new Set(['manager', declared.writers])],
     });
-    const [{ relrowsecurity }] = await ask(`select relrowsecurity from pg_class where relname = '${name}'`);
+    const [{ relrowsecurity }] = await ask(
+      `select relrowsecurity from pg_class where relname = '${name}'`,
+    );
     expect(relrowsecurity).toBe(true);
   });
 

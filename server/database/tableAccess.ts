@@ -3,8 +3,16 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { ROLES, type Role } from '@/domain/roles';
 import { columnsOf, declarationOf, TABLES, type Table } from '@/domain/rows';
+import { TABLES_WITH_SECRETS } from '@/domain/secrets';
 
 import type { Queries } from './database';
+import {
+  outcomeStatements,
+  selectGrant,
+  tellsNoSecret,
+  viewStatements,
+  weighingStatements,
+} from './secrets';
 import * as schema from './syncedSchema';
 
 /** Nobody may change whose a row is. */
@@ -38,7 +46,7 @@ function statementsFor(table: Table): string[] {
     add: `for insert to truffle_member with check (${isOwn})`,
     edit: `for update to truffle_member using (${hasRole('manager')} or ${isOwn})`,
   };
-  return access(name, `select, insert, update (${changeable.join()})`, policies);
+  return access(name, `${selectGrant(table)}, insert, update (${changeable.join()})`, policies);
 }
 
 /** Whoever reads or writes a table reads or adds to its history. Nobody alters it. */
@@ -51,7 +59,7 @@ function historyStatements(): string[] {
   // A Worker's entry can bring back a deleted dog or type.
   const revives = `part = 'deletedAt' and table_name in ('dogs', 'activityTypes') and ${hasRole('worker')}`;
   return access('history', 'select, insert', {
-    read: `for select to truffle_member using (${byRole('readers')})`,
+    read: `for select to truffle_member using ((${byRole('readers')}) and ${tellsNoSecret()})`,
     add: `for insert to truffle_member
       with check (author = (select me()) and (${byRole('writers')} or ${revives}))`,
   });
@@ -62,7 +70,16 @@ function historyStatements(): string[] {
  * transaction of its own, so that this cannot deadlock with another server's pushes.
  */
 export async function applyTableAccess(connection: Queries): Promise<void> {
-  for (const statements of [...TABLES.map(statementsFor), historyStatements()]) {
+  const groups = [
+    ...TABLES_WITH_SECRETS.map((table) =>
+      viewStatements(table, hasRole(declarationOf(table).readers)),
+    ),
+    ...TABLES.map(statementsFor),
+    historyStatements(),
+    weighingStatements(),
+    outcomeStatements(),
+  ];
+  for (const statements of groups) {
     await connection.transaction(async (tx) => {
       for (const statement of statements) await tx.execute(sql.raw(statement));
     });

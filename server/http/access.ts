@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from 'hono';
 
-import { ROLES, type Role } from '@/domain/roles';
+import { isAtLeast, type Role } from '@/domain/roles';
 
-import { rowsOf, type Database, type Queries } from '../database/database';
+import type { Database, Queries } from '../database/database';
 import { departures, memberships } from '../database/farmSchema';
 import type { SignedIn } from './context';
 import { idParam } from './input';
@@ -17,37 +17,33 @@ interface Caller {
 
 export interface FarmAccess extends Caller {
   role: Role;
+  seesPositions: boolean;
 }
 
 type FarmWork<Result> = (access: FarmAccess) => Promise<Result>;
 
-/** The policies hide what is forbidden without an error, so the API has to say 403 itself. */
-async function admit(caller: Caller, role: Role | null | undefined, least: Role) {
-  const { tx, farmId } = caller;
-  if (!role) {
+/**
+ * Admits a member with the `least` role or a higher one. The policies hide what is forbidden
+ * without an error, so the API has to say 403 itself.
+ */
+export async function enterFarm(caller: Caller, least: Role): Promise<FarmAccess> {
+  const { tx, farmId, userId } = caller;
+  const [member] = await tx
+    .select({ role: memberships.role, seesPositions: memberships.seesPositions })
+    .from(memberships)
+    .where(and(eq(memberships.farmId, farmId), eq(memberships.userId, userId)));
+  if (!member) {
     const [departure] = await tx.select().from(departures).where(eq(departures.farmId, farmId));
     throw new Refusal(403, departure?.reason ?? 'notMember');
   }
-  if (ROLES.indexOf(role) > ROLES.indexOf(least)) throw new Refusal(403, 'forbidden');
-  return { ...caller, role };
+  if (!isAtLeast(member.role, least)) throw new Refusal(403, 'forbidden');
+  return { ...caller, ...member };
 }
 
-/** Admits a member with the `least` role or a higher one. */
-export async function enterFarm(caller: Caller, least: Role): Promise<FarmAccess> {
-  const [member] = await caller.tx
-    .select({ role: memberships.role })
-    .from(memberships)
-    .where(and(eq(memberships.farmId, caller.farmId), eq(memberships.userId, caller.userId)));
-  return admit(caller, member?.role, least);
-}
-
-/** The same, holding the farm's lock until the transaction ends. */
+/** The same, holding the farm's lock until the transaction ends. The rights are read after the wait. */
 export async function lockFarm(caller: Caller, least: Role): Promise<FarmAccess> {
-  const [member] = await rowsOf<{ role: Role | null }>(
-    caller.tx,
-    sql`select lock_farm(${caller.farmId}) role`,
-  );
-  return admit(caller, member?.role, least);
+  await caller.tx.execute(sql`select lock_farm(${caller.farmId})`);
+  return enterFarm(caller, least);
 }
 
 export const callerOf = (c: Context<SignedIn>) => ({

@@ -4,6 +4,7 @@ import { isEmpty, joinParts, withUpdate, type Fields } from '@/domain/edits';
 import { PROBLEMS } from '@/domain/problems';
 import { canChange, canCreate } from '@/domain/roles';
 import { editSchema, SCHEMAS, type AnyRow, type Table } from '@/domain/rows';
+import { isHiddenFrom, SECRETS } from '@/domain/secrets';
 import { instant, orNull } from '@/domain/values';
 import { toWire } from '@/domain/wire';
 
@@ -110,5 +111,10 @@ export async function applyChange(
   }
   if (!canChange(set.access, table, row)) throw new Refusal(403, 'notYourEntry');
   if (op === 'insert' && row.createdBy !== set.access.userId) throw new Refusal(409, 'idTaken');
+  if (isHiddenFrom(set.access, table, row)) {
+    // The database would keep the hidden place, and the edit would be acknowledged but lost.
+    const movesIt = SECRETS[table].some((key) => (request.payload[key] ?? null) !== null);
+    if (movesIt) throw new Refusal(403, 'forbidden');
+  }
   return conflictOutcome(table, await merge(set, request, row, edit));
 }

@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import { and, desc, eq, inArray } from 'drizzle-orm';
 
-import { manages, type Role } from '@/domain/roles';
+import { manages } from '@/domain/roles';
+import { hidesPositions } from '@/domain/secrets';
 import { CURSOR } from '@/domain/wire';
 
 import { commits } from '../database/farmSchema';
@@ -13,10 +14,12 @@ export type Commit = Omit<typeof commits.$inferSelect, 'farmId'>;
 
 const EMPTY: Commit = { version: 0, token: '0', rowCounts: {} };
 
-export const scopeOf = (role: Role): string => (manages(role) ? 'all' : 'field');
+/** How much of the farm a member reads. When that changes, their pull starts again. */
+export const scopeOf = (member: FarmAccess): string =>
+  manages(member.role) ? 'all' : hidesPositions(member) ? 'own' : 'field';
 
-export const writeCursor = (head: Commit, position: number, role: Role): string =>
-  `${head.version}.${head.token}.${position}.${scopeOf(role)}`;
+export const writeCursor = (head: Commit, position: number, member: FarmAccess): string =>
+  `${head.version}.${head.token}.${position}.${scopeOf(member)}`;
 
 export function readCursor(cursor: string) {
   const [, version, token, position, scope] = CURSOR.exec(cursor) ?? [];

@@ -2,6 +2,7 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Table } from '@/domain/rows';
+import { SECRETS } from '@/domain/secrets';
 
 import { rowsOf } from '../database/database';
 import * as schema from '../database/syncedSchema';
@@ -13,7 +14,8 @@ const FIXED_BYTES = 120;
 
 function bytesOfRow(table: Table) {
   const lengths = Object.entries<PgColumn>(getTableColumns(schema[table]))
-    .filter(([key]) => !INTERNAL_COLUMNS.includes(key))
+    // The secret columns, which no member may select, are short.
+    .filter(([key]) => !INTERNAL_COLUMNS.includes(key) && !SECRETS[table].includes(key))
     .filter(([, column]) => /text|json|\[]/.test(column.getSQLType()))
     .map(([, { name }]) => `coalesce(octet_length("${name}"::text), 0)`);
   return sql.raw([FIXED_BYTES, ...lengths].join(' + '));

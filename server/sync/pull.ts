@@ -31,7 +31,7 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
   const cursor = query.since ? readCursor(query.since) : null;
   let reset: PullPage['reset'];
   if (await wasRestored(access, [query.since, ...query.receipt], head)) reset = 'restore';
-  else if (cursor && cursor.scope !== scopeOf(role)) reset = 'role';
+  else if (cursor && cursor.scope !== scopeOf(access)) reset = 'role';
 
   const from = reset ? 0 : (cursor?.position ?? 0);
   const tables = TABLES.filter(
@@ -55,15 +55,16 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
   // Only a client that names a size knows that a page may end before the next one's start.
   const last = query.maxBytes === undefined ? 0 : head.version - PAGE_VERSIONS;
   for (let start = to + PAGE_VERSIONS; start < last && later.length < MAX_LATER;) {
-    later.push(writeCursor(head, start, role));
+    later.push(writeCursor(head, start, access));
     start += PAGE_VERSIONS;
   }
   return {
-    cursor: writeCursor(head, to, role),
+    cursor: writeCursor(head, to, access),
     more: to < head.version,
     later,
     ...(reset && { reset }),
     role,
+    seesPositions: access.seesPositions,
     now: new Date().toISOString(),
     release: RELEASE,
     changes,

@@ -85,7 +85,7 @@ async function pushSlice(
   await amend(access, toAmend);
   return {
     results: ids.map((id) => resultOf(access, id, outcomes.get(id))),
-    receipt: writeCursor(commit, 0, access.role),
+    receipt: writeCursor(commit, 0, access),
   };
 }
 

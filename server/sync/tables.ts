@@ -5,6 +5,7 @@ import { packColumn, type Columns, type StoredRow } from '@/domain/columns';
 import type { Table } from '@/domain/rows';
 
 import { rowsOf, type Queries } from '../database/database';
+import { sourceOf } from '../database/secrets';
 import * as schema from '../database/syncedSchema';
 import { FIXED_COLUMNS, INTERNAL_COLUMNS } from '../database/tableAccess';
 import type { FarmAccess } from '../http/access';
@@ -57,7 +58,7 @@ export const selectRows = ({ tx, farmId }: FarmAccess, table: Table, ids: string
     tx,
     ids,
     sql`select ${list(columnsOf(table), (entry) => `${stored(entry)} as "${entry[0]}"`)}
-        from ${schema[table]} where farm_id = ${farmId}`,
+        from ${sql.raw(sourceOf(table))} where farm_id = ${farmId}`,
   );
 
 export const countRows = async ({ tx, farmId }: FarmAccess, table: Table, ids: string[]) =>
@@ -73,7 +74,7 @@ export async function selectColumns(
   const [cells] = await rowsOf<Record<string, unknown[] | null>>(
     tx,
     sql`select ${list(entries, (entry) => `json_agg(${stored(entry)}) as "${entry[0]}"`)}
-        from ${schema[table]} where farm_id = ${farmId} and version > ${from} and version <= ${to}`,
+        from ${sql.raw(sourceOf(table))} where farm_id = ${farmId} and version > ${from} and version <= ${to}`,
   );
   if (!cells?.id) return {};
   return Object.fromEntries(entries.map(([key]) => [key, packColumn(key, cells[key] ?? [])]));

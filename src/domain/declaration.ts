@@ -41,6 +41,8 @@ export interface FieldDeclaration {
   mergesWith?: string;
   /** Each key of the object, or each `key` of the list, merges by itself while that field holds. */
   mergesByKey?: true;
+  /** Tells where truffles are, so a member without `seesPositions` reads it only in their own rows. */
+  secret?: true;
   since?: number;
 }
 
@@ -56,6 +58,8 @@ export interface TableDeclaration {
   rules?: readonly RowRule[];
   /** Columns that the server works out, besides those that every row has. */
   serverSets?: readonly string[];
+  /** The field that says whose secrets a row holds, where that need not be its author. */
+  secretsOf?: string;
   /** The fields that tell one entry from another. */
   knownBy: readonly string[];
   /** The least role that may. Below Manager, a writer changes only their own rows. */

@@ -20,9 +20,14 @@ const flag = { kind: 'flag', schema: orNull(v.boolean()) } as const;
 const plotId = { kind: 'reference', refersTo: 'plots', schema: orNull(uuid) } as const;
 const dogId = { kind: 'reference', refersTo: 'dogs', schema: orNull(uuid) } as const;
 const position = {
-  lat: { kind: 'position', schema: orNull(latitude) },
-  lng: { kind: 'hidden', mergesWith: 'lat', schema: orNull(longitude) },
-  accuracyM: { kind: 'hidden', mergesWith: 'lat', schema: orNull(numberIn(0, 40_000_000)) },
+  lat: { kind: 'position', secret: true, schema: orNull(latitude) },
+  lng: { kind: 'hidden', mergesWith: 'lat', secret: true, schema: orNull(longitude) },
+  accuracyM: {
+    kind: 'hidden',
+    mergesWith: 'lat',
+    secret: true,
+    schema: orNull(numberIn(0, 40_000_000)),
+  },
 } as const;
 const grade = {
   kind: 'choice',
@@ -39,6 +44,7 @@ const photos = {
   schema: orNull(v.pipe(v.array(photoPath), v.maxLength(LIMITS.photos, 'tooMany'))),
   since: 2,
 } as const;
+const tree = { ...shortName, secret: true } as const;
 const wholePosition = {
   fields: ['lat', 'lng'],
   code: 'halfPosition',
@@ -134,7 +140,7 @@ export const DECLARATIONS = {
         mergesByKey: true,
         schema: v.nullish(fieldValues, {}),
       },
-      tree: { ...shortName, since: 2 },
+      tree: { ...tree, since: 2 },
       notes,
       photos,
     },
@@ -160,7 +166,7 @@ export const DECLARATIONS = {
       ...position,
       plotId,
       dogId,
-      tree: shortName,
+      tree,
       count,
       inNest: flag,
       notes,
@@ -173,6 +179,7 @@ export const DECLARATIONS = {
     since: 1,
     rowsPerChunk: 250,
     knownBy: ['weightG', 'occurredAt'],
+    secretsOf: 'dugBy',
     fields: {
       occurredAt,
       weightG: {
@@ -184,7 +191,7 @@ export const DECLARATIONS = {
       ...position,
       plotId,
       dogId,
-      tree: shortName,
+      tree,
       count: { ...count, since: 2 },
       inNest: { ...flag, since: 2 },
       isTotal: { ...flag, since: 2 },

@@ -91,6 +91,7 @@ export interface PullPage {
   later: string[];
   reset?: 'role' | 'restore';
   role: Role;
+  seesPositions?: boolean;
   now: string;
   /** The server's `RELEASE`. The first release does not send it. */
   release?: number;

@@ -6,13 +6,11 @@ import { accountQuery } from './queries';
 import { useSession } from './session';
 import { useWorkspace } from './workspace';
 
-const POLL_MS = 60_000;
-
 /** The user's name and address, which another of their devices may change. */
 export function useAccount(): Pick<Account, 'displayName' | 'email'> {
   const atSignIn = useSession((state) =>
     state.status === 'signedIn' ? state.user.displayName : '',
   );
-  const { data } = useQuery({ ...accountQuery(useWorkspace().api), refetchInterval: POLL_MS });
+  const { data } = useQuery(accountQuery(useWorkspace().api));
   return data ?? { displayName: atSignIn, email: null };
 }

@@ -16,11 +16,12 @@ import { createSyncer } from '@/sync/syncer';
 import { watchServer } from '@/sync/watch';
 
 import { openImagery } from './openImagery';
+import { createAuthorLearner } from './authors';
 import { usePresence } from './presence';
 import { farmsQuery } from './queries';
 import { openQueryCache } from './queryCache';
 
-const TEAM_QUERIES = ['farms', 'members'];
+const TEAM_QUERIES = ['farms', 'members', 'account'];
 
 /** A token is kept with the address that gave it, and is sent to no other. */
 export type ServerSession = Session & { server: string };
@@ -67,6 +68,7 @@ export async function openWorkspace(
       local,
       api,
       isOnline: () => usePresence.getState().online,
+      learnAuthors: createAuthorLearner(api, queryClient),
       farmIds: () => queryClient.getQueryData(farmsQuery(api).queryKey)?.map(({ id }) => id) ?? [],
     }),
   );

@@ -11,6 +11,8 @@ export interface Link {
   local: LocalData;
   api: Api;
   farmId: string;
+  /** Awaited before rows are stored, so that none shows without its author's name. */
+  learnAuthors?: ((farmId: string, userIds: string[]) => Promise<void>) | undefined;
   /** Of the pushes that neither a later push nor a completed pull has confirmed. */
   receipts: string[];
   /** As the last pull gave it. */

@@ -1,10 +1,11 @@
 import { nextTurn } from '@/core/serial';
-import type { CacheIndex, Position, TableRows } from '@/db/cache';
+import { tableOfChunk, type CacheIndex, type Position, type TableRows } from '@/db/cache';
 import { unpackRows } from '@/domain/columns';
 import { RELEASE } from '@/domain/declaration';
-import { sameIn } from '@/domain/edits';
+import { pick, sameIn } from '@/domain/edits';
 import { canRead } from '@/domain/roles';
 import { declarationOf, REFERENCES, TABLES } from '@/domain/rows';
+import { hidesPositions, isHiddenFrom, SECRETS, TABLES_WITH_SECRETS } from '@/domain/secrets';
 import { CURSOR, spanOf, type PullPage } from '@/domain/wire';
 
 import { answered, unanswered, type Link } from './link';
@@ -25,8 +26,17 @@ const positionAfter = ({ cursor, more, release = 1 }: PullPage): Position => ({
   serverRelease: release,
 });
 
+function authorsIn(tables: TableRows): string[] {
+  const authors = new Set<string>();
+  for (const [, rows] of tables) {
+    for (const { createdBy, deletedBy } of rows) authors.add(createdBy).add(deletedBy ?? createdBy);
+  }
+  return [...authors];
+}
+
 async function store(link: Link, index: CacheIndex, rows: TableRows, position: Position) {
   const { local, farmId } = link;
+  await link.learnAuthors?.(farmId, authorsIn(rows));
   const cache = local.cache(farmId);
   let attempts = 0;
   const written = await local
@@ -67,6 +77,26 @@ async function rebuild(link: Link, index: CacheIndex, first: PullPage) {
   await local.cache(farmId).clear();
   link.receipts = [];
   await store(link, { manifest: null, names: [] }, rows, positionAfter(page));
+}
+
+/** Blanks others' positions at once: the pull that replaces them may never get to its end. */
+async function forgetSecrets(link: Link, stored: CacheIndex, page: PullPage) {
+  const { local, farmId } = link;
+  const member = { ...page, userId: local.userId };
+  let index = stored;
+  for (const table of TABLES_WITH_SECRETS) {
+    const chunks = await local
+      .cache(farmId)
+      .read(index.names.filter((name) => tableOfChunk(name) === table));
+    const blanked = [...chunks.values()]
+      .flat()
+      .filter((row) => isHiddenFrom(member, table, row))
+      .map((row) => ({ ...row, ...pick({}, SECRETS[table]) }));
+    // Under the old cursor, so that this is done again if it is cut short.
+    if (index.manifest && blanked.length > 0)
+      index = await store(link, index, [[table, blanked]], index.manifest);
+  }
+  return index;
 }
 
 /** Pulls the tables that an earlier release of the app moved the cursor past. */
@@ -126,6 +156,7 @@ export async function pullChanges(link: Link): Promise<boolean> {
     // On a quick line the next pages travel while this one is stored.
     let next = isLong ? undefined : pageAfter(page);
     if (next) await nextTurn();
+    if (page.reset && hidesPositions(page)) index = await forgetSecrets(link, index, page);
     for (const table of TABLES) {
       if (!canRead(page.role, table)) index = await cache.dropTable(index, table);
     }

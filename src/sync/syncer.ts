@@ -11,6 +11,7 @@ interface Setup {
   api: Api;
   isOnline: () => boolean;
   farmIds: () => string[];
+  learnAuthors?: Link['learnAuthors'];
 }
 
 /** Syncs all the user's farms once. Resolves to whether all went well, and never rejects. */
@@ -20,7 +21,7 @@ export interface Syncer {
   progress(): number;
 }
 
-export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
+export function createSyncer({ local, api, isOnline, farmIds, learnAuthors }: Setup): Syncer {
   const links = new Map<string, Link>();
   const pace = { up: new Pace(local.device.now), down: new Pace(local.device.now) };
 
@@ -31,7 +32,7 @@ export function createSyncer({ local, api, isOnline, farmIds }: Setup): Syncer {
     let allWell = true;
     // A farm that left the list is asked too: only its answer can say that we were removed.
     for (const farmId of new Set([...queued, ...farmIds(), ...(await local.cachedFarmIds())])) {
-      const link = links.get(farmId) ?? { local, api, farmId, receipts: [], pace };
+      const link = links.get(farmId) ?? { local, api, farmId, learnAuthors, receipts: [], pace };
       links.set(farmId, link);
       try {
         if (!(await syncFarm(link))) allWell = false;

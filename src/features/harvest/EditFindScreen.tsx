@@ -5,6 +5,7 @@ import { buzzSaved } from '@/core/haptics';
 import { useT } from '@/core/i18n';
 import type { Editing } from '@/db/repository';
 import { canChange } from '@/domain/roles';
+import { isHiddenFrom } from '@/domain/secrets';
 import { Absent, Allowed, useSoldWarning } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useEditing } from '@/stores/rows';
@@ -25,6 +26,7 @@ function Correction({ editing }: { editing: Editing<'harvests'> }) {
   const kept = useKeptFind({ kind: 'findEdit', edits: row.id, stored: findOf(row) });
   const { form } = kept;
   const check = useFindCheck(form);
+  const hidden = isHiddenFrom(useFarm(), 'harvests', row);
   const sold = useSoldWarning(row.id);
 
   async function save() {
@@ -66,7 +68,7 @@ function Correction({ editing }: { editing: Editing<'harvests'> }) {
       }
       main={{ label: t('common.save'), act: save, leaves: true }}
     >
-      {!row.isTotal && <PositionLine form={form} />}
+      {!row.isTotal && !hidden && <PositionLine form={form} />}
       <DetailsLine form={form} />
     </FindScreen>
   );

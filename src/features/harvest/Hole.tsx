@@ -7,7 +7,9 @@ import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { LIMITS } from '@/domain/limits';
 import type { Dig, Harvest } from '@/domain/rows';
+import { isHiddenFrom } from '@/domain/secrets';
 import { SpotMap } from '@/parts/map';
+import { useFarm } from '@/stores/farm';
 import { PhotoStrip, UnsentPhotoNotice } from '@/parts/photos';
 import { useRow } from '@/stores/rows';
 import { useLive } from '@/stores/useLive';
@@ -35,6 +37,7 @@ export function Hole({ row, children }: { row: Harvest | Dig; children: ReactNod
   const dog = useRow('dogs', row.dogId);
   const syncState = useSyncState(row.id);
   const position = positionOf(row);
+  const hidden = isHiddenFrom(useFarm(), 'harvests', row);
   const { tree, count, notes } = row;
   const isTotal = 'isTotal' in row && row.isTotal;
   return (
@@ -47,7 +50,12 @@ export function Hole({ row, children }: { row: Harvest | Dig; children: ReactNod
         message={(row.accuracyM ?? 0) > LIMITS.warnAccuracyM && t('harvest.positionHints.weak')}
       />
       <Group>
-        {!isTotal && <GroupRow label={t('harvest.position')} value={words.position(position)} />}
+        {!isTotal && (
+          <GroupRow
+            label={t('harvest.position')}
+            value={hidden ? t('members.hiddenFromYou') : words.position(position)}
+          />
+        )}
         <GroupRow label={t('common.plot')} value={plot?.name ?? t('common.noPlot')} />
         {tree !== null && (
           <GroupRow

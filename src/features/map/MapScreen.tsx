@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
+import { Notice } from '@/components/Notice';
 import { useSideways } from '@/components/useSideways';
 import { useT } from '@/core/i18n';
 import { canCreate } from '@/domain/roles';
+import { hidesPositions } from '@/domain/secrets';
 import { AddHarvestButton } from '@/features/harvest';
 import { TabScreen, useSeason } from '@/parts/farm';
 import type { Camera, MapHandle } from '@/parts/map';
@@ -24,7 +26,8 @@ const FIRST_LAYERS: Layers = { plots: true, hoses: true, harvests: true, heat: f
 
 export function MapScreen() {
   const t = useT();
-  const { role } = useFarm();
+  const farm = useFarm();
+  const { role } = farm;
   const isSideways = useSideways();
   const hasImagery = Boolean(useTileSource());
   const { season, seasons, range, choose } = useSeason([
@@ -62,7 +65,12 @@ export function MapScreen() {
       onPress={() => setLayers({ ...layers, [layer]: !layers[layer] })}
     />
   ));
-  const legend = <Legend finds={finds} shown={layers.harvests || layers.heat} />;
+  const legend = (
+    <>
+      <Legend finds={finds} shown={layers.harvests || layers.heat} />
+      <Notice message={hidesPositions(farm) && t('members.onlyYourPositions')} />
+    </>
+  );
   const buttons = (
     <View className="flex-row gap-2">
       {canCreate(role, 'plots') && (

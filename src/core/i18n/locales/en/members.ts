@@ -52,4 +52,6 @@ export const members = {
   hidePositions: 'Hide others’ positions',
   showPositions: 'Show others’ positions',
   positionsHidden: 'Others’ positions are hidden',
+  hiddenFromYou: 'Not shown to you',
+  onlyYourPositions: 'You see only where you dug yourself.',
 } as const;

@@ -54,4 +54,6 @@ export const members: Translation['members'] = {
   hidePositions: 'Ocultar las posiciones ajenas',
   showPositions: 'Mostrar las posiciones ajenas',
   positionsHidden: 'Las posiciones ajenas están ocultas',
+  hiddenFromYou: 'No visible para ti',
+  onlyYourPositions: 'Solo ves dónde has sacado trufas tú.',
 };

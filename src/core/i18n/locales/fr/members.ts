@@ -57,4 +57,6 @@ export const members: Translation['members'] = {
   hidePositions: 'Masquer les positions des autres',
   showPositions: 'Montrer les positions des autres',
   positionsHidden: 'Les positions des autres sont masquées',
+  hiddenFromYou: 'Masquée pour vous',
+  onlyYourPositions: 'Vous ne voyez que vos propres cavages.',
 };

@@ -55,4 +55,6 @@ export const members: Translation['members'] = {
   hidePositions: 'Nascondi le posizioni altrui',
   showPositions: 'Mostra le posizioni altrui',
   positionsHidden: 'Le posizioni altrui sono nascoste',
+  hiddenFromYou: 'Non visibile per te',
+  onlyYourPositions: 'Vedi solo dove hai cavato tu.',
 };
