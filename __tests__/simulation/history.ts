@@ -33,6 +33,7 @@ const anyStep = fc.oneof(
   often(1, step('expireToken')),
   often(1, step('changeRole', { role: fc.constantFrom('manager', 'worker', 'viewer') })),
   often(1, step('deliverLate')),
+  often(1, fc.oneof(step('upgradeServer'), step('upgradeApp'))),
 );
 
 export const history = fc.array(anyStep, { maxLength: 50, size: 'max' });

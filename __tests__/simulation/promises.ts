@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { canRead } from '@/domain/roles';
 import { fromWire } from '@/domain/wire';
 
+import { historyOf } from '../support/crew';
 import { TRACED } from './world';
 
 const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
@@ -17,24 +18,32 @@ function expectSameAsServer(phone, onServer) {
   }
 }
 
-/** The texts under "needs attention": refused on this phone, or losing a conflict on any. */
-const textsShown = (world, phone) =>
-  world.phones.flatMap((other) =>
-    other.app.queue.list().flatMap(({ state, payload, lastError }) => {
-      if (state === 'conflict') return Object.values(lastError.losing);
-      return state === 'refused' && other === phone ? Object.values(payload) : [];
-    }),
-  );
-
-function expectKept(world, { phone, table, id, column, text, isEntry }, onServer) {
+async function expectKept(world, record, onServer) {
+  const { phone, table, id, column, text } = record;
   const row = onServer[table][id];
-  const shown = textsShown(world, phone).includes(text);
-  if (isEntry) expect(Boolean(row) || shown, `entry ${text} is lost`).toBe(true);
+  const queued = phone.app.queue.forRow(id);
+  const isRefused = queued.some(
+    ({ state, payload }) => state === 'refused' && payload[column] === text,
+  );
+  if (isRefused || row?.[column] === text) return;
   const knowinglyReplaced = world.ledger.some(({ replaces }) => replaces === text);
+  if (!row) return expect(world.deleted.has(id), `entry ${text} is lost`).toBe(true);
+
+  const { steps } = await historyOf(world.farm, table, id);
+  const recorded = steps.flatMap(({ before, after }) => [before[column], after[column]]);
+  expect(recorded, `text ${text} is neither current nor in the history`).toContain(text);
+  const later = world.ledger.slice(world.ledger.indexOf(record) + 1);
+  const rewritten = later.some(
+    (one) => one.phone === phone && one.id === id && one.column === column,
+  );
+  const told = queued.some(
+    ({ lastError }) => lastError?.oursLost && lastError.losing[column] === text,
+  );
   // Someone demoted since may not be shown what an account held.
-  const withheld = table === 'transactions' && world.phones.some(({ role }) => role !== 'owner');
-  const kept = row?.[column] === text || knowinglyReplaced || shown || withheld;
-  expect(kept, `text ${text} is lost`).toBe(true);
+  const withheld = table === 'transactions' && phone.firstRole !== 'owner';
+  expect(told || knowinglyReplaced || rewritten || withheld, `nobody was told of ${text}`).toBe(
+    true,
+  );
 }
 
 function expectWeighedOnce({ harvests, digs }) {
@@ -57,9 +66,10 @@ export async function expectPromisesKept(world) {
 
   for (const phone of world.phones) expectSameAsServer(phone, onServer);
   for (const record of world.ledger) {
-    if (record.saved && record.text) expectKept(world, record, onServer);
+    if (record.saved && record.text) await expectKept(world, record, onServer);
   }
   expectWeighedOnce(onServer);
+  expect(world.line.erased, 'sent to a server that would drop it').toEqual([]);
   const entered = new Set(world.ledger.map(({ id }) => id));
   for (const row of Object.values(onServer).flatMap(Object.values)) {
     expect(entered.has(row.id), 'a row that nobody entered').toBe(true);

@@ -17,7 +17,7 @@ const promisesHold = (tamper) =>
   fc.asyncProperty(history, async (steps) => {
     // The embedded database never leaves the microtask queue, which would starve the runner.
     await nextTurn();
-    const world = await World.create(server, tamper);
+    const world = await World.create(server, tamper, steps);
     for (const step of steps) await world.play(step);
     await world.settle();
     await expectPromisesKept(world);

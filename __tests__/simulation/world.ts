@@ -4,6 +4,7 @@ import { canChange, canCreate } from '@/domain/roles';
 import { weighed } from '@/features/harvest/entries';
 
 import { aHarvest, createFarm, PLOT_A } from '../support/farm';
+import { asIfPulledByFirstRelease, firstReleaseServer } from '../support/firstRelease';
 import { FragilePhone } from './fragilePhone';
 import { PHONES } from './history';
 
@@ -11,7 +12,7 @@ import { PHONES } from './history';
 export const TRACED = {
   harvests: ['notes', 'tree'],
   digs: ['notes'],
-  activities: ['notes'],
+  activities: ['notes', 'tree'],
   dogs: ['breed', 'chipId'],
   plots: ['name'],
   transactions: ['category'],
@@ -44,9 +45,12 @@ export class World {
   ledger = [];
   deleted = new Set();
 
-  static async create(server, tamper = (storage) => storage) {
+  static async create(server, tamper = (storage) => storage, steps = []) {
+    // A history that upgrades the server starts on the first release's.
+    const line = firstReleaseServer(server);
+    if (!steps.some(({ kind }) => kind === 'upgradeServer')) line.upgrade();
     const farm = await createFarm(server);
-    const world = Object.assign(new World(), { server, farm, phones: [] });
+    const world = Object.assign(new World(), { server, line, farm, phones: [] });
     const saveMeanwhile = (phone) => world.save(phone, { table: 'harvests', pick: 0 });
     const shared = await farm.add('harvests', [aHarvest(), aHarvest()]);
     world.ledger.push(...shared.map((id) => ({ table: 'harvests', id, isEntry: true })));
@@ -54,7 +58,7 @@ export class World {
     world.ledger.push(...bags.map((id) => ({ table: 'digs', id, isEntry: true })));
     for (const role of PHONES) {
       const member = await (role === 'owner' ? server.signIn(farm.owner.email) : farm.join(role));
-      const phone = new FragilePhone({ server, farm, member, tamper, saveMeanwhile });
+      const phone = new FragilePhone({ server: line, farm, member, tamper, saveMeanwhile });
       await Object.assign(phone, { firstRole: role }).open();
       await phone.app.sync();
       world.phones.push(Object.assign(phone, { role }));
@@ -75,6 +79,9 @@ export class World {
     for (const phone of this.phones) {
       phone.capacity = Infinity;
       if (phone.signedOut) await this.restart(phone, {});
+      // Its user asks again for what a full device had left out.
+      const cache = phone.app.local.cache(this.farm.id);
+      if ((await cache.index()).manifest?.keepsFrom) await cache.distrust();
       await phone.app.sync();
       await this.deliverLate(phone);
     }
@@ -178,6 +185,15 @@ export class World {
       const first = this.ledger.find(({ id }) => id === key);
       await this.attempt({ ...first }, () => write(kind).create(value));
     }
+  }
+
+  upgradeServer() {
+    this.line.upgrade();
+  }
+
+  async upgradeApp(phone) {
+    asIfPulledByFirstRelease(phone.values);
+    await this.restart(phone, {});
   }
 
   fillStorage(phone, { freeBytes }) {

@@ -12,9 +12,14 @@ export function BrowserStorageNotice() {
   const t = useT();
   const { queue } = useWorkspace().local;
   const online = usePresence((presence) => presence.online);
-  const { waiting, attention } = useLive(queue, queue.summary);
-  const failing = useLive(queue, () => (queue.list()[0]?.attempts ?? 0) > 0);
-  const heldUp = attention > 0 || (waiting > 0 && (failing || !online));
+  const heldUp = useLive(queue, () =>
+    queue
+      .list()
+      .some(
+        ({ state, attempts }) =>
+          state === 'refused' || (state === 'waiting' && (attempts > 0 || !online)),
+      ),
+  );
   const [atRisk, setAtRisk] = useState(false);
   useEffect(() => {
     if (heldUp) void mayStorageBeCleared().then(setAtRisk);
