@@ -11,6 +11,7 @@ import { connectPostgres } from './database/postgres';
 import { settleImports } from './import/undo';
 import { listen } from './listen';
 import { WEB_DIR } from './paths';
+import { purge } from './routes/farms';
 import { StartupError, type Settings } from './settings';
 
 /** Turns any failure into one line for the operator. */
@@ -42,6 +43,7 @@ export async function startServer(settings: Settings) {
     backUpNow = backups.backUpNow;
     await settleImports(database, log);
     const services = { database, settings, mailer: createMailer(settings), log };
+    void purge(services);
     const app = createApp(services, existsSync(WEB_DIR) ? WEB_DIR : undefined);
     const http = await listen(async (request, bindings) => {
       const response = await app.fetch(request, bindings);

@@ -7,7 +7,8 @@ import { createApi } from '@/services/api';
 
 import { createApp } from '../../server/app';
 import { readSettings } from '../../server/settings';
-import { createFarm } from '../support/farm';
+import { pushAs } from '../support/everyTable';
+import { aHarvest, createFarm } from '../support/farm';
 import { jpeg } from '../support/photos';
 import { expectRefusal, serverForFile } from '../support/server';
 
@@ -94,4 +95,32 @@ test('a photo past the farm’s quota is refused and not kept', async () => {
   const api = withSettings({ MAX_PHOTO_MB: '0' }, farm.owner);
   await expectRefusal(api('POST', `${farm.path}/media?id=${id}`, photo), 507, 'photosFull');
   await expectRefusal(api('GET', `${farm.path}/media/${id}`), 404, 'notFound');
+});
+
+test('a farm at its quota of entries takes no more, and can still be edited', async () => {
+  const farm = await createFarm(server);
+  const [id] = await farm.add('harvests', [aHarvest(), aHarvest()]);
+  const owner = { api: withSettings({ MAX_ENTRIES: '2' }, farm.owner) };
+  await expectRefusal(farm.add('harvests', [aHarvest()], owner), 507, 'farmFull');
+  const edit = ['harvests', 'update', { id, weightG: 58 }];
+  expect(await pushAs(owner, farm, [edit])).toMatchObject([{ status: 200 }]);
+  expect(await farm.rows('harvests')).toHaveLength(2);
+});
+
+test('another farm is served between the slices of a heavy push, whose results stay in order', async () => {
+  const [busy, quiet] = [await createFarm(server), await createFarm(server)];
+  const sale = { date: '2026-01-15', kind: 'income', category: 'Sales', amountCents: 1 };
+  const [id] = await busy.add('transactions', [sale]);
+  const edits = Array.from({ length: 500 }, (_, n) => [
+    'transactions',
+    'update',
+    { id, amountCents: n },
+  ]);
+  let isPushing = true;
+  const pushing = pushAs(busy.owner, busy, edits).finally(() => (isPushing = false));
+  let served = 0;
+  for (; isPushing; served++) await quiet.owner.api('GET', `${quiet.path}/members`);
+  expect(served).toBeGreaterThan(5);
+  expect((await pushing).map(({ status }) => status)).toEqual([422, ...Array(499).fill(200)]);
+  expect(await busy.rows('transactions')).toMatchObject([{ amountCents: 499 }]);
 });

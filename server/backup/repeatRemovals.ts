@@ -54,6 +54,7 @@ async function repeat(tx: Queries, { kind, farmId, subject, role }: Removal): Pr
         .update(memberships)
         .set({ role: sql`${role}` })
         .where(member),
+    positionsHidden: () => tx.update(memberships).set({ seesPositions: false }).where(member),
     farmDeleted: () => tx.delete(farms).where(eq(farms.id, subject)),
     accountDeleted: () => tx.delete(users).where(eq(users.id, subject)),
     signedOut: () => tx.delete(sessions).where(eq(sessions.tokenHash, subject)),

@@ -1,13 +1,14 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 
 import type { Marks } from '@/domain/wire';
 
 import { takeTurnsByKey } from '../turns';
-import { READ_ONLY, Unavailable, type Engine, type Queries, type Work } from './engine';
+import { READ_ONLY, Unavailable, type Engine, type Work } from './engine';
 import { readMarks } from './marks';
+import { purgeClosedFarms } from './purge';
 
-export type { Queries };
+export { rowsOf, type Queries } from './engine';
 
 /** The only ways in which a request reaches the data. */
 export interface Database {
@@ -21,6 +22,7 @@ export interface Database {
   /** Every other farm then waits for an open transaction. */
   hasOneConnection: boolean;
   marksOf(userIds: string[]): Promise<Map<string, Marks>>;
+  purgeClosedFarms(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -61,10 +63,7 @@ export async function upgraded(engine: Engine): Promise<Database> {
     readAsGate: (work) => as('truffle_gate', '', work, READ_ONLY),
     hasOneConnection: engine.hasOneConnection,
     marksOf: (userIds) => engine.transact((tx) => readMarks(tx, userIds), READ_ONLY),
+    purgeClosedFarms: () => purgeClosedFarms(engine),
     close: () => engine.close(),
   };
-}
-
-export async function rowsOf<Row>(tx: Queries, query: SQL): Promise<Row[]> {
-  return ((await tx.execute(query)) as { rows: Row[] }).rows;
 }

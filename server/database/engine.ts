@@ -36,3 +36,7 @@ export class Unavailable extends Error {
     super(reason, options);
   }
 }
+
+export async function rowsOf<Row>(tx: Queries, query: SQL): Promise<Row[]> {
+  return ((await tx.execute(query)) as { rows: Row[] }).rows;
+}

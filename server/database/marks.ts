@@ -2,11 +2,13 @@ import { sql } from 'drizzle-orm';
 
 import type { Marks } from '@/domain/wire';
 
-import type { Queries } from './engine';
+import { rowsOf, type Queries } from './engine';
 
 /** Digests of all that these users' apps show. They tell that something changed, and not what. */
 export async function readMarks(tx: Queries, userIds: string[]): Promise<Map<string, Marks>> {
-  const { rows } = (await tx.execute(sql`
+  const rows = await rowsOf<Marks & { id: string }>(
+    tx,
+    sql`
     with watcher as (select unnest(string_to_array(${userIds.join()}, ',')::uuid[]) id),
     farm as materialized (
       select id,
@@ -24,6 +26,7 @@ export async function readMarks(tx: Queries, userIds: string[]): Promise<Map<str
         (select string_agg(token_hash, '' order by token_hash) from sessions where user_id = watcher.id)
       )), 16) as team
     from watcher left join memberships on user_id = watcher.id left join farm on farm.id = farm_id
-    group by watcher.id`)) as { rows: (Marks & { id: string })[] };
+    group by watcher.id`,
+  );
   return new Map(rows.map(({ id, ...marks }) => [id, marks]));
 }

@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-import { role } from './farmSchema';
+import { farmId, role } from './farmSchema';
 
 export const REMOVAL_KINDS = [
   'memberRemoved',
   'roleChanged',
+  'positionsHidden',
   'farmDeleted',
   'accountDeleted',
   'signedOut',
@@ -28,3 +29,6 @@ export const removals = pgTable(
   },
   (table) => [index().on(table.at)],
 ).enableRLS();
+
+/** Deleted farms whose rows are still being removed. They have no members. */
+export const closedFarms = pgTable('closed_farms', { farmId: farmId().primaryKey() }).enableRLS();

@@ -6,7 +6,7 @@ import { farmSettings, newFarm } from '@/domain/farm';
 
 import type { Queries } from '../database/database';
 import { farms, memberships } from '../database/farmSchema';
-import { callerOf, enterFarm, writeFarm } from '../http/access';
+import { writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { readBody } from '../http/input';
 import { Refusal } from '../http/refusal';
@@ -23,6 +23,12 @@ export const farmsOf = (tx: Queries, userId: string, farmId?: string) =>
     .innerJoin(memberships, eq(memberships.farmId, farms.id))
     .where(and(eq(memberships.userId, userId), farmId ? eq(farms.id, farmId) : undefined))
     .orderBy(farms.name);
+
+/** What is left after a failure goes with the next deleted farm, or at the next start. */
+export const purge = ({ database, log }: Services): Promise<void> =>
+  database
+    .purgeClosedFarms()
+    .catch(() => log.error('A deleted farm’s rows could not all be removed'));
 
 export function farmRoutes(services: Services) {
   const { database, settings } = services;
@@ -56,12 +62,10 @@ export function farmRoutes(services: Services) {
       return c.json(farm);
     })
     .delete('/farms/:farmId', async (c) => {
-      const caller = callerOf(c);
-      // Not under the farm's lock: a push that waits for it already holds the farm by a key.
-      await database.asMember(caller.userId, async (tx) => {
-        await enterFarm({ ...caller, tx }, 'owner');
-        await tx.delete(farms).where(eq(farms.id, caller.farmId));
-      });
+      await writeFarm(database, c, 'owner', ({ tx, farmId }) =>
+        tx.execute(sql`select close_farm(${farmId})`),
+      );
+      await purge(services);
       return c.body(null, 204);
     });
 }
