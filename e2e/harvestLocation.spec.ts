@@ -89,9 +89,13 @@ test('an approximate position saves with its warning, and fills in no plot', asy
 
 test('"No location" and a pin are for one find each', async ({ farm, openApp }) => {
   const { page, plotId } = await openForm(farm, openApp, SHED);
-  await button(page, /^Position/).click();
-  await button(page, 'No location').click();
+  async function noLocation() {
+    await button(page, /^Position, ±4 m/).click();
+    await button(page, 'No location').click();
+  }
+  await noLocation();
   await logFind(page, 1);
+  await noLocation();
   await button(page, /^Position/).click();
   await button(page, 'Drop a pin').click();
   await expect(async () => {

@@ -66,7 +66,7 @@ class Witness extends Digger {
         this.fixes.set(lng, { from: this.at, until: this.at });
         this.walkTo({ ...(event.inB ? IN_B : IN_A), lng, accuracyM: event.accuracyM });
         const last = this.rows.at(-1);
-        if (last?.lng !== lng || this.didLast.capture) return;
+        if (last?.lng !== lng || last.accuracyM === null || this.didLast.capture) return;
         const allowed = this.didLast.time || this.didLast.paper ? 31 * MINUTE : 20 * SECOND;
         expect(this.at - last.occurredAt, 'a late fix').toBeLessThanOrEqual(allowed);
       },

@@ -22,22 +22,27 @@ export const diggerOf = ({ dugBy, createdBy }: Pick<Harvest, 'dugBy' | 'createdB
 export const weighingOf = ({ id, weighingId }: Pick<Harvest, 'id' | 'weighingId'>): string =>
   weighingId ?? id;
 
-const NO_FINDS: readonly Harvest[] = [];
-const weighedByDay = new WeakMap<object, ReadonlySet<string | null>>();
-const leftByDay = new WeakMap<object, { finds: object; bags: Dig[] }>();
-
-function weighedIn(finds: readonly Harvest[]) {
-  let digIds = weighedByDay.get(finds);
-  if (!digIds) weighedByDay.set(finds, (digIds = new Set(finds.map(({ digId }) => digId))));
-  return digIds;
+interface Matched {
+  digs: readonly Dig[];
+  finds: readonly Harvest[];
+  unweighed: Dig[];
+  /** Bags of other days, whose finds were moved to this one after the weighing. */
+  elsewhere: string[];
 }
 
-function leftOf(digs: readonly Dig[], finds: readonly Harvest[]): Dig[] {
-  const known = leftByDay.get(digs);
-  if (known?.finds === finds) return known.bags;
-  const bags = digs.filter(({ id, condition }) => condition === null && !weighedIn(finds).has(id));
-  leftByDay.set(digs, { finds, bags });
-  return bags;
+const NONE: readonly never[] = [];
+const matchedDays = new WeakMap<object, Matched>();
+
+function match(digs: readonly Dig[], finds: readonly Harvest[]): Matched {
+  const key = digs === NONE ? finds : digs;
+  const known = matchedDays.get(key);
+  if (known?.digs === digs && known.finds === finds) return known;
+  const named = new Set<string>();
+  for (const { digId } of finds) if (digId) named.add(digId);
+  const unweighed = digs.filter(({ id, condition }) => !named.delete(id) && condition === null);
+  const matched = { digs, finds, unweighed, elsewhere: [...named] };
+  matchedDays.set(key, matched);
+  return matched;
 }
 
 /**
@@ -46,13 +51,13 @@ function leftOf(digs: readonly Dig[], finds: readonly Harvest[]): Dig[] {
  */
 export function openBags(digs: Days<Dig>, harvests: Days<Harvest>): Dig[] {
   const findsOn = new Map(harvests.map(({ day, rows }) => [day, rows]));
-  return (
-    digs
-      .flatMap(({ day, rows }) => leftOf(rows, findsOn.get(day) ?? NO_FINDS))
-      // A find may have been moved to another day since it was weighed.
-      .filter(({ id }) => !harvests.some(({ rows }) => weighedIn(rows).has(id)))
-      .reverse()
+  const left = digs.flatMap(({ day, rows }) => match(rows, findsOn.get(day) ?? NONE).unweighed);
+  if (left.length === 0) return left;
+  const digsOn = new Map(digs.map(({ day, rows }) => [day, rows]));
+  const moved = new Set(
+    harvests.flatMap(({ day, rows }) => match(digsOn.get(day) ?? NONE, rows).elsewhere),
   );
+  return left.filter(({ id }) => !moved.has(id)).reverse();
 }
 
 /**

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState, Loading } from '@/components/EmptyState';
 import { TextField } from '@/components/form/TextField';
 import { SubmitContext } from '@/components/form/formContexts';
 import { Heading } from '@/components/Group';
@@ -17,6 +17,7 @@ import type { Dig } from '@/domain/rows';
 import { useDayLabel } from '@/parts/farm';
 import { useSyncRefresh } from '@/parts/sync';
 import { useAuthorName, useFarm } from '@/stores/farm';
+import { useFarmStatus } from '@/stores/rows';
 
 import { basketsOf, withLabel } from './bagOrder';
 import { DigRow } from './DigRow';
@@ -30,6 +31,7 @@ export function BagsScreen() {
   const authorName = useAuthorName();
   const { role, timeZone } = useFarm();
   const open = useOpenBags();
+  const loading = useFarmStatus() === 'loading';
   const [typed, setTyped] = useState('');
   /** Null until the user starts to choose bags for one weighing. */
   const [ticked, setTicked] = useState<string[] | null>(null);
@@ -110,12 +112,16 @@ export function BagsScreen() {
         keyboardShouldPersistTaps="handled"
         refreshControl={useSyncRefresh()}
         ListEmptyComponent={
-          <EmptyState
-            icon="scale"
-            message={
-              open.length > 0 ? t('bags.noSuchBag', { label: typed }) : t('harvest.allWeighed')
-            }
-          />
+          loading ? (
+            <Loading />
+          ) : (
+            <EmptyState
+              icon="scale"
+              message={
+                open.length > 0 ? t('bags.noSuchBag', { label: typed }) : t('harvest.allWeighed')
+              }
+            />
+          )
         }
         renderItem={({ item }) => (
           <View className={`px-4 pb-2 ${'bags' in item ? 'pt-3' : ''}`}>

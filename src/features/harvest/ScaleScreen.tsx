@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { canCreate } from '@/domain/roles';
 import { Allowed } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
 import { useFarmStatus, useRepository } from '@/stores/rows';
+import { useLive } from '@/stores/useLive';
 
 import { bagAfter, basketsOf } from './bagOrder';
 import { StatusStrip, type Status } from './StatusStrip';
@@ -48,8 +49,11 @@ function Scale() {
   const ids = useLocalSearchParams<{ bags?: string }>().bags ?? '';
   const order = basketsOf(useOpenBags(), timeZone).flatMap(({ bags }) => bags);
   const [last, setLast] = useState<Weighed & { undone?: true }>();
-  const bags = ids.split(',').flatMap((id) => view.table('digs').get(id) ?? []);
+  const digs = view.table('digs');
+  const known = useLive(digs, () => ids.split(',').every((id) => digs.get(id)));
+  const bags = known ? ids.split(',').flatMap((id) => digs.get(id) ?? []) : [];
   const [first] = bags;
+  const loading = useFarmStatus() === 'loading';
 
   async function undo({ finds, bagIds }: Weighed) {
     await harvests.undo(...finds);
@@ -60,7 +64,8 @@ function Scale() {
   const status: Status | undefined = last?.undone
     ? undefined
     : last && { ...last.status, action: { label: t('common.undo'), act: () => undo(last) } };
-  if (!first) return <NoBag status={status} />;
+  if (loading || (!first && order.length === 0)) return <NoBag status={status} />;
+  if (!first) return <Redirect href="/finds/weigh" />;
   return (
     <Weighing
       key={ids}

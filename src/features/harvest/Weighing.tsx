@@ -14,7 +14,7 @@ import { gramsOf } from '@/domain/totals';
 import { useDeleteWithUndo } from '@/parts/farm';
 import { newId } from '@/services/ids';
 import { useAuthorName, useFarm } from '@/stores/farm';
-import { useRepository } from '@/stores/rows';
+import { useRepository, useRow } from '@/stores/rows';
 
 import { DetailsLine } from './DetailsLine';
 import { factsOf, weighed } from './entries';
@@ -62,6 +62,7 @@ export function Weighing({ bags, open, typed, last, onNext }: Props) {
   const [saving, setSaving] = useState(false);
   // The screen stays on a bag that has gone, or its digits would land on the next.
   const gone = saving ? undefined : bags.find(({ id }) => !open.some((other) => other.id === id));
+  const wasDeleted = Boolean(useRow('digs', gone?.id)?.deletedAt);
   const title = alone ? words.dig(bag) : t('bags.count', { count: bags.length });
   const inWords = (parts: readonly Portion[]) =>
     parts
@@ -123,7 +124,7 @@ export function Weighing({ bags, open, typed, last, onNext }: Props) {
 
   function status(): Status {
     if (gone) {
-      const detail = t(gone.deletedAt ? 'bags.goneDeleted' : 'bags.goneWeighed');
+      const detail = t(wasDeleted ? 'bags.goneDeleted' : 'bags.goneWeighed');
       return { icon: 'triangle-alert', title: words.dig(gone), detail, warns: true };
     }
     if (portions.length > 0) {

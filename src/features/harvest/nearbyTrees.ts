@@ -6,7 +6,7 @@ import { treeKey } from '@/domain/trees';
 
 const WITHIN_M = 30;
 const OFFERED = 4;
-const METRES_PER_DEGREE = 111_000;
+const METRES_PER_DEGREE = 110_000;
 
 type Hole = Pick<Dig, 'lat' | 'lng' | 'accuracyM' | 'plotId' | 'tree'>;
 
@@ -16,12 +16,14 @@ export function nearbyTrees(
   plotId: string | null,
   here: LatLng,
 ): { tree: string; metres: number }[] {
+  const latSpan = WITHIN_M / METRES_PER_DEGREE;
+  const lngSpan = latSpan / Math.cos((here.lat * Math.PI) / 180);
   const near: (LatLng & { tree: string })[] = [];
   for (const { rows } of days) {
     for (const { lat, lng, accuracyM, tree, plotId: itsPlot } of rows) {
       if (!tree || lat === null || lng === null || itsPlot !== plotId) continue;
       // The cheap test spares nearly every find of a large farm the exact one.
-      if (Math.abs(lat - here.lat) * METRES_PER_DEGREE > WITHIN_M) continue;
+      if (Math.abs(lat - here.lat) > latSpan || Math.abs(lng - here.lng) > lngSpan) continue;
       if ((accuracyM ?? 0) > LIMITS.warnAccuracyM) continue;
       if (lengthM([here, { lat, lng }]) <= WITHIN_M) near.push({ lat, lng, tree });
     }

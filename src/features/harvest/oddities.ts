@@ -2,7 +2,7 @@ import { dayOf } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
 
 import { placeOf, timeOf } from './find';
-import type { Stored } from './run';
+import type { Stored } from './runState';
 
 /** A find that was stored this long after its time would be taken for a fresh one. */
 const NOTICEABLE_MS = 2 * 60_000;

@@ -1,11 +1,7 @@
-import type { Day } from '@/domain/calendar';
 import type { LatLng } from '@/domain/geometry';
-import type { Condition } from '@/domain/rows';
-import { SPECIES } from '@/domain/species';
 import type { Position } from '@/services/locationTypes';
 
 import {
-  AUTOMATIC,
   blankFind,
   capturing,
   carriedOff,
@@ -13,7 +9,6 @@ import {
   isBackdated,
   isBlank,
   isGood,
-  release,
   SAME_VISIT_MS,
   stillAwaits,
   timeOf,
@@ -23,58 +18,21 @@ import {
   type Choices,
   type Details,
   type Find,
-  type Moment,
 } from './find';
+import {
+  catchUp,
+  usualOn,
+  type Run,
+  type Stored,
+  type StoredAs,
+  type Usual,
+  type World,
+} from './runState';
 
 // The run of finds as a state machine. Nothing here reads a clock, a sensor or storage.
 
-/** Long enough to retype a weight. After that, an erased digit was a slip and marked no hole. */
-const RETYPING_MS = 30_000;
-/** After this long untouched, whoever comes back to the form expects an ordinary find. */
-const ABANDONED_MS = 60 * 60_000;
 /** One more than a total has, so that a slip is refused instead of cut short. */
 const MAX_DIGITS = 8;
-
-/** What is true around the form when an event happens. */
-export interface World extends Moment {
-  today: Day;
-  retiredDogs: readonly string[];
-  /** For a next find, should the event start one. */
-  freshId: string;
-}
-
-/** The day's last live find. Its tree is only ever offered. */
-export interface Usual extends Choices {
-  day: Day;
-  tree: string | null;
-}
-
-export type StoredAs = 'find' | 'bag' | Condition;
-
-export interface Stored {
-  find: Find;
-  as: StoredAs;
-  at: number;
-  /** Its position came after it was stored, so its row has to follow. */
-  settled?: true;
-}
-
-/** What the run did by itself, and has to say. */
-export type Remark =
-  { about: 'retiredDog'; dogId: string } | { about: 'paperEnded' | 'backToPresent' | 'otherTab' };
-
-export interface Run {
-  find: Find;
-  usual: Usual;
-  /** Copying from paper, and what its next find starts with. */
-  paper: (Choices & Pick<Details, 'plot' | 'isTotal'> & { time: number }) | null;
-  /** When the user last set or stored anything. */
-  activeAt: number;
-  /** The find was left for long. A weight makes it a real one; without, what was set for it lapses. */
-  stale: boolean;
-  last: Stored | null;
-  remark: Remark | null;
-}
 
 export type RunEvent =
   | { type: 'digit'; digit: string }
@@ -87,57 +45,9 @@ export type RunEvent =
   | { type: 'erase' | 'noLocation' | 'capture' | 'stopPaper' | 'undone' | 'discard' }
   | { type: 'fix' | 'clock' | 'background' | 'storedElsewhere' };
 
-/** The species is the farm's default from day to day. Nothing else outlasts the night. */
-const usualOn = (day: Day, earlier?: Usual): Usual =>
-  earlier?.day === day
-    ? earlier
-    : {
-        day,
-        species: earlier?.species ?? SPECIES.melanosporum,
-        grade: 'first',
-        dogId: null,
-        tree: null,
-      };
-
 function nextFind({ usual, paper }: Pick<Run, 'usual' | 'paper'>, id: string): Find {
   if (!paper) return blankFind(id, usual);
   return { ...blankFind(id, paper), ...paper, source: 'none' };
-}
-
-const isSetByHand = ({ time, plot, source, isTotal }: Find) =>
-  time !== null || plot !== null || source !== 'gps' || isTotal;
-
-/** What the passing of time and other people's changes do, before and after every event. */
-function catchUp(before: Run, { at, today, retiredDogs }: World): Run {
-  let run = before;
-  const change = (changes: Partial<Run>) => (run = { ...run, ...changes });
-  const unweighed = run.find.weight === '' && !run.find.returned;
-
-  if (run.find.awaits && !stillAwaits(run.find, at))
-    change({ find: { ...run.find, awaits: null } });
-  if (unweighed && at - (run.find.heldAt ?? at) > RETYPING_MS) change({ find: release(run.find) });
-
-  if (run.usual.day !== today) {
-    const stale = run.stale || (!run.paper && run.find.time === null);
-    change({ usual: usualOn(today, run.usual), last: null, stale });
-  }
-  const abandoned = at - run.activeAt > ABANDONED_MS;
-  if (abandoned && !run.stale && isSetByHand(run.find)) change({ stale: true });
-  if (run.stale && unweighed) {
-    const { grade, species, dogId } = run.usual;
-    if (isSetByHand(run.find)) change({ remark: { about: 'backToPresent' } });
-    const find = { ...run.find, ...AUTOMATIC, grade, species, dogId, isTotal: false };
-    change({ find, stale: false });
-  }
-  if (abandoned && run.paper) change({ paper: null, remark: { about: 'paperEnded' } });
-
-  const retired = (dogId: string | null): dogId is string => retiredDogs.includes(dogId ?? '');
-  if (retired(run.usual.dogId)) change({ usual: { ...run.usual, dogId: null } });
-  const { dogId, returned } = run.find;
-  // A dog that is retired now may well have made an earlier find.
-  if (retired(dogId) && !returned && !run.paper && !isBackdated(run.find, at))
-    change({ find: { ...run.find, dogId: null }, remark: { about: 'retiredDog', dogId } });
-  return run;
 }
 
 function withWeight(run: Run, weight: string, world: World): Run {
@@ -199,7 +109,8 @@ function react(run: Run, event: RunEvent, world: World): Run {
       ...blankFind(earlier.id, earlier),
       ...earlier,
       awaits: null,
-      returned: (earlier.time ?? earlier.heldAt) !== null,
+      // One that had neither a time nor a place yet goes on like a new one.
+      returned: earlier.heldAt !== null || (earlier.time !== null && earlier.source !== 'gps'),
     });
 
   switch (event.type) {

@@ -5,6 +5,7 @@ import { nextLabel, stopgapSeries } from '@/domain/bagLabels';
 import { openBags } from '@/domain/digs';
 import { canCreate } from '@/domain/roles';
 import type { Dig } from '@/domain/rows';
+import { rowsOf } from '@/domain/totals';
 import { useDrafts, useDraftShelf } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useDays, useFarmStatus } from '@/stores/rows';
@@ -49,12 +50,12 @@ export function useBagLabels() {
   return {
     ...labelling,
     next() {
-      // A full device drops old digs, so the last label is remembered apart from them.
-      const given = farm.view
-        .table('digs')
-        .all()
-        .map(({ label }) => label);
-      return nextLabel(series, [...given, labelling.lastGiven]);
+      const digs = farm.view.table('digs');
+      const { lastGiven } = labelling;
+      // The remembered label spares a search of every season, and outlasts digs that are dropped.
+      const goesOn = lastGiven?.replace(/\d+$/, '') === series;
+      const given = goesOn ? rowsOf(digs.days().slice(0, 2)) : digs.all();
+      return nextLabel(series, [...given.map(({ label }) => label), lastGiven]);
     },
     remember(changes: Partial<Labelling>) {
       // The bag itself is stored already.

@@ -12,7 +12,7 @@ import { useRepository, useRow } from '@/stores/rows';
 
 import { digOf, factsOf, placeFactsOf, type Snapshot } from './entries';
 import { isBlank, timeOf, type Find } from './find';
-import type { Stored, StoredAs, Usual } from './run';
+import type { Stored, StoredAs, Usual } from './runState';
 import { useBagLabels } from './useBags';
 import { useFindCheck } from './useFindCheck';
 import { useFindForm } from './useFindForm';

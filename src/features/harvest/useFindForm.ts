@@ -11,7 +11,8 @@ import { useGps } from '@/stores/useGps';
 
 import type { Snapshot } from './entries';
 import { hold, placeOf, plotOf, timeOf, type Find } from './find';
-import { startRun, step, type Run, type RunEvent, type Usual, type World } from './run';
+import { startRun, step, type RunEvent } from './run';
+import type { Run, Usual, World } from './runState';
 
 const TICK_MS = 5000;
 

@@ -6,7 +6,7 @@ import { useRowsById } from '@/stores/rows';
 
 import { isBlank, placeOf, timeOf } from './find';
 import { odditiesOf } from './oddities';
-import type { Stored } from './run';
+import type { Stored } from './runState';
 import type { Status } from './StatusStrip';
 import { useOpenBags } from './useBags';
 import type { Digging } from './useDigging';
