@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Group, GroupRow } from '@/components/Group';
 import { Page } from '@/components/Page';
 import { useT } from '@/core/i18n';
-import { canCreate, manages } from '@/domain/roles';
+import { manages } from '@/domain/roles';
 import { AccountGroup } from '@/features/account';
 import { TabScreen } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
@@ -26,9 +26,9 @@ export function MoreScreen() {
     { icon: 'share-2', label: t('exporting.title'), to: '/export', shown: true },
     {
       icon: 'trash',
-      label: t('notebook.deleted.title'),
+      label: t('history.bin.title'),
       to: '/recently-deleted',
-      shown: canCreate(role, 'harvests'),
+      shown: true,
     },
   ] as const;
   return (

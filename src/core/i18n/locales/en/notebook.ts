@@ -40,11 +40,4 @@ export const notebook = {
     finds: 'Finds',
     activities: 'Activities',
   },
-  deleted: {
-    title: 'Recently deleted',
-    empty: 'Deleted finds and activities wait here, in case you want them back.',
-    on: 'Deleted: {{day}}',
-    restore: 'Restore',
-    restored: 'Restored',
-  },
 } as const;

@@ -45,11 +45,4 @@ export const notebook: Translation['notebook'] = {
     finds: 'Trufas',
     activities: 'Labores',
   },
-  deleted: {
-    title: 'Papelera',
-    empty: 'Las trufas y labores eliminadas esperan aquí, por si quieres recuperarlas.',
-    on: 'Eliminado: {{day}}',
-    restore: 'Restaurar',
-    restored: 'Restaurado',
-  },
 };

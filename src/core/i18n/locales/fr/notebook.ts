@@ -46,12 +46,4 @@ export const notebook: Translation['notebook'] = {
     finds: 'Truffes',
     activities: 'Activités',
   },
-  deleted: {
-    title: 'Corbeille',
-    empty:
-      'Les truffes et activités supprimées attendent ici, au cas où vous voudriez les récupérer.',
-    on: 'Suppression : {{day}}',
-    restore: 'Restaurer',
-    restored: 'Restauré',
-  },
 };

@@ -45,11 +45,4 @@ export const notebook: Translation['notebook'] = {
     finds: 'Tartufi',
     activities: 'Attività',
   },
-  deleted: {
-    title: 'Cestino',
-    empty: 'I tartufi e le attività eliminati restano qui, nel caso tu li rivoglia.',
-    on: 'Eliminato: {{day}}',
-    restore: 'Ripristina',
-    restored: 'Ripristinato',
-  },
 };
