@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 
 import type { TypedNumber } from '@/domain/numbers';
-import { isProblemCode, problemOf, type FieldProblems, type ProblemCode } from '@/domain/problems';
+import { isProblemCode, problemOf, type ProblemCode } from '@/domain/problems';
 
 import type { Format } from './format';
 import type { Translate } from './i18n';
@@ -33,7 +33,3 @@ export function failureText(t: Translate, error: unknown): string {
   const { code } = (error ?? {}) as { code?: unknown };
   return t(`problems.${isProblemCode(code) ? code : 'storageFailed'}`);
 }
-
-/** A form's problems as the messages to show under its fields. */
-export const problemTexts = (t: Translate, problems: FieldProblems) =>
-  Object.fromEntries(Object.entries(problems).map(([name, code]) => [name, problemText(t, code)]));

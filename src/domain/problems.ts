@@ -107,21 +107,3 @@ export const faultsOf = ({ issues = [] }: { issues?: v.BaseIssue<unknown>[] | un
 
 export const describeProblem = ({ code, field }: Problem): string =>
   field ? `${field}: ${PROBLEMS[code]}` : PROBLEMS[code];
-
-export type FieldProblems = Partial<Record<string, ProblemCode>>;
-
-/** Validates form values, giving the first problem of each top-level field. */
-export function checkForm<Schema extends v.GenericSchema>(
-  schema: Schema,
-  input: unknown,
-):
-  | { values: v.InferOutput<Schema>; problems?: never }
-  | { values?: never; problems: FieldProblems } {
-  const result = v.safeParse(schema, input);
-  if (result.success) return { values: result.output };
-  const problems: FieldProblems = {};
-  for (const { code, field = '' } of result.issues.map(problemOf)) {
-    problems[field.replace(/\..*/, '')] ??= code;
-  }
-  return { problems };
-}

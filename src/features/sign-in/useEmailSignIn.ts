@@ -4,9 +4,7 @@ import { useFormValues } from '@/components/form/useFormValues';
 import { useAction } from '@/components/useAction';
 import { now } from '@/core/clock';
 import { i18n, useT } from '@/core/i18n';
-import { problemTexts } from '@/core/problemText';
 import { CODE_MINUTES, codeRequest, type Session } from '@/domain/account';
-import { checkForm } from '@/domain/problems';
 import { ApiError, createApi } from '@/services/api';
 import { signIn } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -36,11 +34,8 @@ export function useEmailSignIn(server: string) {
   useAndroidBack(sentTo !== null, () => setSentTo(null));
 
   async function sendCode() {
-    const { values, problems } = checkForm(codeRequest, {
-      ...form.values,
-      language: i18n.language,
-    });
-    if (problems) return form.setErrors(problemTexts(t, problems));
+    const values = form.check(codeRequest, { ...form.values, language: i18n.language });
+    if (!values) return;
     const reply = await api<{ stillSending: true } | undefined>('POST', '/auth/code', values);
     setMailIsSlow(reply?.stillSending ?? false);
     form.change({ code: '' });
