@@ -1,5 +1,7 @@
 import type { StoredRow } from '@/domain/columns';
+import { sameIn } from '@/domain/edits';
 import { declarationOf, type AnyRow, type Row, type Table } from '@/domain/rows';
+import { SECRETS } from '@/domain/secrets';
 
 import { Observable } from './observable';
 import { Timeline, type DayRows } from './timeline';
@@ -21,7 +23,7 @@ export class TableView<T extends Table> extends Observable {
   private changed = false;
 
   constructor(
-    table: T,
+    private readonly table: T,
     timeZone: string,
     private readonly withQueued: (id: string, cached: AnyRow | undefined) => AnyRow | undefined,
   ) {
@@ -56,7 +58,9 @@ export class TableView<T extends Table> extends Observable {
     const rows = incoming.map((row) => {
       const known = this.cached.get(row.id);
       // The same object for an unchanged row spares its day from being drawn again.
-      if (known?.updatedAt === row.updatedAt && known.ordinal === row.ordinal) return known;
+      const unchanged = known?.updatedAt === row.updatedAt && known.ordinal === row.ordinal;
+      // Its secrets come and go with the member's rights, and not by an edit.
+      if (unchanged && sameIn(SECRETS[this.table], known, row)) return known;
       this.cached.set(row.id, row);
       this.layQueueOver(row.id, known, row);
       return row;
