@@ -148,3 +148,14 @@ test('a Worker cannot export positions, even by a link', async ({ farm, openApp,
   ]);
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('an export names a member who joined a moment ago', async ({ farm, openApp }) => {
+  const page = await openApp(farm);
+  await button(page, 'Export').click();
+  await button(page, /^Finds and activities/).click();
+  const worker = await farm.join('worker');
+  await farm.add('harvests', [aHarvest()], worker);
+  await expect(text(page, '1 entry')).toBeVisible();
+  const [, find] = await readSheet((await created(page)).bytes);
+  expect(find).toContain(worker.user.displayName);
+});

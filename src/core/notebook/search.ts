@@ -69,7 +69,8 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
       ? named.has(entry.typeId) || valueSays(entry)
       : named.has(HARVEST_TYPE) ||
         says(entry.species) ||
-        (named.size > 0 && [entry.dogId, entry.species, entry.grade].some((id) => named.has(id))) ||
+        (named.size > 0 &&
+          (named.has(entry.dogId) || named.has(entry.species) || named.has(FACETS.grade(entry)))) ||
         flags.some((flag) => (entry as Harvest)[flag]) ||
         (entry.count && says(String(entry.count))) ||
         ('weightG' in entry
@@ -104,9 +105,10 @@ export function createSearch(query: string, vocabulary: Vocabulary): (entry: Ent
   const terms = termsOf(query, names);
   const tests = terms.map((term) => {
     const key = treeKey(term);
-    // The first letters typed are the start of a word, or the list would empty at every search.
-    const isStart = terms.length === 1 && /^\D{1,2}$/.test(term);
-    const pattern = isStart ? patternOf(term).trimEnd() : patternOf(term);
+    const whole = patternOf(term);
+    // Letters that name nothing yet are the start of a word, or the list would empty as one types.
+    const isStart = /^\D{1,2}$/.test(term) && !names.some((name) => name.includes(whole));
+    const pattern = isStart ? whole.trimEnd() : whole;
     return mentions(
       [pattern],
       key && /\d-/.test(key) && !/[.,:]/.test(term) ? key : null,

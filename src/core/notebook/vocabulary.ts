@@ -28,7 +28,7 @@ export function createVocabulary(words: FarmWords): Vocabulary {
   const named = [
     { id: HARVEST_TYPE, name: t('harvest.title') },
     ...SPECIES_KEYS.map((key) => ({ id: SPECIES[key], name: t(`harvest.commonNames.${key}`) })),
-    ...GRADES.map((id) => ({ id, name: t(`common.grades.${id}`) })),
+    ...([...GRADES, NONE] as const).map((id) => ({ id, name: t(`common.grades.${id}`) })),
     ...CONDITIONS.map((id) => ({ id, name: t(`fields.conditions.${id}`) })),
     ...members.map(({ userId, displayName }) => ({ id: userId, name: displayName })),
     ...types.values(),

@@ -6,7 +6,7 @@ import { mergeDays } from '@/core/notebook/days';
 import { createVocabulary } from '@/core/notebook/vocabulary';
 import { useActivityTypes } from '@/features/activities';
 import { useFarm } from '@/stores/farm';
-import { membersQuery } from '@/stores/queries';
+import { authorsQuery } from '@/stores/queries';
 import { useDays, useRowsById } from '@/stores/rows';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -20,6 +20,6 @@ export function useVocabulary() {
   const types = useActivityTypes();
   const plots = useRowsById('plots');
   const dogs = useRowsById('dogs');
-  const { data: members } = useQuery(membersQuery(useWorkspace().api, id));
+  const { data: members } = useQuery(authorsQuery(useWorkspace().api, id));
   return createVocabulary({ t, format, timeZone, types, plots, dogs, members: members ?? [] });
 }
