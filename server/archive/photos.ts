@@ -8,6 +8,8 @@ import { Refusal } from '../http/refusal';
 import type { Photo } from '../import/plans/plan';
 import type { Step } from '../import/steps';
 import { storePhoto } from '../photos';
+import { checkRoomForPhotos } from '../quotas';
+import type { Settings } from '../settings';
 import { PHOTO_FOLDER } from './format';
 
 /** One at a time, so that a farm's photos are never all in memory. */
@@ -28,10 +30,13 @@ export async function* photoFiles(
   }
 }
 
-export async function storePhotos(step: Step, photos: Photo[]): Promise<void> {
+export async function storePhotos(step: Step, settings: Settings, photos: Photo[]): Promise<void> {
   for (const { id, bytes } of photos) {
     const contentType = imageTypeOf(bytes);
     if (!contentType || bytes.length > LIMITS.photoBytes) throw new Refusal(422, 'notAnImage');
-    await step((access) => storePhoto(access, { id, contentType, bytes }));
+    await step(async (access) => {
+      await storePhoto(access, { id, contentType, bytes });
+      await checkRoomForPhotos(settings, access);
+    });
   }
 }

@@ -9,6 +9,8 @@ import { farms } from '../database/farmSchema';
 import { importBatches, imports, type Written } from '../database/importSchema';
 import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
+import { checkRoomForEntries } from '../quotas';
+import type { Settings } from '../settings';
 import { latestCommit } from '../sync/commits';
 import { referencesOf } from '../sync/rules';
 import { WorkingSet } from '../sync/workingSet';
@@ -105,7 +107,7 @@ async function writeRow(set: WorkingSet, { table, id, values, notes }: Planned):
 
 /** Adds all of a plan's new rows or none. `onProgress` is told the share that is done. */
 export async function applyPlan(
-  member: Member,
+  member: Member & { settings: Settings },
   { name, into }: Upload,
   plan: Plan,
   onProgress: (share: number) => void,
@@ -125,14 +127,15 @@ export async function applyPlan(
             batch,
             async (set, row) => void written.push(await writeRow(set, row)),
           );
-          await set.commit();
+          const before = await latestCommit(access);
+          checkRoomForEntries(member.settings, before, await set.commit());
           if (written.length === 0) return;
           await access.tx.insert(importBatches).values({ farmId, importId: id, position, written });
           await access.tx.update(imports).set({ added: tally.added }).where(record);
         });
         onProgress((position + 1) / batches.length);
       }
-      await storePhotos(step, plan.photos ?? []);
+      await storePhotos(step, member.settings, plan.photos ?? []);
       await step(async ({ tx }) => {
         if (plan.settings) await tx.update(farms).set(plan.settings).where(eq(farms.id, farmId));
         await tx.update(imports).set({ settled: true }).where(record);

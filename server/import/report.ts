@@ -65,7 +65,8 @@ export class Tally {
     this.report.creates.push({ table, id, name: String(values.name) });
   }
 
-  skip({ row, table }: Planned, problem: Problem): void {
+  skip({ row, table, values }: Planned, problem: Problem): void {
+    if (values.deletedAt) return;
     this.report.skipped.push({ ...skip(row, problem), ...(!this.plan.layout && { table }) });
   }
 

@@ -22,7 +22,7 @@ import { farmFacts } from '../import/farmFacts';
 import { planInWorker } from '../import/inWorker';
 import { pastLimit } from '../import/outcomes';
 import type { Upload } from '../import/planFile';
-import { readingSteps, type Member } from '../import/steps';
+import { readingSteps } from '../import/steps';
 import { undoImport } from '../import/undo';
 import { takeTurnsByKey } from '../turns';
 
@@ -62,12 +62,12 @@ async function readUpload(c: Context, maxSize: number): Promise<Uint8Array> {
   return bytes;
 }
 
-export function importRoutes({ database, log }: Services) {
+export function importRoutes({ database, settings, log }: Services) {
   // A farm's imports take turns, so that two of one file cannot each add half of it.
   const inTurn = takeTurnsByKey(1);
   const inHand = new Map<string, number>();
   const answerFailure = answerFailures(log);
-  const memberOf = (c: Context<SignedIn>): Member => ({ database, ...callerOf(c) });
+  const memberOf = (c: Context<SignedIn>) => ({ database, settings, ...callerOf(c) });
 
   function holdFile(userId: string): () => void {
     const held = inHand.get(userId) ?? 0;

@@ -23,20 +23,25 @@ export function readCsv(bytes: Uint8Array, limits: ImportLimits, named: string[]
   const lines = text.split('\n', TITLE_ROWS).map((line) => Papa.parse<string[]>(line));
   const cells = lines.map(({ data }) => data[0] ?? []);
   const heading = headingIndex(cells, named);
-  const separator = (cells[heading]?.length ?? 0) > 1 ? lines[heading]?.meta.delimiter : '\t';
+  const separator =
+    (cells[heading]?.length ?? 0) > 1 ? (lines[heading]?.meta.delimiter ?? ',') : '\t';
 
-  const most = limits.rows + TITLE_ROWS;
-  const { data, errors, meta } = Papa.parse<string[]>(text, {
+  const rows: string[][] = [];
+  let filled = 0;
+  Papa.parse<string[]>(text, {
     delimiter: separator,
-    preview: most + 1,
+    step({ data, errors }) {
+      const row = rows.length + 1;
+      if (errors.some(({ type }) => type === 'Quotes')) {
+        throw refuseFile({ code: 'brokenQuotes' }, `See row ${row}.`, { row });
+      }
+      // A spreadsheet can end in a million rows of bare separators.
+      const isFilled = data.some(Boolean);
+      rows.push(isFilled ? data : []);
+      if (isFilled && ++filled > limits.rows + TITLE_ROWS) throw pastLimit(limits.rows, 'rows');
+    },
   });
-  if (data.length > most) throw pastLimit(limits.rows, 'rows');
-  const unclosed = errors.find(({ code }) => code === 'MissingQuotes' || code === 'InvalidQuotes');
-  if (unclosed) {
-    const row = (unclosed.row ?? 0) + 1;
-    throw refuseFile({ code: 'brokenQuotes' }, `See row ${row}.`, { row });
-  }
-  return { name: '', rows: data, separator: meta.delimiter };
+  return { name: '', rows, separator };
 }
 
 export async function readWorkbook(bytes: Uint8Array, limits: ImportLimits): Promise<Sheet[]> {

@@ -99,7 +99,9 @@ function definitionOf(system: string): string | undefined {
 
 function converter(definition: string, latitudeFirst = false) {
   const projection = proj4(definition, DEGREES);
-  return ([x = NaN, y = NaN]: Position): LatLng => {
+  return (position: Position): LatLng => {
+    // Some exports write their numbers as text.
+    const [x = NaN, y = NaN] = position.map((value) => parseFloat(String(value)));
     if (definition === DEGREES) return latitudeFirst ? { lat: x, lng: y } : { lat: y, lng: x };
     if (!Number.isFinite(x + y)) return { lat: NaN, lng: NaN };
     const [lng = NaN, lat = NaN] = projection.forward([x, y]);
@@ -118,7 +120,7 @@ const landings = (point: Position): Answer[] =>
     return fits ? [{ value: `EPSG:${code}`, reading: name, landsAt }] : [];
   });
 
-const inDegrees = ([x = 0, y = 0]: Position) => Math.abs(x) <= 180 && Math.abs(y) <= 180;
+const inDegrees = ([x = 0, y = 0]: Position) => !(Math.abs(x) > 180 || Math.abs(y) > 180);
 
 /** From a layer's coordinates to latitude and longitude. `point` is any one of them. */
 export function reprojection(layer: Layer, point: Position, chosen: string | undefined) {

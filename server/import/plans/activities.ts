@@ -10,7 +10,7 @@ import { treeKey } from '@/domain/trees';
 
 import { RowProblem } from '../outcomes';
 import { nameKey, remembered, textOf, wordsOf } from '../table/cells';
-import { dateColumn, mostlyDates } from '../table/dates';
+import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
 import { numberColumn } from '../table/numbers';
@@ -45,7 +45,7 @@ const TRACE = /^(ip|tr?|trace|traces)$/i;
 
 const COMMON: Target[] = [
   ID_TARGET,
-  { key: 'occurredAt', words: HEADINGS.date, loose: true, accepts: mostlyDates },
+  { key: 'occurredAt', words: HEADINGS.date, loose: true, accepts: holdsDates },
   { key: 'time', words: HEADINGS.time },
   { key: 'plotId', words: HEADINGS.plot },
   { key: 'tree', words: HEADINGS.tree },

@@ -6,7 +6,7 @@ import { treeKey } from '@/domain/trees';
 
 import { RowProblem } from '../outcomes';
 import { remembered, textOf, wordsOf, type Cell } from '../table/cells';
-import { dateColumn, momentOn, mostlyDates, seasonIn } from '../table/dates';
+import { dateColumn, momentOn, holdsDates, seasonIn } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
 import { median, mostlyNumbers, numberColumn, type NumberColumn } from '../table/numbers';
@@ -44,7 +44,7 @@ const areSeasons = (cells: Cell[]) =>
 
 const TARGETS: Target[] = [
   ID_TARGET,
-  { key: 'occurredAt', words: HEADINGS.date, loose: true, accepts: mostlyDates },
+  { key: 'occurredAt', words: HEADINGS.date, loose: true, accepts: holdsDates },
   { key: 'time', words: HEADINGS.time },
   { key: 'season', words: [...HEADINGS.season, ...HEADINGS.date], accepts: areSeasons },
   {

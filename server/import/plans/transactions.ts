@@ -4,7 +4,7 @@ import { TRANSACTION_KINDS } from '@/domain/rows';
 
 import { RowProblem } from '../outcomes';
 import { nameKey, textOf, wordsOf } from '../table/cells';
-import { dateColumn, mostlyDates } from '../table/dates';
+import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
 import { mostlyNumbers, numberColumn } from '../table/numbers';
@@ -26,7 +26,7 @@ const money = { units: UNITS.money, accepts: mostlyNumbers };
 
 const TARGETS: Target[] = [
   ID_TARGET,
-  { key: 'date', words: HEADINGS.date, loose: true, accepts: mostlyDates },
+  { key: 'date', words: HEADINGS.date, loose: true, accepts: holdsDates },
   {
     key: 'kind',
     words: HEADINGS.kind,
@@ -52,9 +52,7 @@ function amountReader(grid: Grid) {
   const kindOf = wordColumn(grid, 'kind', KIND_NAMES);
   const inTwoColumns = grid.has('income') || grid.has('expense');
   if (!inTwoColumns && !grid.has('amountCents')) throw grid.askForColumn('amountCents');
-  const isSigned = grid.lines.some((line) =>
-    /^[^\d]*[-−–(].*\d/.test(grid.text(line, 'amountCents')),
-  );
+  const isSigned = grid.lines.some((line) => /[-−–(]/.test(grid.text(line, 'amountCents')));
   if (!inTwoColumns && !isSigned && !grid.has('kind')) {
     const answers = TRANSACTION_KINDS.map((value) => ({ value }));
     throw grid.ask('columnNeeded', { choice: 'fill', field: 'kind', answers });

@@ -94,10 +94,7 @@ const asText = (cell: Cell) =>
 export const looksLikeDate = (cell: Cell): boolean =>
   Object.keys(parse(asText(cell), 2100).days).length > 0;
 
-export const mostlyDates = (cells: Cell[]): boolean => {
-  const some = cells.slice(0, 200);
-  return some.filter(looksLikeDate).length * 2 >= some.length;
-};
+export const holdsDates = (cells: Cell[]): boolean => cells.slice(0, 200).some(looksLikeDate);
 
 /** The order that reads most of the column. Where two do equally well, the user decides. */
 function orderOf(grid: Grid, key: string, column: [text: string, Written][]): DateOrder {

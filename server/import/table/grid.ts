@@ -21,6 +21,22 @@ const distinct = (headings: string[]) =>
     heading && headings.indexOf(heading) === index ? heading : `${heading} #${index + 1}`.trim(),
   );
 
+/** A date that is spread over three columns gets one of its own. */
+function withWholeDates(headings: string[], lines: Line[]) {
+  const words = headings.map(wordsOf);
+  const places = [HEADINGS.year, HEADINGS.month, HEADINGS.dayOfMonth].map((names) =>
+    words.findIndex((heading) => names.includes(heading)),
+  );
+  const hasDate = words.some((heading, at) => HEADINGS.date.includes(heading) && at !== places[2]);
+  if (hasDate || places.includes(-1)) return { headings, lines };
+  const joined = (cells: Cell[], joiner: string) =>
+    places.map((place) => textOf(cells[place])).join(joiner);
+  return {
+    headings: [joined(headings, ' + '), ...headings],
+    lines: lines.map(({ row, cells }) => ({ row, cells: [joined(cells, '-'), ...cells] })),
+  };
+}
+
 function split({ rows, headings, separator }: Sheet, named: string[]) {
   const numbered = rows.map((cells, index) => ({ row: index + 1, cells }));
   if (headings) return { headings, lines: numbered, skipped: [] };
@@ -40,7 +56,7 @@ function split({ rows, headings, separator }: Sheet, named: string[]) {
       skipped.push(skip(row, { code: repeats ? 'headingRow' : 'extraCells' }));
     return !repeats && !overflows;
   });
-  return { headings: distinct(withUnits), lines, skipped };
+  return { ...withWholeDates(distinct(withUnits), lines), skipped };
 }
 
 /** A sheet's rows under their headings, and which column fills which field. */

@@ -30,7 +30,12 @@ const LOOSE_RANK = 1000;
 export function rankOf({ words, units, loose }: Target, heading: string): number | undefined {
   const written = wordsOf(heading);
   const name = plain(written, units);
-  const exact = words.findIndex((word) => word === written || (name && plain(word) === name));
+  // In `Litres (L)` the name is a unit too.
+  const [, before = '', bracketed = ''] = /^(.*)\((.*)\)$/.exec(heading) ?? [];
+  const beforeUnit = unitOf(units ?? {}, wordsOf(bracketed)) && wordsOf(before);
+  const exact = words.findIndex(
+    (word) => word === written || (name && plain(word) === name) || word === beforeUnit,
+  );
   if (exact >= 0) return exact;
   const parts = name.split(' ');
   if (!loose || parts.some((part) => MISLEADING.has(part))) return undefined;

@@ -22,8 +22,9 @@ function separate(text: string): Written {
     .normalize('NFKC')
     .replace(/[€$£]|^(EUR|USD|GBP|CHF)/gi, '')
     .trim()
-    // Accounts write a negative amount in brackets.
+    // Accounts write a negative amount in brackets, or with its sign last.
     .replace(/^\((.*)\)$/, '-$1')
+    .replace(/^(.*\d) ?[−–-]$/, '-$1')
     .replace(/^[−–-] */, '-');
   const [, digits = bare, unit = ''] = (!EXPONENT.test(bare) && WITH_UNIT.exec(bare)) || [];
   return { digits: digits.trim(), unit: wordsOf(unit) };

@@ -14,6 +14,9 @@ export const HEADINGS = lists({
   date: `occurredAt, date, fecha, data, date and time, fecha y hora, date et heure, data e ora,
     datetime, timestamp, dates, day, día, jour, giorno, aaaammjj, yyyymmdd, when`,
   time: 'time, hora, heure, ora, orario, hour',
+  year: 'year, año, année, anno',
+  month: 'month, mes, mois, mese',
+  dayOfMonth: 'day, día, jour, giorno',
   season: 'season, temporada, campaña, saison, campagne, stagione, annata, year, año, année, anno',
   weight: `weightG, weight, peso, poids, grams, gramos, grammes, grammi, g, gr, kg, kgs, kilos,
     kilograms, kilogramos, kilogrammes, chili, chilogrammi, harvest, cosecha, récolte, raccolto,
@@ -174,7 +177,7 @@ export const UNITS = {
     [1, 'cents, amountCents'],
   ]),
   mm: units([
-    [1, 'mm, l, m2, l m2'],
+    [1, 'mm, millimetres, millimeters, milímetros, millimètres, millimetri, l, m2, l m2'],
     [10, 'cm'],
     [25.4, 'in, inch, inches'],
   ]),
