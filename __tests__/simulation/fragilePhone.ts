@@ -1,4 +1,5 @@
 import { Refusal } from '../../server/http/refusal';
+import { memoryFiles } from '../support/memoryFiles';
 import { memoryStorage } from '../support/memoryStorage';
 import { openPhone } from '../support/phone';
 
@@ -7,6 +8,7 @@ const sizeOf = (values) => [...values.values()].reduce((sum, value) => sum + val
 /** A phone whose app can be killed between two writes, on a bad line, with little space. */
 export class FragilePhone {
   values = new Map();
+  files = memoryFiles();
   capacity = Infinity;
   clockErrorMs = 0;
   /** What becomes of the next requests. */
@@ -32,8 +34,15 @@ export class FragilePhone {
       const growth = (value ?? '').length - (this.values.get(key) ?? '').length;
       if (growth > 0 && sizeOf(this.values) + growth > this.capacity) throw new Error('Disk full');
     };
+    const files = {
+      ...this.files,
+      write: async (path, bytes) => {
+        if (--life.writesLeft < 0) throw new Error('Killed');
+        await this.files.write(path, bytes);
+      },
+    };
     const line = { ...this.server, fetch: (url, init) => this.send(life, url, init) };
-    const options = { storage: this.tamper(storage), clockErrorMs: this.clockErrorMs };
+    const options = { storage: this.tamper(storage), files, clockErrorMs: this.clockErrorMs };
     this.app = await openPhone(line, this.farm, this.member, options);
   }
 

@@ -13,6 +13,7 @@ const table = fc.oneof(
   often(3, fc.constant('digs')),
   often(3, fc.constantFrom('activities', 'dogs', 'plots', 'transactions')),
 );
+const withPhotos = fc.constantFrom('harvests', 'activities', 'dogs');
 /** `killAt` counts the storage writes that still succeed. */
 const write = (kind) => step(kind, { table, pick: fc.nat(11), killAt: rarely(fc.nat(2)) });
 const requestFate = fc.oneof(
@@ -24,6 +25,7 @@ const anyStep = fc.oneof(
   often(6, write('save')),
   often(6, write('edit')),
   often(4, write('weigh')),
+  often(3, step('photograph', { table: withPhotos, pick: fc.nat(11), killAt: rarely(fc.nat(3)) })),
   often(2, write('remove')),
   often(1, write('restore')),
   often(6, step('sync', { fates: fc.array(requestFate, { maxLength: 3 }) })),

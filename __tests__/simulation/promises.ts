@@ -1,9 +1,11 @@
 import { expect } from 'vitest';
 
+import { photoIdIn } from '@/domain/photos';
 import { canRead } from '@/domain/roles';
 import { fromWire } from '@/domain/wire';
 
 import { historyOf } from '../support/crew';
+import { bytesOf, jpeg } from '../support/photos';
 import { TRACED } from './world';
 
 const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
@@ -56,6 +58,19 @@ function expectWeighedOnce({ harvests, digs }) {
   }
 }
 
+/** A photo that an entry names is on the server, or else whole and under "needs attention". */
+async function expectPhotosKept({ farm, photos }, rows) {
+  const named = rows.flatMap((row) => row.photos ?? row.photoUrl ?? []);
+  for (const { phone, path, content } of photos.filter(({ path }) => named.includes(path))) {
+    const { drafts, photos: onDevice } = phone.app.local;
+    const id = photoIdIn(path);
+    const state = drafts.get(id)?.value.state;
+    expect([undefined, 'refused'], `photo ${content} was never sent`).toContain(state);
+    const bytes = await (state ? onDevice.read(farm.id, id) : farm.owner.api('GET', path));
+    expect(bytes, `photo ${content} is lost`).toEqual(bytesOf(jpeg(content)));
+  }
+}
+
 /** What must hold once a history has settled. */
 export async function expectPromisesKept(world) {
   const { changes } = await world.farm.owner.api('GET', `${world.farm.path}/changes`);
@@ -70,6 +85,7 @@ export async function expectPromisesKept(world) {
   }
   expectWeighedOnce(onServer);
   expect(world.line.erased, 'sent to a server that would drop it').toEqual([]);
+  await expectPhotosKept(world, Object.values(onServer).flatMap(Object.values));
   const entered = new Set(world.ledger.map(({ id }) => id));
   for (const row of Object.values(onServer).flatMap(Object.values)) {
     expect(entered.has(row.id), 'a row that nobody entered').toBe(true);

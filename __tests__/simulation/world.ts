@@ -1,3 +1,4 @@
+import { UPLOAD } from '@/db/photoStore';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import { openBags } from '@/domain/digs';
 import { canChange, canCreate } from '@/domain/roles';
@@ -5,6 +6,7 @@ import { weighed } from '@/features/harvest/entries';
 
 import { aHarvest, createFarm, PLOT_A } from '../support/farm';
 import { asIfPulledByFirstRelease, firstReleaseServer } from '../support/firstRelease';
+import { addPhoto } from '../support/photos';
 import { FragilePhone } from './fragilePhone';
 import { PHONES } from './history';
 
@@ -44,6 +46,8 @@ export class World {
   /** `{ phone, table, id, column, text, replaces, isEntry, saved }` for each write tried. */
   ledger = [];
   deleted = new Set();
+  /** `{ phone, path, content }` for each photo that a phone stored. */
+  photos = [];
 
   static async create(server, tamper = (storage) => storage, steps = []) {
     // A history that upgrades the server starts on the first release's.
@@ -155,6 +159,19 @@ export class World {
     );
   }
 
+  async photograph(phone, step) {
+    const row = this.rowToChange(phone, step);
+    if (!row) return;
+    const content = `#${this.ledger.length}`;
+    await this.attempt({}, async () => {
+      const path = await addPhoto(phone.app, this.farm, content);
+      this.photos.push({ phone, path, content });
+      const photos = [...(row.photos ?? []), path].slice(-4);
+      const values = step.table === 'dogs' ? { photoUrl: path } : { photos };
+      await phone.app.write(step.table).update(row, values);
+    });
+  }
+
   async remove(phone, step) {
     const row = this.rowToChange(phone, step);
     if (!row) return;
@@ -181,6 +198,7 @@ export class World {
     await phone.open();
     const { local, queue, row, write } = phone.app;
     for (const { key, kind, value } of local.drafts.list()) {
+      if (kind === UPLOAD.name) continue;
       if (queue.hasInsertOf(key) || row(kind, key)) continue;
       const first = this.ledger.find(({ id }) => id === key);
       await this.attempt({ ...first }, () => write(kind).create(value));
