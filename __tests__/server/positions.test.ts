@@ -163,3 +163,19 @@ test('positions leave the device with the first page, and come back with the rig
   await phone.sync();
   expect(phone.row('harvests', ids.at(-1))).toMatchObject(SECRET);
 });
+
+test('a conflict that was not yet read loses them too', async () => {
+  const { farm, worker, findId } = await crew();
+  await setRights(farm, worker, { role: 'manager' });
+  const phone = await openPhone(server, farm, worker);
+  await phone.sync();
+  await push(farm, farm.owner, { payload: { id: findId, ...MOVED, notes: 'By the wall' } });
+  await phone.write('harvests').update(phone.row('harvests', findId), { ...OWN, notes: 'Deep' });
+  await phone.sync();
+  expect(JSON.stringify(phone.queue.list())).toMatch(LEAK);
+
+  await setRights(farm, worker, { role: 'worker' });
+  await phone.sync();
+  expect(JSON.stringify(phone.queue.list())).not.toMatch(LEAK);
+  expect(phone.queue.list()).toMatchObject([{ lastError: { losing: { notes: 'By the wall' } } }]);
+});

@@ -1,7 +1,7 @@
 import type { LocalData } from '@/db/localData';
 import type { PendingChange } from '@/db/queue';
 import { readStored, storedIds } from '@/db/stored';
-import { isEmpty, withoutRewritten } from '@/domain/edits';
+import { isEmpty, pick, withoutRewritten } from '@/domain/edits';
 import { fromWire, type ChangeResult, type Overruling } from '@/domain/wire';
 
 // A conflict stays in the queue, as a notice, until its user has seen it.
@@ -42,4 +42,18 @@ export async function noteAnswer(
     queue.noteConflict(change, { losing: fromWire(values), oursLost, by });
   if (losing) await note(losing, status !== 200);
   if (displaced) await note(displaced, false);
+}
+
+/** Takes these columns out of the notices about these rows. */
+export async function redactNotices({ queue }: LocalData, rowIds: string[], columns: string[]) {
+  for (const notice of rowIds.flatMap((id) => queue.forRow(id))) {
+    const { lastError } = notice;
+    if (!lastError?.losing) continue;
+    const losing = pick(
+      lastError.losing,
+      Object.keys(lastError.losing).filter((key) => !columns.includes(key)),
+    );
+    if (isEmpty(losing)) await queue.remove([notice.key]);
+    else await queue.replace([{ ...notice, lastError: { ...lastError, losing } }]);
+  }
 }

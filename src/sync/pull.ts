@@ -9,7 +9,7 @@ import { hidesPositions, isHiddenFrom, SECRETS, TABLES_WITH_SECRETS } from '@/do
 import { CURSOR, spanOf, type PullPage } from '@/domain/wire';
 
 import { answered, unanswered, type Link } from './link';
-import { noteOverrulings } from './notices';
+import { noteOverrulings, redactNotices } from './notices';
 import { createPager, fetchPage } from './pages';
 import { resendPhotos } from './photos';
 import { lostByServer } from './recovery';
@@ -92,6 +92,11 @@ async function forgetSecrets(link: Link, stored: CacheIndex, page: PullPage) {
       .flat()
       .filter((row) => isHiddenFrom(member, table, row))
       .map((row) => ({ ...row, ...pick({}, SECRETS[table]) }));
+    await redactNotices(
+      local,
+      blanked.map(({ id }) => id),
+      SECRETS[table],
+    );
     // Under the old cursor, so that this is done again if it is cut short.
     if (index.manifest && blanked.length > 0)
       index = await store(link, index, [[table, blanked]], index.manifest);
