@@ -14,6 +14,17 @@ const pressNamed = (name) => ({
   name: String(name),
   take: ({ page }) => page.getByRole('button', { name }).first().click(),
 });
+const chooseFile = (content) => ({
+  name: 'preview',
+  async take({ page, control }) {
+    const chooser = page.waitForEvent('filechooser');
+    await control('importing.chooseFile').click();
+    await (
+      await chooser
+    ).setFiles({ name: 'cosecha.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+    await control('importing.moreFields').waitFor();
+  },
+});
 const connection = (online) => ({
   name: online ? 'online' : 'offline',
   passing: true,
@@ -132,6 +143,13 @@ export const SCREENS = [
   },
   { route: '/profile/edit' },
   { route: '/farm/edit' },
+  { route: '/import' },
+  {
+    route: '/import/new',
+    steps: [
+      chooseFile('Fecha;Peso (g);Parcela;Precio\n13/01/24;40,5;Umbría;9\n14/01/24;0;Umbría;0'),
+    ],
+  },
   { route: '/farm/delete' },
   { route: '/choose-farm' },
   { route: '/new-farm' },
