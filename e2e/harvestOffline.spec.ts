@@ -1,8 +1,9 @@
-import { appendFile, cp, readFile, writeFile } from 'node:fs/promises';
+import { appendFile, cp, readFile, rm, writeFile } from 'node:fs/promises';
 
 import { startStandIn } from '../__tests__/support/standIn';
 import { createFarm } from '../__tests__/support/farm';
 import { WEB_DIR } from '../server/paths';
+import { writeServiceWorker } from '../scripts/web/finish';
 import { button, expect, field, signIn, test, text } from './support/fixtures';
 import {
   addPlotA,
@@ -38,9 +39,9 @@ test('30 finds along a track survive an offline reload', async ({ farm, openApp 
   );
 });
 
-test('a new version waits for the next start, and no API reply is ever cached', async ({ page }, {
-  outputDir,
-}) => {
+test('a new version waits for the next start, and no API reply or portal is ever cached', async ({
+  page,
+}, { outputDir }) => {
   const webRoot = `${outputDir}/web`;
   await cp(WEB_DIR, webRoot, { recursive: true });
   const server = await startStandIn({ webRoot });
@@ -53,15 +54,21 @@ test('a new version waits for the next start, and no API reply is ever cached', 
     await tapDigits(page, 6);
 
     await appendFile(`${webRoot}/index.html`, '<template id="newer"></template>');
-    const worker = await readFile(`${webRoot}/service-worker.js`, 'utf8');
-    const newer = worker.replace(/(index\.html",revision:")\w+/, '$1newer');
-    await writeFile(`${webRoot}/service-worker.js`, newer);
-    await page.evaluate(async () => {
-      const { serviceWorker } = navigator;
-      const takenOver = new Promise((resolve) => (serviceWorker.oncontrollerchange = resolve));
-      await (await serviceWorker.ready).update();
-      await takenOver;
-    });
+    await writeServiceWorker(webRoot);
+    await rm(`${webRoot}/index.html.br`);
+    const update = () =>
+      page.evaluate(async () => {
+        const { installing } = await (await navigator.serviceWorker.ready).update();
+        return new Promise((resolve) => {
+          installing.onstatechange = ({ target: { state } }) =>
+            ['activated', 'redundant'].includes(state) && resolve(state);
+        });
+      });
+    const newer = await readFile(`${webRoot}/index.html`);
+    await writeFile(`${webRoot}/index.html`, '<h1>Log in to the hotel Wi-Fi</h1>');
+    expect(await update()).toBe('redundant');
+    await writeFile(`${webRoot}/index.html`, newer);
+    expect(await update()).toBe('activated');
 
     await tapDigits(page, 2);
     await expect(field(page, 'Weight')).toHaveValue('62');
@@ -77,9 +84,7 @@ test('a new version waits for the next start, and no API reply is ever cached', 
       return requests.flat().map(({ url }) => new URL(url).pathname);
     });
     expect(cached).toContain('/index.html');
-    expect(cached.filter((path) => !/\.(html|js|css|ttf|png|ico|webmanifest)$/.test(path))).toEqual(
-      [],
-    );
+    expect(cached.filter((path) => !/\.(html|js|woff2|ttf|png)$/.test(path))).toEqual([]);
   } finally {
     await page.close();
     await server.stop();

@@ -23,6 +23,10 @@ test('a provider signs the owner of an email account in, past the service worker
   const farm = await createFarm(server);
   provider.signsIn({ sub: 'owner', email: farm.owner.email, email_verified: true });
   await page.goto(server.url);
+  // As an earlier sign-in would have left it.
+  await page.evaluate(
+    async () => void (await navigator.serviceWorker.register('/service-worker.js')),
+  );
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   for (const change of [refusal, (url) => url.searchParams.set('state', 'web.notthisone')]) {

@@ -7,11 +7,12 @@ import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 import { buildBlankDatabase } from './blankDatabase';
 import { ROOT, runExpo } from './run';
+import { finishWeb } from './web/finish';
 
 const WEB_DIR = 'dist/web';
 const STAMP = 'dist/web.stamp';
 const WEB_SOURCES = [
-  ...['index.ts', 'app', 'src', 'public', 'assets', 'scripts/build.ts'],
+  ...['index.ts', 'app', 'src', 'public', 'assets', 'scripts/build.ts', 'scripts/web'],
   ...['app.json', 'pnpm-lock.yaml', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
 ];
 
@@ -33,23 +34,7 @@ async function buildWeb() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   rmSync(STAMP, { force: true });
   runExpo('export', '--platform', 'web', '--output-dir', WEB_DIR);
-  const { generateSW } = await import('workbox-build');
-  await generateSW({
-    swDest: `${WEB_DIR}/service-worker.js`,
-    globDirectory: WEB_DIR,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
-    // Fonts are exported under a node_modules path, which is skipped by default.
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-    navigateFallback: '/index.html',
-    // A sign-in provider sends the browser to the server itself, not to the app.
-    navigateFallbackDenylist: [/^\/auth\//, /^\/health$/],
-    // An open page keeps the code it has loaded, so a new version shows at the next start.
-    skipWaiting: true,
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-  });
+  await finishWeb(WEB_DIR);
   writeFileSync(STAMP, sources);
 }
 

@@ -24,16 +24,19 @@ export const securityHeaders = ({ PUBLIC_URL }: Settings) =>
     xFrameOptions: 'DENY',
   });
 
-/** The web build. Every page is the same document; files with a hash in their name never change. */
+/** A file with a hash in its name never changes. */
+export const HASHED_NAME = /[-.][\da-f]{32}[.@]/;
+
+/** The web build. Every page is the same document. */
 export function webApp(root: string) {
-  const page = serveStatic({ root, path: 'index.html' });
+  const page = serveStatic({ root, path: 'index.html', precompressed: true });
   return new Hono()
     .use(async (c, next) => {
       await next();
-      const hashed = c.res.ok && /[-.][\da-f]{32}[.@]/.test(c.req.path);
+      const hashed = c.res.ok && HASHED_NAME.test(c.req.path);
       c.header('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
     })
-    .get('*', serveStatic({ root }))
+    .get('*', serveStatic({ root, precompressed: true }))
     .get('*', (c, next) =>
       c.req.header('accept')?.includes('text/html') ? page(c, next) : next(),
     );

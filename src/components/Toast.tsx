@@ -1,17 +1,16 @@
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 import { i18n, useT } from '@/core/i18n';
 import { failureText } from '@/core/problemText';
 
 import { Button } from './Button';
+import { FadingIn } from './FadingIn';
 import { useAnnouncement } from './Notice';
 import { Text } from './Text';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_UNDO_MS = 8000;
-const FADE = FadeIn.duration(200);
 const FLOATING = { position: 'absolute', left: 16, right: 16, bottom: 8 } as const;
 
 interface Toast {
@@ -41,7 +40,7 @@ export function ToastHost() {
   return (
     <View role="status" pointerEvents={undo ? 'auto' : 'none'} style={FLOATING}>
       {toast && (
-        <Animated.View entering={FADE}>
+        <FadingIn>
           <View className="min-h-12 flex-row items-center gap-2 rounded-control bg-ink p-1 pl-4">
             <Text variant="secondary" tone="page" className="flex-1 py-2">
               {toast.message}
@@ -57,7 +56,7 @@ export function ToastHost() {
               />
             )}
           </View>
-        </Animated.View>
+        </FadingIn>
       )}
     </View>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { OptionSheet } from '@/components/form/OptionSheet';
@@ -83,7 +82,7 @@ function ParcelMap({ onClose, ...ticks }: Ticks & { onClose: () => void }) {
       onClose={onClose}
       dock={<TickDock {...ticks} onClose={onClose} />}
     >
-      <GestureHandlerRootView style={FILL}>
+      <View style={FILL}>
         <MapCanvas
           fit={fit}
           position={position}
@@ -94,7 +93,7 @@ function ParcelMap({ onClose, ...ticks }: Ticks & { onClose: () => void }) {
           }}
           draw={(frame) => <Outlines frame={frame} {...ticks} />}
         />
-      </GestureHandlerRootView>
+      </View>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -55,7 +55,11 @@ interface Props extends InitialView {
 }
 
 export function MapCanvas(props: Props) {
-  return <Measured>{(size) => <Located {...props} size={size} />}</Measured>;
+  return (
+    <GestureHandlerRootView>
+      <Measured>{(size) => <Located {...props} size={size} />}</Measured>
+    </GestureHandlerRootView>
+  );
 }
 
 function Located({ ref, ...props }: Props & { size: Size }) {

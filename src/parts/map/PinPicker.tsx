@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -10,13 +9,11 @@ import { LIMITS } from '@/domain/limits';
 import type { Position } from '@/services/locationTypes';
 import { useRows } from '@/stores/rows';
 
+import { MapCanvas } from './interactive';
 import { Lands } from './Lines';
-import { MapCanvas } from './MapCanvas';
 import { Pin } from './Pins';
 import { useFarmOutline } from './useFarmOutline';
 import { useMyPosition } from './useMyPosition';
-
-const FILL = { flex: 1 };
 
 interface Props {
   /** The find's position so far. One without an accuracy was placed by hand. */
@@ -45,21 +42,19 @@ export function PinPicker({ start, onPick, onClose }: Props) {
         />
       }
     >
-      <GestureHandlerRootView style={FILL}>
-        <MapCanvas
-          placing
-          fit={fit}
-          position={position}
-          onTap={(place) => setPin(place)}
-          note={!pin && <Notice message={t('map.tapSpot')} />}
-          draw={(frame) => (
-            <>
-              <Lands frame={frame} kind="plot" lands={plots} />
-              {pin && <Pin frame={frame} place={pin} colour="danger" />}
-            </>
-          )}
-        />
-      </GestureHandlerRootView>
+      <MapCanvas
+        placing
+        fit={fit}
+        position={position}
+        onTap={(place) => setPin(place)}
+        note={!pin && <Notice message={t('map.tapSpot')} />}
+        draw={(frame) => (
+          <>
+            <Lands frame={frame} kind="plot" lands={plots} />
+            {pin && <Pin frame={frame} place={pin} colour="danger" />}
+          </>
+        )}
+      />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 export { clustersIn, spotsUnder } from './clusters';
 export { densityIn, type Band } from './density';
+export { MapCanvas, Marker, Vertex } from './interactive';
 export { Lands, Lines } from './Lines';
-export { MapCanvas, type MapHandle } from './MapCanvas';
-export { Marker } from './Marker';
+export type { MapHandle } from './MapCanvas';
 export { NEARBY_M, nearestTo, wayTo } from './nearby';
 export { PinPicker } from './PinPicker';
 export { Halo, MarkIcon, Pins } from './Pins';
@@ -30,4 +30,3 @@ export { StillMap } from './StillMap';
 export { tilesToKeep } from './tiles';
 export { useFarmOutline } from './useFarmOutline';
 export { useMyPosition } from './useMyPosition';
-export { Vertex } from './Vertex';

@@ -1,0 +1,1 @@
+export { MapCanvas, Marker, Vertex } from './withGestures';
