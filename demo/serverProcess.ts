@@ -14,8 +14,11 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
  * The built server, with these settings alone: an operator's own database or mail settings
  * must never receive invented data.
  */
-export async function startServerProcess(settings: Record<string, string | undefined>) {
-  const child = spawn(process.execPath, [path.join(ROOT, 'dist', 'server.js')], {
+export async function startServerProcess(
+  settings: Record<string, string | undefined>,
+  root = ROOT,
+) {
+  const child = spawn(process.execPath, [path.join(root, 'dist', 'server.js')], {
     env: settings as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
