@@ -14,7 +14,9 @@ export const scaleText = (page, scale) =>
       document.createElement('style'),
     ));
     capped.textContent = `
-      h1 { zoom: ${Math.min(1, 1.3 / factor)} }
+      [role=status] > [role=img] { zoom: ${1 / factor} }
+      ${factor > 1 ? 'input[inputmode=none] { font-size: 42px !important }' : ''}
+      h1, h1 + [dir], :is([data-testid=keypad], [data-testid=weight]) [dir]:not(input) { zoom: ${Math.min(1, 1.3 / factor)} }
       [role=tab] > [dir] { zoom: ${Math.min(1, 1.15 / factor)} }`;
   }, scale);
 

@@ -30,13 +30,13 @@ export function Keypad({ onKey, onErase, corner }: Props) {
       className={DIGIT}
       onPress={() => onKey(character)}
     >
-      <Text variant="large" maxFontSizeMultiplier={1.4}>
+      <Text variant="large" maxFontSizeMultiplier={1.3}>
         {character}
       </Text>
     </Tappable>
   );
   return (
-    <View className="max-h-[400px] grow-[100] gap-1">
+    <View testID="keypad" className="max-h-[400px] grow-[100] gap-1">
       {ROWS.map((row) => (
         <View key={row} className={ROW}>
           {[...row].map(key)}
@@ -46,7 +46,7 @@ export function Keypad({ onKey, onErase, corner }: Props) {
         {typeof corner === 'string' && key(corner)}
         {typeof corner === 'object' && (
           <Tappable role="button" className={COMMAND} onPress={corner.onPress}>
-            <Text variant="label" tone="brand" maxFontSizeMultiplier={1.4} className="text-center">
+            <Text variant="label" tone="brand" maxFontSizeMultiplier={1.3} className="text-center">
               {corner.label}
             </Text>
           </Tappable>

@@ -48,7 +48,7 @@ function Run() {
       title={t('harvest.title')}
       actions={(take) => (
         <>
-          <Text variant="secondary" maxFontSizeMultiplier={1.2} className="max-w-[42%] text-right">
+          <Text variant="secondary" maxFontSizeMultiplier={1.3} className="max-w-[42%] text-right">
             {totals > 0
               ? t('common.labelled', { label: shownDay, value: weight })
               : t('harvest.daySoFar', { day: shownDay, count, weight })}

@@ -63,7 +63,7 @@ export function PaperBanner({ day, onStop }: { day: Day; onStop: () => void }) {
   return (
     <View className="flex-row items-center gap-2 bg-ink pl-4 pr-2">
       <Icon name="notebook-text" size={20} colour="page" />
-      <Text variant="label" tone="page" maxFontSizeMultiplier={1.4} className="flex-1">
+      <Text variant="label" tone="page" className="flex-1">
         {t('finds.fromPaper', { day: format.day(day) })}
       </Text>
       <Button kind="outline" className="my-0.5" label={t('finds.stopPaper')} onPress={onStop} />

@@ -10,6 +10,7 @@ import { FROM_THE_DIG } from '@/domain/digs';
 import { pick } from '@/domain/edits';
 import { canChange } from '@/domain/roles';
 import type { Dig } from '@/domain/rows';
+import { isHiddenFrom } from '@/domain/secrets';
 import { gramsOf } from '@/domain/totals';
 import { useDeleteWithUndo } from '@/parts/farm';
 import { newId } from '@/services/ids';
@@ -52,7 +53,8 @@ export function Weighing({ bags, open, typed, last, onNext }: Props) {
   const deleteBag = useDeleteWithUndo('digs');
   const [bag] = useState(bags[0]);
   const alone = bags.length === 1;
-  const mayChange = canChange(useFarm(), 'digs', bag) && alone;
+  const farm = useFarm();
+  const mayChange = canChange(farm, 'digs', bag) && alone;
   const bagIds = bags.map(({ id }) => id).join();
   const stored = { ...findOf(bag), grade: bag.grade ?? 'first', ...(!alone && { weight: '' }) };
   const kept = useKeptFind({ kind: 'weighing', edits: bagIds, stored, typed });
@@ -178,7 +180,7 @@ export function Weighing({ bags, open, typed, last, onNext }: Props) {
     >
       {alone ? (
         <>
-          <PositionLine form={form} locked={!mayChange} />
+          {!isHiddenFrom(farm, 'digs', bag) && <PositionLine form={form} locked={!mayChange} />}
           <DetailsLine form={form} locked={!mayChange} />
         </>
       ) : (

@@ -32,13 +32,13 @@ export function WeightField({ form, bag, onEnter }: Props) {
   }, [id]);
 
   return (
-    <View className={inputBox(form.error)}>
+    <View testID="weight" className={inputBox(form.error)}>
       <View className="max-w-[40%]">
         <Text
           variant={bag ? 'large' : 'strong'}
           tone={bag ? 'brand' : 'muted'}
           numberOfLines={bag ? 1 : 2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.3}
         >
           {bag || label}
         </Text>
@@ -59,7 +59,7 @@ export function WeightField({ form, bag, onEnter }: Props) {
         maxFontSizeMultiplier={1}
         className={`min-w-0 flex-1 p-0 text-right font-strong text-ink web:outline-none ${tall ? 'h-20' : 'h-[54px]'} ${weight.length > 5 ? 'text-[32px]' : tall ? 'text-[56px]' : 'text-[42px]'}`}
       />
-      <Text variant="large" tone="muted" maxFontSizeMultiplier={1.4}>
+      <Text variant="large" tone="muted" maxFontSizeMultiplier={1.3}>
         g
       </Text>
     </View>
