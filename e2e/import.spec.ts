@@ -76,7 +76,7 @@ test('parcels are ticked on a map, and a farm is offered before it is deleted', 
   await page.getByRole('dialog').getByRole('group').first().click();
   await expect(text(page, 'Ticked: 2 of 3')).toBeVisible();
   await button(page, 'Done').click();
-  await button(page, 'Import 2 entries').click();
+  await button(page, 'Import 2 plots').click();
   await button(page, 'See them').click(READING);
   await expect(button(page, /^East/)).toBeVisible();
 

@@ -87,6 +87,8 @@ export interface Parcel {
   areaM2: number;
   /** Its area in the file, where it had to be simplified. */
   originalAreaM2?: number;
+  /** It becomes the boundary of a plot of its name that has none. */
+  outlinesPlot: boolean;
 }
 
 export interface ImportReport {

@@ -105,11 +105,17 @@ export function planPlots(grid: Grid, layer: Layer, farm: FarmFacts): Plan {
           hostSpecies: grid.text(line, 'hostSpecies'),
           flowLitresPerHour: flows.read(line),
         }) as Values<'plots'>;
-        parcels.push({ row, name: values.name, reference, ...land });
-        if (!isTicked(grid.choices.parcels, row)) return;
-
         const key = shapeKey(land.polygon);
         const waiting = drawn.has(key) ? undefined : undrawn.get(nameKey(name));
+        parcels.push({
+          row,
+          name: values.name,
+          reference,
+          ...land,
+          outlinesPlot: Boolean(waiting),
+        });
+        if (!isTicked(grid.choices.parcels, row)) return;
+
         const id = drawn.get(key) ?? waiting?.id ?? idFor('plots', key);
         drawn.set(key, id);
         undrawn.delete(nameKey(name));

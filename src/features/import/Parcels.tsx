@@ -110,6 +110,7 @@ export function Parcels(ticks: Ticks) {
   if (!corner)
     return <Headline caption={t('importing.toAdd')} figure={t('importing.nothingNew')} />;
 
+  const outlined = ticked.filter(({ outlinesPlot }) => outlinesPlot).length;
   const movedBy = ({ areaM2, originalAreaM2 = areaM2 }: Parcel) => areaM2 - originalAreaM2;
   const shareMoved = (parcel: Parcel) => Math.abs(movedBy(parcel) / parcel.areaM2);
   const simplified = ticked.filter(({ originalAreaM2 }) => originalAreaM2 !== undefined);
@@ -144,6 +145,7 @@ export function Parcels(ticks: Ticks) {
         label={t('importing.parcels.inList')}
         onPress={() => setOpen('list')}
       />
+      <Notice message={outlined > 0 && t('importing.notes.outlined', { count: outlined })} />
       <Notice message={simplified.length > 0 && simplifying} />
       {open === 'map' && <ParcelMap {...ticks} onClose={close} />}
       {open === 'list' && (

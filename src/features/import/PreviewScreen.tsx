@@ -89,13 +89,27 @@ export function PreviewScreen({ title, into, file, onAnother, onImported }: Prop
       return <Button label={t('common.retry')} onPress={preview.again} />;
     }
     if (count > 0)
-      return <Button label={t('importing.confirm', { count })} onPress={() => saving.run(save)} />;
+      return (
+        <Button
+          label={t(report?.parcels ? 'importing.parcels.confirm' : 'importing.confirm', { count })}
+          onPress={() => saving.run(save)}
+        />
+      );
     return <Button kind="secondary" label={t('importing.another')} onPress={onAnother} />;
   }
 
   const change = (next: ImportChoices) => saving.busy || setChoices(next);
   return (
-    <Screen kind="modal" title={title} dock={action()}>
+    <Screen
+      kind="modal"
+      title={title}
+      dock={
+        <>
+          <Notice tone="danger" message={saving.failure} />
+          {action()}
+        </>
+      }
+    >
       <Page>
         <Group>
           <GroupRow
@@ -104,7 +118,6 @@ export function PreviewScreen({ title, into, file, onAnother, onImported }: Prop
             onPress={saving.busy ? undefined : onAnother}
           />
         </Group>
-        <Notice tone="danger" message={saving.failure} />
         {error && !question && <Refused error={error} into={into} />}
         {error && question && (
           <QuestionCard

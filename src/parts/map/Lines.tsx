@@ -8,7 +8,7 @@ import { toScreen, type Frame } from './projection';
 const STYLES = {
   plot: { colour: 'brand', width: 2 },
   hose: { colour: 'second', width: 1.5 },
-  ticked: { colour: 'brand', width: 4 },
+  ticked: { colour: 'brand', width: 3 },
   way: { colour: 'danger', width: 2 },
   // What lies around the shape being drawn.
   otherPlot: { colour: 'edge', width: 1.5 },
@@ -16,6 +16,7 @@ const STYLES = {
 } as const;
 
 const TINT = 0.14;
+const TICKED_TINT = 0.5;
 
 type Kind = keyof typeof STYLES;
 type Line = readonly LatLng[];
@@ -56,7 +57,13 @@ export function Lands(props: { frame: Frame; kind: Kind; lands: readonly Land[] 
     <>
       {/* Apart, since within one path overlapping plots would cancel each other's fill. */}
       {paths.map((path, index) => (
-        <Path key={index} d={path} fill={fill} fillOpacity={TINT} fillRule="evenodd" />
+        <Path
+          key={index}
+          d={path}
+          fill={fill}
+          fillOpacity={kind === 'ticked' ? TICKED_TINT : TINT}
+          fillRule="evenodd"
+        />
       ))}
       <Stroke kind={kind} path={paths.join('')} />
     </>

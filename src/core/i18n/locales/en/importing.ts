@@ -26,7 +26,7 @@ export const importing = {
     plots:
       'Choose the download from your cadastre or farm declaration, or a boundary that you walked. You then tick the parcels that are yours.',
     harvests:
-      'One row for each find, or for the total of a day or a season. A weight is all that a row needs; plots and dogs are created from their names.',
+      'One row for each find, or for the total of a day or a season. A row needs only a weight and a date or season; plots and dogs are created from their names.',
     activities:
       'One dated row for each activity. A weather station’s daily export becomes rainfall, without its dry days.',
     transactions: 'One dated row for each income or expense, with its amount.',
@@ -128,6 +128,8 @@ export const importing = {
   east: 'E',
   west: 'W',
   parcels: {
+    confirm_one: 'Import {{count, number}} plot',
+    confirm_other: 'Import {{count, number}} plots',
     title: 'Which are yours?',
     plots_one: '{{count, number}} plot',
     plots_other: '{{count, number}} plots',

@@ -28,7 +28,7 @@ export const importing: Translation['importing'] = {
     plots:
       'Choisissez le fichier du cadastre ou de Télépac, ou un contour que vous avez parcouru. Vous cochez ensuite vos parcelles.',
     harvests:
-      'Une ligne par truffe, ou par total d’un jour ou d’une saison. Le poids suffit ; parcelles et chiens sont créés d’après leur nom.',
+      'Une ligne par truffe, ou par total d’un jour ou d’une saison. Le poids et la date ou la saison suffisent ; parcelles et chiens sont créés d’après leur nom.',
     activities:
       'Une ligne datée par activité. Le relevé quotidien d’une station météo devient de la pluie, sans les jours secs.',
     transactions: 'Une ligne datée par recette ou dépense, avec son montant.',
@@ -149,6 +149,9 @@ export const importing: Translation['importing'] = {
   east: 'E',
   west: 'O',
   parcels: {
+    confirm_one: 'Importer {{count, number}} parcelle',
+    confirm_many: 'Importer {{count, number}} de parcelles',
+    confirm_other: 'Importer {{count, number}} parcelles',
     title: 'Lesquelles sont à vous ?',
     plots_one: '{{count, number}} parcelle',
     plots_many: '{{count, number}} de parcelles',

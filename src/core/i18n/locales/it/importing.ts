@@ -28,7 +28,7 @@ export const importing: Translation['importing'] = {
     plots:
       'Scegli il file del catasto o del fascicolo aziendale, o un confine che hai percorso. Poi spunti le particelle che sono tue.',
     harvests:
-      'Una riga per tartufo, o per il totale di un giorno o di una stagione. Basta il peso; appezzamenti e cani vengono creati dai loro nomi.',
+      'Una riga per tartufo, o per il totale di un giorno o di una stagione. Bastano il peso e la data o la stagione; appezzamenti e cani vengono creati dai loro nomi.',
     activities:
       'Una riga con data per attività. I dati giornalieri di una stazione meteo diventano pioggia, senza i giorni asciutti.',
     transactions: 'Una riga con data e importo per ogni entrata o uscita.',
@@ -147,6 +147,9 @@ export const importing: Translation['importing'] = {
   east: 'E',
   west: 'O',
   parcels: {
+    confirm_one: 'Importa {{count, number}} appezzamento',
+    confirm_many: 'Importa {{count, number}} di appezzamenti',
+    confirm_other: 'Importa {{count, number}} appezzamenti',
     title: 'Quali sono tue?',
     plots_one: '{{count, number}} appezzamento',
     plots_many: '{{count, number}} di appezzamenti',
