@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { aHarvest } from '../__tests__/support/farm';
+import { createApi } from '../src/services/api';
 import { button, expect, field, openTab, signIn, test, text } from './support/fixtures';
 import { confirmWith, openFromMore, roleOf, storedKeys } from './support/team';
 
@@ -141,4 +143,17 @@ test('the Owner hides positions from a Worker, who sees a new member’s find by
   await expect(text(workers, 'Pau Roig')).toBeVisible();
   await expect(text(workers, 'Not shown to you')).toBeVisible({ timeout: 20_000 });
   await expect(text(workers, /R7-7/)).toBeHidden();
+});
+
+test('after five wrong codes, the right one asks for a new code', async ({ page, server }) => {
+  const email = `${randomUUID()}@example.com`;
+  await page.goto(server.url);
+  await field(page, 'Email').fill(email);
+  await field(page, 'Email').press('Enter');
+  await field(page, 'Code').waitFor();
+  for (const code of 'abcde')
+    await createApi(server)('POST', '/auth/verify', { email, code }).catch(() => undefined);
+  await field(page, 'Code').fill(server.codeFor(email));
+  await button(page, 'Sign in').click();
+  await expect(text(page, /Send a new code\.$/)).toBeVisible();
 });

@@ -90,3 +90,17 @@ test('a dog is edited and deleted, but one with harvests is set inactive', async
       { name: 'Trufa', breed: 'Lagotto', deletedAt: expect.any(String) },
     ]);
 });
+
+test('a Worker reads the whole of a note', async ({ farm, openApp }) => {
+  const [dogId] = await farm.add('dogs', [{ name: 'Luna' }]);
+  const notes = 'Give half a tablet with her food, and wait two hours before hunting. '
+    .repeat(3)
+    .trim();
+  await farm.add('careEvents', [{ dogId, kind: 'treatment', date: inDays(farm, 0), notes }]);
+  const page = await openApp(farm, await farm.join('worker'), {
+    viewport: { width: 360, height: 640 },
+  });
+  await openTab(page, 'Dogs');
+  await button(page, /^Luna/).click();
+  expect(await text(page, notes).evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+});

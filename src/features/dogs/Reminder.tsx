@@ -37,7 +37,7 @@ export function Reminder({ due, title, onPress }: Props) {
         <DueText day={due.nextDueDate} />
       </EntryRow>
       {manages(role) && (
-        <View className="flex-row flex-wrap justify-end gap-x-2">
+        <View className="flex-row flex-wrap justify-end gap-x-2 pb-2">
           <Button
             kind="quiet"
             label={t('dogs.dismiss')}
