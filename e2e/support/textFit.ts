@@ -13,11 +13,14 @@ export const scaleText = (page, scale) =>
     const capped = (window.cappedSizes ??= document.body.appendChild(
       document.createElement('style'),
     ));
-    capped.textContent = `
-      [role=status] > [role=img] { zoom: ${1 / factor} }
-      ${factor > 1 ? 'input[inputmode=none] { font-size: 42px !important }' : ''}
-      h1, h1 + [dir], :is([data-testid=keypad], [data-testid=weight]) [dir]:not(input) { zoom: ${Math.min(1, 1.3 / factor)} }
-      [role=tab] > [dir] { zoom: ${Math.min(1, 1.15 / factor)} }`;
+    const limits = [...document.querySelectorAll('[data-growth]')].map(
+      ({ dataset }) => dataset.growth,
+    );
+    capped.textContent = [...new Set(limits)]
+      .map((limit) => `[data-growth="${limit}"] { zoom: ${Math.min(1, limit / factor)} }`)
+      .concat(factor > 1 ? 'input[inputmode=none] { font-size: 42px !important }' : [])
+      .concat(`[role=status] > [role=img] { zoom: ${1 / factor} }`)
+      .join('');
   }, scale);
 
 /** Runs in the page. Text may be cut short only inside one of `names`. */

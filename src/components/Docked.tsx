@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { GrowsLess } from './Text';
 import { useSideways } from './useSideways';
 
 interface Props {
@@ -26,10 +27,12 @@ export function Docked({ dock, wide, children }: Props) {
           className="w-[272px] shrink-0 grow-0 border-l border-line"
           contentContainerClassName="grow justify-end gap-2 p-3"
         >
-          {dock}
+          <GrowsLess>{dock}</GrowsLess>
         </ScrollView>
       ) : (
-        <View className="w-full max-w-page gap-2 self-center px-4 pb-3 pt-2">{dock}</View>
+        <View className="w-full max-w-page gap-2 self-center px-4 pb-3 pt-2">
+          <GrowsLess>{dock}</GrowsLess>
+        </View>
       )}
     </View>
   );

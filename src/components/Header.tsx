@@ -4,11 +4,8 @@ import { View } from 'react-native';
 import { useT } from '@/core/i18n';
 
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { GrowsLess, Text } from './Text';
 import { useSideways } from './useSideways';
-
-/** A bar cannot scroll, so its title grows less than the text under it. */
-const TITLE_GROWTH = 1.3;
 
 export interface HeaderProps {
   title: string;
@@ -30,17 +27,18 @@ export function Header({ title, exit, actions }: HeaderProps) {
             onPress={exit.onPress}
           />
         )}
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={exit ? 'title' : 'tabTitle'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={TITLE_GROWTH}
-          className={`flex-1 py-1.5 ${exit ? '' : 'pl-3'}`}
-        >
-          {title}
-        </Text>
-        {actions}
+        <GrowsLess>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={exit ? 'title' : 'tabTitle'}
+            numberOfLines={2}
+            className={`flex-1 py-1.5 ${exit ? '' : 'pl-3'}`}
+          >
+            {title}
+          </Text>
+          {actions}
+        </GrowsLess>
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogHost } from './Dialog';
 import { Docked } from './Docked';
 import { Header } from './Header';
+import { GrowthContext } from './Text';
 import { Themed } from './Themed';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -52,7 +53,10 @@ export function Sheet({ title, onClose, dock, children }: Props) {
           >
             <Header title={title} exit={{ icon: 'close', onPress: onClose }} />
             <Docked dock={dock}>
-              <CoverContext value={setCovered}>{children}</CoverContext>
+              {/* A sheet may have been opened from a bar. */}
+              <GrowthContext value={undefined}>
+                <CoverContext value={setCovered}>{children}</CoverContext>
+              </GrowthContext>
             </Docked>
           </View>
         </KeyboardAvoidingView>

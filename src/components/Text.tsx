@@ -1,3 +1,4 @@
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -31,7 +32,17 @@ interface Props extends TextProps {
 
 const TABULAR = { fontVariant: ['tabular-nums' as const] };
 
+/** How far the phone's text size may enlarge the text below. */
+export const GrowthContext = createContext<number | undefined>(undefined);
+
+/** For a bar or an overlay, which cannot scroll and would crowd out the content at 200%. */
+export const GrowsLess = ({ children }: { children: ReactNode }) => (
+  <GrowthContext value={1.3}>{children}</GrowthContext>
+);
+
 export function Text({ variant = 'body', tone, className = '', ...props }: Props) {
+  const inherited = use(GrowthContext);
+  const growth = props.maxFontSizeMultiplier ?? inherited;
   const quiet = variant === 'secondary' || variant === 'caption';
   const colour = TONES[tone ?? (quiet ? 'muted' : 'ink')];
   // Inter's tabular set also widens hyphens and full stops, so it is kept for figures.
@@ -41,6 +52,8 @@ export function Text({ variant = 'body', tone, className = '', ...props }: Props
       style={style}
       className={`${VARIANTS[variant]} ${colour} ${className}`}
       {...props}
+      // A browser has no such limit. The attribute lets its tests apply one.
+      {...(growth && { maxFontSizeMultiplier: growth, dataSet: { growth } })}
     />
   );
 }

@@ -37,7 +37,7 @@ function Tile({ type, preset }: { type: TypeInfo; preset: Preset }) {
       className="min-h-[108px] grow items-center justify-center gap-2 rounded-control border border-line bg-card px-1 py-2 active:bg-soft"
     >
       <Icon name={type.icon} size={32} />
-      <Text variant="label" className="max-w-full text-center">
+      <Text variant="label" maxFontSizeMultiplier={1.7} className="max-w-full text-center">
         {type.name}
       </Text>
       {unfinished && (

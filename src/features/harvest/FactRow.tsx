@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/icons';
 import { Tappable } from '@/components/Tappable';
-import { Text } from '@/components/Text';
+import { GrowsLess, Text } from '@/components/Text';
 
 interface Props {
   icon: IconName;
@@ -29,31 +29,33 @@ export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) 
       className={`min-h-12 flex-1 flex-row items-center gap-2 pl-3 pr-1 ${onPress ? 'active:bg-soft' : ''}`}
     >
       <Icon name={icon} size={20} colour={warns ? 'warning' : 'brand'} />
-      <View className="flex-1">
-        <View className="flex-row gap-2">
-          <Text
-            variant="label"
-            tone={tone}
-            numberOfLines={dog ? 2 : 1}
-            className={dog ? 'max-w-[70%]' : 'shrink'}
-          >
-            {fact}
-          </Text>
-          {dog ? (
-            <View className="flex-1 flex-row items-center gap-1">
-              <Icon name="paw-print" size={14} />
-              <Text variant="label" numberOfLines={1} className="shrink">
-                {dog}
-              </Text>
-            </View>
+      <GrowsLess>
+        <View className="flex-1">
+          <View className="flex-row gap-2">
+            <Text
+              variant="label"
+              tone={tone}
+              numberOfLines={dog ? 2 : 1}
+              className={dog ? 'max-w-[70%]' : 'shrink'}
+            >
+              {fact}
+            </Text>
+            {dog ? (
+              <View className="flex-1 flex-row items-center gap-1">
+                <Icon name="paw-print" size={14} />
+                <Text variant="label" numberOfLines={1} className="shrink">
+                  {dog}
+                </Text>
+              </View>
+            ) : null}
+          </View>
+          {hint ? (
+            <Text variant="caption" tone={warns ? 'warning' : 'muted'} numberOfLines={2}>
+              {hint}
+            </Text>
           ) : null}
         </View>
-        {hint ? (
-          <Text variant="caption" tone={warns ? 'warning' : 'muted'} numberOfLines={2}>
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      </GrowsLess>
       {onPress && <Icon name="chevron-right" size={18} colour="muted" />}
     </Box>
   );

@@ -4,6 +4,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 
 import { IconButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { GrowsLess } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import type { LatLng } from '@/domain/geometry';
 
@@ -131,8 +132,10 @@ function Viewport(props: Props & ReturnType<typeof useCamera> & { camera: Camera
           pointerEvents="none"
           className={`absolute left-2 top-2 max-w-sm gap-1 rounded-control border border-line bg-card px-3 py-2 ${isLow ? 'right-52' : 'right-16'}`}
         >
-          {note}
-          <Notice message={problem} />
+          <GrowsLess>
+            {note}
+            <Notice message={problem} />
+          </GrowsLess>
         </View>
       )}
       <View

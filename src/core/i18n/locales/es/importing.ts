@@ -28,7 +28,7 @@ export const importing: Translation['importing'] = {
     plots:
       'Elige la descarga del Catastro o del SIGPAC, o una linde que hayas recorrido. Después marcas las parcelas que son tuyas.',
     harvests:
-      'Una fila por trufa, o por el total de un día o una campaña. Basta con el peso y la fecha o la temporada; las parcelas y los perros se crean a partir de sus nombres.',
+      'Una fila por trufa, o por el total de un día o una campaña. Basta con el peso y la fecha o la campaña; las parcelas y los perros se crean a partir de sus nombres.',
     activities:
       'Una fila con fecha por labor. Los datos diarios de una estación meteorológica pasan a ser lluvia, sin los días secos.',
     transactions: 'Una fila con fecha e importe por cada ingreso o gasto.',

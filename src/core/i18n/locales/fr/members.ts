@@ -46,7 +46,7 @@ export const members: Translation['members'] = {
     'Un Propriétaire voit les comptes et toutes les positions, peut retirer n’importe quel membre, vous compris, et supprimer la truffière.',
   stepDownTitle: 'Ne plus être Propriétaire ?',
   stepDownWarning:
-    'Vous ne pourrez plus inviter ni changer les rôles, et seul un autre Propriétaire pourra vous renommer. Les invitations en cours passent aux autres Propriétaires.',
+    'Vous ne pourrez plus inviter ni changer les rôles, et seul un autre Propriétaire pourra vous nommer à nouveau. Les invitations en cours passent aux autres Propriétaires.',
   demoteTitle: '{{name}} ne sera plus Propriétaire',
   demoteWarning:
     'Cette personne ne pourra plus inviter ni changer les rôles. Les invitations en cours qu’elle a créées sont annulées.',

@@ -44,7 +44,7 @@ export const members: Translation['members'] = {
     'Un Titolare vede i conti e tutte le posizioni, può rimuovere qualsiasi membro, te compreso, e può eliminare la tartufaia.',
   stepDownTitle: 'Smettere di essere Titolare?',
   stepDownWarning:
-    'Non potrai più invitare né cambiare i ruoli, e solo un altro Titolare potrà rinominarti. Gli inviti aperti passano agli altri Titolari.',
+    'Non potrai più invitare né cambiare i ruoli, e solo un altro Titolare potrà nominarti di nuovo. Gli inviti aperti passano agli altri Titolari.',
   demoteTitle: '{{name}} non sarà più Titolare',
   demoteWarning:
     'Non potrà più invitare né cambiare i ruoli. Gli inviti aperti che ha creato vengono annullati.',
