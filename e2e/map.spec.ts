@@ -188,7 +188,7 @@ test('finds from one hole are listed, filtered, and lead to their plot in their 
     [() => field(page, 'At least').fill('100'), 'extra'],
     [() => field(page, 'At most').fill('12'), 'broken'],
     [() => pick(/^Dog:/, 'Luna'), 'extra'],
-    [() => pick(/^Species:/, /winter/i), 'broken'],
+    [() => pick(/^Species:/, 'Muscat truffle'), 'broken'],
   ]) {
     await button(page, 'Filter').click();
     await choose();

@@ -2,7 +2,7 @@ import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { at, box } from '../__tests__/support/ground';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 import { setVisibility, stored } from './support/harvest';
-import { CENTRE, centreOf, drag, drawn, standingAt, tapMap, tapOn } from './support/map';
+import { CENTRE, drag, drawn, standingAt, tapMap, tapOn } from './support/map';
 import { storedKeys } from './support/team';
 
 const point = (page, number) => page.getByRole('img', { name: `Point ${number}` });
@@ -170,8 +170,7 @@ test('a hose is drawn within its plot, changed and deleted', async ({ farm, open
   await button(page, /Plot A/).click();
   await button(page, 'Add hose').click();
   await expect(text(page, 'GPS ±5 m')).toBeVisible();
-  const here = await centreOf(page.getByRole('img', { name: 'You are here' }));
-  await page.mouse.click(here.x - 76, here.y);
+  await tapOn(page, page.getByRole('img', { name: 'You are here' }), -76);
   await tapMap(page, 0, 185);
   await button(page, 'Next').click();
   await expect(text(page, /This hose runs outside Plot A/)).toBeVisible();
@@ -238,7 +237,7 @@ test('an edit undoes only its own steps, keeps the holes, and asks about a hose 
   await expect(text(page, /Its hose North row goes with it/)).toBeVisible();
   await button(page, 'Delete').click();
   await expect.poll(() => farm.rows('plots')).toMatchObject([{ deletedAt: expect.anything() }]);
-  await farm.add('hoses', [{ plotId: id, label: 'Drawn offline', path: [at(9, 5), at(60, 5)] }]);
+  await farm.add('hoses', [{ plotId: id, label: 'Drawn offline', path: [at(9, 5), at(95, 5)] }]);
   await page.goto(`${server.url}/plots`);
   await button(page, /Plot A.*Drawn offline/).click();
   await button(page, 'Restore plot').click();

@@ -1,6 +1,12 @@
+import { pino } from 'pino';
+
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { down, startTileService } from '../__tests__/support/tileService';
-import { test as base, button, expect, openTab, text } from './support/fixtures';
+import { createApp } from '../server/app';
+import { listen } from '../server/listen';
+import { WEB_DIR } from '../server/paths';
+import { readSettings } from '../server/settings';
+import { test as base, button, expect, openTab, signIn, text } from './support/fixtures';
 import { canvas, centreOf, drag, drawn, pinch, tapOn } from './support/map';
 
 const MARK = { lat: 40.14035, lng: -0.8196 };
@@ -142,4 +148,34 @@ test('a kept map opens without signal, and can be removed', async ({ mapPage: pa
   await page.goto(`${server.url}/map`);
   await expect(text(page, 'Imagery is missing here')).toBeVisible();
   expect([...hosts].filter(Boolean)).toEqual([new URL(server.url).host]);
+});
+
+test('imagery reaches a browser that installed the app before it was set', async ({
+  farm,
+  page,
+  server,
+  tiles,
+}) => {
+  await farm.add('harvests', [aHarvest(MARK)]);
+  const settings = readSettings({});
+  const before = createApp({ database: server.database, settings, log: pino() }, WEB_DIR);
+  let isSet = false;
+  const http = await listen(
+    (request, bindings) =>
+      (isSet || request.url.includes('/auth/') ? server.app : before).fetch(request, bindings),
+    { HOST: '127.0.0.1', PORT: 0 },
+  );
+  await signIn(page, { ...server, url: http.url }, farm.owner.email);
+  await button(page, new RegExp(farm.name)).click();
+  await openTab(page, 'Map');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await expect(drawn(page, 'first-pins')).toBeVisible();
+  await expect(text(page, 'Test imagery')).toBeHidden();
+
+  isSet = true;
+  tiles.answer = undefined;
+  expect((await page.reload()).fromServiceWorker()).toBe(true);
+  await expect.poll(async () => (await paintedMark(page)).x).toBeGreaterThan(0);
+  await page.close();
+  await http.close();
 });

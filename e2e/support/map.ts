@@ -24,10 +24,10 @@ export async function tapMap(page, dx, dy) {
 const settled = (page) => canvas(page).hover({ trial: true });
 
 /** For what is only painted on the map, and takes no clicks of its own. */
-export async function tapOn(page, target) {
+export async function tapOn(page, target, dx = 0) {
   await settled(page);
   const { x, y } = await centreOf(target);
-  await page.mouse.click(x, y);
+  await page.mouse.click(x + dx, y);
 }
 
 export async function drag(page, target, dx, dy) {

@@ -48,6 +48,7 @@ export class TileStore {
   /** Drops what came from another service, or everything once storing is forbidden. */
   serve(source: string | null): Promise<void> {
     return this.inTurn(async () => {
+      if (source !== null && source === this.source) return;
       this.source = null;
       const names = await this.files.list(`${this.folder}/${SOURCE}`);
       if (names[0]?.name !== source) await this.erase();
