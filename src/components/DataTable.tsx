@@ -3,8 +3,12 @@ import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Group } from './Group';
 import { Text } from './Text';
 
-const NAME_WIDTH = 100;
-const FIGURE_WIDTH = 64;
+/** A letter's width, with room for text up to this much larger than usual. */
+const LETTER = { head: 8.5, body: 11, scale: 1.3 };
+const WIDEST_COLUMN = 160;
+const GUTTER = 12;
+
+const longestWord = (text = '') => Math.max(...text.split(' ').map(({ length }) => length));
 
 interface Props {
   caption: string;
@@ -14,7 +18,13 @@ interface Props {
   foot?: readonly string[];
 }
 
-function Row({ cells, kind }: { cells: readonly string[]; kind: 'head' | 'body' | 'foot' }) {
+interface RowProps {
+  cells: readonly string[];
+  widths: readonly number[];
+  kind: 'head' | 'body' | 'foot';
+}
+
+function Row({ cells, widths, kind }: RowProps) {
   const variant = ({ head: 'caption', body: 'secondary', foot: 'label' } as const)[kind];
   return (
     <View
@@ -25,7 +35,7 @@ function Row({ cells, kind }: { cells: readonly string[]; kind: 'head' | 'body' 
         <View
           key={index}
           role={kind === 'head' ? 'columnheader' : index === 0 ? 'rowheader' : 'cell'}
-          style={{ flex: index === 0 ? NAME_WIDTH : FIGURE_WIDTH }}
+          style={{ flex: widths[index] }}
         >
           <Text
             variant={variant}
@@ -43,7 +53,14 @@ function Row({ cells, kind }: { cells: readonly string[]; kind: 'head' | 'body' 
 /** Figures in columns. It scrolls sideways when they do not fit. */
 export function DataTable({ caption, columns, rows, foot }: Props) {
   const { fontScale } = useWindowDimensions();
-  const width = (NAME_WIDTH + FIGURE_WIDTH * (columns.length - 1)) * fontScale;
+  const body = foot ? [...rows, foot] : rows;
+  // Each column holds its longest word, so that no word or figure is broken.
+  const widths = columns.map((title, index) => {
+    const cells = body.map((row) => longestWord(row[index]) * LETTER.body);
+    return Math.min(WIDEST_COLUMN, Math.max(longestWord(title) * LETTER.head, ...cells));
+  });
+  const width =
+    widths.reduce((sum, one) => sum + one + 4, 2 * GUTTER) * Math.max(1, fontScale / LETTER.scale);
   return (
     <Group caption={caption}>
       <ScrollView
@@ -52,11 +69,11 @@ export function DataTable({ caption, columns, rows, foot }: Props) {
         contentContainerStyle={{ width, minWidth: '100%' }}
       >
         <View role="table" aria-label={caption} className="flex-1">
-          <Row kind="head" cells={columns} />
+          <Row kind="head" cells={columns} widths={widths} />
           {rows.map((cells, index) => (
-            <Row key={index} kind="body" cells={cells} />
+            <Row key={index} kind="body" cells={cells} widths={widths} />
           ))}
-          {foot && <Row kind="foot" cells={foot} />}
+          {foot && <Row kind="foot" cells={foot} widths={widths} />}
         </View>
       </ScrollView>
     </Group>

@@ -11,7 +11,7 @@ const DAY_STYLES = {
   monthAndYear: { month: 'long', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
-  weekday: { weekday: 'short' },
+  weekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** What expo-localization says about the device. */

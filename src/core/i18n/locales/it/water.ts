@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const water: Translation['water'] = {
   title: 'Acqua',
   noPlots: 'Disegna un appezzamento sulla mappa e qui vedrai pioggia e irrigazione in millimetri.',
-  notLogged: 'non registrato',
+  notLogged: 'nessun dato',
   rain: 'Pioggia',
   irrigation: 'Irrigazione',
   total: 'Totale',
