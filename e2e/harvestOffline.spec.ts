@@ -55,7 +55,7 @@ test('a new version waits for the next start, and no API reply or portal is ever
 
     await appendFile(`${webRoot}/index.html`, '<template id="newer"></template>');
     await writeServiceWorker(webRoot);
-    await rm(`${webRoot}/index.html.br`);
+    for (const name of ['index.html', 'service-worker.js']) await rm(`${webRoot}/${name}.br`);
     const update = () =>
       page.evaluate(async () => {
         const { installing } = await (await navigator.serviceWorker.ready).update();
