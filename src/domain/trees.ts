@@ -28,16 +28,6 @@ export function treeKey(label: string | null | undefined): string | null {
   return key || written;
 }
 
-/** Row by row, then along the row: 2-9 comes before 2-10. */
-export function compareTrees(one: string, other: string): number {
-  const sortable = (label: string) =>
-    partsOf(label)
-      .map((part) => (isNumber(part) ? part.padStart(12, '0') : part))
-      .join(' ');
-  const [first, second] = [sortable(one), sortable(other)];
-  return first < second ? -1 : Number(first > second);
-}
-
 /** The neighbour along the row, spelt like `label`: 12-09 gives 12-10. Null where there is none. */
 export function nextTree(label: string, step: 1 | -1 = 1): string | null {
   const [, place, rest] = LAST_NUMBER.exec(label.trim()) ?? [];

@@ -19,7 +19,7 @@ interface Words {
   plot: (id: string | null) => string | undefined;
 }
 
-export interface DaySheet {
+interface DaySheet {
   weight: string;
   counts: string;
   sections: { title: string; lines: { name: string; text: string }[] }[];

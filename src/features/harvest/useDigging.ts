@@ -101,7 +101,7 @@ export function useDigging() {
     form,
     labels,
     draft,
-    async save(): Promise<Stored | undefined> {
+    save: async (): Promise<Stored | undefined> => {
       const hole = form.snapshot();
       const weightG = check.typedGrams();
       if (weightG === undefined) return undefined;
@@ -110,28 +110,28 @@ export function useDigging() {
       await store(hole.find, 'find', () => harvests.create(harvest));
       return { find: hole.find, as: 'find', at: hole.moment.at };
     },
-    async weighLater() {
+    weighLater: async () => {
       const hole = form.snapshot();
       if (labels.typesOwn) setUnlabelled(hole);
       else await bagWithNextLabel(hole);
     },
     unlabelled,
-    async labelBag(label: string | null) {
+    labelBag: async (label: string | null) => {
       setUnlabelled(undefined);
       if (!unlabelled || label === null) return;
       await bag(unlabelled, label);
       labels.remember({ lastOwn: label });
     },
-    async spoiled(condition: Condition) {
+    spoiled: async (condition: Condition) => {
       const hole = form.snapshot();
       await store(hole.find, condition, () => digs.create(digOf(hole, condition)));
     },
-    async undo() {
+    undo: async () => {
       if (!run.last) return;
       await (run.last.as === 'find' ? harvests : digs).undo(run.last.find.id);
       send({ type: 'undone' });
     },
-    async discard() {
+    discard: async () => {
       const question = { title: t('harvest.discardFind'), action: t('common.discard') };
       if (!(await confirm({ ...question, destructive: true }))) return;
       await draft.discard();
