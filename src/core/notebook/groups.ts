@@ -65,7 +65,7 @@ function byFacet(days: readonly NotebookDay[], facet: (typeof FACET_OF)[keyof ty
     // Labels repeat from plot to plot, so a tree is a plot and a label.
     const plotId = facet === 'tree' && value !== NONE ? FACETS.plotId(entry) : '';
     let ofPlot = groups.get(plotId);
-    if (!ofPlot) groups.set(plotId, (ofPlot = new Map()));
+    if (!ofPlot) groups.set(plotId, (ofPlot = new Map<string, Group>()));
     let group = ofPlot.get(value);
     if (!group) {
       const filters = { ...(plotId && { plotId }), [facet]: value };

@@ -22,7 +22,6 @@ const STYLES = Object.keys(NUMBER_FORMATS) as Style[];
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 /** XML's own marks, what XML cannot hold, and text that Excel would take for its escape of that. */
-// eslint-disable-next-line no-control-regex
 const SPECIAL = /[&<>"\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[\dA-Fa-f]{4}_)/g;
 
 const escaped = (text: string) =>

@@ -132,7 +132,8 @@ export function useNotebookView(vocabulary: Vocabulary) {
   function change(changes: Partial<View>) {
     setView((before) => ({ ...before, ...changes }));
     // Forgetting the link lets the same one work a second time.
-    if (linked.length > 0) router.setParams(Object.fromEntries(linked.map(([key]) => [key])));
+    if (linked.length > 0)
+      router.setParams(Object.fromEntries(linked.map(([key]) => [key, undefined])));
   }
 
   return {
