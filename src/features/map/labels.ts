@@ -10,7 +10,7 @@ const LETTER_WIDTH = 7;
 /** A shorter hose would be hidden by its own label. */
 const SHORTEST_HOSE = 150;
 /** Where along a hose its label may stand, in order of choice, so that close rows take turns. */
-const ALONG_A_HOSE = [0.5, 0.2, 0.8, 0.35, 0.65, 0.05, 0.95, -0.1, 1.1];
+const ALONG_A_HOSE = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8, 0.1, 0.9, 0, 1, -0.1, 1.1];
 /** Pins and counts are about this wide. */
 const PIN = 26;
 const MOST_LABELS = 40;

@@ -46,7 +46,7 @@ export function usePointEditing(kind: 'plot' | 'hose', points: LatLng[], sketch:
       choose(place);
       sketch.change(moved(index, place));
     },
-    remove() {
+    remove: () => {
       choose(undefined);
       sketch.change(points.filter((_, index) => index !== selected));
     },

@@ -36,7 +36,7 @@ const COARSEST_PLACING_M = 10;
 /** A bounce of the tap that opened the map must not leave a point on it. */
 const OPENING_MS = 400;
 /** Below this height, the buttons lie in a row. */
-const LOW = 250;
+const LOW = 220;
 
 export interface MapHandle {
   show: (places: readonly LatLng[]) => void;
