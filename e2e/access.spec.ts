@@ -11,21 +11,16 @@ import { scaleText, textFaults } from './support/textFit';
 import { settled, tour } from './support/tour';
 
 const UPRIGHT = { width: 360, height: 640 };
-const VIEWS = {
-  '100%': { viewport: UPRIGHT, scale: 1 },
-  '130%': { viewport: UPRIGHT, scale: 1.3 },
-  // At this size a long word is wider than a button, and has to break.
-  '200%': { viewport: UPRIGHT, scale: 2, tolerates: /^broken/ },
-  landscape: { viewport: { width: 740, height: 300 }, scale: 1 },
-};
+const SIDEWAYS = { width: 740, height: 300 };
 
-/** A tour is slow, so each language takes one, and they share the views between them. */
-const TOURS = {
-  'en-GB': ['130%', '100%'],
-  'es-ES': ['200%', '130%'],
-  'fr-FR': ['landscape', '130%'],
-  'it-IT': ['130%'],
-};
+/** A tour is slow, so the languages share the text sizes between them. */
+const TOURS = [
+  { locale: 'en-GB', viewport: UPRIGHT, scales: [1.3, 1], withAxe: true },
+  { locale: 'es-ES', viewport: UPRIGHT, scales: [2, 1.3] },
+  { locale: 'fr-FR', viewport: UPRIGHT, scales: [1.3] },
+  { locale: 'it-IT', viewport: UPRIGHT, scales: [1.3] },
+  { locale: 'es-ES', viewport: SIDEWAYS, scales: [1] },
+];
 
 test.use({ ...WITH_GPS, contextOptions: { reducedMotion: 'reduce' } });
 test.setTimeout(600_000);
@@ -59,28 +54,29 @@ async function faultsInBothThemes(page) {
   return found;
 }
 
-async function faultsInView(page, name, language) {
-  const { viewport, scale, tolerates } = VIEWS[name];
-  await page.setViewportSize(viewport);
+async function faultsAtScale(page, scale, language) {
   await scaleText(page, scale);
   await settled(page);
   const exempt = { names: LONG_NAMES, mapLabel: i18n.t('map.canvas', { lng: language }) };
-  const faults = (await textFaults(page, exempt)).filter((fault) => !tolerates?.test(fault));
-  return faults.map((fault) => `${name}, ${fault}`);
+  return (
+    (await textFaults(page, exempt))
+      // At twice the size a long word is wider than a button, and has to break.
+      .filter((fault) => scale < 2 || !fault.startsWith('broken'))
+      .map((fault) => `×${scale}, ${fault}`)
+  );
 }
 
-for (const [locale, views] of Object.entries(TOURS)) {
+for (const { locale, viewport, scales, withAxe } of TOURS) {
   const language = locale.slice(0, 2);
-  const withAxe = language === 'en';
-  const title = `every screen fits at ${views.join(' and ')}${withAxe ? ', and passes axe' : ''}`;
+  const title = `every screen fits with text ×${scales.join(' and ×')}`;
 
-  test.describe(locale, () => {
-    test.use({ locale });
+  test.describe(`${locale} at ${viewport.width}×${viewport.height}`, () => {
+    test.use({ locale, viewport });
 
-    test(title, async ({ page, server }) => {
+    test(withAxe ? `${title}, and passes axe` : title, async ({ page, server }) => {
       const faults = await tour(page, server, language, async () => {
         const found = [];
-        for (const view of views) found.push(...(await faultsInView(page, view, language)));
+        for (const scale of scales) found.push(...(await faultsAtScale(page, scale, language)));
         return withAxe ? [...found, ...(await faultsInBothThemes(page))] : found;
       });
       expect(faults).toEqual([]);

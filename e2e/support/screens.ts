@@ -101,6 +101,7 @@ export const SCREENS = [
     steps: [passing(press('common.delete')), press('common.delete')],
   },
   { route: '/recently-deleted' },
+  { route: '/history', query: ({ harvests }) => ({ table: 'harvests', id: harvests }) },
   { route: '/charts' },
   { route: '/water', steps: [pressNamed(/^Barranco/)] },
   {
