@@ -82,7 +82,9 @@ function measure({ names, mapLabel }) {
         if (!shortened) faults.add(`cut off: ${text}`);
         continue;
       }
-      if (boxes.some(({ top }) => top >= boxes[0].bottom - 4)) faults.add(`broken: ${word}`);
+      // A link may break anywhere.
+      if (!text.startsWith('http') && boxes.some(({ top }) => top >= boxes[0].bottom - 4))
+        faults.add(`broken: ${word}`);
       lines.push(...boxes.map((box) => ({ box, node, layer })));
     }
   }

@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export function Heading({ children, aside }: { children: string; aside?: string | undefined }) {
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+    <View className="max-w-full flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Text role="heading" aria-level={2} variant="label" tone="muted" className="shrink">
         {children}
       </Text>

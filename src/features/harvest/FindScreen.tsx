@@ -7,6 +7,7 @@ import { Segments } from '@/components/form/Segments';
 import { useFormActions } from '@/components/form/useFormActions';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { GrowsLess } from '@/components/Text';
 import { useT } from '@/core/i18n';
 import { GRADES } from '@/domain/rows';
 
@@ -60,11 +61,13 @@ export function FindScreen(props: Props) {
 
   return (
     <Screen kind="modal" title={title} wide={sideways} actions={actions?.(take)}>
-      {banner}
+      <GrowsLess>{banner}</GrowsLess>
       <KeypadLayout
         display={
           <View className="gap-1">
-            <Notice tone="danger" message={form.error ?? failure} />
+            <GrowsLess>
+              <Notice tone="danger" message={form.error ?? failure} />
+            </GrowsLess>
             <WeightField form={form} bag={props.bag} onEnter={() => press('main')} />
           </View>
         }
@@ -76,7 +79,7 @@ export function FindScreen(props: Props) {
           />
         }
         buttons={
-          <>
+          <GrowsLess>
             {side && (
               <Button
                 kind="secondary"
@@ -86,7 +89,7 @@ export function FindScreen(props: Props) {
               />
             )}
             <Button className="shrink grow-[2]" label={main.label} onPress={() => press('main')} />
-          </>
+          </GrowsLess>
         }
       >
         <StatusStrip status={status} run={run} />

@@ -33,7 +33,7 @@ export function WeightField({ form, bag, onEnter }: Props) {
 
   return (
     <View testID="weight" className={inputBox(form.error)}>
-      <View className="max-w-[40%]">
+      <View className={bag ? 'max-w-[50%]' : 'max-w-[40%]'}>
         <Text
           variant={bag ? 'large' : 'strong'}
           tone={bag ? 'brand' : 'muted'}

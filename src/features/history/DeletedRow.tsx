@@ -44,12 +44,8 @@ export function DeletedRow({ table, row }: Deleted) {
   const when = instantText(wording, row.deletedAt ?? row.updatedAt);
   return (
     <View className="px-4 pb-2">
-      <EntryRow
-        icon="trash"
-        iconColour="muted"
-        title={entryTitle(wording, table, row)}
-        notes={details.join(' · ')}
-      >
+      <EntryRow icon="trash" iconColour="muted" title={entryTitle(wording, table, row)}>
+        {details.length > 0 && <Text variant="secondary">{details.join(' · ')}</Text>}
         {hoses > 0 && <Text variant="secondary">{t('history.bin.hoses', { count: hoses })}</Text>}
         <Text variant="secondary" tone="ink">
           {row.deletedBy

@@ -8,6 +8,7 @@ import { Heading } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
@@ -75,9 +76,10 @@ export function ImportsScreen() {
                 key={into}
                 icon={DESTINATION_ICONS[into]}
                 title={t(`importing.into.${into}`)}
-                notes={t(`importing.formats.${into}`)}
                 onPress={() => router.push({ pathname: '/import/new', params: { into } })}
-              />
+              >
+                <Text variant="secondary">{t(`importing.formats.${into}`)}</Text>
+              </EntryRow>
             ))}
           </View>
           {role === 'owner' && <DownloadFarm />}
