@@ -20,7 +20,9 @@ export function answerFailures(log: Logger): (error: Error, c: Context) => Respo
     // A failed query's own message quotes its parameters, positions among them.
     const { name, message } = error.cause instanceof Error ? error.cause : error;
     if (!(error instanceof Unavailable)) {
-      log.error({ method: c.req.method, name, message }, 'A request failed');
+      // An upload that a weak signal cut off is no fault of the server's.
+      const wasCut = message === 'aborted' && c.req.raw.signal.aborted;
+      if (!wasCut) log.error({ method: c.req.method, name, message }, 'A request failed');
       return c.json(new Refusal(500, 'serverError').body, 500);
     }
     if (Date.now() >= quietUntil) {
