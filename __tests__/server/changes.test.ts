@@ -15,6 +15,7 @@ const EDITS = {
   activityTypes: { name: 'Soil' },
   dogs: { breed: 'Lagotto' },
   activities: { values: { ph: 8.1 } },
+  digs: { tree: '3-12' },
   harvests: { grade: 'extra' },
   careEvents: { nextDueDate: '2027-01-15' },
   transactions: { amountCents: 1_000_000_000 },

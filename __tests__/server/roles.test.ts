@@ -6,7 +6,7 @@ import { TABLES } from '@/domain/rows';
 
 import { fillEveryTable, oneOfEach, pushAs } from '../support/everyTable';
 import { createFarm } from '../support/farm';
-import { expectRefusal, serverForFile } from '../support/server';
+import { serverForFile } from '../support/server';
 
 const OWNERS = ['owner'];
 const MANAGERS = [...OWNERS, 'manager'];
@@ -14,6 +14,8 @@ const WRITERS = [...MANAGERS, 'worker'];
 const MEMBERS = [...WRITERS, 'viewer'];
 const EVERYONE = [...MEMBERS, 'stranger'];
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff);
+
+const CSV = new TextEncoder().encode('Date,Weight (g)\n2026-01-15,85\n');
 
 const server = serverForFile();
 
@@ -40,37 +42,62 @@ const ENDPOINTS = [
   ['POST /farms/:farmId/changes', MEMBERS, { changes: [] }],
   ['POST /farms/:farmId/media', MANAGERS, JPEG],
   ['GET /farms/:farmId/media/:photoId', MEMBERS],
+  ['GET /farms/:farmId/history/:table/:rowId', MEMBERS],
+  ['POST /farms/:farmId/bag-series/:deviceId', WRITERS],
+  ['GET /farms/:farmId/imports', MANAGERS],
+  ['POST /farms/:farmId/imports', MANAGERS, CSV, '?into=harvests&preview=1'],
+  ['DELETE /farms/:farmId/imports/:importId', MANAGERS],
+  ['GET /farms/:farmId/export', OWNERS],
 ];
 
 test("the table holds every one of a farm's endpoints", () => {
   const served = server.app.routes
-    .filter(({ method, path }) => method !== 'ALL' && path.startsWith('/farms/'))
+    .filter(({ method, path }) => method !== 'ALL' && path.startsWith('/farms/:farmId'))
     .map(({ method, path }) => `${method} ${path}`);
   expect(new Set(served)).toEqual(new Set(ENDPOINTS.map(([endpoint]) => endpoint)));
 });
 
-test.each(ENDPOINTS)('%s is for %j', async (endpoint, allowed, body) => {
+test.each(ENDPOINTS)('%s is for %j', async (endpoint, allowed, body, query = '') => {
   const { farm, team } = await staffedFarm();
   const { code } = await farm.owner.api('POST', `${farm.path}/invites`, { role: 'viewer' });
-  const values = { farmId: farm.id, userId: team.colleague.user.id, code, photoId: randomUUID() };
+  const [rowId] = await farm.add('dogs', [{ name: 'Luna' }]);
+  const values = {
+    ...{ farmId: farm.id, userId: team.colleague.user.id, code, table: 'dogs', rowId },
+    ...{ photoId: randomUUID(), deviceId: randomUUID() },
+  };
+  if (endpoint.includes(':importId')) {
+    values.importId = (await farm.owner.api('POST', `${farm.path}/imports?into=harvests`, CSV)).id;
+  }
   await farm.owner.api('POST', `${farm.path}/media?id=${values.photoId}`, JPEG);
   const [method, path] = endpoint.replace(/:(\w+)/g, (_, name) => values[name]).split(' ');
 
   expect((await server.app.request(path, { method })).status).toBe(401);
   for (const role of [...EVERYONE].reverse()) {
-    const call = team[role].api(method, path, body);
-    if (allowed.includes(role)) await call;
-    else await expectRefusal(call, 403, role === 'stranger' ? 'notMember' : 'forbidden');
+    const response = await server.app.request(path + query, {
+      method,
+      headers: { Authorization: `Bearer ${team[role].token}` },
+      body: body instanceof Uint8Array ? body : JSON.stringify(body),
+    });
+    const reply = await response.text();
+    if (allowed.includes(role)) expect(response.status, reply).toBeLessThan(300);
+    else {
+      const code = role === 'stranger' ? 'notMember' : 'forbidden';
+      expect([response.status, JSON.parse(reply).error.code]).toEqual([403, code]);
+    }
   }
 });
 
-test.each(['GET /farms', 'POST /farms', 'POST /invites/accept', 'PATCH /me', 'DELETE /me'])(
-  '%s needs a session',
-  async (endpoint) => {
-    const [method, path] = endpoint.split(' ');
-    expect((await server.app.request(path, { method })).status).toBe(401);
-  },
-);
+test.each([
+  'GET /farms',
+  'GET /farms/watch',
+  'POST /farms',
+  'POST /invites/accept',
+  'PATCH /me',
+  'DELETE /me',
+])('%s needs a session', async (endpoint) => {
+  const [method, path] = endpoint.split(' ');
+  expect((await server.app.request(path, { method })).status).toBe(401);
+});
 
 describe('through sync', () => {
   let farm, team, ownersRows;
