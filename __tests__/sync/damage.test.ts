@@ -8,7 +8,8 @@ import { serverForFile } from '../support/server';
 const server = serverForFile();
 
 const DAMAGE = ['{"key":"00', '', 'null', '[1]', '{"cursor":"?","complete":true,"chunks":{}}'];
-const keyOf = ({ storage }, part) => [...storage.values.keys()].sort().find((key) => key.includes(part));
+const keyOf = ({ storage }, part) =>
+  [...storage.values.keys()].sort().find((key) => key.includes(part));
 const weights = (rows) => rows.map(({ weightG }) => weightG).sort();
 
 async function phoneWithTwoUnsent() {
@@ -20,22 +21,30 @@ async function phoneWithTwoUnsent() {
   return { farm, phone };
 }
 
-test.each(DAMAGE)('a change and a draft damaged to %j are set aside, and the rest is sent', async (text) => {
-  const { farm, phone } = await phoneWithTwoUnsent();
-  const drafts = ['a', 'b'].map((key) => ({ key, farmId: farm.id, kind: 'dog', value: { form: {} } }));
-  await phone.local.drafts.put(drafts);
-  for (const part of ['/queue/', '/drafts/']) phone.storage.values.set(keyOf(phone, part), text);
+test.each(DAMAGE)(
+  'a change and a draft damaged to %j are set aside, and the rest is sent',
+  async (text) => {
+    const { farm, phone } = await phoneWithTwoUnsent();
+    const drafts = ['a', 'b'].map((key) => ({
+      key,
+      farmId: farm.id,
+      kind: 'dog',
+      value: { form: {} },
+    }));
+    await phone.local.drafts.put(drafts);
+    for (const part of ['/queue/', '/drafts/']) phone.storage.values.set(keyOf(phone, part), text);
 
-  const { local, sync } = await phone.restart();
-  expect(await sync()).toBe(true);
-  expect(weights(await farm.rows('harvests'))).toEqual([10, 30]);
-  expect(local.drafts.list()).toEqual([drafts[1]]);
-  expect(local.drafts.damaged()).toEqual({ a: text });
-  expect(Object.values(local.queue.damaged())).toEqual([text]);
+    const { local, sync } = await phone.restart();
+    expect(await sync()).toBe(true);
+    expect(weights(await farm.rows('harvests'))).toEqual([10, 30]);
+    expect(local.drafts.list()).toEqual([drafts[1]]);
+    expect(local.drafts.damaged()).toEqual({ a: text });
+    expect(Object.values(local.queue.damaged())).toEqual([text]);
 
-  await local.queue.remove(Object.keys(local.queue.damaged()));
-  expect([local.queue.damaged(), keyOf(phone, '/queue/')]).toEqual([{}, undefined]);
-});
+    await local.queue.remove(Object.keys(local.queue.damaged()));
+    expect([local.queue.damaged(), keyOf(phone, '/queue/')]).toEqual([{}, undefined]);
+  },
+);
 
 test.each(['/cursor', '/device', '/harvests/0'])('a damaged %s mends itself', async (part) => {
   for (const text of DAMAGE) {
@@ -54,7 +63,9 @@ test.each(['before the first pull', 'afterwards'])(
   async (when) => {
     const farm = await createFarm(server);
     const yearsAgo = (years, count) =>
-      Array.from({ length: count }, () => aHarvest({ occurredAt: Date.now() - years * 366 * 86_400_000 - 1 }));
+      Array.from({ length: count }, () =>
+        aHarvest({ occurredAt: Date.now() - years * 366 * 86_400_000 - 1 }),
+      );
     await farm.add('harvests', [...yearsAgo(3, 500), ...yearsAgo(1.5, 500), ...yearsAgo(0, 40)]);
     await farm.add('plots', [{ name: 'A', polygon: PLOT_A }]);
     await farm.add('dogs', [{ name: 'Luna' }]);
@@ -78,13 +89,22 @@ test.each(['before the first pull', 'afterwards'])(
     for (const _ of [1, 2]) expect(await phone.sync()).toBe(true);
     expect(pulls.filter((url) => url.includes('since=&'))).toEqual([]);
     const restarted = await phone.restart();
-    expect(['plots', 'dogs', 'harvests'].map((table) => restarted.rows(table).length)).toEqual([1, 1, 41]);
+    expect(['plots', 'dogs', 'harvests'].map((table) => restarted.rows(table).length)).toEqual([
+      1, 1, 41,
+    ]);
     expect(restarted.view.status()).toBe('incomplete');
-    expect(restarted.local.holdings.all()[farm.id]).toEqual({ pulled: true, keepsFrom: expect.any(Number) });
+    expect(restarted.local.holdings.all()[farm.id]).toEqual({
+      pulled: true,
+      progress: null,
+      keepsFrom: expect.any(Number),
+    });
 
     fillAt(Infinity);
     await restarted.local.cache(farm.id).distrust();
     await restarted.sync();
-    expect([restarted.rows('harvests').length, restarted.view.status()]).toEqual([1041, 'complete']);
+    expect([restarted.rows('harvests').length, restarted.view.status()]).toEqual([
+      1041,
+      'complete',
+    ]);
   },
 );
