@@ -5,7 +5,7 @@ import { createApi } from '@/services/api';
 import { usePresence } from './presence';
 import { useSettings } from './settings';
 
-const RETRY_MS = 30_000;
+const RETRY_MS = 10_000;
 
 /** The token's hash, as the server stores it. It can end the session, but not use it. */
 async function sessionIdOf(token: string): Promise<string> {
@@ -16,7 +16,6 @@ async function sessionIdOf(token: string): Promise<string> {
 }
 
 function sendRevocations() {
-  if (!usePresence.getState().online) return;
   for (const { baseUrl, sessionId } of useSettings.getState().toRevoke) {
     createApi({ baseUrl })('POST', `/auth/sign-out?session=${sessionId}`).then(
       () =>
