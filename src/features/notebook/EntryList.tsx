@@ -54,7 +54,11 @@ export function EntryList({ view, vocabulary, onClear }: Props) {
       )}
       <View className="px-4 pt-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          {calendarDay && <DayHeading day={calendarDay} />}
+          {calendarDay && (
+            <View className="max-w-full">
+              <DayHeading day={calendarDay} />
+            </View>
+          )}
           {shown.length > 0 && <Sums days={shown} vocabulary={vocabulary} />}
         </View>
         <IncompleteNotice />
