@@ -303,7 +303,11 @@ test('the weight and every key stay in sight on a phone held sideways', async ({
 }) => {
   const page = await openApp(farm, farm.owner, WITH_GPS);
   await button(page, '+ Harvest').click();
-  await page.setViewportSize({ width: 740, height: 300 });
+  await inDetails(page, async () => {
+    await field(page, 'Notes').fill('Deep');
+    await page.setViewportSize({ width: 740, height: 300 });
+    await expect(field(page, 'Notes')).toHaveValue('Deep');
+  });
   await logFind(page, 85);
   const keys = ['1', '0', 'Erase', 'Weigh later', 'Save and next', 'Undo'].map((key) =>
     button(page, key),

@@ -36,7 +36,7 @@ export function Keypad({ onKey, onErase, corner }: Props) {
     </Tappable>
   );
   return (
-    <View testID="keypad" className="max-h-[400px] grow-[100] gap-1">
+    <View testID="keypad" className="grow gap-1">
       {ROWS.map((row) => (
         <View key={row} className={ROW}>
           {[...row].map(key)}

@@ -25,31 +25,23 @@ export function KeypadLayout({ display, keypad, buttons, children }: Props) {
   const room = useRoom();
   const gap = room === 'tall' ? 'gap-3' : 'gap-1';
   const sideways = room === 'sideways';
-  const rest = (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName={`grow ${sideways ? '' : 'justify-end'} ${gap}`}
-    >
-      {children}
-    </ScrollView>
-  );
-  if (sideways)
-    return (
-      <View className="flex-1 flex-row gap-2 px-4 py-1.5">
-        <View className="flex-[9] gap-1">
-          {display}
-          {rest}
-        </View>
-        <View className="flex-[6]">{keypad}</View>
-        <View className="flex-[3] gap-1">{buttons}</View>
-      </View>
-    );
+  const top = room === 'tall' ? 'pt-3' : 'pt-1.5';
+  // One tree for both ways up, or turning the phone would close a sheet that `children` have open.
   return (
-    <View className={`flex-1 px-4 pb-3 ${room === 'tall' ? 'pt-3' : 'pt-1.5'} ${gap}`}>
-      {rest}
-      {display}
-      {keypad}
-      <View className="mt-1 flex-row gap-2">{buttons}</View>
+    <View className={`flex-1 px-4 ${top} ${sideways ? 'flex-row gap-2 pb-1.5' : `pb-3 ${gap}`}`}>
+      <View className={`${sideways ? 'flex-[9] flex-col-reverse' : 'shrink grow'} ${gap}`}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={`grow ${sideways ? '' : 'justify-end'} ${gap}`}
+        >
+          {children}
+        </ScrollView>
+        {display}
+      </View>
+      {keypad ? (
+        <View className={sideways ? 'flex-[6]' : 'max-h-[400px] grow-[100]'}>{keypad}</View>
+      ) : null}
+      <View className={sideways ? 'flex-[3] gap-1' : 'mt-1 flex-row gap-2'}>{buttons}</View>
     </View>
   );
 }
