@@ -61,11 +61,13 @@ export function FindScreen(props: Props) {
 
   return (
     <Screen kind="modal" title={title} wide={sideways} actions={actions?.(take)}>
-      <GrowsLess>{banner}</GrowsLess>
+      {!sideways && <GrowsLess>{banner}</GrowsLess>}
       <KeypadLayout
         display={
           <View className="gap-1">
             <GrowsLess>
+              {/* Above the keys it would push their last row off the screen. */}
+              {sideways && banner}
               <Notice tone="danger" message={form.error ?? failure} />
             </GrowsLess>
             <WeightField form={form} bag={props.bag} onEnter={() => press('main')} />
