@@ -43,7 +43,7 @@ function writeUntilKilled(server, farm, acknowledged) {
 
 /** Whether the first start has begun to write its database, and not yet finished. */
 async function isSettingUp({ DATA_DIR, DATABASE_URL }) {
-  if (DATA_DIR) {
+  if (!DATABASE_URL) {
     const folders = existsSync(DATA_DIR) ? readdirSync(DATA_DIR) : [];
     return folders.some((name) => existsSync(path.join(DATA_DIR, name, 'base')));
   }
