@@ -57,7 +57,7 @@ export const sync: Translation['sync'] = {
   shortenedHint:
     'Para hacer sitio, este dispositivo no guarda las trufas ni las labores anteriores al {{day}}. El servidor las tiene todas.',
   downloaded:
-    'Se ha descargado el {{percent}} % de la finca. Ya puedes anotar, pero los totales saldrán bajos hasta que llegue el resto.',
+    'Se ha descargado el {{percent}} % de la finca. Ya puedes anotar, pero los totales saldrán bajos hasta que llegue el resto.',
   downloadAll: 'Descargarlas de nuevo',
   conflict: {
     title: 'Cambiado en dos sitios',

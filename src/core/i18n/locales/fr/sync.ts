@@ -57,7 +57,7 @@ export const sync: Translation['sync'] = {
   shortenedHint:
     'Pour faire de la place, cet appareil ne garde pas les truffes et activités d’avant le {{day}}. Le serveur les a toutes.',
   downloaded:
-    '{{percent}} % de la truffière est téléchargé. Vous pouvez déjà saisir, mais les totaux seront trop bas jusqu’à la fin.',
+    '{{percent}} % de la truffière est téléchargé. Vous pouvez déjà saisir, mais les totaux seront trop bas jusqu’à la fin.',
   downloadAll: 'Les télécharger à nouveau',
   conflict: {
     title: 'Modifié à deux endroits',
