@@ -109,6 +109,7 @@ test('a find whose dog was refused is one card, and its form points at the dog',
 }) => {
   const manager = await farm.join('manager');
   const page = await openApp(farm, manager);
+  await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
   await openTab(page, 'Dogs');
   await button(page, 'Add dog').click();

@@ -40,7 +40,7 @@ test('a Spanish device works in Spanish, and keeps French once it is chosen', as
   await button(page, 'Lluvia').click();
   await field(page, 'Precipitación').fill('12,5');
   await button(page, 'Guardar').click();
-  await expect(text(page, '2 apuntes · 0,09 kg · 12,5 mm')).toBeVisible();
+  await expect(text(page, '2 apuntes · 0,09 kg (85 g) · 12,5 mm')).toBeVisible();
   await expect.poll(() => farm.rows('activities')).toMatchObject([{ values: { mm: 12.5 } }]);
 
   await button(page, 'Exportar y restaurar').click();
@@ -55,7 +55,7 @@ test('a Spanish device works in Spanish, and keeps French once it is chosen', as
   await expect(button(page, /Pluie.*12,5 mm/)).toBeVisible();
   await button(page, 'Rechercher').click();
   await page.getByLabel('Rechercher', { exact: true }).fill('truffe noire');
-  await expect(text(page, '1 saisie · 0,09 kg')).toBeVisible();
+  await expect(text(page, '1 saisie · 0,09 kg (85 g)')).toBeVisible();
   await page.getByLabel('Rechercher', { exact: true }).fill('pluie');
   await expect(text(page, '1 saisie · 12,5 mm')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import { aHarvest } from '../__tests__/support/farm';
 import { expectLog, startEntry } from './support/activities';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { stored } from './support/harvest';
 
 test('a long list under another screen stays short, and keeps its place', async ({
   farm,
@@ -39,9 +40,7 @@ test('a form stays open while someone changes the time zone of the farm', async 
   await button(page, '+ Harvest').click();
   await field(page, 'Weight').fill('62');
   await farm.owner.api('PATCH', farm.path, { timeZone: 'Australia/Perth' });
-  await page.waitForResponse(
-    async (reply) => reply.url().endsWith('/farms') && (await reply.text()).includes('Perth'),
-  );
+  await stored(page, 'Australia/Perth');
   await button(page, 'Save and next').click();
   await expect(text(page, /^Saved 62 g/)).toBeVisible();
   await expect(text(page, 'Today: 1 find · 62 g')).toBeVisible();

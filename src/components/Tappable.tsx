@@ -4,11 +4,11 @@ import { isBounce, type Tap } from './secondTap';
 
 let lastTap: Tap | undefined;
 
-function counts(event: GestureResponderEvent | undefined, repeats: boolean): boolean {
-  // A key or a screen reader presses at no spot.
-  if (!event?.nativeEvent.pageX) return true;
+function counts(event: Partial<GestureResponderEvent> | undefined, repeats: boolean): boolean {
+  // A key or a screen reader presses at no spot, and on the web a key's event is the browser's own.
+  if (!event?.nativeEvent?.pageX) return true;
   const { pageX: x, pageY: y } = event.nativeEvent;
-  const tap = { time: event.timeStamp, x, y, repeats };
+  const tap = { time: event.timeStamp ?? 0, x, y, repeats };
   if (lastTap && isBounce(lastTap, tap)) return false;
   lastTap = tap;
   return true;
