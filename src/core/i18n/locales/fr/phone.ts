@@ -9,15 +9,15 @@ export const phone: Translation['phone'] = {
   remedy: {
     denied:
       'Autorisez la position exacte pour cette application ou ce site dans les réglages de l’appareil.',
-    off: 'La localisation est désactivée sur tout le téléphone. Activez-la dans les réglages ; sur un iPhone, sous Confidentialité et sécurité.',
+    off: 'La localisation est désactivée sur tout le téléphone. Activez-la dans les réglages ; sur un iPhone, sous Confidentialité et sécurité.',
     failed:
-      'Le téléphone n’a pas pu calculer sa position. L’application réessaie ; mettez-vous à découvert ou placez un repère.',
+      'Le téléphone n’a pas pu calculer sa position. L’application réessaie ; mettez-vous à découvert ou placez un repère.',
   },
   server: {
     label: 'Serveur de votre truffière',
     hint: 'Saisissez son adresse, comme ferme.example.org, ou collez votre lien d’invitation.',
     connect: 'Continuer',
-    current: 'Serveur : {{host}}',
+    current: 'Serveur : {{host}}',
     change: 'Utiliser un autre serveur',
     notAnAddress: 'Ce n’est pas une adresse web.',
     notSecure: 'L’adresse doit commencer par https://, pour que vos positions circulent chiffrées.',
@@ -49,7 +49,7 @@ export const phone: Translation['phone'] = {
     restored:
       'Vos saisies non envoyées ont été reprises d’une copie de secours. Le reste reviendra à la prochaine synchronisation. Vérifiez vos dernières saisies.',
     partlyLost:
-      'La copie de secours était elle aussi abîmée : des saisies non envoyées peuvent manquer. Vérifiez vos dernières saisies après la prochaine synchronisation.',
+      'La copie de secours était elle aussi abîmée : des saisies non envoyées peuvent manquer. Vérifiez vos dernières saisies après la prochaine synchronisation.',
     mayBeCleared:
       'Ce navigateur peut effacer les saisies non envoyées, comme Safari après 7 jours sans usage. Trouvez du réseau pour les envoyer, puis ajoutez le carnet à l’écran d’accueil depuis le menu du navigateur.',
   },

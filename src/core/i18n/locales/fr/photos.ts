@@ -11,7 +11,7 @@ export const photos: Translation['photos'] = {
   cameraDenied:
     'L’accès à l’appareil photo est refusé. Autorisez-le dans les réglages du téléphone, ou choisissez dans la galerie.',
   notHere: 'Cette photo n’est pas encore sur cet appareil.',
-  tooMany: 'Trop de photos : il reste de la place pour {{count, number}}.',
+  tooMany: 'Trop de photos : il reste de la place pour {{count, number}}.',
   waiting_one: '{{count, number}} photo en attente d’envoi',
   waiting_other: '{{count, number}} photos en attente d’envoi',
   waiting_many: '{{count, number}} photos en attente d’envoi',
@@ -23,6 +23,6 @@ export const photos: Translation['photos'] = {
   notSent: 'Photo non envoyée',
   lost: 'Son fichier n’est plus sur cet appareil.',
   saveCopy: 'Enregistrer une copie',
-  discardTitle: 'Abandonner cette photo ?',
+  discardTitle: 'Abandonner cette photo ?',
   discardMessage: 'Aucun autre appareil ne l’a. Sa saisie reste, sans l’image.',
 };
