@@ -77,12 +77,12 @@ export const map: Translation['map'] = {
     noRoom:
       'Cet appareil n’a pas pu garder la suite de la carte. Libérez de la place et réessayez.',
     remove: 'Effacer les images',
-    removeTitle: 'Effacer les images de cet appareil ?',
+    removeTitle: 'Effacer les images de cet appareil ?',
     removeMessage: 'Les parcelles, les tuyaux et les truffes restent visibles sans réseau.',
     noService:
       'Ce serveur n’a pas d’images. Les parcelles, les tuyaux et les truffes s’affichent quand même sans réseau.',
     forbidden:
       'Ce serveur ne permet pas de garder ses images. Les parcelles, les tuyaux et les truffes s’affichent quand même sans réseau.',
-    noPlots: 'La carte est gardée autour des parcelles : il faut d’abord en tracer une.',
+    noPlots: 'La carte est gardée autour des parcelles : il faut d’abord en tracer une.',
   },
 };
