@@ -6,13 +6,14 @@ const ASK_AGAIN_MS = 5000;
 export function watchNetwork(listener: (connected: boolean) => void): () => void {
   // Left alone, netinfo would probe a third party's address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  let connected = true;
+  let connected: boolean | undefined;
   const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+    const before = connected;
     connected = isConnected !== false;
-    listener(connected);
+    if (connected !== before) listener(connected);
   });
-  // The network can return without an event, and nothing is sent until we know.
-  const timer = setInterval(() => connected || void NetInfo.refresh(), ASK_AGAIN_MS);
+  // The network can come and go without an event, and nothing is sent until we know it is back.
+  const timer = setInterval(() => void NetInfo.refresh(), ASK_AGAIN_MS);
   return () => {
     clearInterval(timer);
     unsubscribe();
