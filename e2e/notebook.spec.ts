@@ -176,11 +176,11 @@ test('Recently deleted restores finds and activities', async ({ farm, openApp })
 
   await button(page, 'Export and restore').click();
   await button(page, 'Recently deleted').click();
-  await expect(text(page, '9 trees')).toBeVisible();
+  await expect(text(page, 'Trees: 9')).toBeVisible();
   await button(page, 'Restore').first().click();
   await expect(button(page, 'Restore')).toHaveCount(1);
   await button(page, 'Restore').click();
-  await expect(text(page, /wait here/)).toBeVisible();
+  await expect(text(page, /waits here/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(text(page, '2 entries · 0.09 kg (85 g) · 9 trees pruned')).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import { oneOfEach } from '../__tests__/support/everyTable';
 import { createFarm } from '../__tests__/support/farm';
+import { pick } from '../src/domain/edits';
+import { writableColumns } from '../src/domain/rows';
 import { button, expect, field, signIn, test, text } from './support/fixtures';
 
 const MARKUP = `"'><img id=planted src=x onerror=alert(1)>`;
@@ -10,7 +12,7 @@ async function fillWithMarkup(farm) {
   const texts = Object.fromEntries(TEXTS.map((column) => [column, MARKUP]));
   const today = { occurredAt: Date.now(), date: new Date().toISOString().slice(0, 10) };
   for (const [table, row] of Object.entries(rows)) {
-    await farm.add(table, [{ ...row, ...texts, ...today }]);
+    await farm.add(table, [pick({ ...row, ...texts, ...today }, ['id', ...writableColumns(table)])]);
   }
   await farm.owner.api('PATCH', '/me', { displayName: MARKUP });
   return rows;
