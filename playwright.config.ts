@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
