@@ -20,6 +20,10 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/phone/support/fakeDevice.ts'],
   resolver: 'react-native-worklets/jest/resolver',
+  // The presets leave out .mjs, which is all that d3 offers.
+  transform: {
+    '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED.join('|')})`,
     'babel-preset',
