@@ -303,17 +303,19 @@ test('the weight and every key stay in sight on a phone held sideways', async ({
 }) => {
   const page = await openApp(farm, farm.owner, WITH_GPS);
   await button(page, '+ Harvest').click();
-  await inDetails(page, async () => {
-    await field(page, 'Notes').fill('Deep');
-    await page.setViewportSize({ width: 740, height: 300 });
-    await expect(field(page, 'Notes')).toHaveValue('Deep');
-  });
+  await page.setViewportSize({ width: 740, height: 300 });
   await logFind(page, 85);
   const keys = ['1', '0', 'Erase', 'Weigh later', 'Save and next', 'Undo'].map((key) =>
     button(page, key),
   );
   for (const control of [field(page, 'Weight'), ...keys])
     await expect(control).toBeInViewport({ ratio: 0.99 });
+
+  await inDetails(page, async () => {
+    await field(page, 'Notes').fill('Deep');
+    await page.setViewportSize({ width: 360, height: 640 });
+    await expect(field(page, 'Notes')).toHaveValue('Deep');
+  });
 });
 
 test('copying from paper ends with the night, and a retired dog gets no more finds', async ({
