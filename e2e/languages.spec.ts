@@ -44,10 +44,13 @@ test('a Spanish device works in Spanish, and keeps French once it is chosen', as
   await expect.poll(() => farm.rows('activities')).toMatchObject([{ values: { mm: 12.5 } }]);
 
   await button(page, 'Exportar y restaurar').click();
+  await button(page.getByRole('dialog'), /^Exportar/).click();
+  await page.getByRole('radio', { name: 'CSV' }).click();
   const download = page.waitForEvent('download');
-  await button(page, /CSV/).click();
+  await button(page, 'Crear el archivo').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toContain('Fecha;Hora;Tipo;Parcela;Peso (g);Categoría');
+  await button(page, 'Atrás').click();
 
   await openTab(page, 'Más');
   await choose(page, 'Idioma', 'Français');

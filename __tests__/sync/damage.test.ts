@@ -86,7 +86,7 @@ test.each(['before the first pull', 'afterwards'])(
     await phone.write('harvests').create(aHarvest());
 
     pulls.length = 0;
-    for (const _ of [1, 2]) expect(await phone.sync()).toBe(true);
+    expect([await phone.sync(), await phone.sync()]).toEqual([true, true]);
     expect(pulls.filter((url) => url.includes('since=&'))).toEqual([]);
     const restarted = await phone.restart();
     expect(['plots', 'dogs', 'harvests'].map((table) => restarted.rows(table).length)).toEqual([

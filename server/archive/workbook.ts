@@ -69,9 +69,16 @@ function columnsFor(
     });
   }
   if (field.kind === 'reference') {
-    return column((ids: string | string[]) => [ids].flat().map(nameOf).join(' '), {
-      heading: key.replace(/Id$/, ''),
-    });
+    return column(
+      (ids: string | string[]) =>
+        [ids]
+          .flat()
+          .map((id) => String(nameOf(id)))
+          .join(' '),
+      {
+        heading: key.replace(/Id$/, ''),
+      },
+    );
   }
   return column((value) => (typeof value === 'object' ? JSON.stringify(value) : value), {
     repeats: key === 'lat' || key === 'lng',

@@ -53,7 +53,7 @@ const importQuery = v.object({
   parcels: v.optional(v.pipe(v.string(), v.regex(/^[\d,-]*$/))),
 });
 
-async function readUpload(c: Context, maxSize: number): Promise<Uint8Array> {
+async function readUpload(c: Context<SignedIn, string>, maxSize: number): Promise<Uint8Array> {
   let bytes = new Uint8Array();
   const onError = () => Promise.reject(pastLimit(maxSize, 'bytes'));
   await bodyLimit({ maxSize, onError })(c, async () => {

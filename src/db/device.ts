@@ -16,7 +16,7 @@ export interface Storage {
 export interface Device {
   storage: Storage;
   files: Files;
-  now(): number;
+  now: () => number;
   newId(): string;
 }
 

@@ -38,7 +38,9 @@ function featureOf(element: Element): Feature {
   return {
     type: 'Feature',
     geometry: { type: 'MultiPolygon', coordinates },
-    properties: Object.fromEntries(plain.map((child) => [child.localName, child.textContent])),
+    properties: Object.fromEntries(
+      plain.map((child) => [String(child.localName), child.textContent] as const),
+    ),
   };
 }
 

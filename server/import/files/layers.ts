@@ -57,9 +57,9 @@ async function readShapefile(name: string, files: Map<string, Uint8Array>): Prom
     [...files].find(([path]) => path.toLowerCase() === name.toLowerCase().slice(0, -3) + extension);
   const [shp, dbf, prj, cpg] = SHAPEFILE.map((extension) => beside(extension)?.[1]);
   // The package is an ES module only, and the server is bundled as CommonJS.
-  const { combine, parseDbf, parseShp } = await import('shpjs');
-  const table = dbf && parseDbf(Buffer.from(dbf), Buffer.from(cpg ?? 'windows-1252'));
-  const { features } = combine([parseShp(Buffer.from(shp ?? '')), table ?? []]);
+  const shpjs = await import('shpjs');
+  const table = dbf && shpjs.parseDbf(Buffer.from(dbf), Buffer.from(cpg ?? 'windows-1252'));
+  const { features } = shpjs.combine([shpjs.parseShp(Buffer.from(shp ?? '')), table ?? []]);
   return { name, features, system: prj && decodeText(prj) };
 }
 

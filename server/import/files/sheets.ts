@@ -47,5 +47,5 @@ export function readCsv(bytes: Uint8Array, limits: ImportLimits, named: string[]
 export async function readWorkbook(bytes: Uint8Array, limits: ImportLimits): Promise<Sheet[]> {
   unpack(bytes, limits, () => false);
   const sheets = await readExcelFile(Uint8Array.from(bytes).buffer);
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][] }));
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
 }

@@ -18,7 +18,7 @@ interface Props {
   into: Destination;
   name: string;
   report: ImportReport;
-  onAnother: () => void;
+  onAnother: () => unknown;
   onUndone: () => void;
 }
 

@@ -32,7 +32,7 @@ interface Props {
   title: string;
   into: Destination;
   file: PickedFile;
-  onAnother: () => void;
+  onAnother: () => unknown;
   onImported: (report: ImportReport) => void;
 }
 

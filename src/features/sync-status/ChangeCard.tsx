@@ -44,7 +44,7 @@ function Remedies({ entry }: { entry: QueuedEntry }) {
   const { queue } = local;
   const [{ state, lastError }] = entry.changes;
   const isGone = stored.deletedAt !== null && typed.deletedAt !== null;
-  const pathname = table in EDIT_ROUTES && EDIT_ROUTES[table as keyof typeof EDIT_ROUTES];
+  const pathname = table in EDIT_ROUTES && EDIT_ROUTES[table];
   const correctable = state === 'refused' && !typed.deletedAt && !FINAL.includes(lastError?.code);
 
   async function discard() {

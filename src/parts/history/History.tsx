@@ -49,7 +49,7 @@ function Change({ change }: { change: Difference }) {
 interface EventProps {
   table: Table;
   event: HistoryEvent;
-  onPutBack: ((parts: Fields) => void) | undefined;
+  onPutBack: ((parts: Fields) => unknown) | undefined;
 }
 
 function Event({ table, event, onPutBack }: EventProps) {
