@@ -105,7 +105,10 @@ test('a photo taken offline reaches the team upright, small and without its posi
     const pen = new OffscreenCanvas(image.naturalWidth, image.naturalHeight).getContext('2d');
     pen.drawImage(image, 0, 0);
     const isRed = (x, y) => pen.getImageData(x, y, 1, 1).data[1] < 50;
-    return { size: [image.naturalWidth, image.naturalHeight], red: [isRed(760, 9), isRed(9, 1010)] };
+    return {
+      size: [image.naturalWidth, image.naturalHeight],
+      red: [isRed(760, 9), isRed(9, 1010)],
+    };
   });
   expect(shown).toEqual({ size: [768, 1024], red: [true, false] });
 
@@ -122,7 +125,8 @@ test('a find saved before its preview keeps its photo, on white, even through a 
   server,
 }) => {
   const worker = await farm.join('worker');
-  const setRole = (role) => farm.owner.api('PATCH', `${farm.path}/members/${worker.user.id}`, { role });
+  const setRole = (role) =>
+    farm.owner.api('PATCH', `${farm.path}/members/${worker.user.id}`, { role });
   const page = await openApp(farm, worker);
   const clear = await page.evaluate(() => document.createElement('canvas').toDataURL());
   // Decoding waits until the test lets it go on.

@@ -19,7 +19,9 @@ import { emptyDatabase, frontOf, serverProcesses } from '../support/serverProces
 const fixture = (name) => readFileSync(path.join(__dirname, '0.1.0', name), 'utf8');
 const { session, storage: stored } = JSON.parse(fixture('device.json'));
 const recordsUnder = (part) =>
-  Object.entries(stored).flatMap(([key, text]) => (key.includes(part) ? [[key, JSON.parse(text)]] : []));
+  Object.entries(stored).flatMap(([key, text]) =>
+    key.includes(part) ? [[key, JSON.parse(text)]] : [],
+  );
 const drafts = (kind) =>
   recordsUnder('/drafts/').flatMap(([, draft]) => (draft.kind === kind ? draft : []));
 const farm = { id: drafts('bag')[0].farmId, timeZone: 'Europe/Madrid' };
@@ -57,7 +59,9 @@ test('the server and the device of 0.1.0 open whole, and what was unsent arrives
   for (const [key, columns] of chunks) {
     const table = key.split('/').at(-2);
     const inOrder = (rows) => rows.sort((a, b) => a.ordinal - b.ordinal);
-    expect(inOrder(upgraded[table].map(fromWire))).toMatchObject(inOrder(unpackRows(table, columns)));
+    expect(inOrder(upgraded[table].map(fromWire))).toMatchObject(
+      inOrder(unpackRows(table, columns)),
+    );
   }
   expect((await api('GET', `/farms/${farm.id}/members`)).members).toMatchObject([
     { role: 'owner', displayName: 'Owner One' },
@@ -79,7 +83,10 @@ test('the server and the device of 0.1.0 open whole, and what was unsent arrives
     expect(phone.local.drafts.get(draft.key)).toEqual(draft);
   }
   const [{ key, value: typed }] = drafts('find');
-  expect(phone.local.drafts.get(key).value).toMatchObject({ weight: '48', position: typed.position });
+  expect(phone.local.drafts.get(key).value).toMatchObject({
+    weight: '48',
+    position: typed.position,
+  });
 
   phone.online = true;
   expect(await phone.sync()).toBe(true);
@@ -88,7 +95,9 @@ test('the server and the device of 0.1.0 open whole, and what was unsent arrives
   expect(grams(harvests.filter(({ deletedAt }) => !deletedAt))).toEqual(FINDS);
   expect(byLabel(digs.map(fromWire))).toMatchObject(byLabel(bags));
   const photoOf = async (name) =>
-    Buffer.from(await api('GET', dogs.find((dog) => dog.name === name).photoUrl)).toString('base64');
+    Buffer.from(await api('GET', dogs.find((dog) => dog.name === name).photoUrl)).toString(
+      'base64',
+    );
   expect(await photoOf('Trufa')).toBe(drafts('photo')[0].value.dataUri.split(',')[1]);
   expect(Object.values(stored).join()).toContain(await photoOf('Luna'));
 });

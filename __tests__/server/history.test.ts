@@ -17,7 +17,10 @@ const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES.map(({ id }) => id);
 const watering = { typeId: IRRIGATION, occurredAt: 1e12, values: { litres: 3000, minutes: 60 } };
 const noticesOf = (phone) => phone.queue.list().map(({ lastError }) => lastError);
 const setValues = (phone, id, values, others = {}) =>
-  edit(phone, 'activities', id, { values: { ...phone.row('activities', id).values, ...values }, ...others });
+  edit(phone, 'activities', id, {
+    values: { ...phone.row('activities', id).values, ...values },
+    ...others,
+  });
 
 test("a Worker's edit of a find is on record, and can be put back", async () => {
   const farm = await createFarm(server);
@@ -47,9 +50,11 @@ test('history is read only by those who read the entry, and altered by nobody', 
   await expectRefusal(historyOf(farm, 'transactions', id, worker), 403, 'forbidden');
   await expectRefusal(historyOf(farm, 'harvests', id, worker), 404, 'notFound');
 
-  const run = ({ user }, text) => server.database.asMember(user.id, (tx) => rowsOf(tx, sql.raw(text)));
+  const run = ({ user }, text) =>
+    server.database.asMember(user.id, (tx) => rowsOf(tx, sql.raw(text)));
   expect(await run(farm.owner, 'select part from history')).toEqual([{ part: 'amountCents' }]);
-  for (const member of [worker, stranger]) expect(await run(member, 'select part from history')).toEqual([]);
+  for (const member of [worker, stranger])
+    expect(await run(member, 'select part from history')).toEqual([]);
   for (const text of ['delete from history', `update history set applied = false`]) {
     await expect(run(farm.owner, text)).rejects.toMatchObject({ cause: { code: '42501' } });
   }
@@ -93,7 +98,9 @@ describe.each([
     const lost = (phone) => noticesOf(phone).filter(({ oursLost }) => oursLost);
     expect(lost(one).map(({ losing }) => losing)).toEqual([{ notes: 'Pump failed' }]);
     expect(lost(other).map(({ losing }) => losing)).toEqual([{ values: { litres: 200 } }]);
-    expect(JSON.stringify(await historyOf(farm, 'activities', ids.activities))).toContain('Pump failed');
+    expect(JSON.stringify(await historyOf(farm, 'activities', ids.activities))).toContain(
+      'Pump failed',
+    );
   });
 
   test('two edits that lose make one notice, without the typo', async () => {
@@ -102,7 +109,9 @@ describe.each([
     await edit(phones[0], 'harvests', ids.harvests, { notes: 'Under the oak' });
     await edit(phones[1], 'harvests', ids.harvests, { notes: 'By the wall' });
     await syncInTurn(...order(phones));
-    expect(noticesOf(phones[0])).toMatchObject([{ oursLost: true, losing: { notes: 'Under the oak' } }]);
+    expect(noticesOf(phones[0])).toMatchObject([
+      { oursLost: true, losing: { notes: 'Under the oak' } },
+    ]);
   });
 
   test.each([
@@ -115,7 +124,9 @@ describe.each([
       activityTypes: { name: 'Soil', icon: 'leaf', fields },
     });
     await edit(phones[0], 'activityTypes', ids.activityTypes, { fields: [...fields, field('ph')] });
-    await edit(phones[1], 'activityTypes', ids.activityTypes, { fields: [...fields, field('depth')] });
+    await edit(phones[1], 'activityTypes', ids.activityTypes, {
+      fields: [...fields, field('depth')],
+    });
     await syncInTurn(...order(phones));
     const [{ fields: stored }] = await farm.rows('activityTypes');
     expect(stored.map(({ key }) => key)).toEqual(expect.arrayContaining(['ph', 'depth']));

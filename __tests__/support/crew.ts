@@ -13,7 +13,10 @@ export async function twoPhones(server, rows = {}) {
   const ids = {};
   for (const [table, row] of Object.entries(rows)) [ids[table]] = await farm.add(table, [row]);
   const manager = await farm.join('manager');
-  const phones = [await openPhone(server, farm, farm.owner), await openPhone(server, farm, manager)];
+  const phones = [
+    await openPhone(server, farm, farm.owner),
+    await openPhone(server, farm, manager),
+  ];
   await syncInTurn(...phones);
   return { farm, ids, manager, phones };
 }

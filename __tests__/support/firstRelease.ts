@@ -31,7 +31,8 @@ export function firstReleaseServer(server) {
     if (init.method === 'POST') {
       for (const { table, payload } of JSON.parse(init.body).changes) {
         const { since, fields } = declarationOf(table);
-        const isLater = (key) => payload[key] !== null && Math.max(since, fields[key]?.since ?? 1) > 1;
+        const isLater = (key) =>
+          payload[key] !== null && Math.max(since, fields[key]?.since ?? 1) > 1;
         erased.push(...Object.keys(payload).filter(isLater));
       }
     }

@@ -50,11 +50,16 @@ test.each([
 test("a removed member's entries stay readable, and go by themselves once they are back", async () => {
   const { farm, ids, manager, phones } = await twoPhones(server, { dogs: { name: 'Luna' } });
   const phone = phones[1];
-  await phone.write('harvests').create(...[10, 20].map((weightG) => aHarvest({ weightG, dogId: ids.dogs })));
+  await phone
+    .write('harvests')
+    .create(...[10, 20].map((weightG) => aHarvest({ weightG, dogId: ids.dogs })));
   await farm.owner.api('DELETE', `${farm.path}/members/${manager.user.id}`);
   await phone.sync();
   expect(phone.rows('dogs')).toEqual([]);
-  expect(phone.queue.list()[0]).toMatchObject({ state: 'refused', named: { [ids.dogs]: { name: 'Luna' } } });
+  expect(phone.queue.list()[0]).toMatchObject({
+    state: 'refused',
+    named: { [ids.dogs]: { name: 'Luna' } },
+  });
 
   const { code } = await farm.owner.api('POST', `${farm.path}/invites`, { role: 'worker' });
   await manager.api('POST', '/invites/accept', { code });

@@ -56,7 +56,9 @@ function columnsFor(
     },
   ];
   const nameOf = (id: string) =>
-    rows[field.refersTo as Table].get(id)?.name ?? builtInType(id)?.key ?? id;
+    (rows[field.refersTo as Table].get(id)?.name as string | undefined) ??
+    builtInType(id)?.key ??
+    id;
   if (field.kind === 'shape' || field.mergesWith === 'polygon') return [];
   if (field.kind === 'values') return valueColumns(key, rows);
   if (field.kind === 'money')
@@ -69,16 +71,9 @@ function columnsFor(
     });
   }
   if (field.kind === 'reference') {
-    return column(
-      (ids: string | string[]) =>
-        [ids]
-          .flat()
-          .map((id) => String(nameOf(id)))
-          .join(' '),
-      {
-        heading: key.replace(/Id$/, ''),
-      },
-    );
+    return column((ids: string | string[]) => [ids].flat().map(nameOf).join(' '), {
+      heading: key.replace(/Id$/, ''),
+    });
   }
   return column((value) => (typeof value === 'object' ? JSON.stringify(value) : value), {
     repeats: key === 'lat' || key === 'lng',

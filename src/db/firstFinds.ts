@@ -5,9 +5,17 @@ import { SCHEMAS } from '@/domain/rows';
 import { SPECIES } from '@/domain/species';
 
 import type { Draft } from './drafts';
-import type { LocalData } from './localData';
+import type { FarmView } from './farmView';
+import type { Queue } from './queue';
+import type { Records } from './records';
 
 // Format 1 kept a bag as a draft, and held a find's time and place in other fields.
+
+interface Stores {
+  queue: Queue;
+  drafts: Records<Draft>;
+  readFarm(farmId: string): Promise<FarmView>;
+}
 
 const firstFind = v.looseObject({
   weight: v.string(),
@@ -49,7 +57,7 @@ function findOf({ id, weight, grade, species, dogId, tree, notes, ...first }: Fi
   };
 }
 
-async function sendBag(local: LocalData, { key: id, farmId }: Draft, bag: FirstFind) {
+async function sendBag(local: Stores, { key: id, farmId }: Draft, bag: FirstFind) {
   const dig = digOf(bag);
   if (!dig.success) return;
   const view = await local.readFarm(farmId);
@@ -63,7 +71,7 @@ async function sendBag(local: LocalData, { key: id, farmId }: Draft, bag: FirstF
 }
 
 /** Turns format 1's bags into digs, and its half-typed finds into today's. Safe to repeat. */
-export async function upgradeFinds(local: LocalData): Promise<void> {
+export async function upgradeFinds(local: Stores): Promise<void> {
   for (const draft of local.drafts.list()) {
     const { value, kind } = draft;
     if ((kind !== 'bag' && kind !== 'find') || !v.is(firstFind, value)) continue;

@@ -1,4 +1,4 @@
-import type { Geometry, Position } from 'geojson';
+import type { Geometry } from 'geojson';
 
 import type { Layer } from '../files/layers';
 import type { Sheet } from '../files/sheets';
@@ -40,7 +40,7 @@ export function partsOf(geometry: Geometry | null | undefined): Geometry[] {
 export function convertersOf(layer: Layer, crs: string | undefined) {
   const [part] = layer.features.flatMap(({ geometry }) => partsOf(geometry).slice(0, 1));
   const numbers = part && 'coordinates' in part ? (part.coordinates as unknown[]).flat(3) : [];
-  return reprojection(layer, numbers.slice(0, 2).map(Number) as Position, crs);
+  return reprojection(layer, numbers.slice(0, 2).map(Number), crs);
 }
 
 /** A layer's properties as a table, so that its columns are guessed and chosen like a sheet's. */

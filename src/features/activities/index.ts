@@ -1,3 +1,2 @@
 export { ActivityRow } from './ActivityRow';
-export { useActivityLook } from './useActivityLook';
 export { useActivityTypes } from './useActivityTypes';

@@ -63,6 +63,7 @@ export function FindScreen(props: Props) {
     <Screen kind="modal" title={title} wide={sideways} actions={actions?.(take)}>
       {!sideways && <GrowsLess>{banner}</GrowsLess>}
       <KeypadLayout
+        entryId={form.find.id}
         display={
           <View className="gap-1">
             <GrowsLess>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useSideways } from '@/components/useSideways';
@@ -17,11 +17,15 @@ interface Props {
   display: ReactNode;
   keypad: ReactNode;
   buttons: ReactNode;
+  /** Each new one scrolls back to the top, where Undo is. */
+  entryId?: string;
   children: ReactNode;
 }
 
 /** A calculator's layout. Only `children` give way on a small screen or to large text. */
-export function KeypadLayout({ display, keypad, buttons, children }: Props) {
+export function KeypadLayout({ display, keypad, buttons, entryId, children }: Props) {
+  const pane = useRef<ScrollView>(null);
+  useEffect(() => void pane.current?.scrollTo({ y: 0, animated: false }), [entryId]);
   const room = useRoom();
   const gap = room === 'tall' ? 'gap-3' : 'gap-1';
   const sideways = room === 'sideways';
@@ -31,6 +35,7 @@ export function KeypadLayout({ display, keypad, buttons, children }: Props) {
     <View className={`flex-1 px-4 ${top} ${sideways ? 'flex-row gap-2 pb-1.5' : `pb-3 ${gap}`}`}>
       <View className={`${sideways ? 'flex-[9] flex-col-reverse' : 'shrink grow'} ${gap}`}>
         <ScrollView
+          ref={pane}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={`grow ${sideways ? '' : 'justify-end'} ${gap}`}
         >
