@@ -1,3 +1,6 @@
+import { Readable } from 'node:stream';
+import { json } from 'node:stream/consumers';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -13,15 +16,25 @@ const TILES = { attribution: 'Test imagery', maxZoom: 19, storeAs: 'test' };
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
 let tilesArrive = true;
 
+/** React Native's own `Response` has no stream, unlike the one from expo/fetch. */
+const reply = (content, type) => ({
+  status: 200,
+  headers: { get: () => type },
+  body: Readable.toWeb(Readable.from([Buffer.from(content)])),
+});
+
 const realFetch = global.fetch;
 global.fetch = async (url, options) => {
   if (url.includes('/tiles/')) {
     if (!tilesArrive) throw new TypeError('Network request failed');
-    return new Response(JPEG, { headers: { 'Content-Type': 'image/jpeg' } });
+    return reply(JPEG, 'image/jpeg');
   }
   const response = await realFetch(url, options);
   if (!url.endsWith('/config')) return response;
-  return new Response(JSON.stringify({ ...(await response.json()), tiles: TILES }));
+  return reply(
+    JSON.stringify({ ...(await json(response.body)), tiles: TILES }),
+    'application/json',
+  );
 };
 
 async function openMap() {
