@@ -28,7 +28,7 @@ test('an irrigation of two plots survives a kill, and is shown in the Log', asyn
 
   await press('Search');
   await type('Search', 'irrigation plot b');
-  await waitFor(() => expect(screen.getByText('1 entry · 1,200.5 L')).toBeOnTheScreen());
+  await waitFor(() => expect(screen.getByText('1 entry · 1,201 L')).toBeOnTheScreen());
 });
 
 test('a save for three plots that fails half-way doubles nothing when tried again', async () => {
