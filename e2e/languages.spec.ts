@@ -45,6 +45,7 @@ test('a Spanish device works in Spanish, and keeps French once it is chosen', as
 
   await button(page, 'Exportar y restaurar').click();
   await button(page.getByRole('dialog'), /^Exportar/).click();
+  await button(page, /^Trufas y labores/).click();
   await page.getByRole('radio', { name: 'CSV' }).click();
   const download = page.waitForEvent('download');
   await button(page, 'Crear el archivo').click();
