@@ -37,4 +37,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 400_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 400_000,
+  // Also keeps tests out of Jest's own process, which the app's timers would never let end.
+  workerIdleMemoryLimit: '1GB',
+};

@@ -45,6 +45,7 @@ test.each([
   report({ ...SHED, ageMs: 180_000 });
   report({ ...SHED, ageMs: 179_000 });
   report({ lat: 0, lng: 0, accuracyM: 0, ageMs: -error });
+  expect(screen.getByText(/^Searching for GPS/)).toBeOnTheScreen();
   await logFind('1');
   report(HOLE);
   await pause(600);
@@ -59,7 +60,10 @@ test.each([
   expect(screen.getByText(/^Searching for GPS/)).toBeOnTheScreen();
   report(HOLE);
   await logFind('3');
-  expect(await onServer('harvests')).toMatchObject([{ lat: null }, HOLE, HOLE]);
+  const [first, ...later] = await onServer('harvests');
+  // The live fix that follows its save is its own, if it comes in time.
+  expect([null, HOLE.lat]).toContain(first.lat);
+  expect(later).toMatchObject([HOLE, HOLE]);
 });
 
 test('refused, switched off and failing are told apart, and no prompt comes back', async () => {
@@ -113,7 +117,8 @@ test('the date picker holds still under GPS fixes, and a dialog’s action waits
 test('an export reaches the share sheet from the Log’s menu', async () => {
   await launchInFarm({ rows: { harvests: [aHarvest({ notes: 'Under the old oak' })] } });
   await press('Log', 'tab');
-  await press('Export and restore');
+  // Not `press`, which would wait for the menu's answer.
+  fireEvent.press(await screen.findByRole('button', { name: 'Export and restore' }));
   await press('Export');
   await press(/^Finds and activities/);
   await press('CSV', 'radio');

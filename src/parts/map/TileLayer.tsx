@@ -45,13 +45,15 @@ export function TileLayer({ tiles }: { tiles: PlacedTile[] }) {
   // The system ends a webview's process when memory runs short.
   const [deaths, setDeaths] = useState(0);
   const replace = () => setDeaths((count) => count + 1);
-  const sent = useRef({ loads, keys: new Set<string>() });
+  const sent = useRef({ loads, keys: new Set<string>(), layout: '' });
   useEffect(() => {
     if (loads === 0) return;
     // A picture crosses the bridge once, and after that only its position does.
     const known = sent.current.loads === loads ? sent.current.keys : undefined;
+    const layout = tiles.map(({ key, left, top, size }) => [key, left, top, size]).join();
+    if (known && layout === sent.current.layout) return;
     const news = tiles.map((tile) => (known?.has(tile.key) ? { ...tile, uri: undefined } : tile));
-    sent.current = { loads, keys: new Set(tiles.map(({ key }) => key)) };
+    sent.current = { loads, keys: new Set(tiles.map(({ key }) => key)), layout };
     webView.current?.injectJavaScript(`showTiles(${JSON.stringify(news)}); true`);
   }, [tiles, loads]);
   return (
