@@ -12,7 +12,9 @@ async function fillWithMarkup(farm) {
   const texts = Object.fromEntries(TEXTS.map((column) => [column, MARKUP]));
   const today = { occurredAt: Date.now(), date: new Date().toISOString().slice(0, 10) };
   for (const [table, row] of Object.entries(rows)) {
-    await farm.add(table, [pick({ ...row, ...texts, ...today }, ['id', ...writableColumns(table)])]);
+    await farm.add(table, [
+      pick({ ...row, ...texts, ...today }, ['id', ...writableColumns(table)]),
+    ]);
   }
   await farm.owner.api('PATCH', '/me', { displayName: MARKUP });
   return rows;
