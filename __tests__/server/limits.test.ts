@@ -4,7 +4,9 @@ import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { unpackRows } from '@/domain/columns';
 import { LIMITS } from '@/domain/limits';
+import { columnsOf } from '@/domain/rows';
 import { createApi } from '@/services/api';
 
 import { createApp } from '../../server/app';
@@ -58,6 +60,18 @@ test('a pull travels compressed, for a client that can read it so', async () => 
       since = page.cursor;
     }
   }
+});
+
+test('columns that are null throughout are left out only when that is asked for', async () => {
+  const own = await createFarm(server);
+  await own.add('harvests', [aHarvest({ notes: 'deep' }), aHarvest({ notes: null })]);
+  const pulled = async (query) =>
+    (await own.owner.api('GET', `${own.path}/changes?format=columns${query}`)).changes.harvests;
+  const [whole, short] = [await pulled(''), await pulled('&blanks=omit')];
+  expect(Object.keys(whole).sort()).toEqual(columnsOf('harvests').sort());
+  expect(short).toHaveProperty('notes');
+  expect(short).not.toHaveProperty('deletedAt');
+  expect(unpackRows('harvests', short)).toEqual(unpackRows('harvests', whole));
 });
 
 test('a chunked body is refused at the limit, without waiting for its end', async () => {

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import * as v from 'valibot';
 
-import { unpackRows } from '@/domain/columns';
+import { unpackRows, withBlanks, type Columns } from '@/domain/columns';
 import { declarationOf, TABLES, type Table } from '@/domain/rows';
 import { uuid } from '@/domain/values';
 import { MAX_RECEIPTS, toWire } from '@/domain/wire';
@@ -31,22 +31,22 @@ const pullQuery = v.object({
   maxBytes: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number))),
   device: v.optional(uuid),
   format: v.optional(v.picklist(['rows', 'columns']), 'rows'),
+  blanks: v.optional(v.literal('omit')),
 });
 
 export function changeRoutes(services: Services) {
   const { database } = services;
   return new Hono<SignedIn>()
     .get('/farms/:farmId/changes', async (c) => {
-      const { format, ...query } = validated(pullQuery, c.req.query());
+      const { format, blanks, ...query } = validated(pullQuery, c.req.query());
       const page = await readFarm(database, c, 'viewer', (access) => pull(access, query));
-      if (format === 'columns') return c.json(page);
       const farmId = c.req.param('farmId');
+      function asAsked(table: Table, columns: Columns) {
+        if (format === 'columns') return blanks ? columns : withBlanks(table, columns);
+        return unpackRows(table, columns).map((row) => ({ ...toWire(row), farmId }));
+      }
       const changes = Object.entries(page.changes).map(
-        ([table, columns]) =>
-          [
-            table,
-            unpackRows(table as Table, columns).map((row) => ({ ...toWire(row), farmId })),
-          ] as const,
+        ([table, columns]) => [table, asAsked(table as Table, columns)] as const,
       );
       return c.json({ ...page, changes: Object.fromEntries(changes) });
     })

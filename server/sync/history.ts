@@ -25,7 +25,7 @@ export async function historyOf(
   table: Table,
   id: string,
 ): Promise<EntryHistory> {
-  const [row] = await selectRows(access, table, [id]);
+  const row = (await selectRows(access, [[table, [id]]]))[table]?.[0];
   if (!row) throw new Refusal(404, 'notFound');
   const steps = await access.tx
     .select()

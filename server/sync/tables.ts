@@ -1,8 +1,8 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { packColumn, type Columns, type StoredRow } from '@/domain/columns';
-import type { Table } from '@/domain/rows';
+import { packColumns, type Columns, type StoredRow } from '@/domain/columns';
+import { byTable, type Table } from '@/domain/rows';
 
 import { rowsOf, type Queries } from '../database/database';
 import { sourceOf } from '../database/secrets';
@@ -11,16 +11,17 @@ import { FIXED_COLUMNS, INTERNAL_COLUMNS } from '../database/tableAccess';
 import type { FarmAccess } from '../http/access';
 import type { Stamps } from './merge';
 
-// Rows travel to and from PostgreSQL as one JSON value: many times faster than row by row.
+// Rows travel to and from PostgreSQL a column at a time: many times faster than row by row.
 
 export type ServerRow = StoredRow & { version: number; stamps: Stamps };
 
 type Entry = [key: string, column: PgColumn];
 
-const columnsOf = (table: Table): Entry[] =>
+const COLUMNS = byTable((table): Entry[] =>
   Object.entries<PgColumn>(getTableColumns(schema[table])).filter(
     ([key, column]) => key !== 'farmId' && !column.generated,
-  );
+  ),
+);
 
 const list = (entries: Entry[], write: (entry: Entry) => string) =>
   sql.raw(entries.map(write).join(', '));
@@ -32,34 +33,59 @@ const stored = ([, column]: Entry) =>
     ? `round(date_part('epoch', "${column.name}") * 1000)::int8`
     : `"${column.name}"`;
 
-const incoming = ([key, column]: Entry) =>
-  isInstant(column) ? `to_timestamp(incoming."${key}" / 1000)` : `incoming."${key}"`;
+/** One column of `rows` as text: a list, or the one value that they all share. */
+function sent([key]: Entry, rows: ServerRow[]): SQL {
+  const cells = rows.map((row) => row[key] ?? null);
+  // The ids always go as a list, which gives the number of rows.
+  return key !== 'id' && cells.every((cell) => cell === cells[0])
+    ? sql`${JSON.stringify(cells[0])}::text::json #>> '{}'`
+    : sql`json_array_elements_text(${JSON.stringify(cells)}::text::json)`;
+}
 
-const recordset = (entries: Entry[], rows: ServerRow[]) =>
-  sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as incoming(${list(
-    entries,
-    ([key, column]) => `"${key}" ${isInstant(column) ? 'float8' : column.getSQLType()}`,
-  )})`;
+const incomingRows = (entries: Entry[], rows: ServerRow[]) =>
+  sql`(select ${sql.join(
+    entries.map((entry) => sent(entry, rows)),
+    sql`, `,
+  )}) as incoming(${list(entries, ([key]) => `"${key}"`)})`;
+
+function incoming([key, column]: Entry): string {
+  const [value, type] = [`incoming."${key}"`, column.getSQLType()];
+  if (isInstant(column)) return `to_timestamp(${value}::float8 / 1000)`;
+  if (!type.endsWith('[]')) return `${value}::${type}`;
+  return `case when ${value} is not null then array(select json_array_elements_text(${value}::json))::${type} end`;
+}
 
 export const idList = (ids: string[]): SQL => sql`string_to_array(${ids.join()}, ',')::uuid[]`;
 
 /** One index probe for each id, whatever the planner believes about the table's size. */
+const probing = (ids: string[], select: SQL) =>
+  sql`(select json_agg(found) from unnest(${idList(ids)}) as wanted(id),
+      lateral (${select} and id = wanted.id limit 1) found)`;
+
 export async function lookUp<Row>(tx: Queries, ids: string[], select: SQL): Promise<Row[]> {
   const [result] = await rowsOf<{ rows: Row[] | null }>(
     tx,
-    sql`select json_agg(found) as rows from unnest(${idList(ids)}) as wanted(id),
-        lateral (${select} and id = wanted.id limit 1) found`,
+    sql`select ${probing(ids, select)} as rows`,
   );
   return result?.rows ?? [];
 }
 
-export const selectRows = ({ tx, farmId }: FarmAccess, table: Table, ids: string[]) =>
-  lookUp<ServerRow>(
-    tx,
-    ids,
-    sql`select ${list(columnsOf(table), (entry) => `${stored(entry)} as "${entry[0]}"`)}
-        from ${sql.raw(sourceOf(table))} where farm_id = ${farmId}`,
+/** From several tables in one query, since a push waits for it with the farm locked. */
+export async function selectRows({ tx, farmId }: FarmAccess, wanted: [Table, string[]][]) {
+  const selects = wanted.map(
+    ([table, ids]) =>
+      sql`${probing(
+        ids,
+        sql`select ${list(COLUMNS[table], (entry) => `${stored(entry)} as "${entry[0]}"`)}
+            from ${sql.raw(sourceOf(table))} where farm_id = ${farmId}`,
+      )} as ${sql.identifier(table)}`,
   );
+  const [found = {}] = await rowsOf<Partial<Record<Table, ServerRow[] | null>>>(
+    tx,
+    sql`select ${sql.join(selects, sql`, `)}`,
+  );
+  return found;
+}
 
 export const countRows = async ({ tx, farmId }: FarmAccess, table: Table, ids: string[]) =>
   (await lookUp(tx, ids, sql`select from ${schema[table]} where farm_id = ${farmId}`)).length;
@@ -70,33 +96,32 @@ export async function selectColumns(
   table: Table,
   { from, to }: { from: number; to: number },
 ): Promise<Columns> {
-  const entries = columnsOf(table).filter(([key]) => !INTERNAL_COLUMNS.includes(key));
-  const [cells] = await rowsOf<Record<string, unknown[] | null>>(
+  const entries = COLUMNS[table].filter(([key]) => !INTERNAL_COLUMNS.includes(key));
+  const [found = {}] = await rowsOf<Record<string, unknown[] | null>>(
     tx,
     sql`select ${list(entries, (entry) => `json_agg(${stored(entry)}) as "${entry[0]}"`)}
         from ${sql.raw(sourceOf(table))} where farm_id = ${farmId} and version > ${from} and version <= ${to}`,
   );
-  if (!cells?.id) return {};
-  return Object.fromEntries(entries.map(([key]) => [key, packColumn(key, cells[key] ?? [])]));
+  return packColumns(found);
 }
 
 export async function insertRows({ tx, farmId }: FarmAccess, table: Table, rows: ServerRow[]) {
-  const entries = columnsOf(table);
+  const entries = COLUMNS[table].filter(([key]) => rows.some((row) => row[key] != null));
   await tx.execute(
     sql`insert into ${schema[table]} (farm_id, ${list(entries, ([, { name }]) => `"${name}"`)})
-        select ${farmId}::uuid, ${list(entries, incoming)} from ${recordset(entries, rows)}`,
+        select ${farmId}::uuid, ${list(entries, incoming)} from ${incomingRows(entries, rows)}`,
   );
 }
 
 export async function updateRows({ tx, farmId }: FarmAccess, table: Table, rows: ServerRow[]) {
-  const entries = columnsOf(table);
+  const entries = COLUMNS[table];
   const changeable = entries.filter(([key]) => !FIXED_COLUMNS.includes(key));
   const updated = await rowsOf(
     tx,
     sql`update ${schema[table]} as existing
         set ${list(changeable, (entry) => `"${entry[1].name}" = ${incoming(entry)}`)}
-        from ${recordset(entries, rows)}
-        where existing.farm_id = ${farmId} and existing.id = incoming.id returning 1`,
+        from ${incomingRows(entries, rows)}
+        where existing.farm_id = ${farmId} and existing.id = incoming.id::uuid returning 1`,
   );
   // A policy skips rows in silence; acknowledging them would lose the edit.
   if (updated.length !== rows.length) throw new Error(`A policy refused an update of ${table}`);

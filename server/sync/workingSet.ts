@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { byTable, TABLES, type AnyRow, type Table } from '@/domain/rows';
+import { groupBy } from '@/domain/totals';
 
 import type { FarmAccess } from '../http/access';
 import { addCommit, type Commit } from './commits';
@@ -41,12 +42,14 @@ export class WorkingSet {
   async load(wanted: readonly RowKey[]): Promise<void> {
     const missing = wanted.filter(([table, id]) => !this.shelves[table].rows.has(id));
     if (missing.length === 0) return;
-    for (const table of TABLES) {
-      const ids = new Set(missing.filter((key) => key[0] === table).map(([, id]) => id));
-      if (ids.size === 0) continue;
+    const ids = [...groupBy(missing, ([table]) => table)].map(
+      ([table, keys]): [Table, string[]] => [table, [...new Set(keys.map(([, id]) => id))]],
+    );
+    const found = await selectRows(this.access, ids);
+    for (const [table, sought] of ids) {
       const { rows } = this.shelves[table];
-      for (const id of ids) rows.set(id, null);
-      for (const row of await selectRows(this.access, table, [...ids])) rows.set(row.id, row);
+      for (const id of sought) rows.set(id, null);
+      for (const row of found[table] ?? []) rows.set(row.id, row);
     }
   }
 

@@ -3,6 +3,7 @@ import type { InferOutput } from 'valibot';
 import { packRows, unpackRows, type Columns, type StoredRow } from '@/domain/columns';
 import { RELEASE } from '@/domain/declaration';
 import { declarationOf, TABLES, type Table } from '@/domain/rows';
+import { groupBy } from '@/domain/totals';
 import { spanOf } from '@/domain/wire';
 
 import type { Device } from './device';
@@ -35,9 +36,10 @@ export const isBulky = (name: string): boolean =>
 function intoChunks(tables: TableRows): Chunks {
   const chunks: Chunks = new Map();
   for (const [table, rows] of tables) {
-    for (const row of rows) {
-      const name = `${table}/${Math.floor(row.ordinal / declarationOf(table).rowsPerChunk)}`;
-      if (!chunks.get(name)?.push(row)) chunks.set(name, [row]);
+    const { rowsPerChunk } = declarationOf(table);
+    for (const [number, own] of groupBy(rows, (row) => Math.floor(row.ordinal / rowsPerChunk))) {
+      const name = `${table}/${number}`;
+      chunks.set(name, chunks.get(name)?.concat(own) ?? own);
     }
   }
   return chunks;

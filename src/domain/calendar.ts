@@ -14,6 +14,7 @@ export interface DayRange {
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+const DAY = /^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[1-3]\d)$/;
 
 const dayAtUtc = (instant: number) => new Date(instant).toISOString().slice(0, 10) as Day;
 
@@ -24,9 +25,10 @@ export const makeDay = (year: number, month: number, date: number): Day =>
   dayAtUtc(Date.UTC(year, month - 1, date));
 
 export function isDay(text: unknown): text is Day {
-  if (typeof text !== 'string' || !/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return false;
+  if (typeof text !== 'string' || !DAY.test(text)) return false;
+  const date = Number(text.slice(8));
   // 30 February parses, as a day in March.
-  return new Date(utcMidnightOf(text as Day)).getUTCDate() === Number(text.slice(8));
+  return date <= 28 || new Date(utcMidnightOf(text as Day)).getUTCDate() === date;
 }
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));

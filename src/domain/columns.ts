@@ -1,9 +1,12 @@
-import { BLANK_ROWS, fieldsOf, TABLES, type AnyRow, type Table } from './rows';
+import { BLANK_ROWS, columnsOf, fieldsOf, TABLES, type AnyRow, type Table } from './rows';
 
 /** Each value, or the distinct values and the position of each row's value among them. */
 type Column = unknown[] | { values: unknown[]; at: number[] };
 
-/** Rows turned on their side: the compact form of a pull, and of the device's cache. */
+/**
+ * Rows turned on their side: the compact form of a pull, and of the device's cache. A column that
+ * is left out is null in every row.
+ */
 export type Columns = Record<string, Column>;
 
 /** A row as pulled. `ordinal` counts a table's rows in the order they were created. */
@@ -18,7 +21,7 @@ const REPETITIVE = new Set([
   ),
 ]);
 
-export function packColumn(name: string, cells: unknown[]): Column {
+function packColumn(name: string, cells: unknown[]): Column {
   if (!REPETITIVE.has(name)) return cells;
   const positions = new Map<unknown, number>();
   const at = cells.map((cell) => {
@@ -29,35 +32,44 @@ export function packColumn(name: string, cells: unknown[]): Column {
   return { values: [...positions.keys()], at };
 }
 
-/** The last row names the columns: rows cached before the server gained one lack it. */
-export function packRows(rows: readonly StoredRow[]): Columns {
-  const columns: Columns = {};
-  for (const name of Object.keys(rows.at(-1) ?? {})) {
-    columns[name] = packColumn(
-      name,
-      rows.map((row) => row[name] ?? null),
-    );
-  }
-  return columns;
-}
-
-export function unpackRows(table: Table, columns: Columns): StoredRow[] {
-  const names = Object.keys(columns);
-  const cells = Object.values(columns).map((column) =>
-    Array.isArray(column) ? column : column.at.map((position) => column.values[position]),
+export const packColumns = (columns: Record<string, unknown[] | null>): Columns =>
+  Object.fromEntries(
+    Object.entries(columns).flatMap(([name, cells]) =>
+      cells?.some((cell) => cell !== null) ? [[name, packColumn(name, cells)]] : [],
+    ),
   );
-  // Copies of one template share a shape, which keeps them small and quick to read.
-  const template = {
-    ...BLANK_ROWS[table],
-    ...Object.fromEntries(names.map((name) => [name, null])),
-  };
-  const rows = (cells[0] ?? []).map(() => ({ ...template }));
-  names.forEach((name, column) => {
-    const values = cells[column] ?? [];
-    for (let index = 0; index < rows.length; index++) {
-      const value = values[index];
-      if (value !== null) (rows[index] as Record<string, unknown>)[name] = value;
+
+export function packRows(rows: readonly StoredRow[]): Columns {
+  const columns: Record<string, unknown[]> = {};
+  rows.forEach((row, index) => {
+    for (const name in row) {
+      const value = row[name];
+      if (value !== null) (columns[name] ??= new Array(rows.length).fill(null))[index] = value;
     }
   });
+  return packColumns(columns);
+}
+
+const cellsOf = (column: Column = []) =>
+  Array.isArray(column) ? column : column.at.map((position) => column.values[position]);
+
+export function unpackRows(table: Table, columns: Columns): StoredRow[] {
+  // Copies of one template share a shape, which keeps them small and quick to read.
+  const template: Record<string, unknown> = BLANK_ROWS[table];
+  const rows = cellsOf(columns.id).map(() => ({ ...template }));
+  for (const [name, column] of Object.entries(columns)) {
+    const cells = cellsOf(column);
+    for (let index = 0; index < rows.length; index++) {
+      const value = cells[index];
+      if (value !== null) (rows[index] as typeof template)[name] = value;
+    }
+  }
   return rows as StoredRow[];
+}
+
+/** With the columns that were left out. */
+export function withBlanks(table: Table, columns: Columns): Columns {
+  if (!columns.id) return columns;
+  const blank = { values: [null], at: cellsOf(columns.id).map(() => 0) };
+  return Object.fromEntries(columnsOf(table).map((name) => [name, columns[name] ?? blank]));
 }

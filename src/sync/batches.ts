@@ -1,3 +1,4 @@
+import { nextTurn } from '@/core/serial';
 import type { PendingChange } from '@/db/queue';
 import { LIMITS } from '@/domain/limits';
 import { declarationOf, REFERENCES } from '@/domain/rows';
@@ -51,6 +52,8 @@ export async function inBatches(
       if (overlaps) {
         sending.catch(() => undefined);
         open.push(sending);
+        // It leaves now, and not once the next ones have been packed.
+        await nextTurn();
       } else await sending;
     }
     await Promise.all(open);

@@ -7,7 +7,7 @@ import { SIDE_BY_SIDE, type Link } from './link';
 export async function fetchPage(link: Link, since: string, ...tables: Table[]): Promise<PullPage> {
   const { api, farmId, receipts, local, pace } = link;
   const query = [
-    `format=columns&since=${since}&receipt=${receipts.join()}`,
+    `format=columns&blanks=omit&since=${since}&receipt=${receipts.join()}`,
     `device=${local.deviceId}&maxBytes=${pace.down.bytes}`,
     ...(tables.length > 0 ? [`table=${tables.join()}`] : []),
   ].join('&');

@@ -29,14 +29,21 @@ const countAttempt = ({ local }: Link, changes: PendingChange[], { code }: ApiEr
       .map((change) => ({ ...change, attempts: change.attempts + 1, lastError: { code } })),
   );
 
-const withoutNulls = (fields: Fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+function withoutNulls(fields: Fields) {
+  const filled: Fields = {};
+  for (const key in fields) if (fields[key] !== null) filled[key] = fields[key];
+  return filled;
+}
 
-const onTheWire = ({ id, table, op, payload, base, updatedAt, late }: PendingChange) =>
-  toWire({
-    ...{ id, table, op, updatedAt, late, base: base && toWire(base) },
-    payload: toWire(op === 'insert' ? withoutNulls(payload) : payload),
-  });
+const onTheWire = ({ id, table, op, payload, base, updatedAt, late }: PendingChange) => ({
+  id,
+  table,
+  op,
+  updatedAt: new Date(updatedAt).toISOString(),
+  late,
+  base: base && toWire(base),
+  payload: toWire(op === 'insert' ? withoutNulls(payload) : payload),
+});
 
 /** This app found the change valid, so an older server that does not must lack something. */
 function turnedDown(
