@@ -4,6 +4,8 @@ module.exports = {
   content: ['./src/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Or every element of the web app would carry some fifty variables, and take longer to style.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

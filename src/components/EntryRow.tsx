@@ -70,11 +70,15 @@ export function EntryRow(props: Props) {
         {chips.length > 0 && (
           <View className="flex-row flex-wrap gap-1">
             {chips.map((chip, index) => (
-              <View key={index} className="max-w-full rounded-chip bg-soft px-2">
-                <Text variant="secondary" tone="ink" numberOfLines={2}>
-                  {chip}
-                </Text>
-              </View>
+              <Text
+                key={index}
+                variant="secondary"
+                tone="ink"
+                numberOfLines={2}
+                className="max-w-full overflow-hidden rounded-chip bg-soft px-2"
+              >
+                {chip}
+              </Text>
             ))}
           </View>
         )}

@@ -16,7 +16,14 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const DAY = /^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[1-3]\d)$/;
 
-const dayAtUtc = (instant: number) => new Date(instant).toISOString().slice(0, 10) as Day;
+const dayNames = new Map<number, Day>();
+
+function dayAtUtc(instant: number): Day {
+  const number = Math.floor(instant / DAY_MS);
+  let day = dayNames.get(number);
+  if (!day) dayNames.set(number, (day = new Date(instant).toISOString().slice(0, 10) as Day));
+  return day;
+}
 
 export const utcMidnightOf = (day: Day): number => Date.parse(`${day}T00:00:00Z`);
 
@@ -56,7 +63,6 @@ interface ZoneMemo {
 }
 
 const zones = new Map<string, ZoneMemo>();
-const dayNames = new Map<number, Day>();
 
 function zoneMemo(timeZone: string): ZoneMemo {
   let zone = zones.get(timeZone);
@@ -124,15 +130,8 @@ function offsetAt(instant: number, timeZone: string): number {
 export const wallClockOf = (instant: number, timeZone: string): number =>
   instant + offsetAt(instant, timeZone);
 
-export function dayOf(instant: number, timeZone: string): Day {
-  const number = Math.floor(wallClockOf(instant, timeZone) / DAY_MS);
-  let day = dayNames.get(number);
-  if (!day) {
-    day = dayAtUtc(number * DAY_MS);
-    dayNames.set(number, day);
-  }
-  return day;
-}
+export const dayOf = (instant: number, timeZone: string): Day =>
+  dayAtUtc(wallClockOf(instant, timeZone));
 
 /** `HH:MM` on the zone's wall clock. */
 export const timeOf = (instant: number, timeZone: string): string =>

@@ -55,8 +55,9 @@ const cellsOf = (column: Column = []) =>
 
 export function unpackRows(table: Table, columns: Columns): StoredRow[] {
   // Copies of one template share a shape, which keeps them small and quick to read.
+  // A spread is several times slower, once it has seen a few tables' shapes.
   const template: Record<string, unknown> = BLANK_ROWS[table];
-  const rows = cellsOf(columns.id).map(() => ({ ...template }));
+  const rows = cellsOf(columns.id).map(() => Object.assign({}, template));
   for (const [name, column] of Object.entries(columns)) {
     const cells = cellsOf(column);
     for (let index = 0; index < rows.length; index++) {

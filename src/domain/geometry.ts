@@ -5,6 +5,7 @@ import { distance } from '@turf/distance';
 import { crossingOf } from './crossing';
 import { LIMITS } from './limits';
 import type { ProblemCode } from './problems';
+import { onceForEach } from './remembered';
 
 export interface LatLng {
   lat: number;
@@ -71,15 +72,11 @@ export function polygonProblem(corners: Ring): ProblemCode | null {
   return isFlat(corners) ? 'flatPolygon' : null;
 }
 
-const polygons = new WeakMap<object, ReturnType<typeof toPolygon>>();
-
 /** A new plot is held against every find of the farm, so its polygon is built once. */
-function encloses(corners: Ring, point: LatLng): boolean {
-  if (corners.length < 3) return false;
-  const polygon = polygons.get(corners) ?? toPolygon(corners);
-  polygons.set(corners, polygon);
-  return booleanPointInPolygon(toPosition(point), polygon);
-}
+const polygonOf = onceForEach((corners: Ring) => toPolygon(corners));
+
+const encloses = (corners: Ring, point: LatLng): boolean =>
+  corners.length >= 3 && booleanPointInPolygon(toPosition(point), polygonOf(corners));
 
 export const contains = ({ polygon, holes }: Land, point: LatLng): boolean =>
   encloses(polygon, point) && !holes?.some((hole) => encloses(hole, point));

@@ -1,3 +1,5 @@
+import { remembered } from './remembered';
+
 /** Growers name a tree by its row and its place in the row, and write that in many ways: R3-1, r3-01, "R3 1". */
 
 const PARTS = /\d+|[A-Z\u00c0-\u1fff]+/g;
@@ -27,6 +29,9 @@ export function treeKey(label: string | null | undefined): string | null {
   }, '');
   return key || written;
 }
+
+/** The same, for the labels of a whole farm. */
+export const treeKeyOf = remembered<string, string | null>(treeKey);
 
 /** The neighbour along the row, spelt like `label`: 12-09 gives 12-10. Null where there is none. */
 export function nextTree(label: string, step: 1 | -1 = 1): string | null {

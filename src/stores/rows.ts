@@ -51,11 +51,11 @@ export function useFarmStatus() {
 }
 
 /** Whether any of these rows has a change that the server has not taken yet. */
-export function useIsUnsent(...rowIds: string[]): boolean {
+export function useIsUnsent(rows: readonly { id: string }[]): boolean {
   const { queue } = useWorkspace().local;
   // Not `useLive`: every row of a list would be drawn again whenever its screen is covered.
   return useSyncExternalStore(queue.subscribe, () =>
-    rowIds.some((id) =>
+    rows.some(({ id }) =>
       queue.forRow(id).some((change) => change.state === 'waiting' && !queue.answerTo(change)),
     ),
   );

@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/calendar';
+import { onceForEach } from '@/domain/remembered';
 import type { Activity, Dig, Harvest } from '@/domain/rows';
 import { sumOf, type DayOf } from '@/domain/totals';
 
@@ -15,18 +16,9 @@ export interface NotebookDay {
 
 const NO_ROWS: readonly never[] = [];
 
-/** A day's list is replaced only when it changes, so a save or a sync costs just that day. */
-export function onceForEachList<Row>(narrow: (rows: readonly Row[]) => readonly Row[]) {
-  const results = new WeakMap<readonly Row[], readonly Row[]>();
-  return (rows: readonly Row[]) => {
-    if (rows.length === 0) return rows;
-    let result = results.get(rows);
-    if (!result) results.set(rows, (result = narrow(rows)));
-    return result;
-  };
-}
-
-const spoiledAmong = onceForEachList<Dig>((digs) => digs.filter(({ condition }) => condition));
+const spoiledAmong = onceForEach((digs: readonly Dig[]) =>
+  digs.filter(({ condition }) => condition),
+);
 
 /** Newest day first. The lists keep their identity, so sums remembered for them still hold. */
 export function mergeDays(

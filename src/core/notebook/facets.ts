@@ -1,5 +1,5 @@
 import { diggerOf } from '@/domain/digs';
-import { treeKey } from '@/domain/trees';
+import { treeKeyOf } from '@/domain/trees';
 
 import type { Entry } from './days';
 
@@ -8,15 +8,6 @@ export const HARVEST_TYPE = 'harvest';
 
 /** The value of a facet that an entry leaves empty. */
 export const NONE = 'none';
-
-const treeKeys = new Map<string, string>();
-
-function treeOf({ tree }: Entry): string {
-  if (!tree) return NONE;
-  let key = treeKeys.get(tree);
-  if (key === undefined) treeKeys.set(tree, (key = treeKey(tree) ?? NONE));
-  return key;
-}
 
 /**
  * What entries are filtered and grouped by, so that a row of the Summary opens exactly the entries
@@ -29,7 +20,7 @@ export const FACETS = {
   dogId: (entry: Entry) => ('typeId' in entry ? undefined : (entry.dogId ?? NONE)),
   species: (entry: Entry) => ('typeId' in entry ? undefined : entry.species),
   grade: (entry: Entry) => ('typeId' in entry ? undefined : (entry.grade ?? NONE)),
-  tree: treeOf,
+  tree: ({ tree }: Entry) => (tree && treeKeyOf(tree)) || NONE,
 } satisfies Record<string, (entry: Entry) => string | undefined>;
 
 export type Facet = keyof typeof FACETS;

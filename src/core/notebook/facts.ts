@@ -15,6 +15,7 @@ import {
 import { facetText, type Vocabulary } from './vocabulary';
 
 const [IRRIGATION, RAINFALL, PLANTING, NESTS, PRUNING] = BUILT_IN_TYPES;
+const WITH_MAIN_FACTS: string[] = [RAINFALL.id, PLANTING.id, PRUNING.id];
 
 /** Below a kilogram, two decimals say less than the scale did. */
 export const GRAMS_SHOWN_BELOW = 1000;
@@ -118,18 +119,24 @@ export function activityFacts(days: readonly DayOf<Activity>[], vocabulary: Voca
   return [...vocabulary.types.values()].flatMap((type) => {
     const rows = byType.get(type.id);
     if (!rows) return [];
-    const own = (totals: FieldTotal[]) =>
-      totals.map((total) => fieldFact(total, rows.length, type.id, vocabulary));
+    const own = (fields = type.fields) =>
+      fieldTotals({ fields }, rows).map((total) =>
+        fieldFact(total, rows.length, type.id, vocabulary),
+      );
     const facts = (): Fact[] => {
       if (type.id === RAINFALL.id) return rainFacts(days, vocabulary);
-      if (type.id !== IRRIGATION.id) return own(fieldTotals(type, rows));
+      if (type.id !== IRRIGATION.id) return own();
       // Depths add up on one plot only. Across plots, the litres stand for them.
       const onePlot = rows.every(({ plotId }) => plotId === rows[0]?.plotId);
-      const others = fieldTotals(type, rows).filter(
-        ({ field }) => field.key === 'minutes' || (field.key === 'mm' && onePlot),
+      const others = type.fields.filter(
+        ({ key }) => key === 'minutes' || (key === 'mm' && onePlot),
       );
       return [...litresFacts(rows, vocabulary), ...own(others)];
     };
-    return [{ id: type.id, name: type.name, entries: rows.length, facts: facts() }];
+    const mainFacts = (): Fact[] => {
+      if (type.id === IRRIGATION.id) return litresFacts(rows, vocabulary);
+      return WITH_MAIN_FACTS.includes(type.id) ? facts().filter(({ main }) => main) : [];
+    };
+    return [{ id: type.id, name: type.name, entries: rows.length, facts, mainFacts }];
   });
 }

@@ -1,10 +1,10 @@
 import { isDay, isWithin, type DayRange } from '@/domain/calendar';
-import type { Activity, Dig, Harvest } from '@/domain/rows';
+import { onceForEach } from '@/domain/remembered';
 import { treeKey } from '@/domain/trees';
 
-import { countOf, onceForEachList, type Entry, type NotebookDay } from './days';
+import { type Entry, type NotebookDay } from './days';
 import { FACET_NAMES, FACETS, NONE, type Facet } from './facets';
-import { createSearch } from './search';
+import { searchTests } from './search';
 import { facetText, type Vocabulary } from './vocabulary';
 
 export type Filters = { [Name in Facet]?: string | null | undefined } & {
@@ -23,12 +23,11 @@ export function createFilter(filters: Filters, vocabulary: Vocabulary) {
   const tests = FACET_NAMES.filter((facet) => filters[facet]).map(
     (facet) => (entry: Entry) => FACETS[facet](entry) === filters[facet],
   );
-  if (query.trim()) tests.push(createSearch(query, vocabulary));
-  const narrow = <Row extends Entry>(rows: readonly Row[]) =>
-    tests.reduce((left, test) => left.filter(test), rows);
-  const narrowFinds = onceForEachList<Harvest>(narrow);
-  const narrowSpoiled = onceForEachList<Dig>(narrow);
-  const narrowActivities = onceForEachList<Activity>(narrow);
+  if (query.trim()) tests.push(...searchTests(query, vocabulary));
+  const passing = onceForEach((rows: readonly Entry[]) =>
+    tests.reduce((left, test) => left.filter(test), rows),
+  );
+  const narrow = <Row extends Entry>(rows: readonly Row[]) => passing(rows) as readonly Row[];
 
   return (days: readonly NotebookDay[]): readonly NotebookDay[] => {
     const dated = range ? days.filter(({ day }) => isWithin(day, range)) : days;
@@ -36,11 +35,13 @@ export function createFilter(filters: Filters, vocabulary: Vocabulary) {
     return dated
       .map(({ day, finds, spoiled, activities }) => ({
         day,
-        finds: narrowFinds(finds),
-        spoiled: narrowSpoiled(spoiled),
-        activities: narrowActivities(activities),
+        finds: narrow(finds),
+        spoiled: narrow(spoiled),
+        activities: narrow(activities),
       }))
-      .filter((page) => countOf([page]) > 0);
+      .filter(
+        ({ finds, spoiled, activities }) => finds.length + spoiled.length + activities.length > 0,
+      );
   };
 }
 

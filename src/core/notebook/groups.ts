@@ -1,6 +1,7 @@
 import { seasonRange, type DayRange, type Season } from '@/domain/calendar';
+import { remembered } from '@/domain/remembered';
 import { GRADES, type Dig, type Harvest, type Plot } from '@/domain/rows';
-import { daysBySeason, gramsOf, groupBy, rowsOf, weekOf } from '@/domain/totals';
+import { daysBySeason, daysByWeek, gramsOf, groupBy, rowsOf } from '@/domain/totals';
 
 import { listsOf, type Entry, type NotebookDay } from './days';
 import { FACETS, NONE } from './facets';
@@ -58,29 +59,32 @@ const within = (range: DayRange, chosen: DayRange | null): DayRange => ({
 });
 
 function byFacet(days: readonly NotebookDay[], facet: (typeof FACET_OF)[keyof typeof FACET_OF]) {
-  const groups = new Map<string, Map<string, Group>>();
+  const valueOf = FACETS[facet];
+  const groups: Group[] = [];
+  const groupsOn = remembered((plotId: string) =>
+    remembered((value: string) => {
+      const filters = { ...(plotId && { plotId }), [facet]: value };
+      const group = { ...allOf([]), key: `${plotId} ${value}`, filters };
+      groups.push(group);
+      return group;
+    }),
+  );
+  const anywhere = groupsOn('');
   function groupOf(entry: Entry): Group | undefined {
-    const value = FACETS[facet](entry);
+    const value = valueOf(entry);
     if (value === undefined) return undefined;
     // Labels repeat from plot to plot, so a tree is a plot and a label.
-    const plotId = facet === 'tree' && value !== NONE ? FACETS.plotId(entry) : '';
-    let ofPlot = groups.get(plotId);
-    if (!ofPlot) groups.set(plotId, (ofPlot = new Map<string, Group>()));
-    let group = ofPlot.get(value);
-    if (!group) {
-      const filters = { ...(plotId && { plotId }), [facet]: value };
-      ofPlot.set(value, (group = { ...allOf([]), key: `${plotId} ${value}`, filters }));
-    }
-    return group;
+    return (facet === 'tree' && value !== NONE ? groupsOn(FACETS.plotId(entry)) : anywhere)(value);
   }
+  const addFind = (find: Harvest) => groupOf(find)?.finds.push(find);
   for (const { day, finds, spoiled, activities } of days) {
-    for (const find of finds) groupOf(find)?.finds.push(find);
+    finds.forEach(addFind);
     for (const dig of spoiled) groupOf(dig)?.spoiled.push(dig);
     for (const [group, own] of groupBy(activities, groupOf)) {
       group?.work.push({ day, finds: [], spoiled: [], activities: own });
     }
   }
-  return [...groups.values()].flatMap((ofPlot) => [...ofPlot.values()]);
+  return groups;
 }
 
 interface Scope {
@@ -100,9 +104,9 @@ export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope
     }));
   }
   if (grouping === 'week') {
-    return [...groupBy(days, ({ day }) => weekOf(day, startMonth).from)].map(([from, own]) => ({
-      key: from,
-      filters: { range: within(weekOf(from, startMonth), range) },
+    return daysByWeek(days, startMonth).map(({ week, days: own }) => ({
+      key: week.from,
+      filters: { range: within(week, range) },
       ...whole(own),
     }));
   }

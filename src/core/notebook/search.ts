@@ -1,10 +1,12 @@
 import { searchText } from '../searchText';
 import { wallClockOf } from '@/domain/calendar';
+import type { FieldDefinition } from '@/domain/fields';
+import { remembered } from '@/domain/remembered';
 import type { Activity, Harvest } from '@/domain/rows';
 import { treeKey } from '@/domain/trees';
 
 import type { Entry } from './days';
-import { FACETS, HARVEST_TYPE } from './facets';
+import { FACETS, HARVEST_TYPE, NONE } from './facets';
 import type { Vocabulary } from './vocabulary';
 
 /** A number with its marks, or a run of letters in any script. */
@@ -26,16 +28,6 @@ function patternOf(typed: string): string {
   return edge(words[0]) + words.join(' ') + edge(words.at(-1));
 }
 
-/** Entries repeat a few values many times over, so each is worked on once. */
-function remembered<Key, Value>(work: (key: Key) => Value) {
-  const known = new Map<Key, Value>();
-  return (key: Key): Value => {
-    let value = known.get(key);
-    if (value === undefined) known.set(key, (value = work(key)));
-    return value;
-  };
-}
-
 /** Whether one text of an entry holds all of `patterns`. A whole tree label finds that tree only. */
 function mentions(patterns: readonly string[], tree: string | null, vocabulary: Vocabulary) {
   const { t, names, types, format, timeZone } = vocabulary;
@@ -44,7 +36,7 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
     return patterns.every((pattern) => words.includes(pattern));
   };
   const says = remembered(holds);
-  const named = new Set<string | null | undefined>();
+  const named = new Set<unknown>();
   for (const [id, name] of names) if (holds(name)) named.add(id);
   const hasDigits = patterns.some((pattern) => /\d/.test(pattern));
   // As it is printed, and as it is typed with either decimal mark.
@@ -57,29 +49,35 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
     holds(t(`fields.labels.${flag}`)),
   );
 
+  const numberSays = remembered(({ label, unit = '' }: FieldDefinition) =>
+    remembered((value: number) => spellings(value).some((one) => says(`${label} ${one} ${unit}`))),
+  );
   const valueSays = ({ typeId, values }: Activity) =>
-    types.get(typeId)?.fields.some(({ key, label, unit = '' }) => {
-      const value = values[key];
+    types.get(typeId)?.fields.some((field) => {
+      const value = values[field.key];
       if (typeof value !== 'number') return value !== undefined && says(value);
-      return spellings(value).some((one) => says(`${label} ${one} ${unit}`));
+      return numberSays(field)(hasDigits ? value : 0);
     });
+  const isNamed = named.size > 0 ? (id: unknown) => named.has(id) : () => false;
 
   const ownFacts = (entry: Entry) =>
     'typeId' in entry
-      ? named.has(entry.typeId) || valueSays(entry)
-      : named.has(HARVEST_TYPE) ||
+      ? isNamed(entry.typeId) || valueSays(entry)
+      : isNamed(HARVEST_TYPE) ||
         says(entry.species) ||
-        (named.size > 0 &&
-          (named.has(entry.dogId) || named.has(entry.species) || named.has(FACETS.grade(entry)))) ||
-        flags.some((flag) => (entry as Harvest)[flag]) ||
+        isNamed(entry.dogId) ||
+        isNamed(entry.species) ||
+        isNamed(entry.grade ?? NONE) ||
+        (flags.length > 0 && flags.some((flag) => (entry as Harvest)[flag])) ||
         (entry.count && says(String(entry.count))) ||
         ('weightG' in entry
-          ? weighs(entry.weightG) || named.has(entry.dugBy)
-          : named.has(entry.condition));
+          ? weighs(hasDigits ? entry.weightG : 0) || isNamed(entry.dugBy)
+          : isNamed(entry.condition));
 
   return (entry: Entry): boolean =>
     Boolean(
-      (named.size > 0 && (named.has(entry.plotId) || named.has(entry.createdBy))) ||
+      isNamed(entry.plotId) ||
+      isNamed(entry.createdBy) ||
       (entry.notes && says(entry.notes)) ||
       (entry.tree && (tree ? FACETS.tree(entry) === tree : says(entry.tree))) ||
       (asksTime &&
@@ -99,8 +97,8 @@ function termsOf(query: string, names: readonly string[]): string[] {
     .filter((term) => wordsOf(term).length > 0);
 }
 
-/** Whether an entry mentions every word of the query, in any order. */
-export function createSearch(query: string, vocabulary: Vocabulary): (entry: Entry) => boolean {
+/** The tests that an entry passes if it mentions every word of the query, in any order. */
+export function searchTests(query: string, vocabulary: Vocabulary): ((entry: Entry) => boolean)[] {
   const names = [...new Set(vocabulary.names.values())].map(spaced);
   const terms = termsOf(query, names);
   const tests = terms.map((term) => {
@@ -124,5 +122,5 @@ export function createSearch(query: string, vocabulary: Vocabulary): (entry: Ent
       tests.push(mentions(words.map(patternOf), null, vocabulary));
     }
   }
-  return (entry) => tests.every((test) => test(entry));
+  return tests;
 }

@@ -13,7 +13,7 @@ export function activitySums(days: readonly NotebookDay[], vocabulary: Vocabular
   const types = activityFacts(listsOf(days, 'activities'), vocabulary);
   const oneType = types.length === 1 && days.every(({ finds }) => finds.length === 0);
   return types
-    .flatMap(({ facts }) => facts.filter(({ main }) => main || oneType))
+    .flatMap((type) => (oneType ? type.facts() : type.mainFacts()))
     .map(({ chip }) => chip);
 }
 

@@ -1,6 +1,7 @@
 import { areaM2, type Land as Outline } from '../geometry';
+import { onceForEach } from '../remembered';
 import type { Plot } from '../rows';
-import { treeKey } from '../trees';
+import { treeKeyOf } from '../trees';
 import { groupBy, ratio, sumOf } from './groups';
 
 /** What the sums read of a harvest. */
@@ -26,46 +27,63 @@ export interface HarvestTotal {
   grams: number;
 }
 
-const totalOfList = new WeakMap<object, Required<HarvestTotal>>();
+/**
+ * A find is one truffle unless it has a count. A total without a count adds its weight and
+ * no truffles.
+ */
+function tally(harvests: readonly Weighed[]) {
+  const sums = {
+    count: 0,
+    totals: 0,
+    grams: 0,
+    truffles: 0,
+    uncountedGrams: 0,
+    dug: 0,
+    inNests: 0,
+  };
+  harvests.forEach(({ weightG, count, isTotal, inNest }) => {
+    const truffles = count ?? (isTotal ? 0 : 1);
+    sums.grams += weightG;
+    sums.truffles += truffles;
+    if (truffles === 0) sums.uncountedGrams += weightG;
+    if (isTotal) return void sums.totals++;
+    sums.count++;
+    sums.dug += truffles;
+    if (inNest) sums.inNests += truffles;
+  });
+  return sums;
+}
 
-/** Remembered for each list, so a season's sum costs its days and not its finds. */
-export function totalOf(harvests: readonly Weighed[]): Required<HarvestTotal> {
-  let total = totalOfList.get(harvests);
-  if (!total) {
-    total = { count: 0, totals: 0, grams: 0 };
-    for (const { weightG, isTotal } of harvests) {
-      total.grams += weightG;
-      if (isTotal) total.totals++;
-      else total.count++;
-    }
-    totalOfList.set(harvests, total);
+const tallyOf = onceForEach(tally);
+
+export function harvestTotal(days: readonly { rows: readonly Weighed[] }[]) {
+  const total = { count: 0, totals: 0, grams: 0 };
+  for (const { rows } of days) {
+    const { count, totals, grams } = tallyOf(rows);
+    total.count += count;
+    total.totals += totals;
+    total.grams += grams;
   }
   return total;
 }
 
-export const gramsOf = (harvests: readonly Weighed[]): number => totalOf(harvests).grams;
+export const totalOf = (rows: readonly Weighed[]) => harvestTotal([{ rows }]);
 
-export function harvestTotal(days: readonly { rows: readonly Weighed[] }[]) {
-  const each = days.map(({ rows }) => totalOf(rows));
-  return {
-    count: sumOf(each, ({ count }) => count),
-    totals: sumOf(each, ({ totals }) => totals),
-    grams: sumOf(each, ({ grams }) => grams),
-  };
-}
+export const gramsOf = (harvests: readonly Weighed[]): number => tallyOf(harvests).grams;
 
 export function gramsBy<Row extends Weighed, Key>(
   days: readonly { rows: readonly Row[] }[],
   keyOf: (harvest: Row) => Key,
 ): Map<Key, number> {
-  const grams = new Map<Key, number>();
-  for (const { rows } of days) {
-    for (const row of rows) {
-      const key = keyOf(row);
-      grams.set(key, (grams.get(key) ?? 0) + row.weightG);
-    }
+  const sums = new Map<Key, { grams: number }>();
+  function add(row: Row) {
+    const key = keyOf(row);
+    const sum = sums.get(key);
+    if (sum) sum.grams += row.weightG;
+    else sums.set(key, { grams: row.weightG });
   }
-  return grams;
+  for (const { rows } of days) rows.forEach(add);
+  return new Map([...sums].map(([key, { grams }]) => [key, grams]));
 }
 
 /** The heaviest group first. */
@@ -77,33 +95,17 @@ export const totalsBy = <Row extends Weighed, Key>(
     .map(([key, rows]) => ({ key, rows, ...totalOf(rows) }))
     .sort((a, b) => b.grams - a.grams);
 
-/**
- * A find is one truffle unless it has a count. A total without a count adds its weight and
- * no truffles, so it stays out of the mean, and leaves the share of rotten ones unknown.
- */
+/** A total without a count stays out of the mean, and leaves the share of rotten ones unknown. */
 export function harvestFigures(harvests: readonly Weighed[], digs: readonly Dug[] = []) {
-  let truffles = 0;
-  let uncountedGrams = 0;
-  let dugOneByOne = 0;
-  let inNests = 0;
-  for (const { weightG, count, isTotal, inNest } of harvests) {
-    const number = count ?? (isTotal ? 0 : 1);
-    truffles += number;
-    if (number === 0) uncountedGrams += weightG;
-    if (isTotal) continue;
-    dugOneByOne += number;
-    if (inNest) inNests += number;
-  }
+  const { dug, inNests, ...sums } = tallyOf(harvests);
+  const { grams, truffles, uncountedGrams } = sums;
   const spoiled = (condition: string) =>
     sumOf(digs, (dig) => (dig.condition === condition ? (dig.count ?? 1) : 0));
   const [rotten, unripe] = [spoiled('rotten'), spoiled('unripe')];
-  const total = totalOf(harvests);
   return {
-    ...total,
-    truffles,
-    uncountedGrams,
-    meanGrams: ratio(total.grams - uncountedGrams, truffles),
-    nestShare: ratio(inNests, dugOneByOne),
+    ...sums,
+    meanGrams: ratio(grams - uncountedGrams, truffles),
+    nestShare: ratio(inNests, dug),
     rotten,
     unripe,
     rottenShare: uncountedGrams > 0 ? null : ratio(rotten, truffles + rotten + unripe),
@@ -114,23 +116,11 @@ export type HarvestFigures = ReturnType<typeof harvestFigures>;
 
 export type Land = Outline & Pick<Plot, 'id' | 'treeCount'>;
 
-const areaOfPlot = new WeakMap<object, number>();
-
-export function squareMetresOf(plot: Outline): number {
-  let area = areaOfPlot.get(plot);
-  if (area === undefined) areaOfPlot.set(plot, (area = areaM2(plot.polygon, plot.holes)));
-  return area;
-}
+export const squareMetresOf = onceForEach((plot: Outline) => areaM2(plot.polygon, plot.holes));
 
 export function kgPerHectare(plots: readonly Land[], gramsOn: (plot: Land) => number) {
   const drawn = plots.filter((plot) => squareMetresOf(plot) > 0);
   return ratio(sumOf(drawn, gramsOn) / 1000, sumOf(drawn, squareMetresOf) / 10_000);
-}
-
-function producingTrees(harvests: readonly Weighed[]): number {
-  const labels = new Set<string>();
-  for (const { tree } of harvests) if (tree) labels.add(tree);
-  return new Set([...labels].map(treeKey)).size;
 }
 
 /**
@@ -138,16 +128,20 @@ function producingTrees(harvests: readonly Weighed[]): number {
  * leaves out the plots that lack its measure: a boundary, or a number of trees.
  */
 export function yieldOf(harvests: readonly Weighed[], plots: readonly Land[]) {
-  const byPlot = groupBy(plots.length > 0 ? harvests : [], ({ plotId }) => plotId);
-  const each = plots.map((plot) => {
-    const rows = byPlot.get(plot.id) ?? [];
-    return { plot, grams: gramsOf(rows), producing: producingTrees(rows) };
+  const byPlot = new Map<unknown, { plot: Land; grams: number; labels: Set<string> }>(
+    plots.map((plot) => [plot.id, { plot, grams: 0, labels: new Set() }]),
+  );
+  (plots.length > 0 ? harvests : []).forEach(({ plotId, weightG, tree }) => {
+    const own = byPlot.get(plotId);
+    if (!own) return;
+    own.grams += weightG;
+    if (tree) own.labels.add(tree);
   });
-  const counted = each.filter(({ plot }) => plot.treeCount);
+  const counted = [...byPlot.values()].filter(({ plot }) => plot.treeCount);
   const trees = sumOf(counted, ({ plot }) => plot.treeCount ?? 0);
-  const producing = sumOf(counted, (one) => one.producing);
+  const producing = sumOf(counted, ({ labels }) => new Set([...labels].map(treeKeyOf)).size);
   return {
-    kgPerHectare: kgPerHectare(plots, ({ id }) => gramsOf(byPlot.get(id) ?? [])),
+    kgPerHectare: kgPerHectare(plots, ({ id }) => byPlot.get(id)?.grams ?? 0),
     gramsPerTree: ratio(
       sumOf(counted, ({ grams }) => grams),
       trees,

@@ -1,6 +1,7 @@
 import {
   addDays,
   daysBetween,
+  isWithin,
   makeDay,
   seasonOf,
   seasonRange,
@@ -51,9 +52,22 @@ export function weekOf(day: Day, startMonth: number): DayRange {
   return { from, to: to < season.to ? to : season.to };
 }
 
+/** `days` are in order, either way round, and the weeks that hold any follow them. */
+export function daysByWeek<Group extends { day: Day }>(days: readonly Group[], startMonth: number) {
+  const weeks: { week: DayRange; days: Group[] }[] = [];
+  for (const group of days) {
+    const last = weeks.at(-1);
+    if (last && isWithin(group.day, last.week)) last.days.push(group);
+    else weeks.push({ week: weekOf(group.day, startMonth), days: [group] });
+  }
+  return weeks;
+}
+
 /** Every week of one season from the first with a find to the last. */
 export function gramsByWeek(days: readonly DayOf<Harvest>[], startMonth: number) {
-  const weeks = groupBy(days, ({ day }) => weekOf(day, startMonth).from);
+  const weeks = new Map(
+    daysByWeek(days, startMonth).map(({ week, days: own }) => [week.from, own]),
+  );
   const [first, ...later] = [...weeks.keys()].sort();
   if (!first) return [];
   return Array.from({ length: daysBetween(first, later.at(-1) ?? first) / 7 + 1 }, (_, index) => {

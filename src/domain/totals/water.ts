@@ -1,5 +1,6 @@
 import { BUILT_IN_TYPES } from '../builtInTypes';
 import { addDays, daysBetween, type Day, type DayRange } from '../calendar';
+import { onceForEach } from '../remembered';
 import type { Activity } from '../rows';
 import { groupBy, ratio, sumOf, type DayOf } from './groups';
 import { squareMetresOf, type Land } from './harvest';
@@ -15,15 +16,17 @@ const numberAt = ({ values }: Logged, key: string) => {
   return typeof value === 'number' ? value : null;
 };
 
+const isRain = ({ typeId }: Logged) => typeId === RAINFALL.id;
+
 /** A day's readings, added up for each plot. Those without a plot stand under null. */
-function readingsOf(activities: readonly Logged[]): Map<string | null, number> {
+const readingsOf = onceForEach((activities: readonly Logged[]) => {
   const readings = new Map<string | null, number>();
   for (const one of activities) {
-    if (one.typeId !== RAINFALL.id) continue;
+    if (!isRain(one)) continue;
     readings.set(one.plotId, (readings.get(one.plotId) ?? 0) + (numberAt(one, 'mm') ?? 0));
   }
   return readings;
-}
+});
 
 /** A plot's own gauge, or else the reading that names no plot, which holds for the whole farm. */
 const readingFor = (readings: Map<string | null, number>, plotId: string | null) =>
@@ -34,26 +37,31 @@ const readingFor = (readings: Map<string | null, number>, plotId: string | null)
  * readings are averaged across plots, and the days are added up.
  */
 export function rainOf(days: readonly { rows: readonly Logged[] }[]) {
-  const daily = days.map(({ rows }) => readingsOf(rows)).filter(({ size }) => size > 0);
+  const daily = days.filter(({ rows }) => rows.some(isRain)).map(({ rows }) => readingsOf(rows));
   if (daily.length === 0) return null;
-  const places = new Set(daily.flatMap((readings) => [...readings.keys()]));
-  return {
-    mm: sumOf(daily, (readings) => sumOf([...readings.values()], (mm) => mm) / readings.size),
-    isAverage: daily.some((readings) => new Set(readings.values()).size > 1),
-    byPlot: [...places].map((plotId) => ({
-      plotId,
-      mm: sumOf(daily, (readings) => readingFor(readings, plotId) ?? 0),
-    })),
-  };
+  const places = new Set<string | null>();
+  let [mm, isAverage] = [0, false];
+  for (const readings of daily) {
+    const depths = [...readings.values()];
+    mm += sumOf(depths, (depth) => depth) / depths.length;
+    isAverage ||= depths.some((depth) => depth !== depths[0]);
+    readings.forEach((_, plotId) => places.add(plotId));
+  }
+  const byPlot = [...places].map((plotId) => ({
+    plotId,
+    mm: sumOf(daily, (readings) => readingFor(readings, plotId) ?? 0),
+  }));
+  return { mm, isAverage, byPlot };
 }
 
 /** As typed, or through the plot's area or its flow rate. A millimetre is a litre a square metre. */
 export function litresOf(irrigation: Logged, plot: WateredPlot | undefined): number | null {
-  const [litres, mm, minutes] = ['litres', 'mm', 'minutes'].map((key) => numberAt(irrigation, key));
-  if (litres != null) return litres;
-  const area = plot ? squareMetresOf(plot) : 0;
-  if (mm != null && area > 0) return mm * area;
-  return minutes != null && plot?.flowLitresPerHour
+  const litres = numberAt(irrigation, 'litres');
+  if (litres !== null || !plot) return litres;
+  const mm = numberAt(irrigation, 'mm');
+  if (mm !== null && squareMetresOf(plot) > 0) return mm * squareMetresOf(plot);
+  const minutes = numberAt(irrigation, 'minutes');
+  return minutes !== null && plot.flowLitresPerHour
     ? (minutes / 60) * plot.flowLitresPerHour
     : null;
 }

@@ -47,7 +47,7 @@ function TransactionRow({ row }: { row: Transaction }) {
         count ? t('common.finds', { count }) : null,
       ]}
       notes={row.description}
-      unsent={useIsUnsent(row.id)}
+      unsent={useIsUnsent([row])}
       edited={row.editedAt !== null}
       onPress={() => router.push(`/accounting/${row.id}/edit`)}
     >

@@ -21,7 +21,7 @@ export function ActivityRow({ activity, when }: Props) {
     <EntryRow
       {...useActivityLook(activity)}
       aside={when ?? format.time(activity.occurredAt, timeZone)}
-      unsent={useIsUnsent(activity.id)}
+      unsent={useIsUnsent([activity])}
       edited={activity.editedAt !== null}
       onPress={() => router.push({ pathname: '/activities/[id]', params: { id: activity.id } })}
     />

@@ -31,7 +31,7 @@ export function ActivityScreen() {
   const activity = useRow('activities', id);
   const plot = useRow('plots', activity?.plotId);
   const type = useActivityTypes().get(activity?.typeId ?? '');
-  const unsent = useIsUnsent(id);
+  const unsent = useIsUnsent([{ id }]);
   if (activity?.deletedAt !== null || !type) return <Absent title={t('activities.title')} />;
 
   const mayChange = canChange(farm, 'activities', activity);

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
@@ -81,8 +81,6 @@ export function ChartsScreen() {
   const allDays = useDays('harvests');
   const season = useSeason([...allDays, ...useDays('activities')]);
   const days = daysWithin(allDays, season.range);
-  // What lies below the first screenful is drawn right after it.
-  const inFull = useDeferredValue(true, days.length === 0);
 
   return (
     <Screen title={t('charts.title')}>
@@ -98,13 +96,11 @@ export function ChartsScreen() {
         ) : (
           <EmptyState icon="chart-column" message={t('harvest.empty')} />
         )}
-        {inFull && (
-          <>
-            <RainChart season={season.season} />
-            <SeasonsChart />
-            <SummersAndCrops plots={plots} />
-          </>
-        )}
+        <BelowTheFold>
+          <RainChart season={season.season} />
+          <SeasonsChart />
+          <SummersAndCrops plots={plots} />
+        </BelowTheFold>
       </Page>
     </Screen>
   );

@@ -37,7 +37,7 @@ export function DigRow({ dig, ticked, when, onPress }: Props) {
         dig.count ? `× ${dig.count}` : null,
       ]}
       notes={dig.notes}
-      unsent={useIsUnsent(dig.id)}
+      unsent={useIsUnsent([dig])}
       edited={dig.editedAt !== null}
       onPress={onPress ?? (() => router.push({ pathname: '/digs/[id]', params: { id: dig.id } }))}
     />

@@ -25,7 +25,7 @@ export function FindRow({ find, when }: { find: Harvest; when?: string }) {
       aside={when ?? words.time(find.occurredAt)}
       chips={[t(`common.grades.${find.grade ?? 'none'}`), plot?.name, dog?.name, find.tree]}
       notes={find.notes}
-      unsent={useIsUnsent(find.id)}
+      unsent={useIsUnsent([find])}
       edited={find.editedAt !== null}
       onPress={() => router.push({ pathname: '/finds/[id]', params: { id: find.id } })}
     />
@@ -42,7 +42,7 @@ interface SummaryProps {
 /** A day's finds folded into one row. */
 export function FindsSummaryRow({ finds, onPress, when, expanded }: SummaryProps) {
   const words = useFindWords();
-  const unsent = useIsUnsent(...finds.map(({ id }) => id));
+  const unsent = useIsUnsent(finds);
   return (
     <EntryRow
       icon="truffle"

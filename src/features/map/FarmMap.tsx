@@ -69,15 +69,20 @@ export function FarmMap({ map, finds, season, layers, onMove }: Props) {
       : plotAt(plots, { ...place, accuracyM: null });
     if (!spots[0]) return plot && openPlot(plot.id);
     if (spots.length === 1 && !label) return openSpot(spots[0]);
-    setUnder({ ids: new Set(spots.map(({ find }) => find.id)), plot });
+    setUnder({ ids: new Set(spots.map(({ id }) => id)), plot });
   }
   function zoomTo(spots: readonly Spot[]) {
     setUnder(undefined);
-    map.current?.show(spots.map(({ find }) => find));
+    map.current?.show(spots);
   }
 
   // By id, so that the list shows a find as it is after a visit to its page.
-  const listed = under && finds.spots.filter(({ find }) => under.ids.has(find.id)).sort(bestFirst);
+  const listed =
+    under &&
+    finds
+      .spots()
+      .filter(({ id }) => under.ids.has(id))
+      .sort(bestFirst);
   if (isLoading && farm.length === 0) return <View className="flex-1 bg-soft" />;
   return (
     <>

@@ -27,7 +27,7 @@ export function Legend({ finds, shown }: { finds: Cell; shown: boolean }) {
         </View>
       ))}
       <Text variant="caption" aria-live="polite">
-        {t('map.pins', { count: shown ? finds.spots.length - spoiled : 0 })}
+        {t('map.pins', { count: shown ? finds.size - spoiled : 0 })}
       </Text>
     </View>
   );

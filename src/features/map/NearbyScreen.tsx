@@ -57,7 +57,7 @@ export function NearbyScreen() {
   const framed = chosen ? [chosen] : nearest.slice(0, FRAMED);
   const accuracyM = here?.accuracyM ?? 0;
 
-  function wayText({ find }: Spot) {
+  function wayText(find: Spot) {
     if (!here) return undefined;
     const { metres, wind } = wayTo(here, find);
     return metres < 1
@@ -82,7 +82,7 @@ export function NearbyScreen() {
       {notices}
       <View className="flex-row items-center gap-3">
         {here && (
-          <View style={{ transform: [{ rotate: `${wayTo(here, chosen.find).degrees}deg` }] }}>
+          <View style={{ transform: [{ rotate: `${wayTo(here, chosen).degrees}deg` }] }}>
             <Icon name="navigation-2" size={40} colour="danger" />
           </View>
         )}
@@ -117,7 +117,7 @@ export function NearbyScreen() {
     <Screen wide title={t('map.nearby.title')}>
       <View className={`flex-1 ${isSideways ? 'flex-row' : ''}`}>
         <MapCanvas
-          fit={origin ? [origin, ...framed.map(({ find }) => find)] : farm}
+          fit={origin ? [origin, ...framed] : farm}
           position={position}
           onTap={(place, frame) =>
             choose(spotsUnder(clustersIn(frame, finds), toScreen(frame, place))[0] ?? chosen)
@@ -125,9 +125,9 @@ export function NearbyScreen() {
           draw={(frame) => (
             <>
               <Lands frame={frame} kind="plot" lands={plots} />
-              {chosen && here && <Lines frame={frame} kind="way" lines={[[here, chosen.find]]} />}
+              {chosen && here && <Lines frame={frame} kind="way" lines={[[here, chosen]]} />}
               <Pins clusters={clustersIn(frame, finds)} />
-              {chosen && <Halo frame={frame} place={chosen.find} colour="danger" />}
+              {chosen && <Halo frame={frame} place={chosen} colour="danger" />}
             </>
           )}
         />
@@ -140,7 +140,7 @@ export function NearbyScreen() {
             <FlatList
               data={nearest}
               extraData={here}
-              keyExtractor={({ find }) => find.id}
+              keyExtractor={({ id }) => id}
               contentContainerClassName="gap-2 p-4"
               ListHeaderComponentClassName="gap-2"
               ListHeaderComponent={

@@ -5,14 +5,14 @@ import { EntryRow } from '@/components/EntryRow';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
-import { MarkIcon, markOf, type Spot } from '@/parts/map';
+import { gramsAt, MarkIcon, markOf, type Spot } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 
 import { markLabel } from './Legend';
 
-export function openSpot({ find }: Spot): void {
-  const pathname = 'weightG' in find ? '/finds/[id]' : '/digs/[id]';
-  router.push({ pathname, params: { id: find.id } });
+export function openSpot(spot: Spot): void {
+  const pathname = 'weightG' in spot ? '/finds/[id]' : '/digs/[id]';
+  router.push({ pathname, params: { id: spot.id } });
 }
 
 /** What was found, and when. */
@@ -21,14 +21,13 @@ export function useSpotWords() {
   const format = useFormat();
   const { timeZone } = useFarm();
   return (spot: Spot) => {
-    const { find } = spot;
-    const condition = 'condition' in find && find.condition;
+    const condition = 'condition' in spot && spot.condition;
     return {
       title: condition
         ? t(`fields.conditions.${condition}`)
-        : `${format.grams(spot.grams)} · ${markLabel(t, markOf(spot))}`,
-      day: format.day(dayOf(find.occurredAt, timeZone)),
-      tree: find.tree && t('common.labelled', { label: t('fields.labels.tree'), value: find.tree }),
+        : `${format.grams(gramsAt(spot))} · ${markLabel(t, markOf(spot))}`,
+      day: format.day(dayOf(spot.occurredAt, timeZone)),
+      tree: spot.tree && t('common.labelled', { label: t('fields.labels.tree'), value: spot.tree }),
     };
   };
 }

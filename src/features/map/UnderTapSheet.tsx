@@ -28,8 +28,8 @@ interface Props {
 export function UnderTapSheet({ spots, plot, onOpenPlot, onZoom, onClose }: Props) {
   const t = useT();
   const format = useFormat();
-  const total = totalOf(spots.flatMap(({ find }) => ('weightG' in find ? find : [])));
-  const isSpread = indexOf([spots]).extent > ONE_HOLE;
+  const total = totalOf(spots.filter((spot) => 'weightG' in spot));
+  const isSpread = indexOf(spots).extent > ONE_HOLE;
   return (
     <Sheet
       title={t('map.here')}
@@ -38,7 +38,7 @@ export function UnderTapSheet({ spots, plot, onOpenPlot, onZoom, onClose }: Prop
     >
       <FlatList
         data={spots}
-        keyExtractor={({ find }) => find.id}
+        keyExtractor={({ id }) => id}
         contentContainerClassName="gap-2 p-4"
         ListHeaderComponentClassName="gap-4"
         ListHeaderComponent={

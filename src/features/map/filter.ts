@@ -1,8 +1,8 @@
 import type { DayRows } from '@/db/timeline';
 import type { DayRange } from '@/domain/calendar';
 import type { Dig, Harvest } from '@/domain/rows';
-import { daysWithin } from '@/domain/totals';
-import { indexOf, markOf, spotsOf, type Cell, type Mark, type Spot } from '@/parts/map';
+import { daysWithin, rowsOf } from '@/domain/totals';
+import { gramsAt, indexOf, isSpot, markOf, type Cell, type Mark, type Spot } from '@/parts/map';
 
 export interface FindFilter {
   /** None means all. */
@@ -25,14 +25,14 @@ export const countSet = ({ marks, leastG, mostG, dogId, species }: FindFilter): 
   [marks[0], leastG ?? mostG, dogId, species].filter((value) => (value ?? null) !== null).length;
 
 function passes(spot: Spot, { marks, leastG, mostG, dogId, species }: FindFilter): boolean {
-  const { grams, find } = spot;
+  const grams = gramsAt(spot);
   // A rotten truffle has no weight, so it is in no range of weights.
   const weighs = grams >= (leastG ?? 1) && grams <= (mostG ?? Infinity);
   return (
     (marks.length === 0 || marks.includes(markOf(spot))) &&
     ((leastG ?? mostG) === null || weighs) &&
-    (dogId === null || find.dogId === dogId) &&
-    (species === null || find.species === species)
+    (dogId === null || spot.dogId === dogId) &&
+    (species === null || spot.species === species)
   );
 }
 
@@ -42,7 +42,6 @@ export function indexFinds(
   range: DayRange,
   filter = NO_FILTER,
 ): Cell {
-  const spots = daysWithin(days, range).map(({ rows }) => spotsOf(rows));
-  if (countSet(filter) === 0) return indexOf(spots);
-  return indexOf(spots.map((day) => day.filter((spot) => passes(spot, filter))));
+  const spots = rowsOf(daysWithin(days, range)).filter(isSpot);
+  return indexOf(countSet(filter) > 0 ? spots.filter((spot) => passes(spot, filter)) : spots);
 }

@@ -3,8 +3,6 @@ import { useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { LONG_LIST } from '@/components/longList';
-import { Text } from '@/components/Text';
-import { sumsText } from '@/core/notebook/sumsText';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
 import { IncompleteNotice } from '@/parts/farm';
 import { useSyncRefresh } from '@/parts/sync';
@@ -13,6 +11,7 @@ import { listItems, type ListItem } from './listItems';
 import { MonthCalendar } from './MonthCalendar';
 import { DayHeading, NotebookItem } from './NotebookItem';
 import { NothingShown } from './NothingShown';
+import { Sums } from './Sums';
 import type { NotebookView } from './useNotebookView';
 import { useRevealSaved } from './useRevealSaved';
 
@@ -24,14 +23,6 @@ interface Props {
   vocabulary: Vocabulary;
   /** Given while a filter is on. */
   onClear: (() => void) | undefined;
-}
-
-function Sums({ days, vocabulary }: { days: NotebookView['shown']; vocabulary: Vocabulary }) {
-  return (
-    <Text variant="secondary" tone="ink" aria-live="polite" className="max-w-full">
-      {sumsText(days, vocabulary)}
-    </Text>
-  );
 }
 
 /** The entries day by day, or those of one day under the calendar. */

@@ -2,21 +2,23 @@ import { Group as Rows, GroupRow } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { listsOf, type NotebookDay } from '@/core/notebook/days';
 import { activityFacts, GRAMS_SHOWN_BELOW, harvestFacts } from '@/core/notebook/facts';
-import { allOf } from '@/core/notebook/groups';
+import type { Filters } from '@/core/notebook/filters';
+import { allOf, landOf } from '@/core/notebook/groups';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
-import { harvestFigures, yieldOf, type Land } from '@/domain/totals';
+import { harvestFigures, yieldOf } from '@/domain/totals';
 
 interface Props {
   days: readonly NotebookDay[];
-  land: readonly Land[];
+  filters: Filters;
   vocabulary: Vocabulary;
 }
 
 /** Every figure of the entries as a whole: the harvest's, then each activity type's. */
-export function OverallFigures({ days, land, vocabulary }: Props) {
+export function OverallFigures({ days, filters, vocabulary }: Props) {
   const { t, format } = vocabulary;
   const { finds, spoiled } = allOf(days);
   const figures = harvestFigures(finds, spoiled);
+  const land = landOf(filters, vocabulary.plots);
   const { grams, uncountedGrams } = figures;
   return (
     <>
@@ -40,7 +42,7 @@ export function OverallFigures({ days, land, vocabulary }: Props) {
         ({ id, name, entries, facts }) => (
           <Rows key={id} caption={name}>
             <GroupRow label={t('summary.entries')} value={format.number(entries)} />
-            {facts.map(({ label, text }, index) => (
+            {facts().map(({ label, text }, index) => (
               <GroupRow key={index} label={label} value={text} />
             ))}
           </Rows>

@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button } from '@/components/Button';
 import { DataTable } from '@/components/DataTable';
 import { Segments } from '@/components/form/Segments';
@@ -9,9 +10,8 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { listsOf } from '@/core/notebook/days';
-import { GROUPINGS, groupsOf, landOf } from '@/core/notebook/groups';
+import { GROUPINGS, groupsOf, type Group } from '@/core/notebook/groups';
 import { plotsBySeason, seasonsToDate } from '@/core/notebook/seasonTables';
-import { sumsText } from '@/core/notebook/sumsText';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
 import { daysBySeason, gramsOf } from '@/domain/totals';
 import { IncompleteNotice } from '@/parts/farm';
@@ -20,8 +20,11 @@ import { useFarm, useToday } from '@/stores/farm';
 import { NothingShown } from './NothingShown';
 import { OverallFigures } from './OverallFigures';
 import { SummaryRow } from './SummaryRow';
+import { Sums } from './Sums';
 import type { NotebookView } from './useNotebookView';
 
+/** As many as a tall phone shows. */
+const IN_SIGHT = 4;
 const FIRST_ROWS = 10;
 const MORE_ROWS = 30;
 
@@ -34,22 +37,24 @@ function Groups({ view, vocabulary }: Props) {
   const { matching, grouping, applied, filters, show } = view;
   const { seasonStartMonth } = useFarm();
   const [limit, setLimit] = useState(FIRST_ROWS);
+  const drawn = useDeferredValue(limit, IN_SIGHT);
   const groups = groupsOf(matching, grouping, { range: applied.range, seasonStartMonth });
   const most = groups.reduce((grams, { finds }) => Math.max(grams, gramsOf(finds)), 0);
   // A dog or a grade has no hectares of its own.
   const measured = grouping === 'plot' || grouping === 'season';
+  const open = (group: Group) => show({ mode: 'list', filters: { ...filters, ...group.filters } });
   if (groups.length === 0) return <Text tone="muted">{vocabulary.t('summary.onlyFinds')}</Text>;
   return (
     <>
       <Rows>
-        {groups.slice(0, limit).map((group) => (
+        {groups.slice(0, drawn).map((group) => (
           <SummaryRow
             key={group.key}
             group={group}
-            land={measured ? landOf({ ...applied, ...group.filters }, vocabulary.plots) : []}
+            filters={measured ? applied : null}
             most={most}
             vocabulary={vocabulary}
-            onPress={() => show({ mode: 'list', filters: { ...filters, ...group.filters } })}
+            onOpen={open}
           />
         ))}
       </Rows>
@@ -66,7 +71,13 @@ function Groups({ view, vocabulary }: Props) {
   );
 }
 
-function SeasonTables({ view: { undated, applied }, vocabulary }: Props) {
+interface TablesProps {
+  undated: NotebookView['undated'];
+  isDated: boolean;
+  vocabulary: Vocabulary;
+}
+
+function SeasonTables({ undated, isDated, vocabulary }: TablesProps) {
   const { t, format } = vocabulary;
   const today = useToday();
   const { seasonStartMonth } = useFarm();
@@ -82,7 +93,7 @@ function SeasonTables({ view: { undated, applied }, vocabulary }: Props) {
         caption={t('summary.sameDay', { day: format.day(today, 'short') })}
         {...seasonsToDate(days, today, seasonStartMonth, vocabulary)}
       />
-      <Notice message={applied.range && t('summary.everySeason')} />
+      <Notice message={isDated && t('summary.everySeason')} />
     </>
   );
 }
@@ -96,8 +107,6 @@ export function Summary({
   const { t } = vocabulary;
   const { matching, grouping, applied, show } = view;
   const { seasonStartMonth } = useFarm();
-  // What lies below the first screenful is drawn right after it.
-  const inFull = useDeferredValue(true, false);
   const seasons = daysBySeason(listsOf(matching, 'finds'), seasonStartMonth).length;
   return (
     <Page>
@@ -114,24 +123,24 @@ export function Summary({
             onChange={(picked) => show({ grouping: picked })}
           />
           <View>
-            <Text variant="secondary" tone="ink">
-              {sumsText(matching, vocabulary)}
-            </Text>
+            <Sums days={matching} vocabulary={vocabulary} />
             {seasons > 1 && (
               <Text variant="secondary">{t('summary.severalSeasons', { count: seasons })}</Text>
             )}
           </View>
           <Groups key={grouping} view={view} vocabulary={vocabulary} />
-          {inFull && (
-            <OverallFigures
-              days={matching}
-              land={landOf(applied, vocabulary.plots)}
-              vocabulary={vocabulary}
-            />
-          )}
+          <BelowTheFold>
+            <OverallFigures days={matching} filters={applied} vocabulary={vocabulary} />
+          </BelowTheFold>
         </>
       )}
-      {inFull && <SeasonTables view={view} vocabulary={vocabulary} />}
+      <BelowTheFold>
+        <SeasonTables
+          undated={view.undated}
+          isDated={applied.range !== null}
+          vocabulary={vocabulary}
+        />
+      </BelowTheFold>
     </Page>
   );
 }

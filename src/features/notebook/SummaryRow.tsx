@@ -5,11 +5,12 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { FACET_NAMES, NONE } from '@/core/notebook/facets';
 import { GRAMS_SHOWN_BELOW, harvestFacts } from '@/core/notebook/facts';
-import type { Group } from '@/core/notebook/groups';
+import type { Filters } from '@/core/notebook/filters';
+import { landOf, type Group } from '@/core/notebook/groups';
 import { activitySums, listed } from '@/core/notebook/sumsText';
 import { facetText, type Vocabulary } from '@/core/notebook/vocabulary';
 import { seasonLabel } from '@/domain/calendar';
-import { harvestFigures, sumOf, yieldOf, type Land } from '@/domain/totals';
+import { harvestFigures, sumOf, yieldOf } from '@/domain/totals';
 import { useFarm } from '@/stores/farm';
 
 function titleOf({ season, filters }: Group, startMonth: number, vocabulary: Vocabulary): string {
@@ -34,22 +35,27 @@ function Figures({ facts }: { facts: readonly { label: string; text: string }[] 
 
 interface Props {
   group: Group;
-  /** What its harvest is measured against. */
-  land: readonly Land[];
+  /** Those in force, if the harvest is to be measured against the land that they leave. */
+  filters: Filters | null;
   /** The heaviest row's grams, which fill the bar. */
   most: number;
   vocabulary: Vocabulary;
-  onPress: () => void;
+  onOpen: (group: Group) => void;
 }
 
-export function SummaryRow({ group, land, most, vocabulary, onPress }: Props) {
+export function SummaryRow({ group, filters, most, vocabulary, onOpen }: Props) {
   const { t, format } = vocabulary;
   const { seasonStartMonth } = useFarm();
   const figures = harvestFigures(group.finds, group.spoiled);
+  const land = filters ? landOf({ ...filters, ...group.filters }, vocabulary.plots) : [];
   const facts = harvestFacts(figures, yieldOf(group.finds, land), vocabulary);
   const activities = sumOf(group.work, (page) => page.activities.length);
   return (
-    <Tappable role="button" onPress={onPress} className="min-h-14 gap-2 px-4 py-3 active:bg-soft">
+    <Tappable
+      role="button"
+      onPress={() => onOpen(group)}
+      className="min-h-14 gap-2 px-4 py-3 active:bg-soft"
+    >
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
           <Text variant="strong" className="max-w-full">

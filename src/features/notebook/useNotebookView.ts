@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { NotebookDay } from '@/core/notebook/days';
 import {
@@ -129,12 +129,7 @@ export function useNotebookView(vocabulary: Vocabulary) {
     view.mode === 'calendar' ? (view.picked ?? openingDay(view, matching, today)) : null;
   const shown = calendarDay ? matching.filter(({ day }) => day === calendarDay) : matching;
 
-  function change(changes: Partial<View>) {
-    setView((before) => ({ ...before, ...changes }));
-    // Forgetting the link lets the same one work a second time.
-    if (linked.length > 0)
-      router.setParams(Object.fromEntries(linked.map(([key]) => [key, undefined])));
-  }
+  const { show, toggleDay } = useViewChanges(setView, linked.map(([key]) => key).join());
 
   return {
     ...view,
@@ -145,15 +140,31 @@ export function useNotebookView(vocabulary: Vocabulary) {
     matching,
     calendarDay,
     shown,
-    /** Starts again from the top, with other entries or in another mode. */
-    show: (changes: Partial<View>) => change({ ...AT_TOP, picked: null, ...changes }),
+    show,
+    toggleDay,
     deepen: () => {
       if (view.depth < shown.length) setView((before) => ({ ...before, depth: view.depth * 2 }));
     },
-    toggleDay: (day: Day) => {
-      const others = view.openDays.filter((one) => one !== day);
-      change({ openDays: others.length < view.openDays.length ? others : [...others, day] });
-    },
+  };
+}
+
+/** Apart from the view, so that they stay the same and a key in the search box redraws no row. */
+function useViewChanges(setView: Dispatch<SetStateAction<View>>, linkedKeys: string) {
+  function change(changesTo: (before: View) => Partial<View>) {
+    setView((before) => ({ ...before, ...changesTo(before) }));
+    // Forgetting the link lets the same one work a second time.
+    if (!linkedKeys) return;
+    router.setParams(Object.fromEntries(linkedKeys.split(',').map((key) => [key, undefined])));
+  }
+  return {
+    /** Starts again from the top, with other entries or in another mode. */
+    show: (changes: Partial<View>) => change(() => ({ ...AT_TOP, picked: null, ...changes })),
+    toggleDay: (day: Day) =>
+      change(({ openDays }) => ({
+        openDays: openDays.includes(day)
+          ? openDays.filter((one) => one !== day)
+          : [...openDays, day],
+      })),
   };
 }
 

@@ -98,7 +98,7 @@ export function History({ table, id, bare }: { table: Table; id: string; bare?: 
   const { api } = useWorkspace();
   const repository = useRepository(table);
   const row = useRow(table, id);
-  const unsent = useIsUnsent(id);
+  const unsent = useIsUnsent([{ id }]);
   const online = usePresence((presence) => presence.online);
   const { run } = useAction();
   const stored = useStoredRow(table, id);

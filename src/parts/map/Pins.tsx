@@ -6,7 +6,7 @@ import type { LatLng } from '@/domain/geometry';
 import { radiusOf, type Cluster } from './clusters';
 import { circlePath, colourOf, PIN_RADIUS, pinPath } from './pinShapes';
 import { toScreen, type Frame, type Point } from './projection';
-import { markOf, MARKS, type Mark } from './spots';
+import { MARKS, type Mark } from './spots';
 
 const CASING = 1.3;
 const BADGE_RADIUS = 4.5;
@@ -20,8 +20,8 @@ interface MarksProps {
 /** Two paths for each mark, a casing and a fill, however many pins there are. */
 export function Marks({ pins, radius = PIN_RADIUS, name = 'pins' }: MarksProps) {
   const palette = usePalette();
-  return MARKS.map((mark) => {
-    const centres = pins.filter((pin) => markOf(pin) === mark);
+  return MARKS.map((mark, rank) => {
+    const centres = pins.filter((pin) => pin.rank === rank);
     if (centres.length === 0) return null;
     return (
       <G key={mark}>

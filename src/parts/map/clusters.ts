@@ -1,7 +1,8 @@
 import { perView } from './perView';
 import { PIN_RADIUS } from './pinShapes';
 import { onScreen, type Frame, type Point } from './projection';
-import { bestFirst, type Cell, type Spot } from './spots';
+import type { Cell } from './quadtree';
+import { bestFirst, type Spot } from './spots';
 
 /** Crowded ground is summed in patches this wide, so that it is not a carpet of small counts. */
 const PATCH = 72;
@@ -25,14 +26,14 @@ const gapBetween = (cluster: Cluster, point: Point) =>
 function gather(frame: Frame, index: Cell): Cluster[] {
   const cells = index
     .within(frame, (pixels, count) => pixels < (count > CROWD ? PATCH : PIN_RADIUS))
-    .sort((a, b) => b.spots.length - a.spots.length);
+    .sort((a, b) => b.size - a.size);
   const clusters: Cluster[] = [];
   for (const cell of cells) {
     const { x, y } = onScreen(frame, cell);
     const own = {
       x,
       y,
-      count: cell.spots.length,
+      count: cell.size,
       rank: cell.counts.findIndex(Boolean),
       cells: [cell],
     };
@@ -62,6 +63,6 @@ const REACH = 16;
 export function spotsUnder(clusters: readonly Cluster[], touch: Point, reach = REACH): Spot[] {
   const hit = clusters.filter((cluster) => gapBetween(cluster, touch) <= 0);
   return (hit.length > 0 ? hit : clusters.filter((cluster) => gapBetween(cluster, touch) < reach))
-    .flatMap(({ cells }) => cells.flatMap(({ spots }) => spots))
+    .flatMap(({ cells }) => cells.flatMap((cell) => cell.spots()))
     .sort(bestFirst);
 }

@@ -2,7 +2,7 @@ import { contourDensity } from 'd3-contour';
 
 import { perView } from './perView';
 import { metresPerPixel, onScreen, type Frame, type Point } from './projection';
-import type { Cell } from './spots';
+import type { Cell } from './quadtree';
 
 // In d3-contour since 4.0, but not yet in its types.
 declare module 'd3-contour' {

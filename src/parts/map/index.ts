@@ -15,17 +15,9 @@ export {
   type Frame,
   type Point,
 } from './projection';
+export { indexOf, type Cell } from './quadtree';
 export { SpotMap } from './SpotMap';
-export {
-  bestFirst,
-  indexOf,
-  markOf,
-  MARKS,
-  spotsOf,
-  type Cell,
-  type Mark,
-  type Spot,
-} from './spots';
+export { bestFirst, gramsAt, isSpot, markOf, MARKS, type Mark, type Spot } from './spots';
 export { StillMap } from './StillMap';
 export { tilesToKeep } from './tiles';
 export { useFarmOutline } from './useFarmOutline';

@@ -1,7 +1,8 @@
 import { distanceM, type LatLng } from '@/domain/geometry';
 
 import { frameAround } from './projection';
-import type { Cell, Spot } from './spots';
+import type { Cell } from './quadtree';
+import { gramsAt, type Spot } from './spots';
 
 export const NEARBY_M = 200;
 const MOST_NEARBY = 50;
@@ -16,13 +17,13 @@ export function nearestTo(here: LatLng, index: Cell): Spot[] {
   for (const radius of CIRCLES_M) {
     found = index
       .within(frameAround(here, radius), (metres) => metres < radius / 2)
-      .flatMap(({ spots }) => spots)
-      .map((spot) => ({ spot, metres: distanceM(here, spot.find) }))
+      .flatMap((cell) => cell.spots())
+      .map((spot) => ({ spot, metres: distanceM(here, spot) }))
       .filter(({ metres }) => metres <= radius);
     if (found.length >= MOST_NEARBY) break;
   }
   return found
-    .sort((a, b) => a.metres - b.metres || b.spot.grams - a.spot.grams)
+    .sort((a, b) => a.metres - b.metres || gramsAt(b.spot) - gramsAt(a.spot))
     .slice(0, MOST_NEARBY)
     .map(({ spot }) => spot);
 }

@@ -1,5 +1,5 @@
 import type { Frame } from './projection';
-import type { Cell } from './spots';
+import type { Cell } from './quadtree';
 
 /** A layer, its labels and a tap on it ask in turn about one view, so the last answer is kept. */
 export function perView<Answer>(work: (frame: Frame, index: Cell) => Answer) {

@@ -1,7 +1,8 @@
 import type { LatLng } from '@/domain/geometry';
+import type { Dig, Harvest } from '@/domain/rows';
 import { useDays, useRows } from '@/stores/rows';
 
-import { spotsOf } from './spots';
+import { isSpot } from './spots';
 
 /**
  * The places that show where the farm is. One stray fix would shrink it to a dot, so finds count
@@ -11,6 +12,6 @@ export function useFarmOutline(): readonly LatLng[] {
   const corners = useRows('plots').flatMap(({ polygon }) => polygon);
   const days = useDays('harvests');
   if (corners.length > 0) return corners;
-  const latest = days.find(({ rows }) => spotsOf(rows).length > 0);
-  return latest ? spotsOf(latest.rows).map(({ find }) => find) : corners;
+  const latest: readonly (Harvest | Dig)[] = days.find(({ rows }) => rows.some(isSpot))?.rows ?? [];
+  return latest.filter(isSpot);
 }
