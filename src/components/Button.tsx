@@ -1,3 +1,5 @@
+import useLatestCallback from 'use-latest-callback';
+
 import type { Colour } from '@/core/theme';
 
 import { Icon } from './Icon';
@@ -27,11 +29,13 @@ interface Props {
 
 export function Button({ label, onPress, kind = 'primary', icon, disabled, className }: Props) {
   const { box, tone } = KINDS[kind];
+  // A form makes new handlers at every key, which must not draw its buttons again.
+  const press = useLatestCallback(onPress);
   return (
     <Tappable
       role="button"
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-1 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className ?? ''}`}
     >
       {icon && <Icon name={icon} size={20} colour={tone} />}
@@ -54,13 +58,14 @@ interface IconButtonProps {
 
 export function IconButton(props: IconButtonProps) {
   const { label, icon, onPress, colour = 'ink', disabled, repeats } = props;
+  const press = useLatestCallback(onPress);
   return (
     <Tappable
       role="button"
       aria-label={label}
       repeats={repeats}
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       className={`size-12 items-center justify-center rounded-control active:bg-soft ${disabled ? 'opacity-30' : ''}`}
     >
       <Icon name={icon} colour={colour} />

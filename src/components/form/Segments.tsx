@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -20,6 +21,7 @@ interface Props<Value> {
 }
 
 export function Segments<Value>({ label, options, value, onChange, tight }: Props<Value>) {
+  const choose = useLatestCallback(onChange);
   return (
     <View
       role="radiogroup"
@@ -33,7 +35,7 @@ export function Segments<Value>({ label, options, value, onChange, tight }: Prop
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
-            onPress={() => onChange(option.value)}
+            onPress={() => choose(option.value)}
             className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border ${tight ? 'px-1' : 'px-2'} active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-edge bg-card'}`}
           >
             <Text variant="label" tone={chosen ? 'onbrand' : 'ink'}>

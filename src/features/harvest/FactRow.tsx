@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/icons';
@@ -22,11 +23,13 @@ interface Props {
 export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) {
   const tone = warns ? 'warning' : 'ink';
   const label = [name, fact, dog, hint].filter(Boolean).join(', ');
-  const Box = onPress ? Tappable : View;
+  const press = useLatestCallback(() => onPress?.());
+  const opens = onPress !== undefined;
+  const Box = opens ? Tappable : View;
   return (
     <Box
-      {...(onPress && { role: 'button', 'aria-label': label, onPress })}
-      className={`min-h-12 flex-1 flex-row items-center gap-2 pl-3 pr-1 ${onPress ? 'active:bg-soft' : ''}`}
+      {...(opens && { role: 'button', 'aria-label': label, onPress: press })}
+      className={`min-h-12 flex-1 flex-row items-center gap-2 pl-3 pr-1 ${opens ? 'active:bg-soft' : ''}`}
     >
       <Icon name={icon} size={20} colour={warns ? 'warning' : 'brand'} />
       <GrowsLess>
@@ -56,7 +59,7 @@ export function FactRow({ icon, name, fact, dog, hint, warns, onPress }: Props) 
           ) : null}
         </View>
       </GrowsLess>
-      {onPress && <Icon name="chevron-right" size={18} colour="muted" />}
+      {opens && <Icon name="chevron-right" size={18} colour="muted" />}
     </Box>
   );
 }

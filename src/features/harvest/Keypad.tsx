@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
@@ -22,13 +23,19 @@ interface Props {
 
 export function Keypad({ onKey, onErase, corner }: Props) {
   const t = useT();
+  // So that typing a digit does not draw the keys again.
+  const type = useLatestCallback(onKey);
+  const erase = useLatestCallback(onErase);
+  const command = useLatestCallback(() => typeof corner === 'object' && corner.onPress());
+  const commandLabel = typeof corner === 'object' && corner.label;
+  const extraKey = typeof corner === 'string' && corner;
   const key = (character: string) => (
     <Tappable
       key={character}
       role="button"
       repeats
       className={DIGIT}
-      onPress={() => onKey(character)}
+      onPress={() => type(character)}
     >
       <Text variant="large" maxFontSizeMultiplier={1.3}>
         {character}
@@ -43,22 +50,22 @@ export function Keypad({ onKey, onErase, corner }: Props) {
         </View>
       ))}
       <View className={ROW}>
-        {typeof corner === 'string' && key(corner)}
-        {typeof corner === 'object' && (
-          <Tappable role="button" className={COMMAND} onPress={corner.onPress}>
+        {extraKey && key(extraKey)}
+        {commandLabel && (
+          <Tappable role="button" className={COMMAND} onPress={command}>
             <Text variant="label" tone="brand" maxFontSizeMultiplier={1.3} className="text-center">
-              {corner.label}
+              {commandLabel}
             </Text>
           </Tappable>
         )}
-        {corner === undefined && <View className={`${KEY} opacity-0`} />}
+        {!extraKey && !commandLabel && <View className={`${KEY} opacity-0`} />}
         {key('0')}
         <Tappable
           role="button"
           repeats
           aria-label={t('harvest.erase')}
           className={COMMAND}
-          onPress={onErase}
+          onPress={erase}
         >
           <Icon name="delete" size={26} />
         </Tappable>
