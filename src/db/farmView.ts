@@ -15,7 +15,7 @@ import type { PendingChange, Queue } from './queue';
 import { TableView } from './tableView';
 
 /** Few enough that a key press never waits long behind a read. */
-const CHUNKS_PER_READ = 4;
+const CHUNKS_PER_READ = 2;
 
 /**
  * `opening`: nothing is read yet. `loading`: all but the large tables are.
@@ -113,6 +113,8 @@ export class FarmView extends Observable {
     const bulky = stale.filter(isBulky);
     if (this.currentStatus === 'opening' && bulky.length > 0) this.publish('loading');
     for (let start = 0; start < bulky.length; start += CHUNKS_PER_READ) {
+      // A save goes first.
+      await this.source.queue.whenIdle();
       await read(bulky.slice(start, start + CHUNKS_PER_READ));
     }
     if (found < stale.length) await this.source.cache.distrust();

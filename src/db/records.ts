@@ -38,6 +38,11 @@ export class Records<Item extends { key: string }> extends Observable<Item[]> {
     return this.inTurn(() => this.store(items));
   }
 
+  /** Resolves once the writes under way have ended. */
+  whenIdle(): Promise<void> {
+    return this.inTurn(() => Promise.resolve());
+  }
+
   /** Like `put`, but leaves alone what was removed in the meantime. */
   replace(items: Item[]): Promise<void> {
     return this.inTurn(() => this.store(items.filter(({ key }) => this.items.has(key))));

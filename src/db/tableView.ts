@@ -67,13 +67,13 @@ export class TableView<T extends Table> extends Observable {
     });
     const earlier = this.chunks.get(name);
     this.chunks.set(name, rows);
-    if (!earlier) return;
-    const kept = new Set(rows);
-    for (const row of earlier) {
+    const kept = new Set(earlier && rows);
+    for (const row of earlier ?? []) {
       if (kept.has(row) || this.cached.get(row.id) !== row) continue;
       this.cached.delete(row.id);
       this.layQueueOver(row.id, row, undefined);
     }
+    this.timeline?.settle();
   }
 
   /** For when the row's queued changes are no longer the same. */

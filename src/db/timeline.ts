@@ -17,7 +17,7 @@ const newestFirst = (a: Dated, b: Dated) => b.occurredAt - a.occurredAt || (a.id
 export class Timeline<Row extends Dated> {
   private readonly settled = new Map<Day, DayRows<Row>>();
   private readonly edited = new Map<Day, Row[]>();
-  private ordered: DayRows<Row>[] = [];
+  private ordered: DayRows<Row>[] | null = null;
 
   constructor(private readonly timeZone: string) {}
 
@@ -30,19 +30,20 @@ export class Timeline<Row extends Dated> {
     rows.splice(rows.indexOf(row), 1);
   }
 
-  /** Newest day first. */
-  days(): readonly DayRows<Row>[] {
-    if (this.edited.size === 0) return this.ordered;
-    const untouched = this.ordered.filter(({ day }) => !this.edited.has(day));
-    const touched: DayRows<Row>[] = [];
+  /** Puts the days that changed in order. Done as rows come in, it leaves little to the first reader. */
+  settle(): void {
     for (const [day, rows] of this.edited) {
-      const group = { day, rows: rows.sort(newestFirst) };
-      this.settled.set(day, group);
-      if (rows.length > 0) touched.push(group);
+      if (rows.length > 0) this.settled.set(day, { day, rows: rows.sort(newestFirst) });
+      else this.settled.delete(day);
+      this.ordered = null;
     }
     this.edited.clear();
-    this.ordered = [...touched, ...untouched].sort((a, b) => (a.day < b.day ? 1 : -1));
-    return this.ordered;
+  }
+
+  /** Newest day first. */
+  days(): readonly DayRows<Row>[] {
+    this.settle();
+    return (this.ordered ??= [...this.settled.values()].sort((a, b) => (a.day < b.day ? 1 : -1)));
   }
 
   private rowsToEdit(row: Row) {
