@@ -127,8 +127,7 @@ export async function applyPlan(
             batch,
             async (set, row) => void written.push(await writeRow(set, row)),
           );
-          const before = await latestCommit(access);
-          checkRoomForEntries(member.settings, before, await set.commit());
+          checkRoomForEntries(member.settings, set.head, await set.commit());
           if (written.length === 0) return;
           await access.tx.insert(importBatches).values({ farmId, importId: id, position, written });
           await access.tx.update(imports).set({ added: tally.added }).where(record);

@@ -1,5 +1,6 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import equal from 'fast-deep-equal';
 
 import { packColumns, type Columns, type StoredRow } from '@/domain/columns';
 import { byTable, type Table } from '@/domain/rows';
@@ -33,27 +34,35 @@ const stored = ([, column]: Entry) =>
     ? `round(date_part('epoch', "${column.name}") * 1000)::int8`
     : `"${column.name}"`;
 
-/** One column of `rows` as text: a list, or the one value that they all share. */
-function sent([key]: Entry, rows: ServerRow[]): SQL {
-  const cells = rows.map((row) => row[key] ?? null);
-  // The ids always go as a list, which gives the number of rows.
-  return key !== 'id' && cells.every((cell) => cell === cells[0])
-    ? sql`${JSON.stringify(cells[0])}::text::json #>> '{}'`
-    : sql`json_array_elements_text(${JSON.stringify(cells)}::text::json)`;
+/** The column's value, from its text in JSON. */
+function fromText(text: SQL, column: PgColumn): SQL {
+  const type = sql.raw(column.getSQLType());
+  if (isInstant(column)) return sql`to_timestamp(${text}::float8 / 1000)`;
+  if (!column.getSQLType().endsWith('[]')) return sql`${text}::${type}`;
+  return sql`case when ${text} is not null then array(select json_array_elements_text(${text}::json))::${type} end`;
 }
 
-const incomingRows = (entries: Entry[], rows: ServerRow[]) =>
-  sql`(select ${sql.join(
-    entries.map((entry) => sent(entry, rows)),
-    sql`, `,
-  )}) as incoming(${list(entries, ([key]) => `"${key}"`)})`;
-
-function incoming([key, column]: Entry): string {
-  const [value, type] = [`incoming."${key}"`, column.getSQLType()];
-  if (isInstant(column)) return `to_timestamp(${value}::float8 / 1000)`;
-  if (!type.endsWith('[]')) return `${value}::${type}`;
-  return `case when ${value} is not null then array(select json_array_elements_text(${value}::json))::${type} end`;
+/** `rows` for a statement's `from`, and each column's value in it. One that they all share is sent once. */
+function incoming(entries: Entry[], rows: ServerRow[]) {
+  const asJson = (value: unknown) => sql`${JSON.stringify(value)}::text::json`;
+  const lists = new Map<string, unknown[]>([['id', rows.map(({ id }) => id)]]);
+  const values = entries.map(([key, column]) => {
+    const cells = rows.map((row) => row[key] ?? null);
+    const isShared = cells.every((cell) => equal(cell, cells[0]));
+    if (isShared) return fromText(sql`(${asJson(cells[0])} #>> '{}')`, column);
+    lists.set(key, cells);
+    return fromText(sql`incoming.${sql.identifier(key)}`, column);
+  });
+  const selects = [...lists].map(
+    ([key, cells]) => sql`json_array_elements_text(${asJson(cells)}) as ${sql.identifier(key)}`,
+  );
+  return {
+    values: sql.join(values, sql`, `),
+    source: sql`(select ${sql.join(selects, sql`, `)}) as incoming`,
+  };
 }
+
+const namesOf = (entries: Entry[]) => list(entries, ([, { name }]) => `"${name}"`);
 
 export const idList = (ids: string[]): SQL => sql`string_to_array(${ids.join()}, ',')::uuid[]`;
 
@@ -107,20 +116,20 @@ export async function selectColumns(
 
 export async function insertRows({ tx, farmId }: FarmAccess, table: Table, rows: ServerRow[]) {
   const entries = COLUMNS[table].filter(([key]) => rows.some((row) => row[key] != null));
+  const { values, source } = incoming(entries, rows);
   await tx.execute(
-    sql`insert into ${schema[table]} (farm_id, ${list(entries, ([, { name }]) => `"${name}"`)})
-        select ${farmId}::uuid, ${list(entries, incoming)} from ${incomingRows(entries, rows)}`,
+    sql`insert into ${schema[table]} (farm_id, ${namesOf(entries)})
+        select ${farmId}::uuid, ${values} from ${source}`,
   );
 }
 
 export async function updateRows({ tx, farmId }: FarmAccess, table: Table, rows: ServerRow[]) {
-  const entries = COLUMNS[table];
-  const changeable = entries.filter(([key]) => !FIXED_COLUMNS.includes(key));
+  const entries = COLUMNS[table].filter(([key]) => !FIXED_COLUMNS.includes(key));
+  const { values, source } = incoming(entries, rows);
   const updated = await rowsOf(
     tx,
-    sql`update ${schema[table]} as existing
-        set ${list(changeable, (entry) => `"${entry[1].name}" = ${incoming(entry)}`)}
-        from ${incomingRows(entries, rows)}
+    sql`update ${schema[table]} as existing set (${namesOf(entries)}) = (${values})
+        from ${source}
         where existing.farm_id = ${farmId} and existing.id = incoming.id::uuid returning 1`,
   );
   // A policy skips rows in silence; acknowledging them would lose the edit.

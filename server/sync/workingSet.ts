@@ -23,6 +23,8 @@ interface Shelf {
  * by then each is known to be valid, so no bad row can abort the set.
  */
 export class WorkingSet {
+  /** The time of the changes that the server itself makes in it. */
+  readonly openedAt = Date.now();
   private readonly shelves = byTable<Shelf>(() => ({
     rows: new Map(),
     created: new Map(),
@@ -34,7 +36,7 @@ export class WorkingSet {
 
   constructor(
     readonly access: FarmAccess,
-    private readonly head: Commit,
+    readonly head: Commit,
   ) {
     this.counters = { version: head.version, rowCounts: { ...head.rowCounts } };
   }
@@ -117,7 +119,7 @@ export class WorkingSet {
         applied: true,
         rivals: [],
       };
-      this.record(table, id, [step], { at: Date.now(), writer: userId, base: {} });
+      this.record(table, id, [step], { at: this.openedAt, writer: userId, base: {} });
     }
     await appendHistory(this.access, this.history.splice(0));
     if (this.counters.version === this.head.version) return this.head;

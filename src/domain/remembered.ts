@@ -1,4 +1,5 @@
 interface Answers<Key, Value> {
+  has(key: Key): boolean;
   get(key: Key): Value | undefined;
   set(key: Key, value: Value): unknown;
 }
@@ -10,8 +11,8 @@ export function remembered<Key, Value>(
 ) {
   return (key: Key): Value => {
     let value = known.get(key);
-    if (value === undefined) known.set(key, (value = work(key)));
-    return value;
+    if (value === undefined && !known.has(key)) known.set(key, (value = work(key)));
+    return value as Value;
   };
 }
 

@@ -7,13 +7,15 @@ const FIRST_INSTANT = Date.UTC(1900, 0, 2);
 const LAST_INSTANT = Date.UTC(2199, 11, 30);
 
 /** PostgreSQL stores neither NUL nor half a surrogate pair. */
-export const storableText = (text: string): string =>
-  text
+export function storableText(text: string): string {
+  if (!/[\0\uD800-\uDFFF]/.test(text)) return text.trim();
+  return text
     .replaceAll('\0', '')
     .replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (unit) =>
       unit.length === 2 ? unit : '\uFFFD',
     )
     .trim();
+}
 
 const boundedText = (max: number) =>
   v.pipe(v.string(), v.transform(storableText), v.maxLength(max, 'tooLong'));

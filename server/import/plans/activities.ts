@@ -6,10 +6,11 @@ import {
   type FieldSet,
   type FieldValues,
 } from '@/domain/fields';
+import { remembered } from '@/domain/remembered';
 import { treeKey } from '@/domain/trees';
 
 import { RowProblem } from '../outcomes';
-import { nameKey, remembered, textOf, wordsOf } from '../table/cells';
+import { nameKey, textOf, wordsOf } from '../table/cells';
 import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
@@ -143,7 +144,7 @@ function spreadChoices(grid: Grid, targets: Target[]): void {
 function plan(grid: Grid, farm: FarmFacts) {
   const { timeZone, now } = farm;
   const types = typesOf(farm);
-  const typeNamed = remembered((text) =>
+  const typeNamed = remembered((text: string) =>
     types.find(
       ({ id, handle, names }) => text === id || text === handle || names.includes(wordsOf(text)),
     ),

@@ -1,11 +1,12 @@
 import { dayOf, seasonLabel, seasonOf, seasonRange } from '@/domain/calendar';
 import { plotAt } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
+import { remembered } from '@/domain/remembered';
 import { SPECIES, SPECIES_KEYS } from '@/domain/species';
 import { treeKey } from '@/domain/trees';
 
 import { RowProblem } from '../outcomes';
-import { remembered, textOf, wordsOf, type Cell } from '../table/cells';
+import { textOf, wordsOf, type Cell } from '../table/cells';
 import { dateColumn, momentOn, holdsDates, seasonIn } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
@@ -93,7 +94,7 @@ function askForSeason(grid: Grid, { now, timeZone, seasonStartMonth }: FarmFacts
 
 /** The app's own export mixes finds with activities, and says which is which. */
 function leaveOutActivities(grid: Grid): void {
-  const isHarvest = remembered((text) => HARVEST_NAMES.includes(wordsOf(text)));
+  const isHarvest = remembered((text: string) => HARVEST_NAMES.includes(wordsOf(text)));
   const [column] = grid.candidates({ key: 'type', words: HEADINGS.type });
   if (!column) return;
   grid.leaveOut((line) => {

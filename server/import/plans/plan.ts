@@ -7,11 +7,12 @@ import type { FarmSettings } from '@/domain/farm';
 import type { ImportReport, RowNote, Skipped } from '@/domain/imports';
 import { LIMITS } from '@/domain/limits';
 import { problemOf } from '@/domain/problems';
+import { remembered } from '@/domain/remembered';
 import { SCHEMAS, type Row, type Table } from '@/domain/rows';
 import { uuid } from '@/domain/values';
 
 import { RowProblem, skip } from '../outcomes';
-import { nameKey, remembered, textOf, wordsOf } from '../table/cells';
+import { nameKey, textOf, wordsOf } from '../table/cells';
 import { looksLikeDate } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
@@ -146,7 +147,7 @@ export function nameColumn(grid: Grid, table: 'plots' | 'dogs', farm: FarmFacts,
   for (const { id, reference } of rows) ids.set(nameKey(reference ?? id), id).set(id, id);
   for (const { id, name } of rows) ids.set(nameKey(name), id);
 
-  const find = remembered((name) => {
+  const find = remembered((name: string) => {
     const identity = nameKey(name);
     const known = rows.find((row) => row.name === name)?.id ?? ids.get(identity);
     if (known) return { id: known, identity };
@@ -173,7 +174,7 @@ export function wordColumn<Key extends string>(
   fillers?: RegExp,
 ) {
   const meaning = remembered(
-    (text) =>
+    (text: string) =>
       meaningOf(names, wordsOf(text)) ??
       (fillers && meaningOf(names, wordsOf(text).replace(fillers, '').trim())),
   );

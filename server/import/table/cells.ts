@@ -1,3 +1,4 @@
+import { remembered } from '@/domain/remembered';
 import { storableText } from '@/domain/values';
 
 /** A date cell's UTC fields read as the wall clock did. */
@@ -10,18 +11,22 @@ const GUARD = /^'(?=[=+\-@])/;
 /** After a separator and a space, a CSV parser takes the quotes for part of the text. */
 const LATE_QUOTES = /^\s+"(.*)"\s*$/s;
 
-export function textOf(cell: Cell): string {
-  if (cell == null) return '';
-  if (cell instanceof Date) return (cell.toJSON() ?? '').replace(/T00:00:00.000Z$/, '');
-  if (typeof cell !== 'string') return String(cell);
+/** A number or a date, which needs no tidying and is seldom repeated. */
+const FIGURES = /^\d[!-~]*$/;
+
+const tidied = remembered((cell: string) => {
   const text = storableText(cell.replace(LATE_QUOTES, '$1'));
   if (NO_VALUE.test(text)) return '';
-  return /[^ -~]/.test(text)
-    ? text
-        .normalize('NFC')
-        .replace(/[\u00a0\u202f]/g, ' ')
-        .replace(GUARD, '')
-    : text.replace(GUARD, '');
+  return text
+    .normalize('NFC')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(GUARD, '');
+});
+
+export function textOf(cell: Cell): string {
+  if (typeof cell === 'string') return FIGURES.test(cell) ? cell : tidied(cell);
+  if (cell instanceof Date) return (cell.toJSON() ?? '').replace(/T00:00:00.000Z$/, '');
+  return String(cell ?? '');
 }
 
 const fold = (text: string) =>
@@ -42,12 +47,3 @@ export const nameKey = (name: string): string =>
     .replace(/\s+/g, ' ')
     .replace(/(?<=.)\.$/, '')
     .trim();
-
-/** Columns repeat few values, and reading one is slow. */
-export function remembered<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text) as Value;
-  };
-}

@@ -1,9 +1,10 @@
 import { LANGUAGES } from '@/domain/account';
 import { dayOf, instantAt, isDay, makeDay, timeOf, yearOf, type Day } from '@/domain/calendar';
 import { DATE_ORDERS, type DateOrder } from '@/domain/imports';
+import { remembered } from '@/domain/remembered';
 
 import { RowProblem } from '../outcomes';
-import { remembered, textOf, wordsOf, type Cell } from './cells';
+import { textOf, wordsOf, type Cell } from './cells';
 import type { Grid, Line } from './grid';
 
 /** A row without a time is put in the middle of its day, which no change of clocks moves it from. */
@@ -145,7 +146,7 @@ export const momentOn = (day: Day, timeZone: string, time = NOON): Moment => ({
 /** Reads a column of dates, with the times of the `time` column. Null for an empty cell. */
 export function dateColumn(grid: Grid, key: string, timeZone: string, now: number) {
   const thisYear = yearOf(dayOf(now, timeZone));
-  const written = remembered((text) => parse(text, thisYear));
+  const written = remembered((text: string) => parse(text, thisYear));
   const texts = [...new Set(grid.lines.map((line) => asText(grid.cell(line, key))))];
   const order =
     grid.choices.dates ??

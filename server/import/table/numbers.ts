@@ -1,7 +1,8 @@
 import { parseNumber } from '@/domain/numbers';
+import { remembered } from '@/domain/remembered';
 
 import { RowProblem } from '../outcomes';
-import { remembered, textOf, wordsOf, type Cell } from './cells';
+import { textOf, wordsOf, type Cell } from './cells';
 import type { Grid, Line } from './grid';
 import { unitIn } from './headings';
 import { unitOf, type Units } from './words';
@@ -87,7 +88,7 @@ export function numberColumn(grid: Grid, key: string, rules: NumberRules = {}): 
   const columnMark = threeDigits ? '' : decimalMarkOf(grid, key, texts.map(written));
   const headingUnit = unitIn(grid.headingOf(key) ?? '', units);
 
-  const parsed = remembered((text) => {
+  const parsed = remembered((text: string) => {
     const { digits, unit } = written(text);
     const ownMark = digits.includes(',') === (threeDigits === 'decimals') ? ',' : '.';
     return { value: valueOf(digits, columnMark || ownMark), unit };
