@@ -13,7 +13,7 @@ import { validated } from '../http/input';
 import { Refusal } from '../http/refusal';
 import { mergeDelete, mergeUpdate, withSteps, type Edit, type Step } from './merge';
 import type { Request } from './pushBody';
-import { checkReferences, measurements, protectUsed } from './rules';
+import { checkReferences, derivedFields, protectUsed } from './rules';
 import type { ServerRow } from './tables';
 import { fieldsAfter, limitFields, wantedFields } from './typeFields';
 import { tieToBag } from './weighing';
@@ -27,7 +27,7 @@ const deletion = v.object({ deletedAt: orNull(instant) });
 async function store(set: WorkingSet, table: Table, row: AnyRow & Pick<ServerRow, 'stamps'>) {
   if (table === 'harvests') await tieToBag(set, row);
   await checkReferences(set, table, row);
-  set.put(table, Object.assign(row, measurements(table, row)));
+  set.put(table, Object.assign(row, derivedFields(table, row)));
 }
 
 function newRow(set: WorkingSet, { table, rowId, payload, asRow }: Request, { at, writer }: Edit) {

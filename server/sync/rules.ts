@@ -57,7 +57,8 @@ export async function checkReferences(set: WorkingSet, table: Table, row: AnyRow
   }
 }
 
-export function measurements(table: Table, row: AnyRow): Fields {
+/** What follows from a row's other fields, whoever wrote them. */
+export function derivedFields(table: Table, row: AnyRow): Fields {
   if (table === 'plots') {
     const { polygon, holes } = row as unknown as Plot;
     return { areaM2: areaM2(polygon, holes) };

@@ -116,6 +116,13 @@ export class Queue extends Records<PendingChange> {
     return same ? shownTally : (this.shownTally = { ...tally });
   };
 
+  /** How many entries need attention, of those with a change that `matters`. */
+  countTroubled(matters: (change: PendingChange) => boolean = () => true): number {
+    if (this.tally.attention === 0) return 0;
+    const changes = this.list().filter((one) => this.statusOf(one) === 'attention' && matters(one));
+    return new Set(changes.map(({ payload }) => payload.id)).size;
+  }
+
   /** The server remembers a refusal by the change's id, so another try needs a new one. */
   retry(changes: readonly PendingChange[]): Promise<void> {
     return this.replace(

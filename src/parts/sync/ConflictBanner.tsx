@@ -11,12 +11,7 @@ import { useWorkspace } from '@/stores/workspace';
 export function ConflictBanner() {
   const t = useT();
   const { queue } = useWorkspace().local;
-  const count = useLive(queue, () => {
-    const changes = queue.summary().attention > 0 ? queue.list() : [];
-    return new Set(
-      changes.filter(({ state }) => state === 'conflict').map(({ payload }) => payload.id),
-    ).size;
-  });
+  const count = useLive(queue, () => queue.countTroubled(({ state }) => state === 'conflict'));
   if (count === 0) return null;
   return (
     <Tappable

@@ -29,15 +29,7 @@ export function useSyncStatus() {
           .catch(() => undefined);
     }
   }, [farms, holdings, local]);
-  const troubled = useLive(queue, () =>
-    summary.attention === 0
-      ? 0
-      : new Set(
-          queue
-            .list()
-            .flatMap((one) => (queue.statusOf(one) === 'attention' ? one.payload.id : [])),
-        ).size,
-  );
+  const troubled = useLive(queue, () => queue.countTroubled());
 
   const status = {
     attention: troubled + damaged + photos.attention,
