@@ -37,6 +37,8 @@ export function generateLand({ chance, words }: Plan) {
         pointAt(east + width / 2, north + depth + verge()),
         pointAt(east - verge(), north + depth + verge()),
       ],
+      reference: `44:201:0:0:12:${31 + index}:1`,
+      hostSpecies: words.hostTrees[0],
       treeCount: rows * columns,
       plantingYear: 2004 + index * 2,
     };

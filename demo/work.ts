@@ -18,7 +18,13 @@ const VALUES: Record<Job, (chance: Chance, words: Words) => Values> = {
   }),
   substrateNest: ({ whole }) => ({ count: whole(8, 40) * 5 }),
   pruning: ({ whole }) => ({ treeCount: whole(20, 120) }),
-  treatment: () => ({ product: 'Bacillus thuringiensis', dose: 0.75, unit: 'kg/ha' }),
+  treatment: () => ({
+    product: 'Bacillus thuringiensis',
+    dose: 0.75,
+    unit: 'kg/ha',
+    authorisationNumber: 'ES-00000',
+    areaHa: 1.5,
+  }),
   soilTest: ({ whole, oneOf }, words) => ({
     ph: whole(76, 84) / 10,
     soil: oneOf(words.dampness.slice(0, 2)),

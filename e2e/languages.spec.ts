@@ -69,7 +69,7 @@ test('a Spanish device works in Spanish, and keeps French once it is chosen', as
   await page.addInitScript(recordTexts);
   await page.context().setOffline(true);
   await page.reload();
-  await expect(text(page, '85 g · 1 truffe')).toBeVisible();
+  await expect(text(page, '85 g · 1 trouvaille')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
   const seen = await page.evaluate(() => window.textsSeen.join());
   expect(seen).toContain('Accueil');

@@ -61,8 +61,26 @@ describe('a harvest', () => {
     ];
     const { kgPerHectare, ...byTree } = yieldOf(finds, plots);
     expect(kgPerHectare).toBeCloseTo(0.9 / ((1.5 * AREA) / 10_000), 3);
-    expect(byTree).toEqual({ trees: 20, producing: 3, producingShare: 0.15, gramsPerTree: 40 });
+    expect(byTree).toEqual({
+      trees: 20,
+      producing: 3,
+      producingShare: 0.15,
+      unlabelled: 0,
+      gramsPerTree: 40,
+    });
     expect(yieldOf(finds, [plots[2]]).kgPerHectare).toBeNull();
+    expect(yieldOf([...finds, find({ plotId: 'whole' })], plots).unlabelled).toBe(1);
+  });
+
+  test('deleting a plot changes no yield that it had a part in', () => {
+    const finds = [find({ plotId: 'A', tree: '1' }), find({ plotId: 'B', weightG: 900 })];
+    const [a, b] = [plot('A', { treeCount: 10 }), plot('B', { treeCount: 30 })];
+    const gone = { ...b, deletedAt: 1 };
+    expect(yieldOf(finds, [a, gone])).toEqual(yieldOf(finds, [a, b]));
+    expect(yieldOf(finds.slice(0, 1), [a, gone])).toEqual(yieldOf(finds.slice(0, 1), [a]));
+    const summers = (plots) =>
+      seasonsBesideSummers({ finds: byDay(finds), activities: [] }, plots, 2025, 11);
+    expect(summers([a, gone])).toEqual(summers([a, b]));
   });
 });
 

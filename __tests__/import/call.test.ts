@@ -10,7 +10,7 @@ import { TABLES, writableColumns } from '@/domain/rows';
 import { asRanges, importPath } from '@/features/import/choices';
 
 import { fillEveryTable, pushAs } from '../support/everyTable';
-import { aHarvest, createFarm } from '../support/farm';
+import { aHarvest, createFarm, PLOT_A } from '../support/farm';
 import { importFile, liveRows, manyFinds, parcelFile, square } from '../support/importing';
 import { bytesOf, jpeg } from '../support/photos';
 import { expectRefusal, serverForFile } from '../support/server';
@@ -90,6 +90,32 @@ test('undo takes back all but what later entries name, and the file can then com
   expect((await importFile(farm, FINDS)).added).toBe(2);
   expect(await weights(farm)).toEqual([85, 85, 7]);
   expect(await liveRows(farm, 'plots')).toHaveLength(1);
+});
+
+test('a plot that was worked on outlasts an undo, and no import blanks it', async () => {
+  const farm = await createFarm(server);
+  const file = 'Fecha;Peso;Parcela\n13/12/2024;85;Norte\n13/12/2024;60;Sur\n13/12/2024;40;Este\n';
+  const imported = await importFile(farm, file);
+  const norte = (await farm.rows('plots')).find(({ name }) => name === 'Norte');
+  const change = (op, payload) =>
+    farm.owner.api('POST', `${farm.path}/changes`, {
+      changes: [{ id: randomUUID(), table: 'plots', op, payload: { id: norte.id, ...payload } }],
+    });
+  await change('update', { polygon: PLOT_A, treeCount: 300 });
+  await importFile(farm, parcelFile({ Sur: [square(5, 44)] }), {
+    into: 'plots',
+    name: 'a.geojson',
+  });
+  const plots = async () =>
+    (await liveRows(farm, 'plots'))
+      .map((one) => `${one.name} ${one.polygon.length} ${one.treeCount}`)
+      .sort();
+
+  expect(await undo(farm, imported)).toEqual({ removed: 4, kept: 2 });
+  expect(await plots()).toEqual(['Norte 4 300', 'Sur 4 null']);
+  await change('delete');
+  await importFile(farm, file);
+  expect(await plots()).toEqual(['Este 0 null', 'Norte 4 300', 'Sur 4 null']);
 });
 
 test('ticked parcels come in, and give a named plot its boundary', async () => {

@@ -289,3 +289,26 @@ describe('accounts', () => {
     expect(question).toMatchObject({ choice: 'fill', field: 'kind' });
   });
 });
+
+test.each(['Litros/m2', 'l/m²', 'Litres / m2'])(
+  'irrigation under %s is a depth',
+  async (heading) => {
+    const reading = read('activities', `Fecha;Parcela;${heading}\n13/07/2024;Norte;25\n`, {
+      type: 'irrigation',
+    });
+    expect(await column(reading, 'values')).toEqual([{ mm: 25 }]);
+  },
+);
+
+test('a dose keeps the unit that is written after it', async () => {
+  const file = 'Fecha;Producto;Dosis\n13/04/2024;Bt;0,75 kg/ha\n14/04/2024;Cobre;2\n';
+  expect(await column(read('activities', file), 'values')).toEqual([
+    { product: 'Bt', dose: 0.75, unit: 'kg/ha' },
+    { product: 'Cobre', dose: 2 },
+  ]);
+});
+
+test('two rows are baskets if one of them outweighs any truffle', async () => {
+  const reading = finds('Fecha;Peso (kg)\n13/12/2024;1,5\n14/12/2024;2,25\n');
+  expect(await column(reading, 'isTotal')).toEqual([true, true]);
+});

@@ -54,9 +54,9 @@ test.each([
 });
 
 test.each([
-  ['fr', 0, '0 truffe'],
-  ['es', 0, '0 trufas'],
-  ['it', 1_000_000, '1.000.000 di tartufi'],
+  ['fr', 0, '0 trouvaille'],
+  ['es', 0, '0 hallazgos'],
+  ['it', 1_000_000, '1.000.000 di ritrovamenti'],
   ['en', 12_500, '12.500 finds'],
 ])('counts take the plural of %s and the digits of the device', (language, count, expected) => {
   setLanguage(language, createFormat(region('de-DE'), language).number);

@@ -5,7 +5,7 @@ import { createFilter, NO_FILTERS } from '@/core/notebook/filters';
 import { GROUPINGS, groupsOf } from '@/core/notebook/groups';
 import { plotsBySeason, seasonsToDate } from '@/core/notebook/seasonTables';
 import { sumsText } from '@/core/notebook/sumsText';
-import { harvestFigures } from '@/domain/totals';
+import { gramsByWeek, harvestFigures } from '@/domain/totals';
 import { rainAndGramsPerMonth } from '@/features/charts/series';
 
 import { createChance } from '../../demo/chance';
@@ -164,6 +164,20 @@ test('plots stand by season, and seasons beside the same day of earlier ones', (
     ['2024/25', '0.00 kg', '0.00 kg'],
     ['2023/24', '0.10 kg', '0.30 kg'],
   ]);
+});
+
+test('a total for a whole season is in no week or month, and is not “so far”', () => {
+  const whole = { ...on('2024-11-01', 53_540), isTotal: true };
+  const { days, vocabulary } = notebookOf({ finds: [whole, on('2024-12-01', 100)] });
+  const finds = listsOf(days, 'finds');
+  expect(seasonsToDate(finds, '2026-01-10', 11, vocabulary).rows[1]).toEqual([
+    '2024/25',
+    '–',
+    '53.64 kg',
+  ]);
+  expect(gramsByWeek(finds, 11)).toEqual([{ start: '2024-11-29', grams: 100 }]);
+  const farm = { finds, activities: [], plots: [], startMonth: 11, today: '2026-01-10' };
+  expect(rainAndGramsPerMonth(2024, farm)).toMatchObject([{ month: '2024-12-01', grams: 100 }]);
 });
 
 test('summer rain is charted with the crop that follows, and a month without rain has none', () => {

@@ -14,7 +14,7 @@ test('a language chosen under More rewords the open screens, and stays after a r
   await press('Italiano', 'radio');
   await screen.findByRole('button', { name: 'Lingua' });
   await press('Home', 'tab');
-  expect(await screen.findByText('85 g · 1 tartufo')).toBeOnTheScreen();
+  expect(await screen.findByText('85 g · 1 ritrovamento')).toBeOnTheScreen();
 
   await kill();
   // A new process starts from the defaults, with only the phone's storage to go by.

@@ -18,7 +18,14 @@ import { inBatches } from './batches';
 import type { Upload } from './planFile';
 import type { Plan, Planned } from './plans/plan';
 import { Tally } from './report';
-import { applyAsImport, IMPORTER, inWritingSteps, readingSteps, type Member } from './steps';
+import {
+  applyAsImport,
+  IMPORTER,
+  inWritingSteps,
+  NAMED_TABLES,
+  readingSteps,
+  type Member,
+} from './steps';
 import { undoImport } from './undo';
 
 /** Plots are checked corner by corner, so fewer fit in one step. */
@@ -88,6 +95,11 @@ export async function previewPlan(member: Member, plan: Plan): Promise<ImportRep
   return tally.finish(null);
 }
 
+const isBlank = (value: unknown) => value === null || (Array.isArray(value) && value.length === 0);
+
+const withoutBlanks = (values: Planned['values']) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value)));
+
 async function writeRow(set: WorkingSet, { table, id, values, notes }: Planned): Promise<Written> {
   const row = set.get(table, id);
   if (row && notes?.includes('outlined')) {
@@ -100,8 +112,11 @@ async function writeRow(set: WorkingSet, { table, id, values, notes }: Planned):
     return [table, id, true];
   }
   if (!row) await applyAsImport(set, [table, id], 'insert', values);
-  else if (!values.deletedAt)
-    await applyAsImport(set, [table, id], 'update', { ...values, deletedAt: null });
+  else if (!values.deletedAt) {
+    // A file that only names a plot must not blank the boundary that it comes back with.
+    const said = NAMED_TABLES.includes(table) ? withoutBlanks(values) : values;
+    await applyAsImport(set, [table, id], 'update', { ...said, deletedAt: null });
+  }
   return [table, id];
 }
 

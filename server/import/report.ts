@@ -3,6 +3,7 @@ import { areaM2 } from '@/domain/geometry';
 import type { ImportReport } from '@/domain/imports';
 import type { Problem } from '@/domain/problems';
 import type { Values } from '@/domain/rows';
+import { harvestFigures } from '@/domain/totals';
 import { toWire } from '@/domain/wire';
 
 import { skip } from './outcomes';
@@ -10,14 +11,18 @@ import type { Plan, Planned } from './plans/plan';
 
 const FIRST_ROWS = 5;
 
-function amountsOf({ table, values }: Planned): Record<string, unknown> {
-  if (table === 'harvests') return { weightG: values.weightG, count: values.count };
+/** Water is summed only as a check on a spreadsheet's column: a farm's is not a plain sum. */
+function amountsOf({ table, values }: Planned, isSheet: boolean): Record<string, unknown> {
+  if (table === 'harvests') {
+    const { grams, truffles } = harvestFigures([values as Values<'harvests'>]);
+    return { weightG: grams, count: truffles };
+  }
   if (table === 'transactions') return { [String(values.kind)]: values.amountCents };
   if (table === 'plots') {
     const { polygon, holes } = values as Values<'plots'>;
     return { areaM2: areaM2(polygon, holes) };
   }
-  if (table !== 'activities') return {};
+  if (table !== 'activities' || !isSheet) return {};
   const { typeId, values: fields } = values as Values<'activities'>;
   const key = builtInType(typeId)?.key;
   if (key === 'rainfall') return { mm: fields.mm };
@@ -55,7 +60,7 @@ export class Tally {
     this.report.added++;
     addedTo[table] = (addedTo[table] ?? 0) + 1;
     for (const note of notes) noted[note] = (noted[note] ?? 0) + 1;
-    for (const [key, amount] of Object.entries(amountsOf(entry))) {
+    for (const [key, amount] of Object.entries(amountsOf(entry, this.plan.layout !== undefined))) {
       if (typeof amount === 'number') sums[key] = (sums[key] ?? 0) + amount;
     }
     if (first.length < FIRST_ROWS) first.push({ row, table, values: toWire(values) });

@@ -41,6 +41,9 @@ export function inWritingSteps<Result>(
   return locked((access) => run((work) => work(access)));
 }
 
+/** Other entries depend on these. A find goes even if a sale lists it, as when deleted by hand. */
+export const NAMED_TABLES: Table[] = ['plots', 'dogs', 'activityTypes'];
+
 /** Stands for the device in the stamps of imported rows, which tells an undo from a deletion. */
 export const IMPORTER = 'import';
 

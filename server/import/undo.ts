@@ -11,16 +11,13 @@ import * as schema from '../database/syncedSchema';
 import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { latestCommit } from '../sync/commits';
-import { idList } from '../sync/tables';
+import { idList, type ServerRow } from '../sync/tables';
 import { WorkingSet } from '../sync/workingSet';
-import { applyAsImport, inWritingSteps, type Member } from './steps';
-
-/** Other entries depend on these. A find goes even if a sale lists it, as when deleted by hand. */
-const KEPT_IN_USE: Table[] = ['plots', 'dogs', 'activityTypes'];
+import { applyAsImport, IMPORTER, inWritingSteps, NAMED_TABLES, type Member } from './steps';
 
 async function namedByLiveRows({ tx, farmId }: FarmAccess, target: Table, ids: string[]) {
   const named = new Set<string>();
-  for (const table of KEPT_IN_USE.includes(target) ? TABLES : []) {
+  for (const table of NAMED_TABLES.includes(target) ? TABLES : []) {
     const columns: Record<string, PgColumn> = getTableColumns(schema[table]);
     for (const [key] of REFERENCES[table].filter(([, refersTo]) => refersTo === target)) {
       const rows = await rowsOf<{ id: string }>(
@@ -33,6 +30,11 @@ async function namedByLiveRows({ tx, farmId }: FarmAccess, target: Table, ids: s
   }
   return named;
 }
+
+/** Someone has edited it, or a later import has given it a boundary. */
+const isWorkedOn = ({ stamps: { created, deletedAt, ...edits }, polygon }: ServerRow) =>
+  Object.values(edits).some((stamp) => stamp?.[1] !== IMPORTER) ||
+  (edits.polygon !== undefined && Array.isArray(polygon) && polygon.length > 0);
 
 async function remove(set: WorkingSet, table: Table, id: string) {
   await applyAsImport(set, [table, id], 'delete', {});
@@ -56,10 +58,14 @@ async function takeBack(access: FarmAccess, written: Written[], report: UndoRepo
       rows.map(([, id]) => id),
     );
     for (const [, id, outlined] of rows) {
-      const stays = !outlined && inUse.has(id);
-      if (outlined) await applyAsImport(set, [table, id], 'update', { polygon: [], holes: null });
-      else if (!stays) await remove(set, table, id);
+      const row = set.get(table, id) as ServerRow;
+      const stays = outlined
+        ? row.stamps.polygon?.[1] !== IMPORTER
+        : inUse.has(id) || (NAMED_TABLES.includes(table) && isWorkedOn(row));
       report[stays ? 'kept' : 'removed']++;
+      if (stays) continue;
+      if (outlined) await applyAsImport(set, [table, id], 'update', { polygon: [], holes: null });
+      else await remove(set, table, id);
     }
   }
   await set.commit();

@@ -55,7 +55,7 @@ function numberText(wording: Wording, field: FieldDeclaration, value: number, ro
 }
 
 function listText({ t }: Wording, { kind }: FieldDeclaration, list: unknown[]): string {
-  if (kind === 'shape') return t('fields.points', { count: list.length });
+  if (kind === 'shape') return list.length > 0 ? t('fields.points', { count: list.length }) : '';
   if (kind === 'reference') return t('common.finds', { count: list.length });
   return (list as CustomField[])
     .filter(({ retired }) => !retired)

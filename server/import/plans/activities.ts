@@ -14,7 +14,7 @@ import { nameKey, textOf, wordsOf } from '../table/cells';
 import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid, Line } from '../table/grid';
 import type { Target } from '../table/headings';
-import { numberColumn } from '../table/numbers';
+import { numberColumn, unitAfter } from '../table/numbers';
 import {
   FIELD_HEADINGS,
   HARVEST_NAMES,
@@ -116,6 +116,7 @@ function fieldReader(grid: Grid, type: Type, field: FieldDefinition, key: string
     const units = unitsOf(type, field);
     const column = numberColumn(grid, key, {
       units,
+      anyUnit: field.unitField !== undefined,
       ...(field.whole && { threeDigits: 'thousands' }),
     });
     return (line: Line) =>
@@ -207,6 +208,10 @@ function plan(grid: Grid, farm: FarmFacts) {
     for (const [key, read] of readers.get(type) ?? []) {
       const value = read(line);
       if (value !== null) values[key] = value;
+    }
+    for (const field of type.fields) {
+      const unit = field.unitField && unitAfter(grid.text(line, keyOf(type, field)));
+      if (field.unitField && unit) values[field.unitField] = unit;
     }
     if (type.handle === 'rainfall' && values.mm === 0) throw new RowProblem({ code: 'dryDay' });
     const [problem] = valueProblems(type, values);

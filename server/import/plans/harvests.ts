@@ -147,7 +147,8 @@ function leaveOutBareSum(grid: Grid, weights: number[]): void {
 /** Where most rows outweigh all but the rarest truffle, they are baskets. */
 function areTotals(grid: Grid, weights: number[]): boolean {
   const weighed = weights.filter((grams) => grams > 0);
-  const mayBeBaskets = weighed.length >= 3 && !grid.has('lat') && !grid.has('id');
+  const isTelling = weighed.length >= 3 || weighed.some((grams) => grams > LIMITS.weightG);
+  const mayBeBaskets = isTelling && !grid.has('lat') && !grid.has('id');
   return mayBeBaskets && median(weighed) > LIMITS.confirmWeightG;
 }
 

@@ -28,8 +28,11 @@ function separate(text: string): Written {
     .replace(/^(.*\d) ?[−–-]$/, '-$1')
     .replace(/^[−–-] */, '-');
   const [, digits = bare, unit = ''] = (!EXPONENT.test(bare) && WITH_UNIT.exec(bare)) || [];
-  return { digits: digits.trim(), unit: wordsOf(unit) };
+  return { digits: digits.trim(), unit: unit.trim() };
 }
+
+/** As it is written: `kg/ha` in `0,75 kg/ha`. */
+export const unitAfter = (text: string): string => separate(text).unit;
 
 /** The decimal mark that a number shows, unless it could be either. */
 function markShownBy(digits: string): string | undefined {
@@ -58,6 +61,8 @@ export const mostlyNumbers = (cells: Cell[]): boolean => {
 
 export interface NumberRules {
   units?: Units | undefined;
+  /** The unit after a number converts nothing, since it is stored beside it. */
+  anyUnit?: boolean;
   /** What `1.250` is where only one reading makes sense: a count, or a latitude. */
   threeDigits?: 'thousands' | 'decimals';
 }
@@ -81,7 +86,7 @@ function decimalMarkOf(grid: Grid, key: string, written: Written[]): string {
 
 /** A column is read as a whole: one `12,5` in it settles every `1.250`. */
 export function numberColumn(grid: Grid, key: string, rules: NumberRules = {}): NumberColumn {
-  const { units = {}, threeDigits } = rules;
+  const { units = {}, threeDigits, anyUnit } = rules;
   const written = remembered(separate);
   const cells = grid.has(key) ? grid.lines.map((line) => grid.cell(line, key)) : [];
   const texts = [...new Set(cells.filter((cell) => typeof cell === 'string').map(textOf))];
@@ -91,7 +96,7 @@ export function numberColumn(grid: Grid, key: string, rules: NumberRules = {}): 
   const parsed = remembered((text: string) => {
     const { digits, unit } = written(text);
     const ownMark = digits.includes(',') === (threeDigits === 'decimals') ? ',' : '.';
-    return { value: valueOf(digits, columnMark || ownMark), unit };
+    return { value: valueOf(digits, columnMark || ownMark), unit: anyUnit ? '' : wordsOf(unit) };
   });
   const parse = (cell: Cell) =>
     typeof cell === 'number' ? { value: cell, unit: '' } : parsed(textOf(cell));

@@ -66,14 +66,19 @@ export const HEADINGS = lists({
   quantity: 'quantity, cantidad, quantité, quantità, value, valor, valeur, valore',
 });
 
+/** A litre a square metre is a millimetre. */
+const PER_SQUARE_METRE = 'l m2, litres m2, liters m2, litros m2, litri m2, l mq, litri mq';
+
 /** The fields of the built-in activity types. */
 export const FIELD_HEADINGS: Partial<Record<string, string[]>> = lists({
   mm: `rain, rainfall, precipitation, lluvia, precipitación, pluie, hauteur de pluie, précipitations,
-    pluviométrie, pioggia, precipitazione, precipitazioni, precip, prec, prcp, rr, mm, l m2`,
+    pluviométrie, pioggia, precipitazione, precipitazioni, precip, prec, prcp, rr, mm,
+    ${PER_SQUARE_METRE}`,
   litres: 'litres, liters, litros, litri, volume, volumen, water, agua, eau, acqua, l, m3',
   minutes: `minutes, minutos, minuti, duration, duración, durée, durata, min, hours, horas, heures,
     ore`,
-  waterDepth: 'waterDepth, millimetres, milímetros, millimètres, millimetri, mm',
+  waterDepth: `waterDepth, millimetres, milímetros, millimètres, millimetri, mm,
+    ${PER_SQUARE_METRE}`,
   applicator: 'applicator, aplicador, applicateur, operatore',
   licenceNumber: `licenceNumber, applicator’s licence number, n.º de carné de aplicador (ROPO), ROPO,
     numéro de Certiphyto, Certiphyto, numero del patentino`,

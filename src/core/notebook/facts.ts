@@ -52,6 +52,7 @@ export function harvestFacts(figures: HarvestFigures, land: Yield | null, vocabu
         part: format.number(land.producing),
         whole: format.number(land.trees),
       })})`,
+    unlabelled: land?.producingShare && land.unlabelled > 0 && format.number(land.unlabelled),
     perTree: land?.gramsPerTree && grams(land.gramsPerTree),
     inNests: nestShare && percent(nestShare),
     rotten: rotten > 0 && counted(rotten, rottenShare),

@@ -128,7 +128,5 @@ export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope
  */
 export function landOf(filters: Partial<Filters>, plots: ReadonlyMap<string, Plot>): Plot[] {
   if (filters.tree) return [];
-  return [...plots.values()].filter(({ id, deletedAt }) =>
-    filters.plotId ? id === filters.plotId : deletedAt === null,
-  );
+  return [...plots.values()].filter(({ id }) => !filters.plotId || id === filters.plotId);
 }

@@ -1,6 +1,7 @@
 import { seasonLabel, seasonOf, type Day } from '@/domain/calendar';
 import type { Harvest } from '@/domain/rows';
 import {
+  apartFromSeasonTotals,
   daysBySeason,
   daysWithin,
   gramsBy,
@@ -55,9 +56,11 @@ export function seasonsToDate(days: Days, today: Day, startMonth: number, vocabu
       .map((season) => {
         const own = bySeason.get(season) ?? [];
         const soFar = daysWithin(own, seasonUpTo(today, season, startMonth));
+        const isUnknown =
+          season < current && apartFromSeasonTotals(own, startMonth).undatedGrams > 0;
         return [
           seasonLabel(season, startMonth),
-          weight(soFar),
+          isUnknown ? '–' : weight(soFar),
           season < current ? weight(own) : '–',
         ];
       }),

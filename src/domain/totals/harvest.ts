@@ -114,7 +114,13 @@ export function harvestFigures(harvests: readonly Weighed[], digs: readonly Dug[
 
 export type HarvestFigures = ReturnType<typeof harvestFigures>;
 
-export type Land = Outline & Pick<Plot, 'id' | 'treeCount'>;
+export type Land = Outline & Pick<Plot, 'id' | 'treeCount'> & { deletedAt?: number | null };
+
+/** A deleted plot counts where it has a harvest, so that deleting it changes no past yield. */
+export const landInUse = <One extends Land>(
+  plots: readonly One[],
+  gramsOn: (plot: Land) => number,
+) => plots.filter((plot) => !plot.deletedAt || gramsOn(plot) > 0);
 
 export const squareMetresOf = onceForEach((plot: Outline) => areaM2(plot.polygon, plot.holes));
 
@@ -128,20 +134,25 @@ export function kgPerHectare(plots: readonly Land[], gramsOn: (plot: Land) => nu
  * leaves out the plots that lack its measure: a boundary, or a number of trees.
  */
 export function yieldOf(harvests: readonly Weighed[], plots: readonly Land[]) {
-  const byPlot = new Map<unknown, { plot: Land; grams: number; labels: Set<string> }>(
-    plots.map((plot) => [plot.id, { plot, grams: 0, labels: new Set() }]),
+  const byPlot = new Map<unknown, { grams: number; labels: Set<string>; unlabelled: number }>(
+    plots.map(({ id }) => [id, { grams: 0, labels: new Set(), unlabelled: 0 }]),
   );
   (plots.length > 0 ? harvests : []).forEach(({ plotId, weightG, tree }) => {
     const own = byPlot.get(plotId);
     if (!own) return;
     own.grams += weightG;
     if (tree) own.labels.add(tree);
+    else own.unlabelled++;
   });
-  const counted = [...byPlot.values()].filter(({ plot }) => plot.treeCount);
-  const trees = sumOf(counted, ({ plot }) => plot.treeCount ?? 0);
+  const gramsOn = ({ id }: Land) => byPlot.get(id)?.grams ?? 0;
+  const land = landInUse(plots, gramsOn);
+  const counted = land.flatMap(({ id, treeCount }) => (treeCount && byPlot.get(id)) || []);
+  const trees = sumOf(land, ({ treeCount }) => treeCount ?? 0);
   const producing = sumOf(counted, ({ labels }) => new Set([...labels].map(treeKeyOf)).size);
   return {
-    kgPerHectare: kgPerHectare(plots, ({ id }) => byPlot.get(id)?.grams ?? 0),
+    kgPerHectare: kgPerHectare(land, gramsOn),
+    /** The entries that `producing` knows nothing of. */
+    unlabelled: sumOf(counted, ({ unlabelled }) => unlabelled),
     gramsPerTree: ratio(
       sumOf(counted, ({ grams }) => grams),
       trees,

@@ -63,10 +63,27 @@ export function daysByWeek<Group extends { day: Day }>(days: readonly Group[], s
   return weeks;
 }
 
+/**
+ * A total on a season's first day stands for the whole season, as an import without dates stores
+ * it. It was dug in no one week or month, so `dated` leaves it out.
+ */
+export function apartFromSeasonTotals(days: readonly DayOf<Harvest>[], startMonth: number) {
+  const firstDay = `-${String(startMonth).padStart(2, '0')}-01`;
+  const dated = days
+    .map((one) =>
+      one.day.endsWith(firstDay)
+        ? { ...one, rows: one.rows.filter(({ isTotal }) => !isTotal) }
+        : one,
+    )
+    .filter(({ rows }) => rows.length > 0);
+  return { dated, undatedGrams: harvestTotal(days).grams - harvestTotal(dated).grams };
+}
+
 /** Every week of one season from the first with a find to the last. */
 export function gramsByWeek(days: readonly DayOf<Harvest>[], startMonth: number) {
+  const { dated } = apartFromSeasonTotals(days, startMonth);
   const weeks = new Map(
-    daysByWeek(days, startMonth).map(({ week, days: own }) => [week.from, own]),
+    daysByWeek(dated, startMonth).map(({ week, days: own }) => [week.from, own]),
   );
   const [first, ...later] = [...weeks.keys()].sort();
   if (!first) return [];

@@ -9,7 +9,7 @@ import {
 } from '../calendar';
 import type { Activity, Harvest } from '../rows';
 import { daysWithin, sumOf, type DayOf } from './groups';
-import { gramsBy, kgPerHectare, type Land } from './harvest';
+import { gramsBy, kgPerHectare, landInUse, type Land } from './harvest';
 import { daysBySeason, seasonsSpanning } from './seasons';
 import { millimetresIn, waterOver, type WateredPlot } from './water';
 
@@ -57,11 +57,13 @@ export function seasonsBesideSummers(
     .filter((season) => season <= latest)
     .map((season) => {
       const byPlot = gramsBy(crops.get(season) ?? [], ({ plotId }) => plotId);
+      const gramsOn = ({ id }: Land) => byPlot.get(id) ?? 0;
+      const land = landInUse(plots, gramsOn);
       const summer = daysWithin(activities, summerBefore(season, startMonth, hemisphere));
       return {
         season,
-        kgPerHectare: kgPerHectare(plots, ({ id }) => byPlot.get(id) ?? 0) || null,
-        water: waterOver(summer, plots),
+        kgPerHectare: kgPerHectare(land, gramsOn) || null,
+        water: waterOver(summer, land),
       };
     });
   const first = rows.findIndex(

@@ -18,6 +18,9 @@ const numberAt = ({ values }: Logged, key: string) => {
 
 const isRain = ({ typeId }: Logged) => typeId === RAINFALL.id;
 
+export const hasFarmRain = (days: readonly { rows: readonly Logged[] }[]): boolean =>
+  days.some(({ rows }) => rows.some((one) => isRain(one) && one.plotId === null));
+
 /** A day's readings, added up for each plot. Those without a plot stand under null. */
 const readingsOf = onceForEach((activities: readonly Logged[]) => {
   const readings = new Map<string | null, number>();

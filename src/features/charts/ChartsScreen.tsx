@@ -77,7 +77,6 @@ function SeasonsChart() {
 export function ChartsScreen() {
   const t = useT();
   const loading = useFarmStatus() === 'loading';
-  const plots = useRows('plots');
   const allDays = useDays('harvests');
   const season = useSeason([...allDays, ...useDays('activities')]);
   const days = daysWithin(allDays, season.range);
@@ -99,7 +98,7 @@ export function ChartsScreen() {
         <BelowTheFold>
           <RainChart season={season.season} />
           <SeasonsChart />
-          <SummersAndCrops plots={plots} />
+          <SummersAndCrops />
         </BelowTheFold>
       </Page>
     </Screen>

@@ -1,9 +1,16 @@
 import { Group, GroupRow } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { useFormat } from '@/core/format';
 import { harvestText } from '@/core/harvestText';
 import { useT } from '@/core/i18n';
-import { GRADES, type Harvest } from '@/domain/rows';
-import { gramsBy, gramsByWeek, harvestTotal, type DayOf } from '@/domain/totals';
+import { GRADES, type Harvest, type Plot } from '@/domain/rows';
+import {
+  apartFromSeasonTotals,
+  gramsBy,
+  gramsByWeek,
+  harvestTotal,
+  type DayOf,
+} from '@/domain/totals';
 import { useFarm } from '@/stores/farm';
 import { useRowsById } from '@/stores/rows';
 
@@ -20,19 +27,27 @@ export function SeasonCharts({ days }: { days: readonly DayOf<Harvest>[] }) {
   const plots = useRowsById('plots');
   const byPlot = gramsBy(days, ({ plotId }) => plots.get(plotId ?? ''));
   const byGrade = gramsBy(days, ({ grade }) => grade);
+  const weeks = gramsByWeek(days, seasonStartMonth);
+  const { undatedGrams } = apartFromSeasonTotals(days, seasonStartMonth);
+  const nameOf = ({ name, deletedAt }: Plot) => (deletedAt ? t('summary.deleted', { name }) : name);
   return (
     <>
       <Group>
         <GroupRow label={t('charts.total')} value={harvestText(harvestTotal(days), t, format)} />
       </Group>
-      <WeekChart weeks={gramsByWeek(days, seasonStartMonth)} />
+      <Notice
+        message={
+          undatedGrams > 0 && t('charts.undated', { weight: format.kilograms(undatedGrams) })
+        }
+      />
+      {weeks.length > 0 && <WeekChart weeks={weeks} />}
       <BarChart
         title={t('charts.byPlot')}
         axes={[weightAxis]}
         rows={[...byPlot]
           .sort(([, a], [, b]) => b - a)
           .map(([plot, grams]) => ({
-            label: plot?.name ?? t('common.noPlot'),
+            label: plot ? nameOf(plot) : t('common.noPlot'),
             bars: [weightBar(grams)],
           }))}
       />

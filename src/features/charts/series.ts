@@ -1,6 +1,7 @@
 import { makeDay, monthOf, seasonRange, yearOf, type Day, type Season } from '@/domain/calendar';
 import type { Activity, Harvest, Plot } from '@/domain/rows';
 import {
+  apartFromSeasonTotals,
   daysWithin,
   harvestTotal,
   hemisphereOf,
@@ -37,11 +38,12 @@ export function rainAndGramsPerMonth(
   const range = seasonRange(season, startMonth);
   const summerStart = (of: Season) => summerBefore(of, startMonth, hemisphereOf(plots)).from;
   const start = summerStart(season) < range.from ? summerStart(season) : range.from;
+  const { dated } = apartFromSeasonTotals(daysWithin(finds, range), startMonth);
   const months = [];
   for (let from = start; from <= range.to; from = makeDay(yearOf(from), monthOf(from) + 1, 1)) {
     const month = { from, to: makeDay(yearOf(from), monthOf(from) + 1, 0) };
     const rain = rainOf(daysWithin(activities, month));
-    const grams = from < range.from ? null : harvestTotal(daysWithin(finds, month)).grams;
+    const grams = from < range.from ? null : harvestTotal(daysWithin(dated, month)).grams;
     const feedsNextCrop = from >= summerStart(season + 1) && today > range.to;
     months.push({ month: from, rain, grams, filled: Boolean(grams || (rain && !feedsNextCrop)) });
   }

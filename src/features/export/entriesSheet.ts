@@ -11,7 +11,7 @@ import { sheetOf, withUnit, type Cell, type Column, type Sheet } from './sheet';
 
 type Days = readonly NotebookDay[];
 
-const ID: Column<Entry> = { title: 'Id', width: 36, onPaper: 'never', cell: ({ id }) => id };
+export const ID: Column<Entry> = { title: 'Id', width: 36, onPaper: 'never', cell: ({ id }) => id };
 
 export const whenColumns = ({ t, timeZone }: Vocabulary): Column<Entry>[] => [
   {

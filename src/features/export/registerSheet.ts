@@ -4,7 +4,7 @@ import type { Vocabulary } from '@/core/notebook/vocabulary';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import type { Activity } from '@/domain/rows';
 
-import { whenColumns } from './entriesSheet';
+import { ID, whenColumns } from './entriesSheet';
 import { sheetOf, withUnit, type Column } from './sheet';
 
 const [, , , , , TREATMENT] = BUILT_IN_TYPES;
@@ -69,7 +69,7 @@ export function registerSheet(days: readonly NotebookDay[], vocabulary: Vocabula
   const last = { title: t('exporting.register.lacks'), width: 22, cell: lacking };
   const title = t('exporting.subjects.register.name');
   return {
-    ...sheetOf(title, [...columns, last], treatments.length, () => treatments),
+    ...sheetOf(title, [...columns, ID, last], treatments.length, () => treatments),
     flagsRows: true,
     notes: [
       ...(incomplete.length > 0

@@ -7,6 +7,7 @@ import { millimetresText, summerTable } from '@/core/notebook/waterText';
 import { seasonLabel, seasonRange, type Season } from '@/domain/calendar';
 import type { Harvest } from '@/domain/rows';
 import {
+  apartFromSeasonTotals,
   daysWithin,
   gramsByWeek,
   gramsOf,
@@ -128,6 +129,7 @@ export function seasonReport(
     startMonth,
   ).slice(0, MOST.seasons);
   const summers = summerTable(crops, startMonth, t, format);
+  const { undatedGrams } = apartFromSeasonTotals(listsOf(days, 'finds'), startMonth);
   const weeks = gramsByWeek(listsOf(days, 'finds'), startMonth).map(({ start, grams }) => ({
     label: format.day(start, 'short'),
     value: grams,
@@ -139,6 +141,7 @@ export function seasonReport(
     notes: [
       figures.uncountedGrams > 0 &&
         t('summary.uncounted', { weight: format.kilograms(figures.uncountedGrams) }),
+      undatedGrams > 0 && t('charts.undated', { weight: format.kilograms(undatedGrams) }),
       (summers.unmeasured || byPlot.some(({ unmeasured }) => unmeasured)) && t('water.unmeasured'),
     ].filter((note) => typeof note === 'string'),
     blocks: [

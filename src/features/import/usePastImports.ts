@@ -41,7 +41,7 @@ export function useUndoImport(onUndone?: () => void) {
   async function undo({ id, name, added }: Pick<PastImport, 'id' | 'name' | 'added'>) {
     const agreed = await confirm({
       title: t('importing.undoTitle', { name }),
-      message: t('importing.undoWarning', { count: added }),
+      message: `${t('importing.undoWarning', { count: added })} ${t('importing.undoNamed')}`,
       action: t('importing.undo'),
       destructive: true,
     });

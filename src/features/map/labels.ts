@@ -1,6 +1,6 @@
-import type { LatLng } from '@/domain/geometry';
+import { plotAt, type LatLng } from '@/domain/geometry';
 import type { Hose, Plot } from '@/domain/rows';
-import { isInside, toScreen, type Frame, type Point } from '@/parts/map';
+import { isInside, toPlace, toScreen, type Frame, type Point } from '@/parts/map';
 
 export const LABEL_WIDTH = 132;
 const LABEL_HEIGHT = 20;
@@ -14,6 +14,7 @@ const ALONG_A_HOSE = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8, 0.1, 0.9, 0, 1, -0.1, 1
 /** Pins and counts are about this wide. */
 const PIN = 26;
 const MOST_LABELS = 40;
+const SIDES_TRIED = 12;
 
 export interface Label extends Point {
   id: string;
@@ -29,11 +30,12 @@ const between = (from: LatLng, to: LatLng, share: number): LatLng => ({
   lng: from.lng + (to.lng - from.lng) * share,
 });
 
-/** The middles of a boundary's sides, northernmost first. */
+/** The middles of a few of a boundary's sides, all the way round it and northernmost first. */
 const middlesOf = (corners: readonly LatLng[]) =>
   corners
     .map((corner, index) => between(corners.at(index - 1) ?? corner, corner, 0.5))
-    .sort((a, b) => b.lat - a.lat);
+    .sort((a, b) => b.lat - a.lat)
+    .filter((_, index) => index % Math.ceil(corners.length / SIDES_TRIED) === 0);
 
 /** Along the hose's longest run. */
 function placesOn(frame: Frame, path: readonly LatLng[]): LatLng[] {
@@ -65,6 +67,11 @@ export function placeLabels(
   const isFree = (label: Label) =>
     isInside(frame, label) && !labels.some((one) => covers(one, label, label.width, LABEL_HEIGHT));
   const hidesNoPin = (label: Label) => !pins.some((pin) => covers(label, pin, PIN, PIN));
+  const liesOnNoOther = ({ plotId, x, y, width }: Label) =>
+    [-width / 3, 0, width / 3].every((along) => {
+      const under = plotAt(plots, { ...toPlace(frame, { x: x + along, y }), accuracyM: null });
+      return !under || under.id === plotId;
+    });
 
   function add(name: Pick<Label, 'id' | 'kind' | 'plotId' | 'text'>, places: readonly LatLng[]) {
     if (labels.length >= MOST_LABELS) return;
@@ -76,7 +83,7 @@ export function placeLabels(
         return { ...name, place, width, x, y: isPlot ? y - NAME_LIFT : y };
       })
       .filter(isFree);
-    const label = isPlot ? free[0] : free.find(hidesNoPin);
+    const label = isPlot ? (free.find(liesOnNoOther) ?? free[0]) : free.find(hidesNoPin);
     if (label) labels.push(label);
   }
 

@@ -45,6 +45,41 @@ export function FilterBar({ filters, vocabulary, everyDay, onChange, onClear }: 
     shown: filters[facet] ? facetText(vocabulary, facet, filters[facet]) : undefined,
     onChange: (value: string | null) => onChange({ [facet]: value }),
   });
+  const authorIds = vocabulary.members.map(({ userId }) => userId);
+  // Those that are on go first, or a narrow screen would hide them behind Clear.
+  const buttons = [
+    [
+      filters.typeId,
+      <FilterButton
+        key="type"
+        label={t('notebook.type')}
+        anyLabel={t('notebook.allTypes')}
+        {...choice('typeId', [HARVEST_TYPE, ...types.map(({ id }) => id)])}
+      />,
+    ],
+    [
+      filters.plotId,
+      <FilterButton
+        key="plot"
+        label={t('common.plot')}
+        anyLabel={t('common.allPlots')}
+        {...choice('plotId', plotIds)}
+      />,
+    ],
+    [
+      filters.range,
+      <DatesFilter key="dates" range={filters.range} onChange={(range) => onChange({ range })} />,
+    ],
+    [
+      filters.authorId,
+      <FilterButton
+        key="author"
+        label={t('common.author')}
+        anyLabel={t('notebook.anyone')}
+        {...choice('authorId', authorIds)}
+      />,
+    ],
+  ] as const;
   return (
     <View className="flex-row">
       <View className="flex-1">
@@ -62,25 +97,9 @@ export function FilterBar({ filters, vocabulary, everyDay, onChange, onClear }: 
               />
             ) : null;
           })}
-          <FilterButton
-            label={t('notebook.type')}
-            anyLabel={t('notebook.allTypes')}
-            {...choice('typeId', [HARVEST_TYPE, ...types.map(({ id }) => id)])}
-          />
-          <FilterButton
-            label={t('common.plot')}
-            anyLabel={t('common.allPlots')}
-            {...choice('plotId', plotIds)}
-          />
-          <DatesFilter range={filters.range} onChange={(range) => onChange({ range })} />
-          <FilterButton
-            label={t('common.author')}
-            anyLabel={t('notebook.anyone')}
-            {...choice(
-              'authorId',
-              vocabulary.members.map(({ userId }) => userId),
-            )}
-          />
+          {[...buttons.filter(([isOn]) => isOn), ...buttons.filter(([isOn]) => !isOn)].map(
+            ([, button]) => button,
+          )}
         </ChipRow>
       </View>
       {onClear && (

@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 
+import { BackStep } from '@/components/BackStep';
 import { Button, IconButton } from '@/components/Button';
 import { useSideways } from '@/components/useSideways';
 import { useFormat } from '@/core/format';
@@ -40,15 +41,18 @@ function AddActivityButton({ day }: { day: Day | null }) {
 export function NotebookScreen() {
   const t = useT();
   const { role } = useFarm();
+  const focused = useIsFocused();
   const sideways = useSideways();
   const vocabulary = useVocabulary();
   const view = useNotebookView(vocabulary);
-  const { mode, filters, searching, show } = view;
+  const { mode, filters, searching, summarised, show } = view;
 
   const search = (query: string) => ({ filters: { ...filters, query } });
   const clear = isFiltered(filters)
     ? () => show({ filters: NO_FILTERS, searching: false })
     : undefined;
+
+  const showSummary = () => show({ mode: 'summary', filters: summarised ?? filters });
 
   function toggleSearch() {
     if (searching) return show({ ...search(''), searching: false });
@@ -57,7 +61,10 @@ export function NotebookScreen() {
 
   const controls = (
     <View className={sideways ? '-mx-4' : ''}>
-      <ModeSwitch mode={mode} onChange={(picked) => show({ mode: picked })} />
+      <ModeSwitch
+        mode={mode}
+        onChange={(picked) => (picked === 'summary' ? showSummary() : show({ mode: picked }))}
+      />
       {searching && <SearchBox query={filters.query} onChange={(query) => show(search(query))} />}
     </View>
   );
@@ -94,6 +101,7 @@ export function NotebookScreen() {
         )
       }
     >
+      {summarised && focused && <BackStep onBack={showSummary} />}
       <View className="border-b border-line">
         {!sideways && controls}
         <FilterBar

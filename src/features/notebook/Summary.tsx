@@ -10,10 +10,11 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { listsOf } from '@/core/notebook/days';
+import { NONE } from '@/core/notebook/facets';
 import { GROUPINGS, groupsOf, type Group } from '@/core/notebook/groups';
 import { plotsBySeason, seasonsToDate } from '@/core/notebook/seasonTables';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
-import { daysBySeason, gramsOf } from '@/domain/totals';
+import { apartFromSeasonTotals, daysBySeason, gramsOf, hasFarmRain } from '@/domain/totals';
 import { IncompleteNotice } from '@/parts/farm';
 import { useFarm, useToday } from '@/stores/farm';
 
@@ -33,16 +34,31 @@ interface Props {
   vocabulary: Vocabulary;
 }
 
+/** Where a row's figure is not what its heading suggests. */
+function caveatOf(
+  { view: { grouping, matching }, vocabulary: { t, format } }: Props,
+  startMonth: number,
+) {
+  if (grouping === 'plot')
+    return hasFarmRain(listsOf(matching, 'activities')) && t('summary.farmRain');
+  if (grouping !== 'week') return undefined;
+  const { undatedGrams } = apartFromSeasonTotals(listsOf(matching, 'finds'), startMonth);
+  return undatedGrams > 0 && t('summary.undated', { weight: format.kilograms(undatedGrams) });
+}
+
 function Groups({ view, vocabulary }: Props) {
   const { matching, grouping, applied, filters, show } = view;
   const { seasonStartMonth } = useFarm();
   const [limit, setLimit] = useState(FIRST_ROWS);
   const drawn = useDeferredValue(limit, IN_SIGHT);
   const groups = groupsOf(matching, grouping, { range: applied.range, seasonStartMonth });
-  const most = groups.reduce((grams, { finds }) => Math.max(grams, gramsOf(finds)), 0);
+  // The finds that name no tree would dwarf every tree.
+  const compared = groups.filter((group, rank) => rank === 0 || group.filters.tree !== NONE);
+  const most = compared.reduce((grams, { finds }) => Math.max(grams, gramsOf(finds)), 0);
   // A dog or a grade has no hectares of its own.
   const measured = grouping === 'plot' || grouping === 'season';
-  const open = (group: Group) => show({ mode: 'list', filters: { ...filters, ...group.filters } });
+  const open = (group: Group) =>
+    show({ mode: 'list', filters: { ...filters, ...group.filters }, summarised: filters });
   if (groups.length === 0) return <Text tone="muted">{vocabulary.t('summary.onlyFinds')}</Text>;
   return (
     <>
@@ -58,6 +74,7 @@ function Groups({ view, vocabulary }: Props) {
           />
         ))}
       </Rows>
+      <Notice message={caveatOf({ view, vocabulary }, seasonStartMonth)} />
       {groups.length > limit && (
         <Button
           kind="outline"

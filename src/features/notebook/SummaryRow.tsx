@@ -69,7 +69,10 @@ export function SummaryRow({ group, filters, most, vocabulary, onOpen }: Props) 
       </View>
       {most > 0 && (
         <View className="h-1.5 overflow-hidden rounded-full bg-soft">
-          <View className="h-full bg-brand" style={{ width: `${(100 * figures.grams) / most}%` }} />
+          <View
+            className="h-full bg-brand"
+            style={{ width: `${100 * Math.min(1, figures.grams / most)}%` }}
+          />
         </View>
       )}
       {facts.length > 0 && <Figures facts={facts} />}

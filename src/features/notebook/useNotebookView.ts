@@ -39,11 +39,13 @@ interface View {
   /** The days whose finds are unfolded. */
   openDays: readonly Day[];
   grouping: Grouping;
+  /** The filters of the Summary whose row opened this list. */
+  summarised: Filters | null;
   depth: number;
   justSaved: JustSaved | null;
 }
 
-const AT_TOP = { depth: FIRST_DAYS, justSaved: null };
+const AT_TOP = { depth: FIRST_DAYS, justSaved: null, summarised: null };
 const FRESH: View = {
   ...AT_TOP,
   mode: 'list',

@@ -15,7 +15,7 @@ import { InviteNotice } from './InviteNotice';
 import { ProviderButtons } from './ProviderButtons';
 import { ServerStep } from './ServerStep';
 import { SignInFrame } from './SignInFrame';
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { useEmailSignIn } from './useEmailSignIn';
 
 function SignInForm({ server, changeServer }: { server: string; changeServer: () => void }) {

@@ -9,7 +9,7 @@ import { ApiError, createApi } from '@/services/api';
 import { signIn } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '@/components/useAndroidBack';
 
 function awaitedAddress(): string | null {
   const { awaitedCode } = useSettings.getState();

@@ -8,11 +8,14 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { returnToTab } from '@/core/navigation';
+import { NONE } from '@/core/notebook/facets';
 import { drySpellText, waterCells, waterTitles } from '@/core/notebook/waterText';
+import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import { addDays, yearOf, type Day } from '@/domain/calendar';
 import type { Plot } from '@/domain/rows';
 import {
   daysWithin,
+  hasFarmRain,
   hemisphereOf,
   lastWatered,
   latestSummer,
@@ -24,6 +27,8 @@ import { useToday } from '@/stores/farm';
 import { useDays } from '@/stores/rows';
 
 import { HeatMap } from './HeatMap';
+
+const [, RAINFALL] = BUILT_IN_TYPES;
 
 const weeksUpTo = (today: Day, weeks: number) => ({
   from: addDays(today, 1 - weeks * 7),
@@ -83,6 +88,15 @@ export function PlotWater({ plot }: { plot: Plot }) {
         label={t('water.entries')}
         onPress={() => returnToTab({ pathname: '/log', params: { plot: plot.id, ...range } })}
       />
+      {hasFarmRain(daysWithin(activityDays, range)) && (
+        <Button
+          kind="outline"
+          label={t('water.farmRain')}
+          onPress={() =>
+            returnToTab({ pathname: '/log', params: { plot: NONE, typeId: RAINFALL.id, ...range } })
+          }
+        />
+      )}
     </>
   );
 }

@@ -9,12 +9,14 @@ import { seasonOf } from '@/domain/calendar';
 import type { Plot } from '@/domain/rows';
 import { hemisphereOf, seasonsBesideSummers, summerBefore } from '@/domain/totals';
 import { useFarm, useToday } from '@/stores/farm';
-import { useDays } from '@/stores/rows';
+import { useDays, useRowsById } from '@/stores/rows';
 
-/** Each season's kilograms a hectare on `plots`, beside their water in the summer before it. */
-export function SummersAndCrops({ plots }: { plots: readonly Plot[] }) {
+/** Each season's kilograms a hectare on one plot or on all, beside the water in the summer before it. */
+export function SummersAndCrops({ plot }: { plot?: Plot | undefined }) {
   const t = useT();
   const format = useFormat();
+  const all = useRowsById('plots');
+  const plots = plot ? [plot] : [...all.values()];
   const today = useToday();
   const { seasonStartMonth: startMonth } = useFarm();
   const days = { finds: useDays('harvests'), activities: useDays('activities') };

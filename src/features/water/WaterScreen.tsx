@@ -28,7 +28,7 @@ export function WaterScreen() {
         <Page>
           <IncompleteNotice />
           {plot ? <PlotWater plot={plot} /> : <DryPlots />}
-          <SummersAndCrops plots={plot ? [plot] : plots} />
+          <SummersAndCrops plot={plot} />
         </Page>
       )}
     </Screen>

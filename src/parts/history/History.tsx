@@ -31,7 +31,7 @@ function Change({ change }: { change: Difference }) {
     label,
     versions: [from, to],
   } = change;
-  if (!from.shape || !to.shape)
+  if (!from.shape?.length || !to.shape?.length)
     return <Text selectable>{`${label} ${from.text} → ${to.text}`}</Text>;
   const closed = field === 'polygon';
   return (

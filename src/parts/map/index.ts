@@ -10,6 +10,7 @@ export {
   isCamera,
   isInside,
   metresPerPixel,
+  toPlace,
   toScreen,
   type Camera,
   type Frame,

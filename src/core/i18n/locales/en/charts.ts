@@ -9,6 +9,7 @@ export const charts = {
   weekOf: 'Week of {{day}}',
   weekAxis: 'Week starting',
   bestWeek: 'Best: {{weight}} in the week of {{day}}.',
+  undated: '{{weight}} was recorded for the season as a whole, and is in no week or month.',
   harvestAxis: 'Harvest (kg)',
   rainAxis: 'Rain (mm)',
   averaged: 'Where plots had different readings on one day, their average is shown.',

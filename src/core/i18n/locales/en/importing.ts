@@ -50,8 +50,8 @@ export const importing = {
   entries_other: '{{count, number}} entries',
   confirm_one: 'Import {{count, number}} entry',
   confirm_other: 'Import {{count, number}} entries',
-  truffles_one: '{{count, number}} truffle counted',
-  truffles_other: '{{count, number}} truffles counted',
+  truffles_one: '{{count, number}} truffle',
+  truffles_other: '{{count, number}} truffles',
   photos_one: '{{count, number}} photo',
   photos_other: '{{count, number}} photos',
   rain: '{{mm}} mm of rain',
@@ -152,11 +152,13 @@ export const importing = {
   undoWarning_one: 'Its {{count, number}} entry is deleted for everyone, even if edited since.',
   undoWarning_other:
     'Its {{count, number}} entries are deleted for everyone, even those edited since.',
+  undoNamed:
+    'So are the plots and dogs that it created, unless they have been used or edited since.',
   undone: 'Import undone',
   undoneKept_one:
-    'Import undone. {{count, number}} plot, dog or type stays, as other entries name it.',
+    'Import undone. {{count, number}} plot, dog or type stays, as it has been used or edited.',
   undoneKept_other:
-    'Import undone. {{count, number}} plots, dogs or types stay, as other entries name them.',
+    'Import undone. {{count, number}} plots, dogs or types stay, as they have been used or edited.',
   download: {
     title: 'Take the whole farm with you',
     about:

@@ -47,6 +47,6 @@ export const phone = {
     partlyLost:
       'The spare copy was damaged too, so entries that you had not sent may be missing. Check your latest entries after the next sync.',
     mayBeCleared:
-      'This browser may erase unsent entries, as Safari does after 7 days without use. Get signal to send them, then add the notebook to your Home Screen from the browser’s menu.',
+      'This browser may erase unsent entries, as Safari does after 7 days without use. Once they are sent, add the notebook to your Home Screen from the browser’s menu.',
   },
 } as const;

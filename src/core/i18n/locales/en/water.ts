@@ -29,5 +29,6 @@ export const water = {
   summerIs: 'The water is that of the summer before each season: {{from}} – {{to}}.',
   summerBefore: 'Water in the summer before',
   kgPerHectare: 'kg/ha',
+  farmRain: 'See the rain logged without a plot',
   entries: 'See the entries',
 } as const;

@@ -24,12 +24,12 @@ export const accounting: Translation['accounting'] = {
   soldCount_one: '{{count, number}} vendida',
   soldCount_many: '{{count, number}} de vendidas',
   soldCount_other: '{{count, number}} vendidas',
-  deletedFinds_one: 'Se eliminó {{count, number}} trufa de esta venta.',
-  deletedFinds_many: 'Se eliminaron {{count, number}} de trufas de esta venta.',
-  deletedFinds_other: 'Se eliminaron {{count, number}} trufas de esta venta.',
-  soldTwice_one: '{{count, number}} trufa está también en otra venta.',
-  soldTwice_many: '{{count, number}} de trufas están también en otra venta.',
-  soldTwice_other: '{{count, number}} trufas están también en otra venta.',
+  deletedFinds_one: 'Se eliminó {{count, number}} hallazgo de esta venta.',
+  deletedFinds_many: 'Se eliminaron {{count, number}} de hallazgos de esta venta.',
+  deletedFinds_other: 'Se eliminaron {{count, number}} hallazgos de esta venta.',
+  soldTwice_one: '{{count, number}} hallazgo está también en otra venta.',
+  soldTwice_many: '{{count, number}} de hallazgos están también en otra venta.',
+  soldTwice_other: '{{count, number}} hallazgos están también en otra venta.',
   soldWarning:
     'Esta trufa se vendió el {{date}} ({{sale}}). La venta conserva su importe y su peso.',
   usual: {

@@ -68,8 +68,8 @@ export const common: Translation['common'] = {
     broken: 'Trozos',
     none: 'Sin clasificar',
   },
-  finds_one: '{{count, number}} trufa',
-  finds_many: '{{count, number}} de trufas',
-  finds_other: '{{count, number}} trufas',
+  finds_one: '{{count, number}} hallazgo',
+  finds_many: '{{count, number}} de hallazgos',
+  finds_other: '{{count, number}} hallazgos',
   unsent: 'Sin enviar',
 };

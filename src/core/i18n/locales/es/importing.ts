@@ -54,9 +54,9 @@ export const importing: Translation['importing'] = {
   confirm_one: 'Importar {{count, number}} apunte',
   confirm_many: 'Importar {{count, number}} de apuntes',
   confirm_other: 'Importar {{count, number}} apuntes',
-  truffles_one: '{{count, number}} trufa contada',
-  truffles_many: '{{count, number}} de trufas contadas',
-  truffles_other: '{{count, number}} trufas contadas',
+  truffles_one: '{{count, number}} trufa',
+  truffles_many: '{{count, number}} de trufas',
+  truffles_other: '{{count, number}} trufas',
   photos_one: '{{count, number}} foto',
   photos_many: '{{count, number}} de fotos',
   photos_other: '{{count, number}} fotos',
@@ -176,13 +176,15 @@ export const importing: Translation['importing'] = {
     'Se eliminan para todos sus {{count, number}} de apuntes, también los editados después.',
   undoWarning_other:
     'Se eliminan para todos sus {{count, number}} apuntes, también los editados después.',
+  undoNamed:
+    'También las parcelas y los perros que creó, salvo que se hayan usado o editado después.',
   undone: 'Importación deshecha',
   undoneKept_one:
-    'Importación deshecha. Queda {{count, number}} parcela, perro o tipo que otros apuntes usan.',
+    'Importación deshecha. Queda {{count, number}} parcela, perro o tipo que se ha usado o editado.',
   undoneKept_many:
-    'Importación deshecha. Quedan {{count, number}} de parcelas, perros o tipos que otros apuntes usan.',
+    'Importación deshecha. Quedan {{count, number}} de parcelas, perros o tipos que se han usado o editado.',
   undoneKept_other:
-    'Importación deshecha. Quedan {{count, number}} parcelas, perros o tipos que otros apuntes usan.',
+    'Importación deshecha. Quedan {{count, number}} parcelas, perros o tipos que se han usado o editado.',
   download: {
     title: 'Llévate la finca entera',
     about:

@@ -51,6 +51,6 @@ export const phone: Translation['phone'] = {
     partlyLost:
       'La copia de reserva también estaba dañada, así que pueden faltar apuntes sin enviar. Revisa tus últimos apuntes después de sincronizar.',
     mayBeCleared:
-      'Este navegador puede borrar los apuntes sin enviar, como hace Safari tras 7 días sin uso. Busca cobertura para enviarlos y luego añade el cuaderno a la pantalla de inicio desde el menú del navegador.',
+      'Este navegador puede borrar los apuntes sin enviar, como hace Safari tras 7 días sin uso. Cuando se hayan enviado, añade el cuaderno a la pantalla de inicio desde el menú del navegador.',
   },
 };

@@ -34,6 +34,7 @@ export const summary: Translation['summary'] = {
     mean: 'Peso medio',
     perHectare: 'Por hectárea',
     producing: 'Árboles productores',
+    unlabelled: 'Apuntes sin árbol',
     perTree: 'Por árbol plantado',
     inNests: 'En nidos',
     rotten: 'Podridas',
@@ -51,6 +52,9 @@ export const summary: Translation['summary'] = {
   inSome_one: '{{amount}}, en {{count, number}} de ellos',
   inSome_many: '{{amount}}, en {{count, number}} de ellos',
   inSome_other: '{{amount}}, en {{count, number}} de ellos',
+  undated: '{{weight}} se anotaron para toda una campaña, y figuran en su primera semana.',
+  farmRain:
+    'Aquí la lluvia sin parcela tiene su propia fila. En Agua cuenta para todas las parcelas.',
   plotBySeason: 'Kilos por parcela y campaña',
   sameDay: 'Cada campaña hasta el {{day}}',
   soFar: 'Hasta esa fecha',

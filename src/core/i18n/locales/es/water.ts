@@ -34,5 +34,6 @@ export const water: Translation['water'] = {
   summerIs: 'El agua es la del verano anterior a cada campaña: {{from}} – {{to}}.',
   summerBefore: 'Agua del verano anterior',
   kgPerHectare: 'kg/ha',
+  farmRain: 'Ver la lluvia anotada sin parcela',
   entries: 'Ver los apuntes',
 };

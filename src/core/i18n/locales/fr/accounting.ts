@@ -24,12 +24,12 @@ export const accounting: Translation['accounting'] = {
   soldCount_one: '{{count, number}} vendue',
   soldCount_many: '{{count, number}} de vendues',
   soldCount_other: '{{count, number}} vendues',
-  deletedFinds_one: '{{count, number}} truffe liée a été supprimée.',
-  deletedFinds_many: '{{count, number}} de truffes liées ont été supprimées.',
-  deletedFinds_other: '{{count, number}} truffes liées ont été supprimées.',
-  soldTwice_one: '{{count, number}} truffe figure aussi dans une autre vente.',
-  soldTwice_many: '{{count, number}} de truffes figurent aussi dans une autre vente.',
-  soldTwice_other: '{{count, number}} truffes figurent aussi dans une autre vente.',
+  deletedFinds_one: '{{count, number}} trouvaille liée a été supprimée.',
+  deletedFinds_many: '{{count, number}} de trouvailles liées ont été supprimées.',
+  deletedFinds_other: '{{count, number}} trouvailles liées ont été supprimées.',
+  soldTwice_one: '{{count, number}} trouvaille figure aussi dans une autre vente.',
+  soldTwice_many: '{{count, number}} de trouvailles figurent aussi dans une autre vente.',
+  soldTwice_other: '{{count, number}} trouvailles figurent aussi dans une autre vente.',
   soldWarning:
     'Cette truffe a été vendue le {{date}} ({{sale}}). La vente garde son montant et son poids.',
   usual: {

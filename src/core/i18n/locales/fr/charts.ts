@@ -1,7 +1,7 @@
 import type { Translation } from '../../translation';
 
 export const charts: Translation['charts'] = {
-  title: 'Graphes',
+  title: 'Graphiques',
   perWeek: 'Kg par semaine',
   perSeason: 'Kg par saison',
   byPlot: 'Par parcelle',
@@ -11,6 +11,8 @@ export const charts: Translation['charts'] = {
   weekOf: 'Semaine du {{day}}',
   weekAxis: 'Début de la semaine',
   bestWeek: 'Maximum : {{weight}} la semaine du {{day}}',
+  undated:
+    '{{weight}} ont été notés pour toute la saison, et ne figurent dans aucune semaine ni aucun mois.',
   harvestAxis: 'Récolte (kg)',
   rainAxis: 'Pluie (mm)',
   averaged: 'Quand les relevés des parcelles diffèrent un même jour, leur moyenne est affichée.',

@@ -68,8 +68,8 @@ export const common: Translation['common'] = {
     broken: 'Morceaux',
     none: 'Non classée',
   },
-  finds_one: '{{count, number}} truffe',
-  finds_many: '{{count, number}} de truffes',
-  finds_other: '{{count, number}} truffes',
+  finds_one: '{{count, number}} trouvaille',
+  finds_many: '{{count, number}} de trouvailles',
+  finds_other: '{{count, number}} trouvailles',
   unsent: 'Envoi en attente',
 };

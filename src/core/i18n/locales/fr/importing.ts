@@ -54,9 +54,9 @@ export const importing: Translation['importing'] = {
   confirm_one: 'Importer {{count, number}} saisie',
   confirm_many: 'Importer {{count, number}} de saisies',
   confirm_other: 'Importer {{count, number}} saisies',
-  truffles_one: '{{count, number}} truffe comptée',
-  truffles_many: '{{count, number}} de truffes comptées',
-  truffles_other: '{{count, number}} truffes comptées',
+  truffles_one: '{{count, number}} truffe',
+  truffles_many: '{{count, number}} de truffes',
+  truffles_other: '{{count, number}} truffes',
   photos_one: '{{count, number}} photo',
   photos_many: '{{count, number}} de photos',
   photos_other: '{{count, number}} photos',
@@ -179,13 +179,15 @@ export const importing: Translation['importing'] = {
     '{{count, number}} de saisies sont supprimées pour tous, même celles modifiées depuis.',
   undoWarning_other:
     '{{count, number}} saisies sont supprimées pour tous, même celles modifiées depuis.',
+  undoNamed:
+    'Les parcelles et les chiens créés par cet import aussi, sauf s’ils ont été utilisés ou modifiés depuis.',
   undone: 'Import annulé',
   undoneKept_one:
-    'Import annulé. {{count, number}} parcelle, chien ou type reste, car d’autres saisies l’utilisent.',
+    'Import annulé. {{count, number}} parcelle, chien ou type reste, car il a été utilisé ou modifié.',
   undoneKept_many:
-    'Import annulé. {{count, number}} de parcelles, chiens ou types restent, car d’autres saisies les utilisent.',
+    'Import annulé. {{count, number}} de parcelles, chiens ou types restent, car ils ont été utilisés ou modifiés.',
   undoneKept_other:
-    'Import annulé. {{count, number}} parcelles, chiens ou types restent, car d’autres saisies les utilisent.',
+    'Import annulé. {{count, number}} parcelles, chiens ou types restent, car ils ont été utilisés ou modifiés.',
   download: {
     title: 'Emporter toute la truffière',
     about:

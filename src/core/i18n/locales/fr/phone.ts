@@ -51,6 +51,6 @@ export const phone: Translation['phone'] = {
     partlyLost:
       'La copie de secours était elle aussi abîmée : des saisies non envoyées peuvent manquer. Vérifiez vos dernières saisies après la prochaine synchronisation.',
     mayBeCleared:
-      'Ce navigateur peut effacer les saisies non envoyées, comme Safari après 7 jours sans usage. Trouvez du réseau pour les envoyer, puis ajoutez le carnet à l’écran d’accueil depuis le menu du navigateur.',
+      'Ce navigateur peut effacer les saisies non envoyées, comme Safari après 7 jours sans usage. Une fois celles-ci envoyées, ajoutez le carnet à l’écran d’accueil depuis le menu du navigateur.',
   },
 };

@@ -34,6 +34,7 @@ export const summary: Translation['summary'] = {
     mean: 'Poids moyen',
     perHectare: 'Par hectare',
     producing: 'Arbres producteurs',
+    unlabelled: 'Saisies sans arbre',
     perTree: 'Par arbre planté',
     inNests: 'Dans les pièges',
     rotten: 'Pourries',
@@ -51,6 +52,9 @@ export const summary: Translation['summary'] = {
   inSome_one: '{{amount}}, sur {{count, number}} d’entre elles',
   inSome_many: '{{amount}}, sur {{count, number}} d’entre elles',
   inSome_other: '{{amount}}, sur {{count, number}} d’entre elles',
+  undated: '{{weight}} ont été notés pour toute une saison, et figurent dans sa première semaine.',
+  farmRain:
+    'Ici, la pluie sans parcelle a sa propre ligne. Dans Eau, elle compte pour chaque parcelle.',
   plotBySeason: 'Kilos par parcelle et par saison',
   sameDay: 'Chaque saison jusqu’au {{day}}',
   soFar: 'À cette date',

@@ -35,5 +35,6 @@ export const water: Translation['water'] = {
   summerIs: 'L’eau est celle de l’été qui précède chaque saison : {{from}} – {{to}}.',
   summerBefore: 'Eau de l’été précédent',
   kgPerHectare: 'kg/ha',
+  farmRain: 'Voir la pluie notée sans parcelle',
   entries: 'Voir les saisies',
 };

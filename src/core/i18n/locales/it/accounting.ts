@@ -24,12 +24,12 @@ export const accounting: Translation['accounting'] = {
   soldCount_one: '{{count, number}} venduto',
   soldCount_many: '{{count, number}} di venduti',
   soldCount_other: '{{count, number}} venduti',
-  deletedFinds_one: '{{count, number}} tartufo collegato è stato eliminato.',
-  deletedFinds_many: '{{count, number}} di tartufi collegati sono stati eliminati.',
-  deletedFinds_other: '{{count, number}} tartufi collegati sono stati eliminati.',
-  soldTwice_one: '{{count, number}} tartufo è anche in un’altra vendita.',
-  soldTwice_many: '{{count, number}} di tartufi sono anche in un’altra vendita.',
-  soldTwice_other: '{{count, number}} tartufi sono anche in un’altra vendita.',
+  deletedFinds_one: '{{count, number}} ritrovamento collegato è stato eliminato.',
+  deletedFinds_many: '{{count, number}} di ritrovamenti collegati sono stati eliminati.',
+  deletedFinds_other: '{{count, number}} ritrovamenti collegati sono stati eliminati.',
+  soldTwice_one: '{{count, number}} ritrovamento è anche in un’altra vendita.',
+  soldTwice_many: '{{count, number}} di ritrovamenti sono anche in un’altra vendita.',
+  soldTwice_other: '{{count, number}} ritrovamenti sono anche in un’altra vendita.',
   soldWarning:
     'Questo tartufo è stato venduto ({{date}}, {{sale}}). La vendita mantiene importo e peso.',
   usual: {

@@ -11,6 +11,8 @@ export const charts: Translation['charts'] = {
   weekOf: 'Settimana con inizio {{day}}',
   weekAxis: 'Inizio della settimana',
   bestWeek: 'Massimo: {{weight}} nella settimana con inizio {{day}}.',
+  undated:
+    '{{weight}} sono stati registrati per l’intera stagione e non compaiono in nessuna settimana o mese.',
   harvestAxis: 'Raccolto (kg)',
   rainAxis: 'Pioggia (mm)',
   averaged: 'Se in un giorno le letture degli appezzamenti differiscono, è mostrata la loro media.',

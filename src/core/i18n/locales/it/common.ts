@@ -68,8 +68,8 @@ export const common: Translation['common'] = {
     broken: 'Pezzi',
     none: 'Non classificato',
   },
-  finds_one: '{{count, number}} tartufo',
-  finds_many: '{{count, number}} di tartufi',
-  finds_other: '{{count, number}} tartufi',
+  finds_one: '{{count, number}} ritrovamento',
+  finds_many: '{{count, number}} di ritrovamenti',
+  finds_other: '{{count, number}} ritrovamenti',
   unsent: 'Da inviare',
 };

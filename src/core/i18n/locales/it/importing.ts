@@ -54,9 +54,9 @@ export const importing: Translation['importing'] = {
   confirm_one: 'Importa {{count, number}} voce',
   confirm_many: 'Importa {{count, number}} di voci',
   confirm_other: 'Importa {{count, number}} voci',
-  truffles_one: '{{count, number}} tartufo contato',
-  truffles_many: '{{count, number}} di tartufi contati',
-  truffles_other: '{{count, number}} tartufi contati',
+  truffles_one: '{{count, number}} tartufo',
+  truffles_many: '{{count, number}} di tartufi',
+  truffles_other: '{{count, number}} tartufi',
   photos_one: '{{count, number}} foto',
   photos_many: '{{count, number}} di foto',
   photos_other: '{{count, number}} foto',
@@ -176,13 +176,15 @@ export const importing: Translation['importing'] = {
   undoWarning_many:
     '{{count, number}} di voci vengono eliminate per tutti, anche quelle modificate.',
   undoWarning_other: '{{count, number}} voci vengono eliminate per tutti, anche quelle modificate.',
+  undoNamed:
+    'Anche gli appezzamenti e i cani che ha creato, a meno che nel frattempo siano stati usati o modificati.',
   undone: 'Importazione annullata',
   undoneKept_one:
-    'Importazione annullata. Resta {{count, number}} appezzamento, cane o tipo usato da altre voci.',
+    'Importazione annullata. Resta {{count, number}} appezzamento, cane o tipo già usato o modificato.',
   undoneKept_many:
-    'Importazione annullata. Restano {{count, number}} di appezzamenti, cani o tipi usati da altre voci.',
+    'Importazione annullata. Restano {{count, number}} di appezzamenti, cani o tipi già usati o modificati.',
   undoneKept_other:
-    'Importazione annullata. Restano {{count, number}} appezzamenti, cani o tipi usati da altre voci.',
+    'Importazione annullata. Restano {{count, number}} appezzamenti, cani o tipi già usati o modificati.',
   download: {
     title: 'Porta con te tutta la tartufaia',
     about:

@@ -50,6 +50,6 @@ export const phone: Translation['phone'] = {
     partlyLost:
       'Anche la copia di riserva era danneggiata, quindi potrebbero mancare voci non inviate. Controlla le ultime voci dopo la prossima sincronizzazione.',
     mayBeCleared:
-      'Questo browser può cancellare le voci non inviate, come fa Safari dopo 7 giorni di inattività. Trova segnale per inviarle, poi aggiungi il quaderno alla schermata Home dal menu del browser.',
+      'Questo browser può cancellare le voci non inviate, come fa Safari dopo 7 giorni di inattività. Una volta inviate, aggiungi il quaderno alla schermata Home dal menu del browser.',
   },
 };

@@ -34,6 +34,7 @@ export const summary: Translation['summary'] = {
     mean: 'Peso medio',
     perHectare: 'Per ettaro',
     producing: 'Piante produttive',
+    unlabelled: 'Voci senza albero',
     perTree: 'Per pianta a dimora',
     inNests: 'Nei nidi',
     rotten: 'Marci',
@@ -51,6 +52,10 @@ export const summary: Translation['summary'] = {
   inSome_one: '{{amount}}, in {{count, number}} di esse',
   inSome_many: '{{amount}}, in {{count, number}} di esse',
   inSome_other: '{{amount}}, in {{count, number}} di esse',
+  undated:
+    '{{weight}} sono stati registrati per un’intera stagione e compaiono nella sua prima settimana.',
+  farmRain:
+    'Qui la pioggia senza appezzamento ha una riga a sé. In Acqua conta per ogni appezzamento.',
   plotBySeason: 'Chili per appezzamento e stagione',
   sameDay: 'Ogni stagione fino al giorno {{day}}',
   soFar: 'A quella data',

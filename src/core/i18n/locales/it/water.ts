@@ -34,5 +34,6 @@ export const water: Translation['water'] = {
   summerIs: 'L’acqua è quella dell’estate che precede ogni stagione: {{from}} – {{to}}.',
   summerBefore: 'Acqua dell’estate precedente',
   kgPerHectare: 'kg/ha',
+  farmRain: 'Vedi la pioggia senza appezzamento',
   entries: 'Vedi le voci',
 };
