@@ -245,3 +245,66 @@ test('an edit undoes only its own steps, keeps the holes, and asks about a hose 
   await expect(text(page, 'North row')).toBeVisible();
   await expect(text(page, 'Drawn offline')).toBeVisible();
 });
+
+test('a plot that is split hands over its hose and drops its hole, once asked', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const [whole, north] = await farm.add('plots', [
+    { name: 'Whole', polygon: box(0, 0, 100, 100), holes: [box(10, 70, 30, 90)] },
+    { name: 'North', polygon: [at(0, 0), at(100, 100), at(0, 100)] },
+  ]);
+  await farm.add('hoses', [
+    { plotId: whole, label: 'North row', path: [at(5, 95), at(60, 95)] },
+    { plotId: whole, label: 'South row', path: [at(40, 5), at(95, 5)] },
+  ]);
+  const page = await openApp(farm);
+  await page.goto(`${server.url}/plots/${whole}/edit?draw=first`);
+  await tapOn(page, point(page, 4));
+  await button(page, 'Remove point 4').click();
+  await button(page, 'Next').click();
+  await button(page, 'Save').click();
+  await expect(text(page, /North row runs outside[^]*excluded area .* dropped/)).toBeVisible();
+  await button(page, 'Yes, save it').click();
+  await expect
+    .poll(() => farm.rows('plots'))
+    .toMatchObject([{ holes: null, areaM2: expect.closeTo(5000, -1) }, {}]);
+  await expect(text(page, 'Assign 1 hose to North?')).toBeVisible();
+  await button(page, 'Assign').click();
+  await expect.poll(() => farm.rows('hoses')).toMatchObject([{ plotId: north }, { plotId: whole }]);
+});
+
+test('a plot without a boundary is edited, then drawn over a deleted plot’s hose', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const [id, old] = await farm.add('plots', [
+    { name: 'Norte', polygon: [] },
+    { name: 'Old', polygon: PLOT_A },
+  ]);
+  await farm.add('hoses', [{ plotId: old, label: 'Row 1', path: [at(45, 50), at(55, 50)] }]);
+  const changes = [{ id: crypto.randomUUID(), table: 'plots', op: 'delete', payload: { id: old } }];
+  await farm.owner.api('POST', `${farm.path}/changes`, { changes });
+  const page = await openApp(farm, farm.owner, standingAt(CENTRE));
+  await page.goto(`${server.url}/plots/${id}`);
+  await button(page, 'Edit plot').click();
+  await field(page, 'Tree count').fill('80');
+  await button(page, 'Save').click();
+  await expect.poll(() => farm.rows('plots')).toMatchObject([{ polygon: [], treeCount: 80 }, {}]);
+
+  await expect(text(page, 'No boundary yet')).toBeVisible();
+  await button(page, 'Draw the boundary').click();
+  await expect(text(page, 'GPS ±5 m')).toBeVisible();
+  await tapMap(page, 0, -90);
+  await tapMap(page, 90, 60);
+  await tapMap(page, -90, 60);
+  await button(page, 'Next').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Assign 1 hose to Norte?')).toBeVisible();
+  await button(page, 'Assign').click();
+  await expect(button(page, /Row 1.*10 m/)).toBeVisible();
+  await expect.poll(() => farm.rows('hoses')).toMatchObject([{ plotId: id }]);
+  expect(await farm.rows('plots')).toMatchObject([{ polygon: { length: 3 }, treeCount: 80 }, {}]);
+});

@@ -11,7 +11,7 @@ import {
   ON_A_HOSE_M,
   walkRing,
 } from '@/features/plots/drawing';
-import { movesFor } from '@/features/plots/moves';
+import { hoseMovesFor, movesFor } from '@/features/plots/moves';
 
 import { at, box } from '../support/ground';
 
@@ -97,6 +97,17 @@ test('a shrunk plot hands on the finds that it left, and leaves alone those file
   const finds = [find('old', 20), find('old', 70), find('old', 120), find('east', 30)];
   const moves = movesFor(plot('old', 0, 50), plot('old', 0, 100), [plot('east', 50, 150)], finds);
   expect(moves).toMatchObject([{ from: 'old', to: { id: 'east' }, rows: [finds[1]] }]);
+});
+
+test('a split moves the same hoses, whichever half is saved last', () => {
+  const hose = (plotId, west, east) => ({ plotId, path: [at(west, 50), at(east, 50)] });
+  const hoses = [hose('old', 5, 45), hose('old', 70, 95), hose('old', 5, 95), hose('bare', 5, 95)];
+  const [old, east] = [plot('old', 0, 50), plot('east', 50, 100)];
+  const bare = { id: 'bare', name: 'bare', polygon: [] };
+  const moved = [{ to: east, rows: [hoses[1]] }];
+  expect(hoseMovesFor(east, [old, bare], hoses)).toEqual(moved);
+  expect(hoseMovesFor(old, [east, bare], hoses)).toEqual(moved);
+  expect(hoseMovesFor(plot('over', 0, 100), [plot('old', 0, 100), bare], hoses)).toEqual([]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { plotAt, type Land, type LatLng } from '@/domain/geometry';
+import { byName, plotAt, strayPoint, type Land, type LatLng } from '@/domain/geometry';
 
 export type NamedLand = Land & { id: string; name: string };
 
@@ -49,4 +49,28 @@ export function movesFor<Row extends Filed>(
     move.rows.push(row);
   }
   return [...moves.values()];
+}
+
+/**
+ * The hoses that a new boundary takes in from a plot that no longer holds them, and those that it
+ * leaves to another plot. A plot without a boundary keeps its hoses.
+ */
+export function hoseMovesFor<Hose extends { plotId: string; path: readonly LatLng[] }>(
+  saved: NamedLand,
+  others: readonly NamedLand[],
+  hoses: readonly Hose[],
+): Omit<Move<Hose>, 'from'>[] {
+  const plots = [saved, ...[...others].sort(byName)];
+
+  function destinationOf({ plotId, path }: Hose) {
+    const holds = ({ polygon }: Land) => polygon.length > 0 && !strayPoint(path, polygon);
+    const own = plots.find(({ id }) => id === plotId);
+    const to = (own === saved ? plots : [saved]).find(holds);
+    return to && own && (own.polygon.length === 0 || holds(own)) ? undefined : to;
+  }
+
+  const destinations = hoses.map(destinationOf);
+  return plots
+    .map((to) => ({ to, rows: hoses.filter((_, index) => destinations[index] === to) }))
+    .filter(({ rows }) => rows.length > 0);
 }

@@ -1,10 +1,10 @@
 import { confirm } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
-import { strayPoint, type Land } from '@/domain/geometry';
+import type { Land } from '@/domain/geometry';
 import { rowsOf } from '@/domain/totals';
 import { useDays, useRepository, useRows, useRowsById } from '@/stores/rows';
 
-import { movesFor, type NamedLand } from './moves';
+import { hoseMovesFor, movesFor, type NamedLand } from './moves';
 
 /** After a boundary is saved, offers to file finds and hoses under the plots that they now lie in. */
 export function useMoveOffers() {
@@ -18,8 +18,7 @@ export function useMoveOffers() {
   const agrees = (title: string, message: string) =>
     confirm({ title, message, action: t('plots.assign'), cancel: t('plots.notNow') });
 
-  async function offerFinds(saved: NamedLand, before: Land | undefined) {
-    const others = [...plots.values()].filter(({ id, deletedAt }) => id !== saved.id && !deletedAt);
+  async function offerFinds(saved: NamedLand, before: Land | undefined, others: NamedLand[]) {
     const all = [...rowsOf(finds), ...rowsOf(dug)];
     for (const { from, to, rows } of movesFor(saved, before, others, all)) {
       const weighed = rows.filter((row) => 'weightG' in row);
@@ -34,20 +33,17 @@ export function useMoveOffers() {
     }
   }
 
-  async function offerHoses({ id, name, polygon }: NamedLand) {
-    const homeless = allHoses.filter(({ plotId, path }) => {
-      const own = plots.get(plotId);
-      if (plotId === id || strayPoint(path, polygon)) return false;
-      return own?.deletedAt !== null || (own.polygon.length > 0 && strayPoint(path, own.polygon));
-    });
-    if (homeless.length === 0) return;
-    const title = t('plots.hoses.assignTitle', { count: homeless.length, name });
-    const labels = homeless.map(({ label }) => label).join(', ');
-    if (await agrees(title, labels)) await hoses.update(homeless, { plotId: id });
+  async function offerHoses(saved: NamedLand, others: NamedLand[]) {
+    for (const { to, rows } of hoseMovesFor(saved, others, allHoses)) {
+      const title = t('plots.hoses.assignTitle', { count: rows.length, name: to.name });
+      const labels = rows.map(({ label }) => label).join(', ');
+      if (await agrees(title, labels)) await hoses.update(rows, { plotId: to.id });
+    }
   }
 
   return async (saved: NamedLand, before: Land | undefined) => {
-    await offerFinds(saved, before);
-    await offerHoses(saved);
+    const others = [...plots.values()].filter(({ id, deletedAt }) => id !== saved.id && !deletedAt);
+    await offerFinds(saved, before, others);
+    await offerHoses(saved, others);
   };
 }
