@@ -50,6 +50,8 @@ export function createTileProxy(template: string, { settings, log }: Services) {
     concurrency: AT_ONCE,
     interval: 1000,
     intervalCap: settings.TILE_RATE,
+    // Fixed windows would let twice the rate through where two of them meet.
+    strict: true,
   });
   const cache = new LRUCache<string, Bytes>({
     maxSize: CACHE_BYTES,

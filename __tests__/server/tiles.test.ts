@@ -1,10 +1,11 @@
 import { pino } from 'pino';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { imageTypeOf } from '@/domain/photos';
 
 import { createApp } from '../../server/app';
 import { readSettings } from '../../server/settings';
+import { createTileProxy } from '../../server/tiles';
 import { PLOT_A } from '../support/farm';
 import { startStandIn } from '../support/standIn';
 import { down, startTileService } from '../support/tileService';
@@ -96,4 +97,23 @@ test('the service gets four requests at a time, and one account cannot fill the 
   release();
   await Promise.all(asking);
   expect(statuses.filter((status) => status === 200)).toHaveLength(24);
+});
+
+test('no second holds more requests than TILE_RATE, wherever it starts', async () => {
+  vi.useFakeTimers({ now: 0, toFake: ['Date', 'setTimeout', 'setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const askedAt = [];
+  service.answer = () => void askedAt.push(Date.now());
+  const tile = createTileProxy(service.template, { settings: readSettings({ TILE_RATE: '3' }) });
+  const ask = (x) => tile('someone', { z: 9, x, y: 0 });
+
+  await ask(0);
+  await vi.advanceTimersByTimeAsync(900);
+  const asking = [1, 2, 3, 4, 5].map(ask);
+  await Promise.all(asking.slice(0, 2));
+  await vi.advanceTimersByTimeAsync(100);
+  await asking[2];
+  await vi.advanceTimersByTimeAsync(900);
+  await Promise.all(asking);
+  expect(askedAt).toEqual([0, 900, 900, 1000, 1900, 1900]);
 });
