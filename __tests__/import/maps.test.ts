@@ -121,6 +121,16 @@ test('a shapefile is read in its own system, and asked about when it names none'
   }
 });
 
+test('a zip’s other files are passed over, and its folders may be written as on Windows', async () => {
+  const zip = zipSync({
+    'metadata.json': strToU8('{"licence":"open"}'),
+    'farm\\._a.json': new Uint8Array(4),
+    'farm\\a.json': strToU8(parcelFile({ Combe: [square(5, 44)] })),
+  });
+  expect((await plots('a.zip', zip)).rows).toMatchObject([{ name: 'Combe' }]);
+  expect([...unpack(zip, {}, () => true).keys()]).toEqual(['metadata.json', 'farm/a.json']);
+});
+
 test('a zip that unpacks past the limit is refused unread', () => {
   const zip = zipSync({ 'a.kml': new Uint8Array(600), 'b.png': new Uint8Array(600) });
   expect(() => unpack(zip, { unpackedBytes: 1000 }, () => false)).toThrow('past the limits');

@@ -10,6 +10,9 @@ export const extensionOf = (name: string): string =>
 /** macOS packs a hidden twin beside every file. */
 const isHidden = (path: string) => /(^|\/)(__MACOSX\/|\._)/.test(path);
 
+/** Windows PowerShell writes folders with backslashes. */
+const pathOf = (name: string) => name.replaceAll('\\', '/');
+
 /** Sizes come from the zip's directory, and no entry is unpacked past the size given there. */
 export function unpack(
   bytes: Uint8Array,
@@ -19,6 +22,7 @@ export function unpack(
   let total = 0;
   unzipSync(bytes, { filter: ({ originalSize }) => ((total += originalSize), false) });
   if (total > unpackedBytes) throw pastLimit(unpackedBytes, 'bytes unpacked');
-  const files = unzipSync(bytes, { filter: ({ name }) => !isHidden(name) && wanted(name) });
-  return new Map(Object.entries(files));
+  const isKept = (path: string) => !isHidden(path) && wanted(path);
+  const files = unzipSync(bytes, { filter: ({ name }) => isKept(pathOf(name)) });
+  return new Map(Object.entries(files).map(([name, content]) => [pathOf(name), content]));
 }

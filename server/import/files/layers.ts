@@ -17,6 +17,8 @@ export interface Layer {
   latitudeFirst?: boolean;
 }
 
+class NotGeoJson extends Error {}
+
 function readGeoJson(bytes: Uint8Array) {
   const json = JSON.parse(decodeText(bytes)) as GeoJSON & {
     crs?: { properties?: { name?: string } };
@@ -24,7 +26,7 @@ function readGeoJson(bytes: Uint8Array) {
   const system = json.crs?.properties?.name;
   if (json.type === 'FeatureCollection') return { features: [...json.features], system };
   if (json.type === 'Feature') return { features: [json], system };
-  if (!('coordinates' in json || 'geometries' in json)) throw new Error('It is not GeoJSON.');
+  if (!('coordinates' in json || 'geometries' in json)) throw new NotGeoJson('It is not GeoJSON.');
   return { features: [{ type: 'Feature', geometry: json, properties: {} } as const], system };
 }
 
@@ -72,8 +74,13 @@ export async function readLayers(name: string, bytes: Uint8Array, limits: Import
   const layers: Layer[] = [];
   for (const [path, content] of files) {
     const read = READERS[extensionOf(path)];
-    if (read) layers.push({ name: path, ...read(content) });
-    else if (isLayer(path)) layers.push(await readShapefile(path, files));
+    try {
+      if (read) layers.push({ name: path, ...read(content) });
+      else if (isLayer(path)) layers.push(await readShapefile(path, files));
+    } catch (error) {
+      // A download may describe itself in a JSON file beside its shapes.
+      if (!(isPacked && error instanceof NotGeoJson)) throw error;
+    }
   }
   return layers;
 }
