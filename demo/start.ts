@@ -47,7 +47,13 @@ async function plant(harvests: number, spoken: Language) {
     spoken,
   );
   const server = await startServerProcess({ DATA_DIR: unfinished, PORT: '0' });
-  await uploadFarm(server, rows, { name: WORDS[spoken].farm }).finally(() => server.stop());
+  const { farm, members } = WORDS[spoken];
+  try {
+    const { crew } = await uploadFarm(server, rows, { name: farm });
+    for (const role of ROLES) await crew[role].api('PATCH', '/me', { displayName: members[role] });
+  } finally {
+    await server.stop();
+  }
   rmSync(DATA_DIR, { recursive: true, force: true });
   renameSync(unfinished, DATA_DIR);
 }

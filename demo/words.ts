@@ -3,6 +3,7 @@ import type { Language } from '@/domain/account';
 // Each list is as long in every language, so that one seed gives the same farm in all of them.
 const en = {
   farm: 'Holm Oak Hill',
+  members: { owner: 'Owner', manager: 'Manager', worker: 'Worker', viewer: 'Viewer' },
   plots: ['The Flats', 'South Slope', 'High Crag', 'The Gully'],
   hose: 'Line',
   dogs: ['Luna', 'Digger', 'Ginger'],
@@ -25,6 +26,7 @@ export const WORDS: Record<Language, Words> = {
   en,
   es: {
     farm: 'Los Carrascales',
+    members: { owner: 'Propietario', manager: 'Encargado', worker: 'Trabajador', viewer: 'Lector' },
     plots: ['El Llano', 'La Solana', 'Peña Alta', 'El Barranco'],
     hose: 'Línea',
     dogs: ['Luna', 'Trufo', 'Canela'],
@@ -50,6 +52,12 @@ export const WORDS: Record<Language, Words> = {
   },
   fr: {
     farm: 'Les Chênes Verts',
+    members: {
+      owner: 'Propriétaire',
+      manager: 'Responsable',
+      worker: 'Ouvrier',
+      viewer: 'Lecteur',
+    },
     plots: ['La Plaine', 'L’Adret', 'Roche Haute', 'La Combe'],
     hose: 'Ligne',
     dogs: ['Lune', 'Rabasse', 'Cannelle'],
@@ -70,6 +78,7 @@ export const WORDS: Record<Language, Words> = {
   },
   it: {
     farm: 'I Lecci',
+    members: { owner: 'Titolare', manager: 'Responsabile', worker: 'Operaio', viewer: 'Lettore' },
     plots: ['Il Piano', 'La Solatia', 'Sasso Alto', 'Il Fosso'],
     hose: 'Linea',
     dogs: ['Luna', 'Pepe', 'Cannella'],
