@@ -159,3 +159,26 @@ test('an export names a member who joined a moment ago', async ({ farm, openApp 
   const [, find] = await readSheet((await created(page)).bytes);
   expect(find).toContain(worker.user.displayName);
 });
+
+test('an export shows its progress, and Cancel leaves no file', async ({ farm, openApp }) => {
+  await farm.add('harvests', [aHarvest()]);
+  const page = await openApp(farm);
+  const offered = [];
+  page.on('download', (download) => offered.push(download.suggestedFilename()));
+  await button(page, 'Export').click();
+  await button(page, /^Finds and activities/).click();
+  await expect(text(page, '1 entry')).toBeVisible();
+
+  // A stopped clock holds the export where it first lets the screen draw.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, 'Create the file').click();
+  await expect(page.getByRole('progressbar', { name: 'Creating the file' })).toBeVisible();
+  await button(page, 'Cancel').click();
+  await page.clock.resume();
+  await expect(button(page, 'Create the file')).toBeVisible();
+  await expect(text(page, /could not be created/)).toBeHidden();
+
+  await pick(page, 'CSV');
+  await created(page);
+  expect(offered).toEqual([expect.stringMatching(/\.csv$/)]);
+});

@@ -83,8 +83,12 @@ test('an amount is read by the region, and a refusal names its limit in view', a
   await expect.poll(() => farm.rows('transactions')).toMatchObject([{ amountCents: 120_000 }]);
 });
 
-test('irrigation is typed in any unit, and shared between plots', async ({ farm, openApp }) => {
-  await addTwoPlots(farm);
+test('irrigation is typed in any unit, and shared between plots', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const [plotA, plotB] = await addTwoPlots(farm);
   const page = await openApp(farm);
   await startEntry(page, 'Irrigation');
   await field(page, 'Litres').fill('0');
@@ -112,6 +116,29 @@ test('irrigation is typed in any unit, and shared between plots', async ({ farm,
 
   await startEntry(page, 'Irrigation');
   await expect(field(page, 'Cubic metres')).toBeFocused();
+  await field(page, 'Cubic metres').fill('12.5');
+  await pick(page, 'mm');
+  await tick(page, 'Plot B').click();
+  await button(page, 'Save').click();
+  await expectLog(page);
+  await expect
+    .poll(async () =>
+      (await farm.rows('activities')).slice(2).map(({ plotId, values }) => [plotId, values]),
+    )
+    .toEqual([[plotB, { mm: 12.5 }]]);
+
+  // 3 m³ over three hectares is 0.1 mm.
+  for (const [plot, mm] of [
+    [plotA, '0.1'],
+    [plotB, '12.6'],
+  ]) {
+    await page.goto(`${server.url}/water?plot=${plot}`);
+    const total = page
+      .getByRole('table', { name: /by week/ })
+      .getByRole('row')
+      .last();
+    await expect(total.getByRole('cell')).toHaveText(['–', mm, mm]);
+  }
 });
 
 test('a treatment takes its product’s details, and each plot’s own area', async ({

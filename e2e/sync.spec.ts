@@ -2,6 +2,7 @@ import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { openPhone } from '../__tests__/support/phone';
 import { isPush } from '../__tests__/support/standIn';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { addPlotA, logFind, WITH_GPS } from './support/harvest';
 import { tapMap } from './support/map';
 
 test('a refused find with a dropped pin stays readable, and can be sent again', async ({
@@ -83,4 +84,42 @@ test('of two refused finds, one is corrected and one discarded', async ({
   await button(page, 'Save').click();
   await expect(text(page, /has reached the server/)).toBeVisible();
   expect(await farm.rows('harvests')).toMatchObject([{ weightG: 23 }]);
+});
+
+test('a long first pull shows how far it is, and a find is logged meanwhile', async ({
+  server,
+  farm,
+  openApp,
+}) => {
+  await farm.add(
+    'harvests',
+    Array.from({ length: 1500 }, () => aHarvest({ weightG: 10 })),
+  );
+  const plotId = await addPlotA(farm);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  // The first page is slow, and the later ones wait. Plots are asked for by table.
+  server.misbehave({
+    slowMs: 1600,
+    async when({ url }) {
+      const query = new URL(url).searchParams;
+      if (query.has('maxBytes') && query.get('since') && !query.has('table')) await held;
+      return query.get('since') === '';
+    },
+  });
+  const page = await openApp(farm, farm.owner, WITH_GPS);
+  const notice = text(page, /^[1-9]\d?% of the farm is downloaded/);
+  await expect(notice).toBeVisible();
+  await button(page, '+ Harvest').click();
+  await expect(button(page, /Plot A/)).toBeVisible();
+  await logFind(page, 120);
+  await button(page, 'Close').click();
+  await expect(notice).toBeVisible();
+
+  release();
+  await expect(text(page, /15\.12/)).toBeVisible();
+  await expect(notice).toBeHidden();
+  await expect
+    .poll(async () => (await farm.rows('harvests')).slice(1500))
+    .toMatchObject([{ weightG: 120, plotId }]);
 });

@@ -8,7 +8,7 @@ import { rowsOf } from '../../server/database/database';
 import { connectEmbedded } from '../../server/database/embedded';
 import { connectPostgres } from '../../server/database/postgres';
 import { fillEveryTable } from '../support/everyTable';
-import { aHarvest, createFarm } from '../support/farm';
+import { aHarvest, createFarm, PLOT_A } from '../support/farm';
 import { jpeg } from '../support/photos';
 import { POSTGRES_URL } from '../support/scratchDatabase';
 import { expectRefusal } from '../support/server';
@@ -87,6 +87,8 @@ test('whoever lost access after a backup has none after its restore', LONG, asyn
   const [removed, demoted, deleted, signedOut, returned] = await Promise.all(
     Array.from({ length: 5 }, () => farm.join('manager')),
   );
+  const blinded = await farm.join('worker');
+  await farm.add('harvests', [aHarvest({ ...PLOT_A[0], tree: 'R3-1' })]);
   const member = ({ user }) => `${farm.path}/members/${user.id}`;
   const invite = () => farm.owner.api('POST', `${farm.path}/invites`, { role: 'manager' });
   await farm.owner.api('DELETE', member(returned));
@@ -97,6 +99,7 @@ test('whoever lost access after a backup has none after its restore', LONG, asyn
 
   await farm.owner.api('DELETE', member(removed));
   await farm.owner.api('PATCH', member(demoted), { role: 'viewer' });
+  await farm.owner.api('PATCH', member(blinded), { seesPositions: false });
   await farm.owner.api('DELETE', `${farm.path}/invites/${code}`);
   await deleted.api('DELETE', '/me');
   await signedOut.api('POST', '/auth/sign-out');
@@ -116,6 +119,9 @@ test('whoever lost access after a backup has none after its restore', LONG, asyn
     ['manager'],
     [],
   ]);
+  const finds = async ({ api }) => (await api('GET', `${farm.path}/changes`)).changes.harvests;
+  expect(await finds(blinded)).toMatchObject([{ weightG: 85, lat: null, lng: null, tree: null }]);
+  expect(await finds(demoted)).toMatchObject([{ ...PLOT_A[0], tree: 'R3-1' }]);
   for (const gone of [deleted, signedOut, sold.owner]) {
     await expect(roles(gone)).rejects.toMatchObject({ status: 401 });
   }
