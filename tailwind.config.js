@@ -1,11 +1,17 @@
 const { light } = require('./src/core/palettes.json');
 
+// Unused here. Between them they put fifty variables on every element, which slows each screen.
+const SET_VARIABLES = [
+  ...['transform', 'translate', 'rotate', 'skew', 'scale', 'borderSpacing', 'touchAction'],
+  ...['scrollSnapType', 'gradientColorStops', 'fontVariantNumeric', 'ringWidth', 'boxShadow'],
+  ...['filter', 'backdropFilter', 'contain'],
+];
+
 module.exports = {
   content: ['./src/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Or every element of the web app would carry some fifty variables, and take longer to style.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(SET_VARIABLES.map((plugin) => [plugin, false])),
   theme: {
     colors: {
       transparent: 'transparent',

@@ -56,6 +56,11 @@ test('the Summary tells which plot pays and which trees produce', async ({ farm,
   await expect(row(page, /by plot and season/, 'El Soto')).toHaveText(['1.50', '0.30']);
   await expect(row(page, /up to 10 Feb/, '2024/25')).toHaveText(['0.10 kg', '0.30 kg']);
 
+  await button(page, /^La Loma/).click();
+  await expect(text(page, /^1 entry/)).toBeVisible();
+  await page.goBack();
+  await expect(button(page, /^El Soto/)).toBeVisible();
+
   await pick(page, 'Tree');
   await button(page, /^R3-1 · El Soto/).click();
   await expect(text(page, '2 entries · 1.00 kg')).toBeVisible();

@@ -1,5 +1,6 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { at, box } from '../__tests__/support/ground';
+import { IRRIGATION } from './support/activities';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 import { setVisibility, stored } from './support/harvest';
 import { CENTRE, drag, drawn, standingAt, tapMap, tapOn } from './support/map';
@@ -275,7 +276,7 @@ test('a plot that is split hands over its hose and drops its hole, once asked', 
   await expect.poll(() => farm.rows('hoses')).toMatchObject([{ plotId: north }, { plotId: whole }]);
 });
 
-test('a plot without a boundary is edited, then drawn over a deleted plot’s hose', async ({
+test('a plot without a boundary is edited, then drawn over a deleted plot’s hose and work', async ({
   farm,
   openApp,
   server,
@@ -285,6 +286,9 @@ test('a plot without a boundary is edited, then drawn over a deleted plot’s ho
     { name: 'Old', polygon: PLOT_A },
   ]);
   await farm.add('hoses', [{ plotId: old, label: 'Row 1', path: [at(45, 50), at(55, 50)] }]);
+  await farm.add('activities', [
+    { typeId: IRRIGATION, plotId: old, occurredAt: Date.now(), values: { litres: 900 } },
+  ]);
   const changes = [{ id: crypto.randomUUID(), table: 'plots', op: 'delete', payload: { id: old } }];
   await farm.owner.api('POST', `${farm.path}/changes`, { changes });
   const page = await openApp(farm, farm.owner, standingAt(CENTRE));
@@ -304,7 +308,10 @@ test('a plot without a boundary is edited, then drawn over a deleted plot’s ho
   await button(page, 'Save').click();
   await expect(text(page, 'Assign 1 hose to Norte?')).toBeVisible();
   await button(page, 'Assign').click();
+  await expect(text(page, /filed under Old \(deleted\)/)).toBeVisible();
+  await button(page, 'Assign').click();
   await expect(button(page, /Row 1.*10 m/)).toBeVisible();
-  await expect.poll(() => farm.rows('hoses')).toMatchObject([{ plotId: id }]);
+  await expect.poll(() => farm.rows('activities')).toMatchObject([{ plotId: id }]);
+  expect(await farm.rows('hoses')).toMatchObject([{ plotId: id }]);
   expect(await farm.rows('plots')).toMatchObject([{ polygon: { length: 3 }, treeCount: 80 }, {}]);
 });

@@ -45,13 +45,17 @@ const WITHOUT = {
   grade: 'common.grades.none',
 } as const;
 
+/** A plot may have been drawn again under a deleted one's name. */
+export const plotName = (t: Translate, { name, deletedAt }: Plot): string =>
+  deletedAt ? t('summary.deleted', { name }) : name;
+
 /** One value of a facet, as a filter's chip or a row of the Summary names it. */
 export function facetText({ t, names, plots }: Vocabulary, facet: Facet, value: string): string {
   if (value === NONE && facet in WITHOUT) return t(WITHOUT[facet as keyof typeof WITHOUT]);
   if (facet === 'tree') return value;
-  const name = names.get(value);
-  if (name !== undefined)
-    return plots.get(value)?.deletedAt ? t('summary.deleted', { name }) : name;
+  const plot = plots.get(value);
+  const name = plot ? plotName(t, plot) : names.get(value);
+  if (name !== undefined) return name;
   if (facet === 'species' || facet === 'grade') return value;
   return t(facet === 'authorId' ? 'common.formerMember' : 'fields.unknownRow');
 }

@@ -3,7 +3,8 @@ import { Notice } from '@/components/Notice';
 import { useFormat } from '@/core/format';
 import { harvestText } from '@/core/harvestText';
 import { useT } from '@/core/i18n';
-import { GRADES, type Harvest, type Plot } from '@/domain/rows';
+import { plotName } from '@/core/notebook/vocabulary';
+import { GRADES, type Harvest } from '@/domain/rows';
 import {
   apartFromSeasonTotals,
   gramsBy,
@@ -29,7 +30,6 @@ export function SeasonCharts({ days }: { days: readonly DayOf<Harvest>[] }) {
   const byGrade = gramsBy(days, ({ grade }) => grade);
   const weeks = gramsByWeek(days, seasonStartMonth);
   const { undatedGrams } = apartFromSeasonTotals(days, seasonStartMonth);
-  const nameOf = ({ name, deletedAt }: Plot) => (deletedAt ? t('summary.deleted', { name }) : name);
   return (
     <>
       <Group>
@@ -47,7 +47,7 @@ export function SeasonCharts({ days }: { days: readonly DayOf<Harvest>[] }) {
         rows={[...byPlot]
           .sort(([, a], [, b]) => b - a)
           .map(([plot, grams]) => ({
-            label: plot ? nameOf(plot) : t('common.noPlot'),
+            label: plot ? plotName(t, plot) : t('common.noPlot'),
             bars: [weightBar(grams)],
           }))}
       />

@@ -1,4 +1,5 @@
-import { byName, plotAt, strayPoint, type Land, type LatLng } from '@/domain/geometry';
+import { byName, contains, plotAt, strayPoint, type Land, type LatLng } from '@/domain/geometry';
+import { sumOf } from '@/domain/totals';
 
 export type NamedLand = Land & { id: string; name: string };
 
@@ -73,4 +74,11 @@ export function hoseMovesFor<Hose extends { plotId: string; path: readonly LatLn
   return plots
     .map((to) => ({ to, rows: hoses.filter((_, index) => destinations[index] === to) }))
     .filter(({ rows }) => rows.length > 0);
+}
+
+/** Whether a plot was drawn in a deleted one's place: under its name, or over its middle. */
+export function replaces(drawn: NamedLand, { name, polygon }: NamedLand): boolean {
+  const mean = (axis: keyof LatLng) => sumOf(polygon, (corner) => corner[axis]) / polygon.length;
+  if (name.toLowerCase() === drawn.name.toLowerCase()) return true;
+  return polygon.length > 0 && contains(drawn, { lat: mean('lat'), lng: mean('lng') });
 }

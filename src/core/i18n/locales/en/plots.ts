@@ -63,6 +63,9 @@ export const plots = {
   holesLost_other:
     '{{count, number}} excluded areas no longer lie wholly inside the boundary, and will be dropped.',
   moveMessage: 'This applies to finds inside its boundary that are filed under {{name}}.',
+  workTitle_one: 'Assign {{count, number}} activity to {{name}}?',
+  workTitle_other: 'Assign {{count, number}} activities to {{name}}?',
+  workMessage: 'This applies to all that are filed under {{name}}.',
   isDeleted: 'This plot was deleted. It and its hoses are off the map until it is restored.',
   restore: 'Restore plot',
   deletedWithHoses: 'Deleted plots that have hoses',

@@ -72,6 +72,10 @@ export const plots: Translation['plots'] = {
   holesLost_other:
     '{{count, number}} huecos ya no quedan enteros dentro de la linde y se quitarán.',
   moveMessage: 'Se aplica a las trufas que están dentro de su linde y figuran en {{name}}.',
+  workTitle_one: '¿Asignar {{count, number}} labor a {{name}}?',
+  workTitle_many: '¿Asignar {{count, number}} de labores a {{name}}?',
+  workTitle_other: '¿Asignar {{count, number}} labores a {{name}}?',
+  workMessage: 'Se aplica a todas las que figuran en {{name}}.',
   isDeleted:
     'Esta parcela se eliminó. Ni ella ni sus mangueras salen en el mapa hasta que se restaure.',
   restore: 'Restaurar parcela',

@@ -73,6 +73,10 @@ export const plots: Translation['plots'] = {
   holesLost_other:
     '{{count, number}} enclaves ne sont plus entièrement dans la limite et seront retirées.',
   moveMessage: 'Cela concerne les truffes situées dans ses limites et attribuées à {{name}}.',
+  workTitle_one: 'Attribuer {{count, number}} activité à {{name}} ?',
+  workTitle_many: 'Attribuer {{count, number}} d’activités à {{name}} ?',
+  workTitle_other: 'Attribuer {{count, number}} activités à {{name}} ?',
+  workMessage: 'Cela concerne toutes celles qui sont attribuées à {{name}}.',
   isDeleted:
     'Cette parcelle a été supprimée. Elle et ses tuyaux reviendront sur la carte si elle est restaurée.',
   restore: 'Restaurer la parcelle',

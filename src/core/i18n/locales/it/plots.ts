@@ -73,6 +73,10 @@ export const plots: Translation['plots'] = {
   holesLost_other:
     '{{count, number}} aree escluse non stanno più tutte dentro il confine e verranno tolte.',
   moveMessage: 'Vale per i tartufi dentro il suo confine che sono assegnati a {{name}}.',
+  workTitle_one: 'Assegnare {{count, number}} attività a {{name}}?',
+  workTitle_many: 'Assegnare {{count, number}} di attività a {{name}}?',
+  workTitle_other: 'Assegnare {{count, number}} attività a {{name}}?',
+  workMessage: 'Vale per tutte quelle assegnate a {{name}}.',
   isDeleted:
     'Questo appezzamento è stato eliminato. Tornerà sulla mappa con i suoi tubi se viene ripristinato.',
   restore: 'Ripristina appezzamento',
