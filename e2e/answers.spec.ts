@@ -57,7 +57,7 @@ test('the Summary tells which plot pays and which trees produce', async ({ farm,
   await expect(row(page, /up to 10 Feb/, '2024/25')).toHaveText(['0.10 kg', '0.30 kg']);
 
   await button(page, /^La Loma/).click();
-  await expect(text(page, /^1 entry/)).toBeVisible();
+  await expect(text(page, /^1\sentry/)).toBeVisible();
   await page.goBack();
   await expect(button(page, /^El Soto/)).toBeVisible();
 

@@ -57,13 +57,14 @@ export const useSettings = create<Settings>()(
 export const selectFarm = (userId: string, farmId: string | undefined): void =>
   void useSettings.setState(({ farmOf }) => ({ farmOf: { ...farmOf, [userId]: farmId } }));
 
-/** Sets where the next sign-in goes, and the invite to accept after it. */
-export const chooseServer = (server: string, code: string | null): void =>
-  void useSettings.setState((before) => ({
+/** Sets where the next sign-in goes, and the invite to accept after it. Resolves once stored. */
+export async function chooseServer(server: string, code: string | null): Promise<void> {
+  await useSettings.setState((before) => ({
     server: server === presetServer() ? null : server,
     invite: code ? { server, code } : before.invite,
     awaitedCode: server === (before.server ?? presetServer()) ? before.awaitedCode : null,
   }));
+}
 
 export const useAwaitedInvite = (server: string): string | null =>
   useSettings(({ invite }) => (invite?.server === server ? invite.code : null));

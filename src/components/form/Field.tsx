@@ -16,7 +16,7 @@ export interface FieldProps {
 }
 
 export const inputBox = (error?: string) =>
-  `min-h-12 flex-row items-center gap-2 rounded-control border bg-card px-3 web:has-[:focus-visible]:ring-2 ${error ? 'border-danger web:ring-danger' : 'border-edge web:ring-brand'}`;
+  `min-h-12 flex-row items-center gap-2 rounded-control border bg-card px-3 web:has-[:focus-visible]:[box-shadow:0_0_0_2px_currentColor] ${error ? 'border-danger web:text-danger' : 'border-edge web:text-brand'}`;
 
 /** Scrolls to the view when it has an error, and again whenever a save is refused. */
 function useShownWhenAtFault(error: string | undefined) {

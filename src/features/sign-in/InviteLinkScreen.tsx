@@ -21,8 +21,8 @@ function useInviteInLink() {
 
 function ToSignIn({ server, code }: { server: string; code: string }) {
   useEffect(() => {
-    chooseServer(server, code);
-    router.replace('/sign-in');
+    // Until it is stored, only this address holds the invite.
+    void chooseServer(server, code).then(() => router.replace('/sign-in'));
   }, [server, code]);
   return null;
 }
@@ -48,7 +48,7 @@ export function InviteLinkScreen() {
             label={t('phone.invite.switch')}
             className="px-6"
             onPress={() => {
-              chooseServer(invite.server, invite.code);
+              void chooseServer(invite.server, invite.code);
               signOut().catch(toastFailure);
             }}
           />

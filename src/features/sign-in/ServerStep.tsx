@@ -32,7 +32,7 @@ export function ServerStep({ current, onDone }: { current: string | null; onDone
     if (!(await answersAsOurs(server))) {
       return form.setErrors({ address: t('phone.server.noAnswer', { host: hostOf(server) }) });
     }
-    chooseServer(server, address.includes('code=') ? readInviteCode(address) : null);
+    void chooseServer(server, address.includes('code=') ? readInviteCode(address) : null);
     onDone();
   }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { useT } from '@/core/i18n';
 import { hostOf } from '@/domain/addresses';
 import { createApi } from '@/services/api';
@@ -15,7 +16,6 @@ import { InviteNotice } from './InviteNotice';
 import { ProviderButtons } from './ProviderButtons';
 import { ServerStep } from './ServerStep';
 import { SignInFrame } from './SignInFrame';
-import { useAndroidBack } from '@/components/useAndroidBack';
 import { useEmailSignIn } from './useEmailSignIn';
 
 function SignInForm({ server, changeServer }: { server: string; changeServer: () => void }) {

@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { useFormValues } from '@/components/form/useFormValues';
 import { useAction } from '@/components/useAction';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { now } from '@/core/clock';
 import { i18n, useT } from '@/core/i18n';
 import { CODE_MINUTES, codeRequest, type Session } from '@/domain/account';
 import { ApiError, createApi } from '@/services/api';
 import { signIn } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
-
-import { useAndroidBack } from '@/components/useAndroidBack';
 
 function awaitedAddress(): string | null {
   const { awaitedCode } = useSettings.getState();
