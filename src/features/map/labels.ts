@@ -54,8 +54,8 @@ export const covers = (label: Label, { x, y }: Point, width = 0, height = 8) =>
   Math.abs(label.y - y) < (LABEL_HEIGHT + height) / 2;
 
 /**
- * The names that there is room for. Even a speck of a plot gets its name, over a pin if it must;
- * a hose's label waits until it would hide none.
+ * The names that there is room for. Even a speck of a plot gets its name, over a pin or at last a
+ * neighbour if it must; a hose's label waits until it would hide no pin.
  */
 export function placeLabels(
   frame: Frame,
@@ -69,7 +69,8 @@ export function placeLabels(
   const hidesNoPin = (label: Label) => !pins.some((pin) => covers(label, pin, PIN, PIN));
   const liesOnNoOther = ({ plotId, x, y, width }: Label) =>
     [-width / 3, 0, width / 3].every((along) => {
-      const under = plotAt(plots, { ...toPlace(frame, { x: x + along, y }), accuracyM: null });
+      const upperEdge = toPlace(frame, { x: x + along, y: y - LABEL_HEIGHT / 2 });
+      const under = plotAt(plots, { ...upperEdge, accuracyM: null });
       return !under || under.id === plotId;
     });
 
@@ -83,7 +84,8 @@ export function placeLabels(
         return { ...name, place, width, x, y: isPlot ? y - NAME_LIFT : y };
       })
       .filter(isFree);
-    const label = isPlot ? (free.find(liesOnNoOther) ?? free[0]) : free.find(hidesNoPin);
+    const clear = free.filter(hidesNoPin);
+    const label = isPlot ? ([...clear, ...free].find(liesOnNoOther) ?? free[0]) : clear[0];
     if (label) labels.push(label);
   }
 
