@@ -133,6 +133,21 @@ test('after a failed upload and a demotion, both photos are kept and one needs a
   expect(await storedPhotos(farm)).toEqual(['new', 'old']);
 });
 
+test('a photo does not wait behind a refused edit that only repeats it', async () => {
+  const { farm, phone, setRole } = await farmWith('worker');
+  const { id, photos } = await logFind(phone, farm, 'first');
+  server.misbehave({ status: 503, when: isUpload, times: 1 });
+  await phone.sync();
+  await setRole('viewer');
+  const both = [...photos, await addPhoto(phone, farm, 'second')];
+  await phone.write('harvests').update(phone.row('harvests', id), { photos: both });
+  await phone.sync();
+  expect(phone.local.drafts.get(photoIdIn(photos[0])).value).toMatchObject({
+    state: 'refused',
+    problem: 'forbidden',
+  });
+});
+
 test('a photo whose file has gone needs attention, and holds up no other', async () => {
   const { farm, phone } = await farmWith('worker');
   await logFind(phone, farm, 'gone');

@@ -30,6 +30,12 @@ async function upload({ local: { photos }, api }: Line, photo: Draft<Upload>) {
   return photos.markSent(key);
 }
 
+/** An edit lists an entry's earlier photos too, and those need not wait for it. */
+function photosAddedBy({ table, payload, base = {} }: NewChange): string[] {
+  const earlier = photoIdsOf(table, base);
+  return photoIdsOf(table, payload).filter((id) => !earlier.includes(id));
+}
+
 /** Sends the photos whose entries the server has. False when one has to be tried again. */
 export async function uploadPhotos(line: Line): Promise<boolean> {
   const { local } = line;
@@ -38,7 +44,7 @@ export async function uploadPhotos(line: Line): Promise<boolean> {
   const waiting = photos.uploads().filter(({ value }) => value.state === 'waiting');
   if (waiting.length === 0) return true;
   const unsent = queue.list().filter(({ state }) => state !== 'conflict');
-  const behindEntry = new Set(unsent.flatMap(({ table, payload }) => photoIdsOf(table, payload)));
+  const behindEntry = new Set(unsent.flatMap(photosAddedBy));
   const entriesWaiting = queue.summary().waiting;
   let allSent = true;
   // One that keeps failing goes last, so that it holds up no other.
