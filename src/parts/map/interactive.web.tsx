@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentProps } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -24,10 +24,9 @@ const load = () =>
 export function MapCanvas(props: ComponentProps<Parts['MapCanvas']>) {
   const t = useT();
   const { parts, failed } = useParts();
-  // Asked for before the screen around it has been laid out.
-  useState(() => parts ?? load());
   useEffect(() => {
     if (parts) return;
+    void load();
     const retry = setInterval(() => void load(), RETRY_MS);
     return () => clearInterval(retry);
   }, [parts]);
