@@ -34,6 +34,8 @@ const stored = ([, column]: Entry) =>
     ? `round(date_part('epoch', "${column.name}") * 1000)::int8`
     : `"${column.name}"`;
 
+export const idList = (ids: string[]): SQL => sql`string_to_array(${ids.join()}, ',')::uuid[]`;
+
 /** The column's value, from its text in JSON. */
 function fromText(text: SQL, column: PgColumn): SQL {
   const type = sql.raw(column.getSQLType());
@@ -42,29 +44,26 @@ function fromText(text: SQL, column: PgColumn): SQL {
   return sql`case when ${text} is not null then array(select json_array_elements_text(${text}::json))::${type} end`;
 }
 
-/** `rows` for a statement's `from`, and each column's value in it. One that they all share is sent once. */
+/** `rows` as a query to be named `incoming`, and each column's value in it. One that they all share is sent once. */
 function incoming(entries: Entry[], rows: ServerRow[]) {
   const asJson = (value: unknown) => sql`${JSON.stringify(value)}::text::json`;
-  const lists = new Map<string, unknown[]>([['id', rows.map(({ id }) => id)]]);
+  const selects = [sql`unnest(${idList(rows.map(({ id }) => id))}) as id`];
   const values = entries.map(([key, column]) => {
+    const name = sql.identifier(key);
+    if (key === 'id') return sql`incoming.id`;
     const cells = rows.map((row) => row[key] ?? null);
     const isShared = cells.every((cell) => equal(cell, cells[0]));
     if (isShared) return fromText(sql`(${asJson(cells[0])} #>> '{}')`, column);
-    lists.set(key, cells);
-    return fromText(sql`incoming.${sql.identifier(key)}`, column);
+    selects.push(sql`json_array_elements_text(${asJson(cells)}) as ${name}`);
+    return fromText(sql`incoming.${name}`, column);
   });
-  const selects = [...lists].map(
-    ([key, cells]) => sql`json_array_elements_text(${asJson(cells)}) as ${sql.identifier(key)}`,
-  );
   return {
     values: sql.join(values, sql`, `),
-    source: sql`(select ${sql.join(selects, sql`, `)}) as incoming`,
+    source: sql`(select ${sql.join(selects, sql`, `)})`,
   };
 }
 
 const namesOf = (entries: Entry[]) => list(entries, ([, { name }]) => `"${name}"`);
-
-export const idList = (ids: string[]): SQL => sql`string_to_array(${ids.join()}, ',')::uuid[]`;
 
 /** One index probe for each id, whatever the planner believes about the table's size. */
 const probing = (ids: string[], select: SQL) =>
@@ -119,18 +118,22 @@ export async function insertRows({ tx, farmId }: FarmAccess, table: Table, rows:
   const { values, source } = incoming(entries, rows);
   await tx.execute(
     sql`insert into ${schema[table]} (farm_id, ${namesOf(entries)})
-        select ${farmId}::uuid, ${values} from ${source}`,
+        select ${farmId}::uuid, ${values} from ${source} as incoming`,
   );
 }
 
 export async function updateRows({ tx, farmId }: FarmAccess, table: Table, rows: ServerRow[]) {
   const entries = COLUMNS[table].filter(([key]) => !FIXED_COLUMNS.includes(key));
   const { values, source } = incoming(entries, rows);
+  // The planner takes a new farm for an empty one, and would read the lists again for each of its rows.
   const updated = await rowsOf(
     tx,
-    sql`update ${schema[table]} as existing set (${namesOf(entries)}) = (${values})
-        from ${source}
-        where existing.farm_id = ${farmId} and existing.id = incoming.id::uuid returning 1`,
+    sql`with incoming as materialized ${source}
+        update ${schema[table]} as existing set (${namesOf(entries)}) = (${values})
+        from incoming
+        where existing.farm_id = ${farmId} and existing.id = incoming.id
+          and existing.id = any (${idList(rows.map(({ id }) => id))})
+        returning 1`,
   );
   // A policy skips rows in silence; acknowledging them would lose the edit.
   if (updated.length !== rows.length) throw new Error(`A policy refused an update of ${table}`);
