@@ -13,7 +13,18 @@ import { Refusal } from '../http/refusal';
 import { latestCommit } from '../sync/commits';
 import { idList, type ServerRow } from '../sync/tables';
 import { WorkingSet } from '../sync/workingSet';
-import { applyAsImport, IMPORTER, inWritingSteps, NAMED_TABLES, type Member } from './steps';
+import { inBatches } from './batches';
+import {
+  applyAsImport,
+  IMPORTER,
+  inWritingSteps,
+  NAMED_TABLES,
+  type Member,
+  type Step,
+} from './steps';
+
+/** A deletion is an edit, which costs several times as much as a new row. */
+const ROWS_A_STEP = 100;
 
 async function namedByLiveRows({ tx, farmId }: FarmAccess, target: Table, ids: string[]) {
   const named = new Set<string>();
@@ -78,28 +89,31 @@ export function undoImport(member: Member, id: string): Promise<UndoReport> {
   const itsBatches = and(eq(importBatches.farmId, farmId), eq(importBatches.importId, id));
   const report = { removed: 0, kept: 0 };
 
-  const undoLastBatch = async (access: FarmAccess) => {
-    const { tx } = access;
-    const [batch] = await tx
-      .select()
-      .from(importBatches)
-      .where(itsBatches)
-      .orderBy(desc(importBatches.position))
-      .limit(1);
+  async function undoLastBatch(step: Step) {
+    const [batch] = await step(({ tx }) =>
+      tx
+        .select()
+        .from(importBatches)
+        .where(itsBatches)
+        .orderBy(desc(importBatches.position))
+        .limit(1),
+    );
     if (!batch) return false;
-    await takeBack(access, batch.written, report);
-    await tx
-      .delete(importBatches)
-      .where(and(itsBatches, eq(importBatches.position, batch.position)));
+    for (const some of inBatches(batch.written, ROWS_A_STEP).reverse()) {
+      await step((access) => takeBack(access, some, report));
+    }
+    await step(({ tx }) =>
+      tx.delete(importBatches).where(and(itsBatches, eq(importBatches.position, batch.position))),
+    );
     return true;
-  };
+  }
 
   return inWritingSteps(member, async (step) => {
     const [found] = await step(({ tx }) =>
       tx.update(imports).set({ settled: false, actor: userId }).where(named).returning(),
     );
     if (!found) throw new Refusal(404, 'notFound');
-    while (await step(undoLastBatch));
+    while (await undoLastBatch(step));
     const undoneAt = found.undoneAt ?? new Date();
     await step(({ tx }) => tx.update(imports).set({ settled: true, undoneAt }).where(named));
     return report;

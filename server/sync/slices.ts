@@ -9,7 +9,7 @@ const BYTES_PER_SLICE = 300_000;
 /** Deleting a dog or a type looks through the farm's entries for a use of it. */
 const SEARCHES_PER_SLICE = 3;
 /** A boundary is checked side against side, so its bytes cost this many times more. */
-const PLOT_COST = 4;
+const PLOT_COST = 10;
 
 /** How much of a slice a change takes up. An edit costs as much as the row, whatever it says. */
 function shareOf(change: SentChange): number {
@@ -20,7 +20,7 @@ function shareOf(change: SentChange): number {
   if (change.op === 'insert' && large) return byLength;
   const searches = change.op === 'delete' && (table === 'dogs' || table === 'activityTypes');
   const cost = table === 'plots' ? PLOT_COST : 1;
-  return cost * byLength + (searches ? 1 / SEARCHES_PER_SLICE : 2 / rowsPerChunk);
+  return cost * byLength + (searches ? 1 / SEARCHES_PER_SLICE : 5 / rowsPerChunk);
 }
 
 /** In order. There is always one, since even an empty push has a receipt. */

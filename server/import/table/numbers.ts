@@ -10,6 +10,8 @@ import { unitOf, type Units } from './words';
 const THOUSAND_OR_FRACTION = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 const EXPONENT = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
 const WITH_UNIT = /^(.*\d) ?(\p{L}[\p{L}\d/. ]*)$/u;
+/** As a coordinate is written. It has one reading, and is seldom repeated. */
+const LONG_FRACTION = /^-?\d{1,3}[.,]\d{4,}$/;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
@@ -89,8 +91,8 @@ export function numberColumn(grid: Grid, key: string, rules: NumberRules = {}): 
   const { units = {}, threeDigits, anyUnit } = rules;
   const written = remembered(separate);
   const cells = grid.has(key) ? grid.lines.map((line) => grid.cell(line, key)) : [];
-  const texts = [...new Set(cells.filter((cell) => typeof cell === 'string').map(textOf))];
-  const columnMark = threeDigits ? '' : decimalMarkOf(grid, key, texts.map(written));
+  const texts = () => [...new Set(cells.filter((cell) => typeof cell === 'string').map(textOf))];
+  const columnMark = threeDigits ? '' : decimalMarkOf(grid, key, texts().map(written));
   const headingUnit = unitIn(grid.headingOf(key) ?? '', units);
 
   const parsed = remembered((text: string) => {
@@ -98,8 +100,13 @@ export function numberColumn(grid: Grid, key: string, rules: NumberRules = {}): 
     const ownMark = digits.includes(',') === (threeDigits === 'decimals') ? ',' : '.';
     return { value: valueOf(digits, columnMark || ownMark), unit: anyUnit ? '' : wordsOf(unit) };
   });
-  const parse = (cell: Cell) =>
-    typeof cell === 'number' ? { value: cell, unit: '' } : parsed(textOf(cell));
+  function parse(cell: Cell) {
+    if (typeof cell === 'number') return { value: cell, unit: '' };
+    const text = textOf(cell);
+    // Adding 0 turns -0 into 0.
+    if (LONG_FRACTION.test(text)) return { value: Number(text.replace(',', '.')) + 0, unit: '' };
+    return parsed(text);
+  }
 
   return {
     read(line, assumedUnit = 1) {
