@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { pushAs } from '../__tests__/support/everyTable';
 import { aHarvest, createFarm } from '../__tests__/support/farm';
+import { violationsOn } from './support/axe';
 import { button, doubleTap, expect, field, openTab, test, text } from './support/fixtures';
 import {
   addPlotA,
@@ -284,7 +283,7 @@ test('every state of the form fits 360×640 with longer labels, and passes axe',
   await walkTo(page, spot(0, 40));
   await logFind(page, 85);
   await fitsWith(/^Weak GPS/);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await button(page, 'Undo').click();
   await backdate(page, '2025-12-03');
   await inDetails(page, async () => {
