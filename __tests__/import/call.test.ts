@@ -171,17 +171,24 @@ test('a question is a 422, and a file past the limit a 413', async () => {
   expect([response.status, (await response.json()).error.code]).toEqual([413, 'fileTooLarge']);
 });
 
-test('progress comes as events, and the report last', async () => {
+test('progress comes as events, and the report last, of an undo too', async () => {
   const farm = await createFarm(server);
-  const init = { method: 'POST', body: manyFinds(1000), headers: { Accept: 'text/event-stream' } };
-  const stream = await (
-    await send(importPath(farm.id, { into: 'harvests', name: 'a.csv' }), farm.owner, init)
-  ).text();
-  const events = stream
-    .trim()
-    .split('\n\n')
-    .map((event) => JSON.parse(event.slice('data: '.length)));
-  expect(events).toMatchObject([{ progress: 0.5 }, { progress: 1 }, { report: { added: 1000 } }]);
+  async function eventsOf(method, path, body = undefined) {
+    const init = { method, body, headers: { Accept: 'text/event-stream' } };
+    const stream = await (await send(path, farm.owner, init)).text();
+    return stream
+      .trim()
+      .split('\n\n')
+      .map((event) => JSON.parse(event.slice('data: '.length)));
+  }
+  const halves = [{ progress: 0.5 }, { progress: 1 }];
+  const path = importPath(farm.id, { into: 'harvests', name: 'a.csv' });
+  const events = await eventsOf('POST', path, manyFinds(1000));
+  expect(events).toMatchObject([...halves, { report: { added: 1000 } }]);
+  expect(await eventsOf('DELETE', `/farms/${farm.id}/imports/${events[2].report.id}`)).toEqual([
+    ...halves,
+    { report: { removed: 1007, kept: 0 } },
+  ]);
 });
 
 test('an import that fails on the way leaves nothing', async () => {

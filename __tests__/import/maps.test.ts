@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { areaM2, contains } from '@/domain/geometry';
 
 import { unpack } from '../../server/import/files/archive';
+import { readLayers } from '../../server/import/files/layers';
 import { parcelFile, read, refusalOf, square } from '../support/importing';
 
 const plots = (name, content, choices) => read('plots', content, { name, ...choices });
@@ -129,6 +130,18 @@ test('a zip’s other files are passed over, and its folders may be written as o
   });
   expect((await plots('a.zip', zip)).rows).toMatchObject([{ name: 'Combe' }]);
   expect([...unpack(zip, {}, () => true).keys()]).toEqual(['metadata.json', 'farm/a.json']);
+});
+
+test('zips within a zip are read, and count towards one limit', async () => {
+  const inner = (name) =>
+    zipSync({ 'a.json': strToU8(parcelFile({ [name]: [square(5, 44)] }).padEnd(2000)) });
+  const zip = zipSync({ 'Alba.zip': inner('Alba'), 'Bra.zip': inner('Bra') });
+  expect((await plots('Cuneo.zip', zip, { sheet: 'Bra.zip/a.json' })).rows).toMatchObject([
+    { name: 'Bra' },
+  ]);
+  await expect(readLayers('Cuneo.zip', zip, { unpackedBytes: 3500 })).rejects.toThrow(
+    'past the limits',
+  );
 });
 
 test('a zip that unpacks past the limit is refused unread', () => {

@@ -9,6 +9,7 @@ import { accountsSheet } from '@/features/export/accountsSheet';
 import { writeCsv } from '@/features/export/csv';
 import { entriesSheet } from '@/features/export/entriesSheet';
 import { writeGeoJson } from '@/features/export/geoJson';
+import { registerSheet } from '@/features/export/registerSheet';
 import { writeXlsx } from '@/features/export/xlsx';
 
 import { FARM, read } from '../support/importing';
@@ -36,6 +37,7 @@ const finds = own([
   find({ weightG: 700, grade: 'broken' }),
   find({ weightG: 600, grade: 'first' }),
   find({ weightG: 12_500, grade: null, isTotal: true }),
+  find({ weightG: 53_540, grade: null, isTotal: true, isSeasonTotal: true }),
 ]);
 const everyField = ({ fields }) =>
   Object.fromEntries(
@@ -98,10 +100,17 @@ test.each(
   const entries = await fileOf(entriesSheet(days, vocabulary));
 
   const harvests = await read('harvests', entries, { name });
-  expectSame(harvests, finds, [...FIND_FIELDS, 'isTotal', 'isShared']);
+  expectSame(harvests, finds, [...FIND_FIELDS, 'isTotal', 'isSeasonTotal', 'isShared']);
   expect(harvests.rows[0].plot).toBe('Peña');
   expect(harvests.skipped.map(({ code }) => code)).toEqual(activities.map(() => 'otherKind'));
   expectSame(await read('activities', entries, { name }), activities, [
+    'typeId',
+    'occurredAt',
+    'values',
+  ]);
+
+  const register = await fileOf(registerSheet(days, vocabulary));
+  expectSame(await read('activities', register, { name }), activities.slice(-1), [
     'typeId',
     'occurredAt',
     'values',

@@ -165,7 +165,7 @@ A3;Noisetier;01/03/15;25;50;2
         isTotal: true,
         species: 'Tuber melanosporum',
       },
-      { plot: 'A3', weightG: 50, isTotal: true },
+      { plot: 'A3', weightG: 50, isTotal: true, isSeasonTotal: true },
     ]);
     expect(reasons).toEqual([
       [3, 'zeroWeight'],

@@ -167,7 +167,7 @@ test('plots stand by season, and seasons beside the same day of earlier ones', (
 });
 
 test('a total for a whole season is in no week or month, and is not “so far”', () => {
-  const whole = { ...on('2024-11-01', 53_540), isTotal: true };
+  const whole = { ...on('2024-11-01', 53_540), isTotal: true, isSeasonTotal: true };
   const { days, vocabulary } = notebookOf({ finds: [whole, on('2024-12-01', 100)] });
   const finds = listsOf(days, 'finds');
   expect(seasonsToDate(finds, '2026-01-10', 11, vocabulary).rows[1]).toEqual([
@@ -175,9 +175,20 @@ test('a total for a whole season is in no week or month, and is not “so far”
     '–',
     '53.64 kg',
   ]);
-  expect(gramsByWeek(finds, 11)).toEqual([{ start: '2024-11-29', grams: 100 }]);
+  expect(gramsByWeek(finds, 11)).toEqual({
+    weeks: [{ start: '2024-11-29', grams: 100 }],
+    undatedGrams: 53_540,
+  });
+  // Nor once the farm's seasons start in another month.
+  expect(gramsByWeek(finds, 10).undatedGrams).toBe(53_540);
   const farm = { finds, activities: [], plots: [], startMonth: 11, today: '2026-01-10' };
   expect(rainAndGramsPerMonth(2024, farm)).toMatchObject([{ month: '2024-12-01', grams: 100 }]);
+});
+
+test('a basket weighed on a season’s first day is in its first week', () => {
+  const finds = byDay([on('2024-11-16', 100), { ...on('2024-11-01', 900), isTotal: true }]);
+  const { weeks, undatedGrams } = gramsByWeek(finds, 11);
+  expect([weeks.map(({ grams }) => grams), undatedGrams]).toEqual([[900, 0, 100], 0]);
 });
 
 test('summer rain is charted with the crop that follows, and a month without rain has none', () => {

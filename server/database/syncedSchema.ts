@@ -178,6 +178,7 @@ export const harvests = pgTable(
     ...holeColumns(),
     weightG: integer('weight_g').notNull(),
     isTotal: boolean('is_total'),
+    isSeasonTotal: boolean('is_season_total'),
     isShared: boolean('is_shared'),
     digId: uuid('dig_id'),
     weighingId: uuid('weighing_id'),

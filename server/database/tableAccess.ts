@@ -16,7 +16,7 @@ import {
 import * as schema from './syncedSchema';
 
 /** Nobody may change whose a row is. */
-export const FIXED_COLUMNS = ['id', 'createdBy', 'ordinal'];
+const FIXED_COLUMNS = ['id', 'createdBy', 'ordinal'];
 /** The server's own record of a row's writes, which no pull carries. */
 export const INTERNAL_COLUMNS = ['version', 'stamps'];
 

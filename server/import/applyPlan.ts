@@ -13,8 +13,8 @@ import { checkRoomForEntries } from '../quotas';
 import type { Settings } from '../settings';
 import { latestCommit } from '../sync/commits';
 import { referencesOf } from '../sync/rules';
+import { inSlices, shareOf } from '../sync/slices';
 import { WorkingSet } from '../sync/workingSet';
-import { inBatches } from './batches';
 import type { Upload } from './planFile';
 import type { Plan, Planned } from './plans/plan';
 import { Tally } from './report';
@@ -25,11 +25,9 @@ import {
   NAMED_TABLES,
   readingSteps,
   type Member,
+  type OnProgress,
 } from './steps';
 import { undoImport } from './undo';
-
-/** Plots are checked corner by corner, so fewer fit in one step. */
-const PLOTS_A_STEP = 50;
 
 type Write = (set: WorkingSet, entry: Planned) => Promise<void>;
 
@@ -80,13 +78,8 @@ function sifter(plan: Plan, tally: Tally) {
   };
 }
 
-const batchesOf = ({ entries }: Plan) => [
-  ...inBatches(
-    entries.filter(({ table }) => table === 'plots'),
-    PLOTS_A_STEP,
-  ),
-  ...inBatches(entries.filter(({ table }) => table !== 'plots')),
-];
+const batchesOf = ({ entries }: Plan) =>
+  inSlices(entries, ({ table, values }) => shareOf(table, 'insert', values));
 
 export async function previewPlan(member: Member, plan: Plan): Promise<ImportReport> {
   const tally = new Tally(plan);
@@ -120,12 +113,12 @@ async function writeRow(set: WorkingSet, { table, id, values, notes }: Planned):
   return [table, id];
 }
 
-/** Adds all of a plan's new rows or none. `onProgress` is told the share that is done. */
+/** Adds all of a plan's new rows or none. */
 export async function applyPlan(
   member: Member & { settings: Settings },
   { name, into }: Upload,
   plan: Plan,
-  onProgress: (share: number) => void,
+  onProgress: OnProgress,
 ): Promise<ImportReport> {
   const { farmId, userId } = member;
   const [id, tally, batches] = [randomUUID(), new Tally(plan), batchesOf(plan)];

@@ -3,7 +3,7 @@ import { areaM2 } from '@/domain/geometry';
 import type { ImportReport } from '@/domain/imports';
 import type { Problem } from '@/domain/problems';
 import type { Values } from '@/domain/rows';
-import { harvestFigures } from '@/domain/totals';
+import { trufflesIn } from '@/domain/totals';
 import { toWire } from '@/domain/wire';
 
 import { skip } from './outcomes';
@@ -14,8 +14,7 @@ const FIRST_ROWS = 5;
 /** Water is summed only as a check on a spreadsheet's column: a farm's is not a plain sum. */
 function amountsOf({ table, values }: Planned, isSheet: boolean): Record<string, unknown> {
   if (table === 'harvests') {
-    const { grams, truffles } = harvestFigures([values as Values<'harvests'>]);
-    return { weightG: grams, count: truffles };
+    return { weightG: values.weightG, count: trufflesIn(values as Values<'harvests'>) };
   }
   if (table === 'transactions') return { [String(values.kind)]: values.amountCents };
   if (table === 'plots') {

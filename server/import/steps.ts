@@ -18,6 +18,9 @@ export interface Member {
 /** Runs one short piece of work on the farm, and lets other requests in before it. */
 export type Step = <Result>(work: (access: FarmAccess) => Promise<Result>) => Promise<Result>;
 
+/** Is told the share that is done. */
+export type OnProgress = (share: number) => void;
+
 export const readingSteps =
   ({ database, ...caller }: Member): Step =>
   async (work) => {

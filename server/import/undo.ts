@@ -10,21 +10,18 @@ import { importBatches, imports, type Written } from '../database/importSchema';
 import * as schema from '../database/syncedSchema';
 import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
+import { idList } from '../sync/bulk';
 import { latestCommit } from '../sync/commits';
-import { idList, type ServerRow } from '../sync/tables';
+import type { ServerRow } from '../sync/tables';
 import { WorkingSet } from '../sync/workingSet';
-import { inBatches } from './batches';
 import {
   applyAsImport,
   IMPORTER,
   inWritingSteps,
   NAMED_TABLES,
   type Member,
-  type Step,
+  type OnProgress,
 } from './steps';
-
-/** A deletion is an edit, which costs several times as much as a new row. */
-const ROWS_A_STEP = 100;
 
 async function namedByLiveRows({ tx, farmId }: FarmAccess, target: Table, ids: string[]) {
   const named = new Set<string>();
@@ -34,7 +31,8 @@ async function namedByLiveRows({ tx, farmId }: FarmAccess, target: Table, ids: s
       const rows = await rowsOf<{ id: string }>(
         tx,
         sql`select distinct ${columns[key]} as id from ${schema[table]}
-            where farm_id = ${farmId} and deleted_at is null and ${columns[key]} = any(${idList(ids)})`,
+            where farm_id = ${farmId} and version > 0 and deleted_at is null
+              and ${columns[key]} = any(${idList(ids)})`,
       );
       for (const { id } of rows) named.add(id);
     }
@@ -83,37 +81,35 @@ async function takeBack(access: FarmAccess, written: Written[], report: UndoRepo
 }
 
 /** Deletes what an import added, last first. A repeat finds nothing left to do. */
-export function undoImport(member: Member, id: string): Promise<UndoReport> {
+export function undoImport(
+  member: Member,
+  id: string,
+  onProgress?: OnProgress,
+): Promise<UndoReport> {
   const { farmId, userId } = member;
   const named = and(eq(imports.farmId, farmId), eq(imports.id, id));
   const itsBatches = and(eq(importBatches.farmId, farmId), eq(importBatches.importId, id));
   const report = { removed: 0, kept: 0 };
-
-  async function undoLastBatch(step: Step) {
-    const [batch] = await step(({ tx }) =>
-      tx
-        .select()
-        .from(importBatches)
-        .where(itsBatches)
-        .orderBy(desc(importBatches.position))
-        .limit(1),
-    );
-    if (!batch) return false;
-    for (const some of inBatches(batch.written, ROWS_A_STEP).reverse()) {
-      await step((access) => takeBack(access, some, report));
-    }
-    await step(({ tx }) =>
-      tx.delete(importBatches).where(and(itsBatches, eq(importBatches.position, batch.position))),
-    );
-    return true;
-  }
 
   return inWritingSteps(member, async (step) => {
     const [found] = await step(({ tx }) =>
       tx.update(imports).set({ settled: false, actor: userId }).where(named).returning(),
     );
     if (!found) throw new Refusal(404, 'notFound');
-    while (await undoLastBatch(step));
+    const { position } = importBatches;
+    const left = await step(({ tx }) =>
+      tx.select({ position }).from(importBatches).where(itsBatches).orderBy(desc(position)),
+    );
+    for (const [done, next] of left.entries()) {
+      await step(async (access) => {
+        const [batch] = await access.tx
+          .delete(importBatches)
+          .where(and(itsBatches, eq(position, next.position)))
+          .returning();
+        if (batch) await takeBack(access, batch.written, report);
+      });
+      onProgress?.((done + 1) / left.length);
+    }
     const undoneAt = found.undoneAt ?? new Date();
     await step(({ tx }) => tx.update(imports).set({ settled: true, undoneAt }).where(named));
     return report;

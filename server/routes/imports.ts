@@ -22,7 +22,7 @@ import { farmFacts } from '../import/farmFacts';
 import { planInWorker } from '../import/inWorker';
 import { pastLimit } from '../import/outcomes';
 import type { Upload } from '../import/planFile';
-import { readingSteps } from '../import/steps';
+import { readingSteps, type OnProgress } from '../import/steps';
 import { undoImport } from '../import/undo';
 import { takeTurnsByKey } from '../turns';
 
@@ -80,12 +80,19 @@ export function importRoutes({ database, settings, log }: Services) {
     };
   }
 
-  const run = (
-    c: Context<SignedIn>,
-    upload: Upload,
-    isPreview: boolean,
-    onProgress: (share: number) => void,
-  ) =>
+  /** Answers with the work's report, after events of its progress if the caller takes those. */
+  async function reported(c: Context<SignedIn>, work: (onProgress: OnProgress) => Promise<object>) {
+    if (!c.req.header('Accept')?.includes('text/event-stream')) return c.json(await work(() => {}));
+    return streamSSE(c, async (stream) => {
+      const send = (data: object) => stream.writeSSE({ data: JSON.stringify(data) });
+      await work((progress) => void send({ progress })).then(
+        (report) => send({ report }),
+        async (error: Error) => send((await answerFailure(error, c).json()) as object),
+      );
+    });
+  }
+
+  const run = (c: Context<SignedIn>, upload: Upload, isPreview: boolean, onProgress: OnProgress) =>
     inTurn(callerOf(c).farmId, async () => {
       const member = memberOf(c);
       const plan = await planInWorker(
@@ -106,18 +113,9 @@ export function importRoutes({ database, settings, log }: Services) {
         release();
         throw error;
       });
-      const start = (onProgress: (share: number) => void) =>
-        run(c, { into, name, bytes, choices }, isPreview, onProgress).finally(release);
-      if (!c.req.header('Accept')?.includes('text/event-stream'))
-        return c.json(await start(() => {}));
-
-      return streamSSE(c, async (stream) => {
-        const send = (data: object) => stream.writeSSE({ data: JSON.stringify(data) });
-        await start((progress) => void send({ progress })).then(
-          (report) => send({ report }),
-          async (error: Error) => send((await answerFailure(error, c).json()) as object),
-        );
-      });
+      return reported(c, (onProgress) =>
+        run(c, { into, name, bytes, choices }, isPreview, onProgress).finally(release),
+      );
     })
     .get(IMPORTS_PATH, async (c) => {
       const { id, name, into, added, createdAt, undoneAt } = imports;
@@ -134,7 +132,9 @@ export function importRoutes({ database, settings, log }: Services) {
     .delete(`${IMPORTS_PATH}/:importId`, async (c) => {
       const [member, id] = [memberOf(c), idParam(c, 'importId')];
       await readFarm(database, c, 'manager', async () => {});
-      return c.json(await inTurn(member.farmId, () => undoImport(member, id)));
+      return reported(c, (onProgress) =>
+        inTurn(member.farmId, () => undoImport(member, id, onProgress)),
+      );
     })
     .get('/farms/:farmId/export', async (c) => {
       await readFarm(database, c, 'owner', async () => {});

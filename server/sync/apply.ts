@@ -75,7 +75,9 @@ async function merge(set: WorkingSet, request: Request, row: ServerRow, edit: Ed
   if (isUndo(request, row, edit) && next.deletedAt !== null) next.undone = true;
   const touchesFields = table === 'activityTypes' && steps.some(({ after }) => 'fields' in after);
   if (wanted && touchesFields) next.fields = fieldsAfter(next, row, wanted);
-  if (applied.length > 0 || touchesFields) await store(set, table, next);
+  // A deletion changes no field, so there is nothing to check again.
+  if (!wanted && applied.length > 0) set.put(table, next);
+  else if (applied.length > 0 || touchesFields) await store(set, table, next);
   set.record(table, row.id, steps, edit);
   return steps;
 }

@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, desc, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
 
 import type { Table } from '@/domain/rows';
 import { toWire, type EntryHistory, type Overruling } from '@/domain/wire';
@@ -8,24 +8,7 @@ import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { selectRows } from './tables';
 
-export type HistoryRow = typeof history.$inferInsert;
-
 const NEWEST_SHOWN = 200;
-
-export async function appendHistory({ tx }: FarmAccess, rows: HistoryRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  // As one value: the query builder takes longer over a row than the database does.
-  const records = rows.map(({ farmId, tableName, rowId, ...step }) => ({
-    farm_id: farmId,
-    table_name: tableName,
-    row_id: rowId,
-    ...step,
-  }));
-  await tx.execute(
-    sql`insert into ${history}
-        select * from json_populate_recordset(null::${history}, ${JSON.stringify(records)}::text::json)`,
-  );
-}
 
 export async function historyOf(
   access: FarmAccess,

@@ -3,7 +3,8 @@ import { sql } from 'drizzle-orm';
 import { rowsOf } from '../database/database';
 import { appliedChanges, type RememberedOutcome } from '../database/farmSchema';
 import type { FarmAccess } from '../http/access';
-import { idList, lookUp } from './tables';
+import { idList } from './bulk';
+import { lookUp } from './tables';
 
 /** By the change's id. Null is a plain success. */
 export type Outcomes = Map<string, RememberedOutcome | null>;

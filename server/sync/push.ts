@@ -11,7 +11,7 @@ import { latestCommit, wasRestored, writeCursor } from './commits';
 import { amend, claim, type Outcomes } from './outcomes';
 import { readChange, type PushBody, type Request } from './pushBody';
 import { referencesOf } from './rules';
-import { inSlices } from './slices';
+import { inSlices, shareOf } from './slices';
 import { WorkingSet, type RowKey } from './workingSet';
 
 function refused(error: unknown): RememberedOutcome {
@@ -97,7 +97,7 @@ export async function push(
   receivedAt: number,
 ): Promise<PushReply> {
   const reply: PushReply = { results: [], receipt: '' };
-  for (const sent of inSlices(body.changes)) {
+  for (const sent of inSlices(body.changes, (change) => shareOf(change.table, change.op, change))) {
     const changes = sent.map((change) => ({ id: change.id, request: readChange(change) }));
     const slice = { ...body, changes, receivedAt };
     const { results, receipt } = await database.asMember(caller.userId, async (tx) =>

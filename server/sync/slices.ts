@@ -1,40 +1,43 @@
-import { declarationOf, TABLES } from '@/domain/rows';
+import { LIMITS } from '@/domain/limits';
+import { declarationOf, TABLES, type Table } from '@/domain/rows';
 
-import type { SentChange } from './pushBody';
+// The embedded database has one connection, and every server one thread. So a push or an import is
+// applied in slices of some tens of milliseconds, with other requests between them.
 
-// The embedded database has one connection, and every server one thread. So a push is applied in
-// slices of some tens of milliseconds, each in a transaction of its own, with other requests between.
-
-const BYTES_PER_SLICE = 300_000;
+const BYTES_PER_SLICE = 250_000;
 /** Deleting a dog or a type looks through the farm's entries for a use of it. */
 const SEARCHES_PER_SLICE = 3;
-/** A boundary is checked side against side, so its bytes cost this many times more. */
-const PLOT_COST = 10;
+/** Their bytes cost more: a boundary is checked side against side, and a sale find by find. */
+const COSTS: Partial<Record<Table, number>> = { plots: 15, transactions: 2 };
+
+/** Roughly, and many times sooner than its JSON would tell. */
+function bytesOf(value: unknown): number {
+  if (typeof value === 'string') return value.length;
+  if (typeof value !== 'object' || value === null) return 8;
+  return Object.values(value).reduce((sum: number, part) => sum + bytesOf(part), 2);
+}
 
 /** How much of a slice a change takes up. An edit costs as much as the row, whatever it says. */
-function shareOf(change: SentChange): number {
-  const byLength = JSON.stringify(change).length / BYTES_PER_SLICE;
-  const table = TABLES.find((name) => name === change.table);
-  if (!table) return byLength;
-  const { large, rowsPerChunk } = declarationOf(table);
-  if (change.op === 'insert' && large) return byLength;
-  const searches = change.op === 'delete' && (table === 'dogs' || table === 'activityTypes');
-  const cost = table === 'plots' ? PLOT_COST : 1;
-  return cost * byLength + (searches ? 1 / SEARCHES_PER_SLICE : 5 / rowsPerChunk);
+export function shareOf(named: unknown, op: unknown, content: unknown): number {
+  const table = TABLES.find((name) => name === named);
+  const byLength = (bytesOf(content) * ((table && COSTS[table]) ?? 1)) / BYTES_PER_SLICE;
+  if (!table || op === 'insert') return Math.max(byLength, 1 / LIMITS.batch);
+  const searches = op === 'delete' && (table === 'dogs' || table === 'activityTypes');
+  return byLength + (searches ? 1 / SEARCHES_PER_SLICE : 5 / declarationOf(table).rowsPerChunk);
 }
 
 /** In order. There is always one, since even an empty push has a receipt. */
-export function inSlices(changes: SentChange[]): SentChange[][] {
-  let slice: SentChange[] = [];
+export function inSlices<Item>(items: Item[], shareOfItem: (item: Item) => number): Item[][] {
+  let slice: Item[] = [];
   const slices = [slice];
   let filled = 0;
-  for (const change of changes) {
+  for (const item of items) {
     if (filled >= 1) {
       slices.push((slice = []));
       filled = 0;
     }
-    slice.push(change);
-    filled += shareOf(change);
+    slice.push(item);
+    filled += shareOfItem(item);
   }
   return slices;
 }

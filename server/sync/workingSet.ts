@@ -1,13 +1,16 @@
 import { sql } from 'drizzle-orm';
 
+import type { Fields } from '@/domain/edits';
 import { byTable, TABLES, type AnyRow, type Table } from '@/domain/rows';
 import { groupBy } from '@/domain/totals';
 
+import { history } from '../database/historySchema';
+import * as schema from '../database/syncedSchema';
 import type { FarmAccess } from '../http/access';
+import { insertRows, updateRows, type Rewrite } from './bulk';
 import { addCommit, type Commit } from './commits';
-import { appendHistory, type HistoryRow } from './history';
 import type { Edit, Stamps, Step } from './merge';
-import { countRows, insertRows, selectRows, updateRows, type ServerRow } from './tables';
+import { countRows, selectRows, type ServerRow } from './tables';
 
 export type RowKey = readonly [table: Table, id: string];
 
@@ -15,7 +18,7 @@ interface Shelf {
   /** Null for an id that was looked up and has no row. */
   rows: Map<string, ServerRow | null>;
   created: Map<string, ServerRow>;
-  changed: Map<string, ServerRow>;
+  changed: Map<string, Rewrite>;
 }
 
 /**
@@ -31,7 +34,7 @@ export class WorkingSet {
     changed: new Map(),
   }));
   private readonly toRevive = new Map<string, Table>();
-  private readonly history: HistoryRow[] = [];
+  private readonly steps: Fields[] = [];
   private readonly counters: Omit<Commit, 'token'>;
 
   constructor(
@@ -73,20 +76,31 @@ export class WorkingSet {
     if (!existing) rowCounts[table] = ordinal + 1;
     const row = Object.assign(values, { ordinal, version: ++this.counters.version });
     rows.set(row.id, row);
-    (existing && !created.has(row.id) ? changed : created).set(row.id, row);
+    if (!existing || created.has(row.id)) created.set(row.id, row);
+    else changed.set(row.id, [changed.get(row.id)?.[0] ?? existing, row]);
   }
 
   /** Notes what a change did to a row, after any `put`. One that lost takes a version too. */
   record(tableName: Table, rowId: string, steps: Step[], edit: Omit<Edit, 'ordered'>): void {
-    const { farmId, userId: author } = this.access;
     if (!steps.some(({ applied }) => applied)) this.counters.version++;
-    const change = { farmId, tableName, rowId, author, at: new Date(edit.at) };
-    for (const { rivals, ...step } of steps) {
+    const [author, at, version] = [this.access.userId, edit.at, this.counters.version];
+    for (const { part, before, after, applied, rivals } of steps) {
       // A sender that names no earlier values has not raced anyone, as far as can be told.
-      const raced = step.applied && Object.keys(edit.base).length > 0 ? rivals : [];
+      const raced = applied && Object.keys(edit.base).length > 0 ? rivals : [];
       const others = raced.map(([, writer]) => writer).filter((writer) => writer !== edit.writer);
       const overruled = others.length > 0 ? others : null;
-      this.history.push({ ...change, ...step, overruled, version: this.counters.version });
+      this.steps.push({
+        tableName,
+        rowId,
+        version,
+        part,
+        at,
+        author,
+        before,
+        after,
+        applied,
+        overruled,
+      });
     }
   }
 
@@ -98,8 +112,8 @@ export class WorkingSet {
   async write(): Promise<void> {
     for (const table of TABLES) {
       const { created, changed } = this.shelves[table];
-      if (created.size > 0) await insertRows(this.access, table, [...created.values()]);
-      if (changed.size > 0) await updateRows(this.access, table, [...changed.values()]);
+      await insertRows(this.access, schema[table], [...created.values()]);
+      await updateRows(this.access, schema[table], [...changed.values()]);
       created.clear();
       changed.clear();
     }
@@ -121,7 +135,7 @@ export class WorkingSet {
       };
       this.record(table, id, [step], { at: this.openedAt, writer: userId, base: {} });
     }
-    await appendHistory(this.access, this.history.splice(0));
+    await insertRows(this.access, history, this.steps.splice(0));
     if (this.counters.version === this.head.version) return this.head;
     return addCommit(this.access, this.counters);
   }

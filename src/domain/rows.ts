@@ -134,3 +134,5 @@ export type Dig = Row<'digs'>;
 export type Harvest = Row<'harvests'>;
 export type CareEvent = Row<'careEvents'>;
 export type Transaction = Row<'transactions'>;
+
+export const HARVEST_FLAGS = ['inNest', 'isTotal', 'isSeasonTotal', 'isShared'] as const;

@@ -195,6 +195,8 @@ export const DECLARATIONS = {
       count: { ...count, since: 2 },
       inNest: { ...flag, since: 2 },
       isTotal: { ...flag, since: 2 },
+      // A total that was dug in no one week or month. Its date only names its season.
+      isSeasonTotal: { ...flag, since: 2 },
       isShared: { ...flag, since: 2 },
       digId: { ...hiddenId, refersTo: 'digs', since: 2 },
       weighingId: { ...hiddenId, since: 2 },
@@ -214,6 +216,11 @@ export const DECLARATIONS = {
         fields: ['lat', 'isTotal'],
         code: 'invalid',
         holds: ({ lat, isTotal }) => isTotal !== true || lat === null,
+      },
+      {
+        fields: ['isSeasonTotal', 'isTotal'],
+        code: 'invalid',
+        holds: ({ isSeasonTotal, isTotal }) => isSeasonTotal !== true || isTotal === true,
       },
     ],
   },

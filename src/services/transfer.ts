@@ -6,7 +6,7 @@ import { ApiError } from './api';
 import { startFile } from './files';
 import type { FileName } from './fileTypes';
 
-// Files too large to hold in memory, which take long enough to need their progress shown.
+// Files too large to hold in memory, and calls that take long enough to need their progress shown.
 
 interface Line {
   server: string;
@@ -48,21 +48,27 @@ const lastEvent = (stream: string) =>
     ?.replace(/^data: /, '') ?? '{}';
 
 export interface Progress {
-  stage: 'sending' | 'reading' | 'saving';
+  stage: 'sending' | 'reading' | 'saving' | 'undoing';
   share: number;
 }
 
+interface Following {
+  file?: PickedFile | undefined;
+  onProgress: (progress: Progress) => void;
+  signal?: AbortSignal;
+}
+
 /** By XMLHttpRequest, since fetch does not tell how far an upload has come. */
-export function sendFile<Report>(
+export function callWithProgress<Report>(
   { server, token }: Line,
+  method: 'POST' | 'DELETE',
   path: string,
-  file: PickedFile,
-  { onProgress, signal }: { onProgress: (progress: Progress) => void; signal?: AbortSignal },
+  { file, onProgress, signal }: Following,
 ): Promise<Report> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const latest = () => JSON.parse(lastEvent(request.responseText)) as Message<Report>;
-    request.open('POST', server + path);
+    request.open(method, server + path);
     request.setRequestHeader('Authorization', `Bearer ${token}`);
     request.setRequestHeader('Content-Type', 'application/octet-stream');
     request.setRequestHeader('Accept', 'text/event-stream');
@@ -70,7 +76,8 @@ export function sendFile<Report>(
       onProgress({ stage: loaded < total ? 'sending' : 'reading', share: loaded / total });
     request.onprogress = () => {
       const share = request.status === 200 ? latest().progress : undefined;
-      if (share !== undefined) onProgress({ stage: 'saving', share });
+      if (share !== undefined)
+        onProgress({ stage: method === 'POST' ? 'saving' : 'undoing', share });
     };
     request.onloadend = () => {
       const { status, responseText } = request;
@@ -79,7 +86,7 @@ export function sendFile<Report>(
       else reject(failureOf(status, status === 200 ? lastEvent(responseText) : responseText));
     };
     signal?.addEventListener('abort', () => request.abort());
-    request.send(file.body as Blob);
+    request.send(file?.body as Blob | undefined);
   });
 }
 

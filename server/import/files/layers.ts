@@ -4,7 +4,7 @@ import type { Feature, GeoJSON, Geometry } from 'geojson';
 
 import type { ImportLimits } from '@/domain/imports';
 
-import { extensionOf, unpack } from './archive';
+import { checkUnpackedSize, extensionOf, unpack } from './archive';
 import { readGml } from './gml';
 import { decodeText } from './text';
 
@@ -48,11 +48,12 @@ const READERS: Partial<Record<string, (bytes: Uint8Array) => Omit<Layer, 'name'>
   xml: readXml,
 };
 
-const ARCHIVES = ['zip', 'kmz'];
 const SHAPEFILE = ['shp', 'dbf', 'prj', 'cpg'];
 
+const isArchive = (name: string) => ['zip', 'kmz'].includes(extensionOf(name));
+
 export const isMapFile = (name: string): boolean =>
-  ARCHIVES.includes(extensionOf(name)) || Object.hasOwn(READERS, extensionOf(name));
+  isArchive(name) || Object.hasOwn(READERS, extensionOf(name));
 
 async function readShapefile(name: string, files: Map<string, Uint8Array>): Promise<Layer> {
   const beside = (extension: string) =>
@@ -65,12 +66,27 @@ async function readShapefile(name: string, files: Map<string, Uint8Array>): Prom
   return { name, features, system: prj && decodeText(prj) };
 }
 
+const isLayer = (path: string) => /\.(geojson|json|kml|gpx|gml|shp)$/i.test(path);
+const isWanted = (path: string) => isLayer(path) || SHAPEFILE.includes(extensionOf(path));
+
+/** A cadastre's download may hold a zip for each place. Those share the one limit. */
+function filesIn(bytes: Uint8Array, limits: ImportLimits): Map<string, Uint8Array> {
+  const outer = [...unpack(bytes, limits, (path) => isWanted(path) || isArchive(path))];
+  const inner = outer.filter(([path]) => isArchive(path));
+  checkUnpackedSize([bytes, ...inner.map(([, zip]) => zip)], limits);
+  return new Map([
+    ...outer,
+    ...inner.flatMap(([folder, zip]) =>
+      [...unpack(zip, limits, isWanted)].map(
+        ([path, file]) => [`${folder}/${path}`, file] as const,
+      ),
+    ),
+  ]);
+}
+
 export async function readLayers(name: string, bytes: Uint8Array, limits: ImportLimits) {
-  const isLayer = (path: string) => /\.(geojson|json|kml|gpx|gml|shp)$/i.test(path);
-  const isPacked = ARCHIVES.includes(extensionOf(name));
-  const files = isPacked
-    ? unpack(bytes, limits, (path) => isLayer(path) || SHAPEFILE.includes(extensionOf(path)))
-    : new Map([[name, bytes]]);
+  const isPacked = isArchive(name);
+  const files = isPacked ? filesIn(bytes, limits) : new Map([[name, bytes]]);
   const layers: Layer[] = [];
   for (const [path, content] of files) {
     const read = READERS[extensionOf(path)];

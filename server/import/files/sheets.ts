@@ -6,7 +6,7 @@ import type { ImportLimits } from '@/domain/imports';
 import { pastLimit, refuseFile } from '../outcomes';
 import type { Cell } from '../table/cells';
 import { headingIndex, TITLE_ROWS } from '../table/headings';
-import { unpack } from './archive';
+import { checkUnpackedSize } from './archive';
 import { decodeText } from './text';
 
 export interface Sheet {
@@ -45,7 +45,7 @@ export function readCsv(bytes: Uint8Array, limits: ImportLimits, named: string[]
 }
 
 export async function readWorkbook(bytes: Uint8Array, limits: ImportLimits): Promise<Sheet[]> {
-  unpack(bytes, limits, () => false);
+  checkUnpackedSize([bytes], limits);
   const sheets = await readExcelFile(Uint8Array.from(bytes).buffer);
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
 }

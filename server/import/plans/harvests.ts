@@ -2,6 +2,7 @@ import { dayOf, seasonLabel, seasonOf, seasonRange } from '@/domain/calendar';
 import { plotAt } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
 import { remembered } from '@/domain/remembered';
+import { HARVEST_FLAGS } from '@/domain/rows';
 import { SPECIES, SPECIES_KEYS } from '@/domain/species';
 import { treeKey } from '@/domain/trees';
 
@@ -67,9 +68,7 @@ const TARGETS: Target[] = [
   { key: 'dogId', words: HEADINGS.dog },
   { key: 'tree', words: HEADINGS.tree },
   { key: 'count', words: HEADINGS.count, accepts: mostlyNumbers },
-  { key: 'inNest', words: HEADINGS.inNest, accepts: areFlags },
-  { key: 'isTotal', words: HEADINGS.isTotal, accepts: areFlags },
-  { key: 'isShared', words: HEADINGS.isShared, accepts: areFlags },
+  ...HARVEST_FLAGS.map((key) => ({ key, words: HEADINGS[key], accepts: areFlags })),
   { key: 'lat', words: HEADINGS.lat },
   { key: 'lng', words: HEADINGS.lng },
   { key: 'accuracyM', words: HEADINGS.accuracy },
@@ -179,7 +178,8 @@ function plan(grid: Grid, farm: FarmFacts) {
     const wordOf = wordColumn(grid, key, FLAG_NAMES);
     return (line: Line) => wordOf(line) === 'yes' || null;
   };
-  const [inNest, isTotal, isShared] = [flag('inNest'), flag('isTotal'), flag('isShared')];
+  const [inNest, isShared] = [flag('inNest'), flag('isShared')];
+  const [isTotal, isSeasonTotal] = [flag('isTotal'), flag('isSeasonTotal')];
   const decimals = (key: string) =>
     numberColumn(grid, key, { threeDigits: 'decimals', units: { m: 1 } });
   const [lats, lngs, accuracies] = [decimals('lat'), decimals('lng'), decimals('accuracyM')];
@@ -200,13 +200,15 @@ function plan(grid: Grid, farm: FarmFacts) {
     return { lat, lng, accuracyM: accuracies.read(line) };
   }
 
+  const today = dayOf(now, timeZone);
   const entries = planLines(grid, 'harvests', (line) => {
     const date = dateOf(line);
     const moment = date ?? seasonStart(line);
     const grams = required(weights.read(line, unit), 'weightG');
     if (grams === 0) throw new RowProblem({ code: 'zeroWeight' });
     const [plot, dog, word] = [plotOf(line), dogOf(line), gradeOf(line)];
-    const total = !date || isTotal(line);
+    const bySeason = !date || isSeasonTotal(line);
+    const total = bySeason || isTotal(line);
     const position = positionOf(line);
     const values = {
       occurredAt: moment.instant,
@@ -220,6 +222,7 @@ function plan(grid: Grid, farm: FarmFacts) {
       count: counts.read(line) || null,
       inNest: inNest(line),
       isTotal: total,
+      isSeasonTotal: bySeason,
       isShared: isShared(line),
       notes: grid.text(line, 'notes'),
     };
@@ -238,7 +241,7 @@ function plan(grid: Grid, farm: FarmFacts) {
       notes: [
         values.weightG !== grams && 'rounded',
         values.grade === null && 'ungraded',
-        moment.day > dayOf(now, timeZone) && 'future',
+        moment.day > today && 'future',
         total === true && 'total',
         !date && 'bySeason',
       ],

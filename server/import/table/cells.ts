@@ -23,9 +23,13 @@ const tidied = remembered((cell: string) => {
     .replace(GUARD, '');
 });
 
+const dateText = remembered((at: number) =>
+  (new Date(at).toJSON() ?? '').replace(/T00:00:00.000Z$/, ''),
+);
+
 export function textOf(cell: Cell): string {
   if (typeof cell === 'string') return FIGURES.test(cell) ? cell : tidied(cell);
-  if (cell instanceof Date) return (cell.toJSON() ?? '').replace(/T00:00:00.000Z$/, '');
+  if (cell instanceof Date) return dateText(+cell);
   return String(cell ?? '');
 }
 

@@ -88,9 +88,9 @@ export class Grid {
   }
 
   /** The app's own CSV writes decimal commas between semicolons, and never groups digits. */
-  get knownDecimalMark(): string | undefined {
-    const has = (words: string[]) => this.headings.some((text) => words.includes(wordsOf(text)));
-    if (!this.sheet.separator || !has(HEADINGS.author)) return undefined;
+  get exportsDecimalMark(): string | undefined {
+    const namesAuthor = this.headings.some((text) => HEADINGS.author.includes(wordsOf(text)));
+    if (!this.sheet.separator || !(namesAuthor || this.places.has('id'))) return undefined;
     return this.sheet.separator === ';' ? ',' : '.';
   }
 

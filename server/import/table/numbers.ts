@@ -79,9 +79,12 @@ export interface NumberColumn {
 function decimalMarkOf(grid: Grid, key: string, written: Written[]): string {
   const shown = new Set(written.map(({ digits }) => markShownBy(digits)).filter(Boolean));
   const [only] = shown.size === 1 ? shown : [];
-  const mark = only ?? grid.choices.decimal ?? grid.knownDecimalMark;
-  const unclear = written.find(({ digits }) => THOUSAND_OR_FRACTION.test(digits))?.digits;
-  if (mark || !unclear) return mark ?? '.';
+  const mark = only ?? grid.choices.decimal;
+  const exported = grid.exportsDecimalMark;
+  const unclear = written.find(
+    ({ digits }) => THOUSAND_OR_FRACTION.test(digits) && !(exported && digits.includes(exported)),
+  )?.digits;
+  if (mark || !unclear) return mark ?? exported ?? '.';
   const answers = ['.', ','].map((value) => ({ value, reading: String(valueOf(unclear, value)) }));
   throw grid.ask('ambiguousNumber', { choice: 'decimal', field: key, example: unclear, answers });
 }

@@ -36,6 +36,7 @@ export const HEADINGS = lists({
   inNest:
     'inNest, in a nest, nest, en un nido, nido, dans un piège, piège, dans un nid, in un nido',
   isTotal: 'isTotal, total, totale',
+  isSeasonTotal: 'isSeasonTotal, whole season, toda la campaña, toute la saison, intera stagione',
   isShared: 'isShared, shared weight, peso repartido, poids réparti, poids partagé, peso ripartito',
   lat: 'lat, latitude, latitud, latitudine',
   lng: 'lng, lon, long, longitude, longitud, longitudine',

@@ -2,7 +2,7 @@ import { isDay, isWithin, type DayRange } from '@/domain/calendar';
 import { onceForEach } from '@/domain/remembered';
 import { treeKey } from '@/domain/trees';
 
-import { type Entry, type NotebookDay } from './days';
+import { countOf, type Entry, type NotebookDay } from './days';
 import { FACET_NAMES, FACETS, NONE, type Facet } from './facets';
 import { searchTests } from './search';
 import { facetText, type Vocabulary } from './vocabulary';
@@ -39,9 +39,7 @@ export function createFilter(filters: Filters, vocabulary: Vocabulary) {
         spoiled: narrow(spoiled),
         activities: narrow(activities),
       }))
-      .filter(
-        ({ finds, spoiled, activities }) => finds.length + spoiled.length + activities.length > 0,
-      );
+      .filter((page) => countOf([page]) > 0);
   };
 }
 

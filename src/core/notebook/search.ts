@@ -1,10 +1,10 @@
-import { searchText } from '../searchText';
 import { wallClockOf } from '@/domain/calendar';
 import type { FieldDefinition } from '@/domain/fields';
 import { remembered } from '@/domain/remembered';
-import type { Activity, Harvest } from '@/domain/rows';
+import { HARVEST_FLAGS, type Activity, type Harvest } from '@/domain/rows';
 import { treeKey } from '@/domain/trees';
 
+import { searchText } from '../searchText';
 import type { Entry } from './days';
 import { FACETS, HARVEST_TYPE, NONE } from './facets';
 import type { Vocabulary } from './vocabulary';
@@ -45,9 +45,7 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
   const weighs = remembered((grams: number) => spellings(grams).some((one) => holds(`${one} g`)));
   const isAt = remembered((minute: number) => holds(format.time(minute * MINUTE_MS, 'UTC')));
   const asksTime = patterns.some((pattern) => /\d:\d|^ [ap]m $/.test(pattern));
-  const flags = (['inNest', 'isTotal', 'isShared'] as const).filter((flag) =>
-    holds(t(`fields.labels.${flag}`)),
-  );
+  const flags = HARVEST_FLAGS.filter((flag) => holds(t(`fields.labels.${flag}`)));
 
   const numberSays = remembered(({ label, unit = '' }: FieldDefinition) =>
     remembered((value: number) => spellings(value).some((one) => says(`${label} ${one} ${unit}`))),

@@ -56,8 +56,7 @@ export function seasonsToDate(days: Days, today: Day, startMonth: number, vocabu
       .map((season) => {
         const own = bySeason.get(season) ?? [];
         const soFar = daysWithin(own, seasonUpTo(today, season, startMonth));
-        const isUnknown =
-          season < current && apartFromSeasonTotals(own, startMonth).undatedGrams > 0;
+        const isUnknown = season < current && apartFromSeasonTotals(own).undatedGrams > 0;
         return [
           seasonLabel(season, startMonth),
           isUnknown ? '–' : weight(soFar),

@@ -27,10 +27,9 @@ export interface HarvestTotal {
   grams: number;
 }
 
-/**
- * A find is one truffle unless it has a count. A total without a count adds its weight and
- * no truffles.
- */
+/** A find is one truffle unless it has a count. A total without a count adds none. */
+export const trufflesIn = ({ count, isTotal }: Weighed): number => count ?? (isTotal ? 0 : 1);
+
 function tally(harvests: readonly Weighed[]) {
   const sums = {
     count: 0,
@@ -41,8 +40,9 @@ function tally(harvests: readonly Weighed[]) {
     dug: 0,
     inNests: 0,
   };
-  harvests.forEach(({ weightG, count, isTotal, inNest }) => {
-    const truffles = count ?? (isTotal ? 0 : 1);
+  harvests.forEach((harvest) => {
+    const { weightG, isTotal, inNest } = harvest;
+    const truffles = trufflesIn(harvest);
     sums.grams += weightG;
     sums.truffles += truffles;
     if (truffles === 0) sums.uncountedGrams += weightG;

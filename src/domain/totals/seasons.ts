@@ -9,9 +9,10 @@ import {
   type DayRange,
   type Season,
 } from '../calendar';
+import { onceForEach } from '../remembered';
 import type { Harvest } from '../rows';
 import { groupBy, type DayOf } from './groups';
-import { harvestTotal } from './harvest';
+import { harvestTotal, totalOf } from './harvest';
 
 /** From the earliest to the latest, oldest first, with the empty ones between them. */
 export function seasonsSpanning(seasons: readonly Season[]): Season[] {
@@ -63,32 +64,28 @@ export function daysByWeek<Group extends { day: Day }>(days: readonly Group[], s
   return weeks;
 }
 
-/**
- * A total on a season's first day stands for the whole season, as an import without dates stores
- * it. It was dug in no one week or month, so `dated` leaves it out.
- */
-export function apartFromSeasonTotals(days: readonly DayOf<Harvest>[], startMonth: number) {
-  const firstDay = `-${String(startMonth).padStart(2, '0')}-01`;
+const datedAmong = onceForEach((rows: readonly Harvest[]) =>
+  rows.filter((row) => !row.isSeasonTotal),
+);
+
+/** A whole season's total was dug in no one week or month, so `dated` leaves it out. */
+export function apartFromSeasonTotals(days: readonly DayOf<Harvest>[]) {
   const dated = days
-    .map((one) =>
-      one.day.endsWith(firstDay)
-        ? { ...one, rows: one.rows.filter(({ isTotal }) => !isTotal) }
-        : one,
-    )
+    .map(({ day, rows }) => ({ day, rows: totalOf(rows).totals > 0 ? datedAmong(rows) : rows }))
     .filter(({ rows }) => rows.length > 0);
   return { dated, undatedGrams: harvestTotal(days).grams - harvestTotal(dated).grams };
 }
 
-/** Every week of one season from the first with a find to the last. */
+/** Every week of one season from the first with a find to the last, and what is in none of them. */
 export function gramsByWeek(days: readonly DayOf<Harvest>[], startMonth: number) {
-  const { dated } = apartFromSeasonTotals(days, startMonth);
-  const weeks = new Map(
+  const { dated, undatedGrams } = apartFromSeasonTotals(days);
+  const byStart = new Map(
     daysByWeek(dated, startMonth).map(({ week, days: own }) => [week.from, own]),
   );
-  const [first, ...later] = [...weeks.keys()].sort();
-  if (!first) return [];
-  return Array.from({ length: daysBetween(first, later.at(-1) ?? first) / 7 + 1 }, (_, index) => {
-    const start = addDays(first, index * 7);
-    return { start, grams: harvestTotal(weeks.get(start) ?? []).grams };
-  });
+  const starts = [...byStart.keys()].sort();
+  const weeks = [];
+  for (let start = starts[0]; start && start <= (starts.at(-1) ?? ''); start = addDays(start, 7)) {
+    weeks.push({ start, grams: harvestTotal(byStart.get(start) ?? []).grams });
+  }
+  return { weeks, undatedGrams };
 }

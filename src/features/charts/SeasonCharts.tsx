@@ -5,13 +5,7 @@ import { harvestText } from '@/core/harvestText';
 import { useT } from '@/core/i18n';
 import { plotName } from '@/core/notebook/vocabulary';
 import { GRADES, type Harvest } from '@/domain/rows';
-import {
-  apartFromSeasonTotals,
-  gramsBy,
-  gramsByWeek,
-  harvestTotal,
-  type DayOf,
-} from '@/domain/totals';
+import { gramsBy, gramsByWeek, harvestTotal, type DayOf } from '@/domain/totals';
 import { useFarm } from '@/stores/farm';
 import { useRowsById } from '@/stores/rows';
 
@@ -28,8 +22,7 @@ export function SeasonCharts({ days }: { days: readonly DayOf<Harvest>[] }) {
   const plots = useRowsById('plots');
   const byPlot = gramsBy(days, ({ plotId }) => plots.get(plotId ?? ''));
   const byGrade = gramsBy(days, ({ grade }) => grade);
-  const weeks = gramsByWeek(days, seasonStartMonth);
-  const { undatedGrams } = apartFromSeasonTotals(days, seasonStartMonth);
+  const { weeks, undatedGrams } = gramsByWeek(days, seasonStartMonth);
   return (
     <>
       <Group>

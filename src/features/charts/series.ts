@@ -38,7 +38,7 @@ export function rainAndGramsPerMonth(
   const range = seasonRange(season, startMonth);
   const summerStart = (of: Season) => summerBefore(of, startMonth, hemisphereOf(plots)).from;
   const start = summerStart(season) < range.from ? summerStart(season) : range.from;
-  const { dated } = apartFromSeasonTotals(daysWithin(finds, range), startMonth);
+  const { dated } = apartFromSeasonTotals(daysWithin(finds, range));
   const months = [];
   for (let from = start; from <= range.to; from = makeDay(yearOf(from), monthOf(from) + 1, 1)) {
     const month = { from, to: makeDay(yearOf(from), monthOf(from) + 1, 0) };

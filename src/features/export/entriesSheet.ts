@@ -4,7 +4,7 @@ import type { Entry, NotebookDay } from '@/core/notebook/days';
 import { FACETS } from '@/core/notebook/facets';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
 import { dayOf, timeOf } from '@/domain/calendar';
-import type { Activity, Dig, Harvest } from '@/domain/rows';
+import { HARVEST_FLAGS, type Activity, type Dig, type Harvest } from '@/domain/rows';
 import { sumOf } from '@/domain/totals';
 
 import { sheetOf, withUnit, type Cell, type Column, type Sheet } from './sheet';
@@ -79,9 +79,9 @@ function findColumns(days: Days, { t, names }: Vocabulary): Column<Harvest | Act
     column(label('dogId'), 12, ({ dogId }) => dogId && names.get(dogId)),
     tree,
     ...(isFilled('count') ? [column(label('count'), 6, (find) => find.count, 'number')] : []),
-    ...(['inNest', 'isTotal', 'isShared'] as const)
-      .filter(isFilled)
-      .map((key) => column(label(key), 5, (find) => (find[key] ? yes : null))),
+    ...HARVEST_FLAGS.filter(isFilled).map((key) =>
+      column(label(key), 5, (find) => (find[key] ? yes : null)),
+    ),
     ...(isFilled('dugBy')
       ? [
           column(
@@ -117,7 +117,6 @@ function fieldColumns(days: Days, { t, types }: Vocabulary): Column<Harvest | Ac
 
 /** A page has no room for a column a field, so it has them all in one. */
 function detailsColumn({ t, format, names, types }: Vocabulary): Column<Harvest | Activity> {
-  const flags = ['inNest', 'isTotal', 'isShared'] as const;
   const parts = (entry: Harvest | Activity) =>
     'typeId' in entry
       ? describeValues(types.get(entry.typeId) ?? { fields: [] }, entry.values, t, format).map(
@@ -131,7 +130,7 @@ function detailsColumn({ t, format, names, types }: Vocabulary): Column<Harvest 
               label: fieldLabel(t, 'count'),
               value: format.number(entry.count),
             }),
-          ...flags.map((flag) => entry[flag] && fieldLabel(t, flag)),
+          ...HARVEST_FLAGS.map((flag) => entry[flag] && fieldLabel(t, flag)),
         ];
   return {
     title: t('exporting.details'),

@@ -7,7 +7,6 @@ import { millimetresText, summerTable } from '@/core/notebook/waterText';
 import { seasonLabel, seasonRange, type Season } from '@/domain/calendar';
 import type { Harvest } from '@/domain/rows';
 import {
-  apartFromSeasonTotals,
   daysWithin,
   gramsByWeek,
   gramsOf,
@@ -129,8 +128,8 @@ export function seasonReport(
     startMonth,
   ).slice(0, MOST.seasons);
   const summers = summerTable(crops, startMonth, t, format);
-  const { undatedGrams } = apartFromSeasonTotals(listsOf(days, 'finds'), startMonth);
-  const weeks = gramsByWeek(listsOf(days, 'finds'), startMonth).map(({ start, grams }) => ({
+  const { weeks, undatedGrams } = gramsByWeek(listsOf(days, 'finds'), startMonth);
+  const bars = weeks.map(({ start, grams }) => ({
     label: format.day(start, 'short'),
     value: grams,
     text: format.number(grams / 1000, 2),
@@ -149,7 +148,7 @@ export function seasonReport(
         table(t('summary.all'), ['', ''], facts, 1),
         table(t('charts.byGrade'), ['', '', ''], grades),
       ],
-      { heading: t('charts.perWeek'), bars: weeks },
+      { heading: t('charts.perWeek'), bars },
       table(
         t('charts.byPlot'),
         plotTitles,

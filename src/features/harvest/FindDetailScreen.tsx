@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { canChange } from '@/domain/roles';
@@ -21,6 +22,7 @@ import { listed, useFindWords } from './useFindWords';
 
 export function FindDetailScreen() {
   const t = useT();
+  const format = useFormat();
   const words = useFindWords();
   const farm = useFarm();
   const authorName = useAuthorName();
@@ -61,6 +63,11 @@ export function FindDetailScreen() {
           </Text>
         </View>
         <Notice message={find.isShared && t('bags.wasShared')} />
+        <Notice
+          message={
+            find.isSeasonTotal && t('charts.undated', { weight: format.kilograms(find.weightG) })
+          }
+        />
         <Notice message={sold} />
         <Hole row={find}>
           {bag?.label ? <GroupRow label={t('bags.label')} value={bag.label} /> : null}

@@ -23,7 +23,13 @@ export function FindRow({ find, when }: { find: Harvest; when?: string }) {
         find.isShared && t('bags.shared'),
       )}
       aside={when ?? words.time(find.occurredAt)}
-      chips={[t(`common.grades.${find.grade ?? 'none'}`), plot?.name, dog?.name, find.tree]}
+      chips={[
+        find.isSeasonTotal ? t('fields.labels.isSeasonTotal') : null,
+        t(`common.grades.${find.grade ?? 'none'}`),
+        plot?.name,
+        dog?.name,
+        find.tree,
+      ]}
       notes={find.notes}
       unsent={useIsUnsent([find])}
       edited={find.editedAt !== null}

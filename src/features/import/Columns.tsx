@@ -12,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { useT } from '@/core/i18n';
 import { isDay } from '@/domain/calendar';
 import type { ImportChoices, Layout } from '@/domain/imports';
-import { GRADES, TRANSACTION_KINDS } from '@/domain/rows';
+import { GRADES, HARVEST_FLAGS, TRANSACTION_KINDS } from '@/domain/rows';
 import { SPECIES, SPECIES_KEYS } from '@/domain/species';
 
 import { withSource, type Source } from './choices';
@@ -32,7 +32,7 @@ function useOptions(): (field: string) => Option<string>[] | undefined {
       'species',
       SPECIES_KEYS.map((key) => ({ value: SPECIES[key], label: t(`harvest.commonNames.${key}`) })),
     ],
-    ...['isTotal', 'inNest', 'isShared'].map((field) => [field, flag] as const),
+    ...HARVEST_FLAGS.map((field) => [field, flag] as const),
   ] as [string, Option<string>[]][]);
   return (field) => options.get(field);
 }

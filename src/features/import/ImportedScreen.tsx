@@ -10,6 +10,7 @@ import type { Destination, ImportReport } from '@/domain/imports';
 
 import { DESTINATION_PAGES } from './destinations';
 import { Outcome } from './Outcome';
+import { ProgressBar } from './ProgressBar';
 import { SkippedRows } from './SkippedRows';
 import { useUndoImport } from './usePastImports';
 
@@ -24,12 +25,22 @@ interface Props {
 
 export function ImportedScreen({ title, into, name, report, onAnother, onUndone }: Props) {
   const t = useT();
-  const { undo, busy, failure } = useUndoImport(onUndone);
+  const { undo, busy, progress, failure } = useUndoImport(onUndone);
   const { id, added } = report;
   const page = DESTINATION_PAGES[into];
   const show = () => (page === '/' || page === '/log' ? returnToTab(page) : router.replace(page));
   return (
-    <Screen kind="modal" title={title} dock={<Button label={t('importing.show')} onPress={show} />}>
+    <Screen
+      kind="modal"
+      title={title}
+      dock={
+        progress ? (
+          <ProgressBar {...progress} />
+        ) : (
+          <Button label={t('importing.show')} onPress={show} />
+        )
+      }
+    >
       <Page>
         <Outcome report={report} />
         <SkippedRows report={report} into={into} />

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Loading } from '@/components/EmptyState';
 import { EntryRow } from '@/components/EntryRow';
 import { Heading } from '@/components/Group';
 import { Notice } from '@/components/Notice';
@@ -20,6 +19,7 @@ import { useFarm } from '@/stores/farm';
 
 import { DESTINATION_ICONS } from './destinations';
 import { DownloadFarm } from './DownloadFarm';
+import { ProgressBar } from './ProgressBar';
 import { usePastImports, useUndoImport } from './usePastImports';
 
 function PastImports() {
@@ -27,13 +27,13 @@ function PastImports() {
   const format = useFormat();
   const { timeZone } = useFarm();
   const past = usePastImports();
-  const { undo, busy, failure } = useUndoImport();
+  const { undo, busy, progress, failure } = useUndoImport();
   if (past.length === 0) return null;
   return (
     <View className="gap-2">
       <Heading>{t('importing.past')}</Heading>
       <Notice tone="danger" message={failure} />
-      {busy && <Loading />}
+      {progress && <ProgressBar {...progress} />}
       {past.map((each) => (
         <EntryRow
           key={each.id}

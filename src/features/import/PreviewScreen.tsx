@@ -13,10 +13,9 @@ import {
   type ImportChoices,
   type ImportReport,
 } from '@/domain/imports';
-import { ApiError } from '@/services/api';
-import { sendFile, type PickedFile, type Progress } from '@/services/transfer';
+import type { ApiError } from '@/services/api';
+import type { PickedFile } from '@/services/transfer';
 import { useFarm } from '@/stores/farm';
-import { useWorkspace } from '@/stores/workspace';
 
 import { asRanges, importPath, withAnswer } from './choices';
 import { Columns } from './Columns';
@@ -25,7 +24,7 @@ import { Parcels, useTicks } from './Parcels';
 import { ProgressBar } from './ProgressBar';
 import { Answers, QuestionCard } from './Questions';
 import { SkippedRows } from './SkippedRows';
-import { useCatchUp } from './usePastImports';
+import { useImportChange } from './usePastImports';
 import { usePreview } from './usePreview';
 
 interface Props {
@@ -57,32 +56,28 @@ function Refused({ error, into }: { error: ApiError; into: Destination }) {
 
 export function PreviewScreen({ title, into, file, onAnother, onImported }: Props) {
   const t = useT();
-  const workspace = useWorkspace();
   const farm = useFarm();
-  const catchUp = useCatchUp();
   const [choices, setChoices] = useState<ImportChoices>({});
   const { report, error, question, layout, asked, ...preview } = usePreview(into, file, choices);
   const ticks = useTicks(report);
   const saving = useAction();
-  const [saved, setSaved] = useState<Progress>();
+  const importing = useImportChange();
   const count = report?.parcels ? ticks.ticked.length : (report?.added ?? 0);
 
   async function save() {
     const parcels = report?.parcels && asRanges(ticks.ticked.map(({ row }) => row));
     const path = importPath(farm.id, { into, name: file.name, ...choices, parcels });
-    setSaved({ stage: 'sending', share: 0 });
-    const sending = sendFile<ImportReport>(workspace, path, file, { onProgress: setSaved });
     onImported(
-      await sending.finally(catchUp).catch((failure: ApiError) => {
+      await importing.change<ImportReport>('POST', path, file).catch((failure: unknown) => {
         // It may have been saved all the same, and then the preview says so.
         preview.again();
-        throw failure.status === 0 ? new ApiError(0, 'unconfirmed') : failure;
+        throw failure;
       }),
     );
   }
 
   function action() {
-    const progress = saving.busy ? saved : preview.progress;
+    const progress = saving.busy ? importing.progress : preview.progress;
     if (progress) return <ProgressBar {...progress} />;
     if (question) return null;
     if (error?.status === 0 || error?.code === 'importRunning' || error?.code === 'serverError') {

@@ -9,7 +9,7 @@ import {
   type Question,
 } from '@/domain/imports';
 import { ApiError } from '@/services/api';
-import { sendFile, type PickedFile, type Progress } from '@/services/transfer';
+import { callWithProgress, type PickedFile, type Progress } from '@/services/transfer';
 import { useFarm } from '@/stores/farm';
 import { useWorkspace } from '@/stores/workspace';
 
@@ -53,7 +53,11 @@ export function usePreview(into: Destination, file: PickedFile, choices: ImportC
     const sending =
       file.size > importLimits(into).bytes
         ? Promise.reject(new ApiError(413, 'fileTooLarge'))
-        : sendFile<ImportReport>(workspace, path, file, { onProgress: setProgress, signal });
+        : callWithProgress<ImportReport>(workspace, 'POST', path, {
+            file,
+            onProgress: setProgress,
+            signal,
+          });
     sending.then(
       (report) => setOutcome(({ asked }) => ({ key, report, layout: report.layout, asked })),
       (error: ApiError) => signal.aborted || refused(error),

@@ -35,14 +35,11 @@ interface Props {
 }
 
 /** Where a row's figure is not what its heading suggests. */
-function caveatOf(
-  { view: { grouping, matching }, vocabulary: { t, format } }: Props,
-  startMonth: number,
-) {
+function caveatOf({ view: { grouping, matching }, vocabulary: { t, format } }: Props) {
   if (grouping === 'plot')
     return hasFarmRain(listsOf(matching, 'activities')) && t('summary.farmRain');
   if (grouping !== 'week') return undefined;
-  const { undatedGrams } = apartFromSeasonTotals(listsOf(matching, 'finds'), startMonth);
+  const { undatedGrams } = apartFromSeasonTotals(listsOf(matching, 'finds'));
   return undatedGrams > 0 && t('summary.undated', { weight: format.kilograms(undatedGrams) });
 }
 
@@ -74,7 +71,7 @@ function Groups({ view, vocabulary }: Props) {
           />
         ))}
       </Rows>
-      <Notice message={caveatOf({ view, vocabulary }, seasonStartMonth)} />
+      <Notice message={caveatOf({ view, vocabulary })} />
       {groups.length > limit && (
         <Button
           kind="outline"

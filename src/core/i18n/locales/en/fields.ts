@@ -32,6 +32,7 @@ export const fields = {
     count: 'Truffles',
     inNest: 'In a nest',
     isTotal: 'Total',
+    isSeasonTotal: 'Whole season',
     isShared: 'Shared weight',
     condition: 'Condition',
     notedG: 'Noted weight',

@@ -42,6 +42,7 @@ export const importing = {
     sending: 'Sending the file…',
     reading: 'Reading the file…',
     saving: 'Saving the entries…',
+    undoing: 'Taking the entries back…',
   },
   toAdd: 'To be added',
   imported: 'Imported',

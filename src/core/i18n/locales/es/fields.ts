@@ -34,6 +34,7 @@ export const fields: Translation['fields'] = {
     count: 'Trufas',
     inNest: 'En un nido',
     isTotal: 'Total',
+    isSeasonTotal: 'Toda la campaña',
     isShared: 'Peso repartido',
     condition: 'Estado',
     notedG: 'Peso anotado',

@@ -44,6 +44,7 @@ export const importing: Translation['importing'] = {
     sending: 'Enviando el archivo…',
     reading: 'Leyendo el archivo…',
     saving: 'Guardando los apuntes…',
+    undoing: 'Retirando los apuntes…',
   },
   toAdd: 'Se añadirá',
   imported: 'Importado',

@@ -34,6 +34,7 @@ export const fields: Translation['fields'] = {
     count: 'Truffes',
     inNest: 'Dans un piège',
     isTotal: 'Total',
+    isSeasonTotal: 'Toute la saison',
     isShared: 'Poids réparti',
     condition: 'État',
     notedG: 'Poids noté',

@@ -44,6 +44,7 @@ export const importing: Translation['importing'] = {
     sending: 'Envoi du fichier…',
     reading: 'Lecture du fichier…',
     saving: 'Enregistrement des saisies…',
+    undoing: 'Retrait des saisies…',
   },
   toAdd: 'À ajouter',
   imported: 'Importé',

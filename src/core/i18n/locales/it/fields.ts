@@ -34,6 +34,7 @@ export const fields: Translation['fields'] = {
     count: 'Tartufi',
     inNest: 'In un nido',
     isTotal: 'Totale',
+    isSeasonTotal: 'Intera stagione',
     isShared: 'Peso ripartito',
     condition: 'Stato',
     notedG: 'Peso annotato',

@@ -44,6 +44,7 @@ export const importing: Translation['importing'] = {
     sending: 'Invio del file…',
     reading: 'Lettura del file…',
     saving: 'Salvataggio delle voci…',
+    undoing: 'Rimozione delle voci…',
   },
   toAdd: 'Da aggiungere',
   imported: 'Importato',

@@ -1,0 +1,1 @@
+ALTER TABLE "harvests" ADD COLUMN "is_season_total" boolean;
