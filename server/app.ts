@@ -1,11 +1,11 @@
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
-import { compress } from 'hono/compress';
 
 import { LIMITS } from '@/domain/limits';
 
 import { requireSession } from './auth/sessions';
+import { compressReplies } from './http/compress';
 import type { Services } from './http/context';
 import { answerFailures } from './http/failures';
 import { Refusal } from './http/refusal';
@@ -44,7 +44,7 @@ const ROUTES = [
 
 export function createApp(services: Services, webRoot?: string): Hono {
   const app = new Hono();
-  app.use(securityHeaders(services.settings), compress(), async (c, next) => {
+  app.use(securityHeaders(services.settings), compressReplies, async (c, next) => {
     await next();
     if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
   });

@@ -9,7 +9,7 @@ import type { FarmAccess } from '../http/access';
 import { settingsOf } from '../import/farmFacts';
 import { archiveInWorker } from '../import/inWorker';
 import type { Step } from '../import/steps';
-import { pull } from '../sync/pull';
+import { pull, SHORT_PAGE_VERSIONS } from '../sync/pull';
 import type { FarmContents } from './format';
 import { photoFiles } from './photos';
 
@@ -29,7 +29,9 @@ async function authorsOf({ tx, farmId }: FarmAccess) {
 async function contentsOf(step: Step): Promise<FarmContents> {
   const pages: string[] = [];
   for (let page = { more: true, cursor: '' }; page.more;) {
-    const next = await step((access) => pull(access, { since: page.cursor, receipt: [] }));
+    const next = await step((access) =>
+      pull(access, { since: page.cursor, receipt: [] }, SHORT_PAGE_VERSIONS),
+    );
     pages.push(JSON.stringify(next.changes));
     page = next;
   }

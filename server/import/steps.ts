@@ -58,7 +58,7 @@ export function applyAsImport(
   payload: Fields,
 ) {
   const base = op === 'insert' ? {} : { ...set.get(table, rowId) };
-  const asRow = op === 'insert' ? payload : undefined;
+  const asRow = op === 'insert' ? { ...payload } : undefined;
   return applyChange(
     set,
     { table, op, rowId, payload, base, asRow, updatedAt: undefined },

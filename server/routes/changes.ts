@@ -10,7 +10,7 @@ import { callerOf, readFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { idParam, readBody, validated } from '../http/input';
 import { historyOf } from '../sync/history';
-import { pull } from '../sync/pull';
+import { pull, SHORT_PAGE_VERSIONS } from '../sync/pull';
 import { push } from '../sync/push';
 import { pushBody } from '../sync/pushBody';
 
@@ -36,10 +36,13 @@ const pullQuery = v.object({
 
 export function changeRoutes(services: Services) {
   const { database } = services;
+  const pageVersions = database.hasOneConnection ? SHORT_PAGE_VERSIONS : undefined;
   return new Hono<SignedIn>()
     .get('/farms/:farmId/changes', async (c) => {
       const { format, blanks, ...query } = validated(pullQuery, c.req.query());
-      const page = await readFarm(database, c, 'viewer', (access) => pull(access, query));
+      const page = await readFarm(database, c, 'viewer', (access) =>
+        pull(access, query, pageVersions),
+      );
       const farmId = c.req.param('farmId');
       function asAsked(table: Table, columns: Columns) {
         if (format === 'columns') return blanks ? columns : withBlanks(table, columns);

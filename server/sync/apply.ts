@@ -32,8 +32,8 @@ async function store(set: WorkingSet, table: Table, row: AnyRow & Pick<ServerRow
 
 function newRow(set: WorkingSet, { table, rowId, payload, asRow }: Request, { at, writer }: Edit) {
   const stamps: ServerRow['stamps'] = { created: [at, writer, at] };
-  // Assigned, as a spread followed by more keys is many times slower.
-  return Object.assign({}, asRow ?? validated(SCHEMAS[table], payload), {
+  // Added to, as a copy would take longer than all the rest of an insert.
+  return Object.assign(asRow ?? validated(SCHEMAS[table], payload), {
     // A row recovered after a restore may be one that was already deleted.
     deletedAt: 'deletedAt' in payload ? validated(deletion, payload).deletedAt : null,
     deletedBy: null,

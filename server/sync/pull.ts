@@ -13,7 +13,9 @@ import { selectColumns } from './tables';
 
 /** Every written row takes its own version, so a span of versions bounds a page. */
 const PAGE_VERSIONS = 5000;
-const MAX_LATER = 20;
+/** Where every other farm waits while a page is read. */
+export const SHORT_PAGE_VERSIONS = 2000;
+const MAX_LATER = 40;
 
 interface PullQuery {
   since: string;
@@ -23,7 +25,11 @@ interface PullQuery {
   device?: string | undefined;
 }
 
-export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPage> {
+export async function pull(
+  access: FarmAccess,
+  query: PullQuery,
+  pageVersions = PAGE_VERSIONS,
+): Promise<PullPage> {
   const { role } = access;
   if (query.table?.some((table) => !canRead(role, table))) throw new Refusal(403, 'forbidden');
 
@@ -39,7 +45,7 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
   );
   const filled = from < head.version ? tables.filter((table) => head.rowCounts[table]) : [];
   // The few rows of small tables are spread over all the versions.
-  const span = tables.some((table) => declarationOf(table).large) ? PAGE_VERSIONS : Infinity;
+  const span = tables.some((table) => declarationOf(table).large) ? pageVersions : Infinity;
   const maxBytes = Math.min(query.maxBytes ?? Infinity, LIMITS.pageBytes);
   const furthest = Math.min(head.version, from + span);
   const to =
@@ -50,13 +56,12 @@ export async function pull(access: FarmAccess, query: PullQuery): Promise<PullPa
   }
   const writers = [access.userId, ...(query.device ? [query.device] : [])];
   const overruled = from < to ? await overruledBetween(access, writers, { from, to }) : [];
-  // Never the last page: read after the others, it holds any row that moved out of them meanwhile.
   const later: string[] = [];
   // Only a client that names a size knows that a page may end before the next one's start.
-  const last = query.maxBytes === undefined ? 0 : head.version - PAGE_VERSIONS;
-  for (let start = to + PAGE_VERSIONS; start < last && later.length < MAX_LATER;) {
+  const last = query.maxBytes === undefined ? 0 : head.version;
+  for (let start = to + pageVersions; start < last && later.length < MAX_LATER;) {
     later.push(writeCursor(head, start, access));
-    start += PAGE_VERSIONS;
+    start += pageVersions;
   }
   return {
     cursor: writeCursor(head, to, access),

@@ -1,21 +1,15 @@
 import { LIMITS } from '@/domain/limits';
 import { declarationOf, TABLES, type Table } from '@/domain/rows';
+import { bytesOf } from '@/domain/wire';
 
 // The embedded database has one connection, and every server one thread. So a push or an import is
 // applied in slices of some tens of milliseconds, with other requests between them.
 
-const BYTES_PER_SLICE = 250_000;
+const BYTES_PER_SLICE = 300_000;
 /** Deleting a dog or a type looks through the farm's entries for a use of it. */
 const SEARCHES_PER_SLICE = 3;
 /** Their bytes cost more: a boundary is checked side against side, and a sale find by find. */
-const COSTS: Partial<Record<Table, number>> = { plots: 15, transactions: 2 };
-
-/** Roughly, and many times sooner than its JSON would tell. */
-function bytesOf(value: unknown): number {
-  if (typeof value === 'string') return value.length;
-  if (typeof value !== 'object' || value === null) return 8;
-  return Object.values(value).reduce((sum: number, part) => sum + bytesOf(part), 2);
-}
+const COSTS: Partial<Record<Table, number>> = { plots: 10, transactions: 2 };
 
 /** How much of a slice a change takes up. An edit costs as much as the row, whatever it says. */
 export function shareOf(named: unknown, op: unknown, content: unknown): number {

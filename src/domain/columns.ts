@@ -1,4 +1,12 @@
-import { BLANK_ROWS, columnsOf, fieldsOf, TABLES, type AnyRow, type Table } from './rows';
+import {
+  BLANK_ROWS,
+  columnsOf,
+  declarationOf,
+  fieldsOf,
+  TABLES,
+  type AnyRow,
+  type Table,
+} from './rows';
 
 /** Each value, or the distinct values and the position of each row's value among them. */
 type Column = unknown[] | { values: unknown[]; at: number[] };
@@ -55,9 +63,12 @@ const cellsOf = (column: Column = []) =>
 
 export function unpackRows(table: Table, columns: Columns): StoredRow[] {
   // Copies of one template share a shape, which keeps them small and quick to read.
-  // A spread is several times slower, once it has seen a few tables' shapes.
+  // A spread is the quicker way only while it sees no more than a few shapes.
   const template: Record<string, unknown> = BLANK_ROWS[table];
-  const rows = cellsOf(columns.id).map(() => Object.assign({}, template));
+  const blank = declarationOf(table).large
+    ? () => ({ ...template })
+    : () => Object.assign({}, template);
+  const rows = cellsOf(columns.id).map(blank);
   for (const [name, column] of Object.entries(columns)) {
     const cells = cellsOf(column);
     for (let index = 0; index < rows.length; index++) {

@@ -19,6 +19,16 @@ export interface Change {
   late?: true;
 }
 
+/** About the length of a value's JSON, many times sooner than writing that would tell. */
+export function bytesOf(value: unknown): number {
+  if (typeof value === 'string') return value.length + 3;
+  if (typeof value !== 'object' || value === null) return 10;
+  let bytes = 2;
+  if (Array.isArray(value)) for (const item of value) bytes += bytesOf(item);
+  else for (const key in value) bytes += key.length + bytesOf((value as Fields)[key]);
+  return bytes;
+}
+
 export interface ChangeResult {
   id: string;
   status: 200 | 403 | 409 | 422;

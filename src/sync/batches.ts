@@ -2,6 +2,7 @@ import { nextTurn } from '@/core/serial';
 import type { PendingChange } from '@/db/queue';
 import { LIMITS } from '@/domain/limits';
 import { declarationOf, REFERENCES } from '@/domain/rows';
+import { bytesOf } from '@/domain/wire';
 
 import { SIDE_BY_SIDE, type Link } from './link';
 
@@ -12,7 +13,7 @@ function batchFrom(changes: PendingChange[], start: number, bytes: number) {
   const batch: PendingChange[] = [];
   let room = bytes;
   for (const change of changes.slice(start, start + LIMITS.batch)) {
-    room -= JSON.stringify([change.payload, change.base]).length + ENVELOPE_BYTES;
+    room -= bytesOf([change.payload, change.base]) + ENVELOPE_BYTES;
     if (room < 0 && batch.length > 0) break;
     batch.push(change);
   }

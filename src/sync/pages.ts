@@ -38,7 +38,11 @@ export function createPager(link: Link) {
       starts = [page.cursor, ...(guessesHold && link.pace.down.isQuick ? page.later : [])];
     }
     for (const since of starts.splice(0, SIDE_BY_SIDE - open.length)) {
-      const coming = fetchPage(link, since);
+      const isNext = open.length === 0;
+      // One asked for ahead never ends the pull: a row may have moved on from a page read after it.
+      const coming = fetchPage(link, since).then((reply) =>
+        isNext ? reply : { ...reply, more: true },
+      );
       // Its failure counts when its turn comes, and that may be never.
       coming.catch(() => undefined);
       open.push({ since, page: coming });

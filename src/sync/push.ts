@@ -99,6 +99,7 @@ const mentions = (change: PendingChange, rowIds: Set<unknown>) =>
 
 /** What waits, less what needs a newer server and whatever builds on that. */
 export function sendable(link: Link): PendingChange[] {
+  if ((link.serverRelease ?? 1) >= RELEASE) return unanswered(link);
   const heldRows = new Set<unknown>();
   return unanswered(link).filter((change) => {
     const held =
