@@ -27,6 +27,8 @@ export type TableRows = [Table, StoredRow[]][];
 export type Chunks = Map<string, StoredRow[]>;
 
 export const tableOfChunk = (name: string) => name.slice(0, name.indexOf('/')) as Table;
+/** Later chunks hold the rows that were created later. */
+export const numberOfChunk = (name: string) => Number(name.slice(name.indexOf('/') + 1));
 
 const isChunk = (name: string) => TABLES.includes(tableOfChunk(name));
 

@@ -4,6 +4,7 @@ import { TABLES, type AnyRow, type Table } from '@/domain/rows';
 import {
   isBulky,
   isWhole,
+  numberOfChunk,
   tableOfChunk,
   type CacheIndex,
   type Chunks,
@@ -110,7 +111,8 @@ export class FarmView extends Observable {
     };
 
     await read(stale.filter((name) => !isBulky(name)));
-    const bulky = stale.filter(isBulky);
+    // Today's finds first, which the harvest form counts while the rest is still being read.
+    const bulky = stale.filter(isBulky).sort((a, b) => numberOfChunk(b) - numberOfChunk(a));
     if (this.currentStatus === 'opening' && bulky.length > 0) this.publish('loading');
     for (let start = 0; start < bulky.length; start += CHUNKS_PER_READ) {
       // A save goes first.
