@@ -9,6 +9,7 @@ import type { Condition } from '@/domain/rows';
 import { useDraftShelf, useKeptDraft } from '@/stores/drafts';
 import { useFarm } from '@/stores/farm';
 import { useRepository, useRow } from '@/stores/rows';
+import { useWorkspace } from '@/stores/workspace';
 
 import { digOf, factsOf, placeFactsOf, type Snapshot } from './entries';
 import { isBlank, timeOf, type Find } from './find';
@@ -26,6 +27,7 @@ export function useDigging() {
   const t = useT();
   const words = useFindWords();
   const farm = useFarm();
+  const { queue } = useWorkspace().local;
   const [harvests, digs] = [useRepository('harvests'), useRepository('digs')];
   const labels = useBagLabels();
   const [drafts, usuals] = [useDraftShelf(FIND), useDraftShelf(USUAL)];
@@ -40,8 +42,14 @@ export function useDigging() {
   const storing = useRef<string>(undefined);
   async function store(stored: Find, as: StoredAs, write: () => Promise<void>) {
     storing.current = stored.id;
-    await write();
-    send({ type: 'stored', find: stored, as });
+    let isCleared = false;
+    function clear() {
+      if (!isCleared) send({ type: 'stored', find: stored, as });
+      isCleared = true;
+    }
+    // The queue tells of it once it is on disk. Clearing then draws the form once, not twice.
+    await write().finally(queue.subscribe(() => queue.hasInsertOf(stored.id) && clear()));
+    clear();
     buzzSaved();
   }
 
