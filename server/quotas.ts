@@ -50,9 +50,10 @@ export async function checkRoomForPhotos({ MAX_PHOTO_MB }: Settings, { tx, farmI
 const entriesAt = ({ rowCounts }: Commit) =>
   Object.values(rowCounts).reduce((sum, rows) => sum + rows, 0);
 
-/** Call it before the transaction ends. A full farm can still be edited. */
-export function checkRoomForEntries({ MAX_ENTRIES }: Settings, before: Commit, after: Commit) {
-  if (entriesAt(after) > Math.max(MAX_ENTRIES, entriesAt(before))) {
-    throw new Refusal(507, 'farmFull');
-  }
+export function checkRoomFor({ MAX_ENTRIES }: Settings, before: Commit, added: number) {
+  if (added > 0 && entriesAt(before) + added > MAX_ENTRIES) throw new Refusal(507, 'farmFull');
 }
+
+/** Call it before the transaction ends. A push that only edits passes on a full farm. */
+export const checkRoomForEntries = (settings: Settings, before: Commit, after: Commit) =>
+  checkRoomFor(settings, before, entriesAt(after) - entriesAt(before));

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { strFromU8, unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { expect, onTestFinished, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 
 import { pick } from '@/domain/edits';
 import { photoPath } from '@/domain/photos';
@@ -72,6 +73,64 @@ test('a longer version adds only its new rows, and does not bring back a deleted
     'zeroWeight',
   ]);
   expect(await weights(farm)).toEqual([85, 85, 40]);
+});
+
+test('a column that is chosen or filled in later adds nothing twice, yet another plot’s rows come in', async () => {
+  const farm = await createFarm(server);
+  const file = 'Fecha;Peso (g);Quién;Parcela\n15/12/2024;80;Luna;Norte\n15/12/2024;80;Sol;Norte\n';
+  await importFile(farm, file);
+  const again = await importFile(farm, `${file}15/12/2024;80;Sol;Norte`, {
+    columns: { dogId: 'Quién' },
+  });
+  const other = await importFile(farm, file.replaceAll('Norte', 'Sur'));
+  expect([again.added, again.skipped.length, other.added]).toEqual([1, 2, 2]);
+});
+
+test('rows skipped from several sheets are named by sheet', async () => {
+  const sheet = (name) => ({
+    sheet: name,
+    data: [
+      ['Date', 'Weight (g)'],
+      ['2025-01-03', 85],
+      ['2025-01-04', 0],
+    ],
+  });
+  const workbook = await writeExcelFile([sheet('North'), sheet('South')]).toBuffer();
+  const choices = { name: 'a.xlsx', sheet: '*', columns: { plotId: 'North | South' } };
+  expect(await importFile(await createFarm(server), workbook, choices)).toMatchObject({
+    creates: [{ name: 'North' }, { name: 'South' }],
+    skipped: [
+      { sheet: 'North', row: 3 },
+      { sheet: 'South', row: 3 },
+    ],
+  });
+});
+
+test('a Manager who is demoted during an import leaves all of it', async () => {
+  const farm = await createFarm(server);
+  const manager = await farm.join('manager');
+  const init = { method: 'POST', body: manyFinds(3000), headers: { Accept: 'text/event-stream' } };
+  const { body } = await send(
+    importPath(farm.id, { into: 'harvests', name: 'a.csv' }),
+    manager,
+    init,
+  );
+  let demotion;
+  for await (const _ of body) {
+    demotion ??= farm.owner.api('PATCH', `${farm.path}/members/${manager.user.id}`, {
+      role: 'worker',
+    });
+  }
+  expect((await demotion).role).toBe('worker');
+  expect(await weights(farm)).toHaveLength(3000);
+});
+
+test('one boundary under two names is two plots, once', async () => {
+  const farm = await createFarm(server);
+  const file = parcelFile({ Barley: [square(5, 44)], Oaks: [square(5, 44)] });
+  const choices = { into: 'plots', name: 'a.geojson' };
+  expect((await importFile(farm, file, choices)).added).toBe(2);
+  expect((await importFile(farm, file, choices)).added).toBe(0);
 });
 
 test('undo takes back all but what later entries name, and the file can then come in again', async () => {
@@ -195,6 +254,7 @@ test('an import that fails on the way leaves nothing', async () => {
   const small = await startStandIn({ env: { MAX_ENTRIES: '700' } });
   onTestFinished(() => small.stop());
   const farm = await createFarm(small);
+  await expectRefusal(importFile(farm, manyFinds(1200), { preview: 1 }), 507, 'farmFull');
   await expectRefusal(importFile(farm, manyFinds(1200)), 507, 'farmFull');
   expect([await weights(farm), await liveRows(farm, 'plots')]).toEqual([[], []]);
 });
@@ -260,4 +320,7 @@ test('a farm’s zip gives the same farm on another server, and adds nothing twi
     preview: 1,
   });
   expect(fromWorkbook.sums.weightG).toBe(12_170);
+  const work = { into: 'activities', name: 'farm.xlsx', preview: 1 };
+  expect((await importFile(farm, files['farm.xlsx'], work)).layout.sheet).toBe('activities');
+  await expectRefusal(importFile(copy, zip, { name: 'farm.zip' }), 422, 'wholeFarm');
 });

@@ -13,7 +13,7 @@ import { Refusal } from '../http/refusal';
 import { unpack } from '../import/files/archive';
 import { pastLimit, refuseFile } from '../import/outcomes';
 import { attempt, checked, type FarmFacts, type Plan, type Planned } from '../import/plans/plan';
-import { DATA_FILE, PHOTO_FOLDER } from './format';
+import { DATA_FILE, PHOTO_FOLDER, WORKBOOK_FILE } from './format';
 
 const archive = v.object({
   farm: v.object({ ...farmSettings.entries, id: uuid }),
@@ -23,6 +23,10 @@ const archive = v.object({
 // Unpacking and packing again, as macOS does unasked, puts everything inside a folder.
 const DATA = new RegExp(`(^|/)${DATA_FILE}$`);
 const PHOTO = new RegExp(`(?:^|/)${PHOTO_FOLDER}([\\da-f-]{36})\\.\\w+$`);
+
+export const isFarmArchive = (bytes: Uint8Array): boolean =>
+  unpack(bytes, importLimits('harvests'), (path) => DATA.test(path) || path.endsWith(WORKBOOK_FILE))
+    .size === 2;
 
 /** The rows keep their ids, so references hold and a second import adds nothing. */
 export function planFarm(bytes: Uint8Array, target: FarmFacts): Plan {

@@ -5,6 +5,7 @@ import { isAtLeast, type Role } from '@/domain/roles';
 
 import type { Database, Queries } from '../database/database';
 import { departures, memberships } from '../database/farmSchema';
+import { takeTurnsByKey } from '../turns';
 import type { SignedIn } from './context';
 import { idParam } from './input';
 import { Refusal } from './refusal';
@@ -45,6 +46,12 @@ export async function lockFarm(caller: Caller, least: Role): Promise<FarmAccess>
   await caller.tx.execute(sql`select lock_farm(${caller.farmId})`);
   return enterFarm(caller, least);
 }
+
+/**
+ * By farm. The embedded database writes an import in many transactions, all in its member's name,
+ * so a change of rights waits here for its end, as on PostgreSQL it waits for the farm's lock.
+ */
+export const whileRightsHold = takeTurnsByKey(1);
 
 export const callerOf = (c: Context<SignedIn>) => ({
   farmId: idParam(c, 'farmId'),

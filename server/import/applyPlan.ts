@@ -9,7 +9,7 @@ import { farms } from '../database/farmSchema';
 import { importBatches, imports, type Written } from '../database/importSchema';
 import type { FarmAccess } from '../http/access';
 import { Refusal } from '../http/refusal';
-import { checkRoomForEntries } from '../quotas';
+import { checkRoomFor, checkRoomForEntries } from '../quotas';
 import type { Settings } from '../settings';
 import { latestCommit } from '../sync/commits';
 import { referencesOf } from '../sync/rules';
@@ -27,18 +27,21 @@ import {
   type Member,
   type OnProgress,
 } from './steps';
+import { twinsIn } from './twins';
 import { undoImport } from './undo';
 
-type Write = (set: WorkingSet, entry: Planned) => Promise<void>;
+type Write = (set: WorkingSet, entry: Planned) => Promise<void> | void;
 
 /** Decides which of a plan's rows are new to the farm, and hands those to `write`. */
-function sifter(plan: Plan, tally: Tally) {
+async function sifter(member: Member, plan: Plan, tally: Tally) {
+  const twins = await twinsIn(plan, readingSteps(member));
   const toCreate = new Map(plan.named.map((row) => [row.id, row]));
   const seen = new Set<string>();
 
-  function reasonToSkip(set: WorkingSet, { table, id, notes }: Planned) {
+  function reasonToSkip(set: WorkingSet, entry: Planned) {
+    const { table, id, notes } = entry;
     const row = set.get(table, id);
-    if (seen.has(table + id)) return 'alreadyImported';
+    if (seen.has(table + id) || twins.has(entry)) return 'alreadyImported';
     if (!row || notes?.includes('outlined')) return undefined;
     if (row.deletedAt === null) return 'alreadyImported';
     return row.stamps.deletedAt?.[1] === IMPORTER ? undefined : 'deletedSince';
@@ -81,10 +84,18 @@ function sifter(plan: Plan, tally: Tally) {
 const batchesOf = ({ entries }: Plan) =>
   inSlices(entries, ({ table, values }) => shareOf(table, 'insert', values));
 
-export async function previewPlan(member: Member, plan: Plan): Promise<ImportReport> {
+export async function previewPlan(
+  member: Member & { settings: Settings },
+  plan: Plan,
+): Promise<ImportReport> {
   const tally = new Tally(plan);
-  const [sift, step] = [sifter(plan, tally), readingSteps(member)];
-  for (const batch of batchesOf(plan)) await step((access) => sift(access, batch, async () => {}));
+  const [sift, step] = [await sifter(member, plan, tally), readingSteps(member)];
+  let unstored = 0;
+  const count: Write = (set, { table, id }) => void (set.get(table, id) ?? unstored++);
+  for (const batch of batchesOf(plan)) {
+    const { head } = await step((access) => sift(access, batch, count));
+    checkRoomFor(member.settings, head, unstored);
+  }
   return tally.finish(null);
 }
 
@@ -122,7 +133,7 @@ export async function applyPlan(
 ): Promise<ImportReport> {
   const { farmId, userId } = member;
   const [id, tally, batches] = [randomUUID(), new Tally(plan), batchesOf(plan)];
-  const sift = sifter(plan, tally);
+  const sift = await sifter(member, plan, tally);
   const record = and(eq(imports.farmId, farmId), eq(imports.id, id));
   try {
     await inWritingSteps(member, async (step) => {

@@ -5,14 +5,17 @@ import { Worker } from 'node:worker_threads';
 import type { ProblemCode } from '@/domain/problems';
 
 import type { Archive, FarmContents } from '../archive/format';
+import { MB } from '../database/disk';
 import { Refusal } from '../http/refusal';
 import { IMPORT_WORKER } from '../paths';
 import { refuseFile } from './outcomes';
 import type { Upload } from './planFile';
 import type { FarmFacts, Plan } from './plans/plan';
 
-const MEMORY_MB = 1536;
 const TIME_MS = 180_000;
+
+/** On a small machine the file is refused, before the system would end the whole server. */
+const heapMegabytes = () => Math.min(Math.max((0.6 * process.availableMemory()) / MB, 256), 1536);
 
 export type Job =
   { kind: 'plan'; upload: Upload; farm: FarmFacts } | { kind: 'archive'; contents: FarmContents };
@@ -29,7 +32,7 @@ async function inWorker(job: Job, abandoned: AbortSignal): Promise<Reply> {
   const worker = new Worker(IMPORT_WORKER.file, {
     execArgv: IMPORT_WORKER.execArgv,
     workerData: job,
-    resourceLimits: { maxOldGenerationSizeMb: MEMORY_MB },
+    resourceLimits: { maxOldGenerationSizeMb: heapMegabytes() },
   });
   const signal = AbortSignal.any([abandoned, AbortSignal.timeout(TIME_MS)]);
   try {
@@ -49,7 +52,7 @@ async function inWorker(job: Job, abandoned: AbortSignal): Promise<Reply> {
 export async function planInWorker(upload: Upload, farm: FarmFacts, abandoned: AbortSignal) {
   const { plan, pieces = [] } = await inWorker({ kind: 'plan', upload, farm }, abandoned);
   const lists = plan as unknown as Record<string, unknown[]>;
-  for (const piece of pieces) {
+  for (let piece; (piece = pieces.shift());) {
     const [key, items] = JSON.parse(piece) as [string, unknown[]];
     (lists[key] ??= []).push(...items);
     await breathe();

@@ -1,18 +1,19 @@
 import { importLimits, type Destination, type ImportChoices } from '@/domain/imports';
 
-import { planFarm } from '../archive/readArchive';
+import { isFarmArchive, planFarm } from '../archive/readArchive';
 import { Refusal } from '../http/refusal';
 import { extensionOf } from './files/archive';
-import { isMapFile, readLayers } from './files/layers';
+import { isMapFile, readLayers, type Layer } from './files/layers';
 import { readCsv, readWorkbook, type Sheet } from './files/sheets';
 import { refuseFile } from './outcomes';
 import { activityPlanner } from './plans/activities';
 import { pointSheet, sheetOf } from './plans/features';
 import { harvestPlanner } from './plans/harvests';
 import type { FarmFacts, Plan } from './plans/plan';
-import { likeliestLayer, planPlots } from './plans/plots';
+import { areasIn, likeliestLayer, planPlots } from './plans/plots';
 import { transactionPlanner } from './plans/transactions';
-import { chooseSheet, Grid, namedHeadings } from './table/grid';
+import { chooseSheets } from './table/chooseSheets';
+import { Grid, namedHeadings } from './table/grid';
 
 export interface Upload {
   into: Destination;
@@ -56,6 +57,8 @@ async function readSheets({ into, name, bytes, choices }: Upload): Promise<Sheet
   if (['csv', 'tsv', 'txt', ''].includes(extension))
     return [readCsv(bytes, limits, namedHeadings(choices))];
   if (into !== 'harvests' || !isMapFile(name)) throw wrongFile(into);
+  // Its map holds only the finds that have a position.
+  if (extension === 'zip' && isFarmArchive(bytes)) throw new Refusal(422, 'wholeFarm');
   return (await readLayers(name, bytes, limits)).map((layer) => pointSheet(layer, choices.crs));
 }
 
@@ -75,12 +78,12 @@ async function planTable(upload: Upload, into: keyof typeof PLANNERS, farm: Farm
     fill: renamed(upload.choices.fill, planner.aliases),
   };
   const sheets = await opened(() => readSheets(upload));
-  const sheet = chooseSheet(sheets, planner.targets, choices);
-  const grid = sheet && new Grid(sheet, sheets, choices, importLimits(into));
-  if (!grid || grid.lines.length + grid.skipped.length === 0) {
-    throw new Refusal(422, 'emptyFile', { layout: grid?.layout });
+  const chosen = chooseSheets(sheets, into, planner.targets, choices);
+  const grid = new Grid(chosen, choices, importLimits(into));
+  if (grid.lines.length + grid.skipped.length === 0) {
+    throw new Refusal(422, 'emptyFile', { layout: grid.layout });
   }
-  return planner.plan(grid, farm);
+  return { ...planner.plan(grid, farm), starts: grid.starts };
 }
 
 async function planParcels({ name, bytes, choices }: Upload, farm: FarmFacts) {
@@ -89,8 +92,10 @@ async function planParcels({ name, bytes, choices }: Upload, farm: FarmFacts) {
   const layers = await readLayers(name, bytes, limits);
   const layer = layers.find((each) => each.name === choices.sheet) ?? likeliestLayer(layers);
   if (!layer?.features.length) throw new Refusal(422, 'emptyFile');
-  const names = layers.map((each) => ({ name: each.name, rows: [] }));
-  return planPlots(new Grid(sheetOf(layer), names, choices, limits), layer, farm);
+  const namesOf = (some: Layer[]) => some.map((each) => each.name);
+  const unread = namesOf(layers.filter((each) => each !== layer && areasIn(each) > 0));
+  const chosen = { names: namesOf(layers), read: [sheetOf(layer)], unread };
+  return planPlots(new Grid(chosen, choices, limits), layer, farm);
 }
 
 /** Works out what a file would add. It reads no database and writes nothing. */

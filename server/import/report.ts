@@ -31,6 +31,7 @@ function amountsOf({ table, values }: Planned, isSheet: boolean): Record<string,
 /** Counts what an import adds and leaves out, alike for a preview and for the real thing. */
 export class Tally {
   private readonly report: ImportReport;
+  private latest: number | undefined;
 
   constructor(private readonly plan: Plan) {
     const { skipped, layout, photos, settings } = plan;
@@ -57,6 +58,8 @@ export class Tally {
     if (values.deletedAt) return;
     const { addedTo, sums, first, notes: noted } = this.report;
     this.report.added++;
+    if (typeof values.occurredAt === 'number')
+      this.latest = Math.max(this.latest ?? -Infinity, values.occurredAt);
     addedTo[table] = (addedTo[table] ?? 0) + 1;
     for (const note of notes) noted[note] = (noted[note] ?? 0) + 1;
     for (const [key, amount] of Object.entries(amountsOf(entry, this.plan.layout !== undefined))) {
@@ -80,6 +83,11 @@ export class Tally {
     );
     if (this.plan.layout) this.report.skipped.sort((a, b) => a.row - b.row);
     const parcels = id === null ? this.plan.parcels : undefined;
-    return { ...this.report, id, sums: Object.fromEntries(sums), parcels };
+    const skipped = this.report.skipped.map((one) => {
+      const start = this.plan.starts?.findLast(({ after }) => after < one.row);
+      return start ? { ...one, sheet: start.sheet, row: one.row - start.after } : one;
+    });
+    const latest = this.latest === undefined ? undefined : new Date(this.latest).toISOString();
+    return { ...this.report, id, skipped, latest, sums: Object.fromEntries(sums), parcels };
   }
 }

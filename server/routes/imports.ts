@@ -12,7 +12,7 @@ import { storableText } from '@/domain/values';
 
 import { exportFarm } from '../archive/exportFarm';
 import { imports } from '../database/importSchema';
-import { callerOf, readFarm } from '../http/access';
+import { callerOf, readFarm, whileRightsHold } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { answerFailures } from '../http/failures';
 import { idParam, validated } from '../http/input';
@@ -100,7 +100,8 @@ export function importRoutes({ database, settings, log }: Services) {
         await readingSteps(member)(farmFacts),
         c.req.raw.signal,
       );
-      return isPreview ? previewPlan(member, plan) : applyPlan(member, upload, plan, onProgress);
+      if (isPreview) return previewPlan(member, plan);
+      return whileRightsHold(member.farmId, () => applyPlan(member, upload, plan, onProgress));
     });
 
   return new Hono<SignedIn>()
@@ -118,10 +119,10 @@ export function importRoutes({ database, settings, log }: Services) {
       );
     })
     .get(IMPORTS_PATH, async (c) => {
-      const { id, name, into, added, createdAt, undoneAt } = imports;
+      const { id, name, into, added, createdAt, undoneAt, settled } = imports;
       const past = await readFarm(database, c, 'manager', ({ tx, farmId }) =>
         tx
-          .select({ id, name, into, added, createdAt, undoneAt })
+          .select({ id, name, into, added, createdAt, undoneAt, settled })
           .from(imports)
           .where(and(eq(imports.farmId, farmId), gt(added, 0)))
           .orderBy(desc(createdAt))
@@ -133,7 +134,9 @@ export function importRoutes({ database, settings, log }: Services) {
       const [member, id] = [memberOf(c), idParam(c, 'importId')];
       await readFarm(database, c, 'manager', async () => {});
       return reported(c, (onProgress) =>
-        inTurn(member.farmId, () => undoImport(member, id, onProgress)),
+        inTurn(member.farmId, () =>
+          whileRightsHold(member.farmId, () => undoImport(member, id, onProgress)),
+        ),
       );
     })
     .get('/farms/:farmId/export', async (c) => {

@@ -7,7 +7,7 @@ import { memberRights, type Author } from '@/domain/farm';
 import { users } from '../database/accountSchema';
 import { rowsOf } from '../database/database';
 import { memberships } from '../database/farmSchema';
-import { readFarm, writeFarm } from '../http/access';
+import { readFarm, whileRightsHold, writeFarm } from '../http/access';
 import type { Services, SignedIn } from '../http/context';
 import { idParam, readBody } from '../http/input';
 import { Refusal } from '../http/refusal';
@@ -20,6 +20,9 @@ function explainLastOwner(error: Error): never {
   const raised = error.cause instanceof Error && error.cause.message === 'lastOwner';
   throw raised ? new Refusal(409, 'lastOwner') : error;
 }
+
+const changeRights: typeof writeFarm = (database, c, ...rest) =>
+  whileRightsHold(idParam(c, 'farmId'), () => writeFarm(database, c, ...rest));
 
 export const memberRoutes = ({ database }: Services) =>
   new Hono<SignedIn>()
@@ -48,7 +51,7 @@ export const memberRoutes = ({ database }: Services) =>
     .patch('/farms/:farmId/members/:userId', async (c) => {
       const target = idParam(c, 'userId');
       const rights = await readBody(c, memberRights);
-      const [member] = await writeFarm(database, c, 'viewer', async (caller) => {
+      const [member] = await changeRights(database, c, 'viewer', async (caller) => {
         const { tx, farmId } = caller;
         const seat = membership(farmId, target);
         if (caller.role === 'owner')
@@ -64,7 +67,7 @@ export const memberRoutes = ({ database }: Services) =>
     .delete('/farms/:farmId/members/:userId', async (c) => {
       const target = idParam(c, 'userId');
       const least = target === c.get('userId') ? 'viewer' : 'owner';
-      await writeFarm(database, c, least, ({ tx, farmId }) =>
+      await changeRights(database, c, least, ({ tx, farmId }) =>
         tx.delete(memberships).where(membership(farmId, target)),
       ).catch(explainLastOwner);
       return c.body(null, 204);

@@ -3,6 +3,7 @@ export const IMPORT_PROBLEMS = {
   fileTooLarge: 'This file is past the limits of an import.',
   unreadableFile: 'This file is damaged, or not in a format that can be read.',
   wrongFile: 'This kind of file does not hold what is being imported.',
+  wholeFarm: 'This zip holds a whole farm. Import it as “A whole farm”.',
   emptyFile: 'This file holds nothing to import.',
   brokenQuotes: 'A quotation mark in this file is never closed.',
   newerArchive: 'This farm was exported by a newer release. Upgrade the server first.',

@@ -25,6 +25,13 @@ export function importLimits(into: Destination): ImportLimits {
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** As `sheet`: every sheet of a workbook that holds the same kind of rows. */
+export const ALL_SHEETS = '*';
+/** As a value of `fill`: that of the row above. */
+export const AS_ABOVE = 'idem';
+/** As the kind of all transactions: negative amounts are expenses, as in a bank statement. */
+export const BY_SIGN = 'signed';
+
 /** All that the user decides about a file. Each is a parameter of the call. */
 export interface ImportChoices {
   type?: string | undefined;
@@ -59,6 +66,8 @@ export interface Question {
 export interface Layout {
   sheets: string[];
   sheet: string;
+  /** Those that hold the same kind of rows, and are left out. */
+  unreadSheets: string[];
   headings: string[];
   /** Every field that could be read, with its heading. */
   columns: Record<string, string | null>;
@@ -76,6 +85,7 @@ export interface Skipped {
   field?: string;
   value?: string;
   table?: Table;
+  sheet?: string;
 }
 
 export interface Parcel {
@@ -99,6 +109,8 @@ export interface ImportReport {
   addedTo: Partial<Record<Table, number>>;
   /** By field: `weightG`, `count`, `mm`, `litres`, `areaM2`, and `income` and `expense` in cents. */
   sums: Record<string, number>;
+  /** When the newest harvest or activity took place. */
+  latest?: string | undefined;
   /** The first rows, as they are stored. */
   first: { row: number; table: Table; values: Fields }[];
   creates: { table: Table; id: string; name: string }[];
@@ -111,7 +123,16 @@ export interface ImportReport {
   takesSettings?: true | undefined;
 }
 
-export type RowNote = 'rounded' | 'ungraded' | 'future' | 'total' | 'bySeason' | 'outlined';
+export type RowNote =
+  | 'rounded'
+  | 'ungraded'
+  | 'otherGrade'
+  | 'future'
+  | 'total'
+  | 'bySeason'
+  | 'byMonth'
+  | 'refund'
+  | 'outlined';
 
 export interface PastImport {
   id: string;
@@ -120,6 +141,8 @@ export interface PastImport {
   added: number;
   createdAt: string;
   undoneAt: string | null;
+  /** False while it is being written or undone, and if that was cut short. */
+  settled: boolean;
 }
 
 export interface UndoReport {

@@ -88,7 +88,7 @@ export async function openWorkspace(
     stopWatching = watchServer(connection, {
       onWatching: (isWatching) => schedule.setWatched(isWatching),
       onNews({ team }) {
-        for (const name of team ? TEAM_QUERIES : []) {
+        for (const name of [...(team ? TEAM_QUERIES : []), 'imports']) {
           void queryClient.invalidateQueries({ queryKey: [name] });
         }
         void schedule.now();

@@ -12,7 +12,8 @@ import { treeKey } from '@/domain/trees';
 import { RowProblem } from '../outcomes';
 import { nameKey, textOf, wordsOf } from '../table/cells';
 import { dateColumn, holdsDates } from '../table/dates';
-import type { Grid, Line } from '../table/grid';
+import type { Grid } from '../table/grid';
+import type { Line } from '../table/lines';
 import type { Target } from '../table/headings';
 import { numberColumn, unitAfter } from '../table/numbers';
 import {
@@ -24,10 +25,13 @@ import {
   type Units,
 } from '../table/words';
 import {
+  checked,
   ID_TARGET,
-  leaveOutTotals,
+  idFor,
   nameColumn,
+  notesWith,
   planLines,
+  prepare,
   required,
   type FarmFacts,
   type Planned,
@@ -43,6 +47,9 @@ interface Type extends FieldSet {
 
 /** What weather services write for rain too slight to measure. */
 const TRACE = /^(ip|tr?|trace|traces)$/i;
+
+/** Past this many, the column is free text. */
+const MOST_NEW_TYPES = 20;
 
 const COMMON: Target[] = [
   ID_TARGET,
@@ -147,14 +154,22 @@ function plan(grid: Grid, farm: FarmFacts) {
   const types = typesOf(farm);
   const typeNamed = remembered((text: string) =>
     types.find(
-      ({ id, handle, names }) => text === id || text === handle || names.includes(wordsOf(text)),
+      ({ id, handle, names }) =>
+        text === id ||
+        text === handle ||
+        names.includes(wordsOf(text)) ||
+        // An earlier import's type is known by its id, whatever it has been renamed to.
+        id === idFor('activityTypes', wordsOf(text)),
     ),
   );
+  /** `Riego por aspersión` is irrigation. */
+  const typeBegun = remembered((text: string) => typeNamed(wordsOf(text).split(' ')[0] ?? ''));
   const isHarvest = (text: string) => HARVEST_NAMES.includes(wordsOf(text));
   const typeTarget: Target = {
     key: 'typeId',
     words: HEADINGS.type,
-    accepts: (cells) => cells.map(textOf).some((text) => typeNamed(text) ?? isHarvest(text)),
+    accepts: (cells) =>
+      cells.map(textOf).some((text) => typeNamed(text) ?? typeBegun(text) ?? isHarvest(text)),
   };
   const { type: wanted = grid.choices.fill?.typeId, columns = {} } = grid.choices;
   const mixed =
@@ -174,15 +189,18 @@ function plan(grid: Grid, farm: FarmFacts) {
     type.fields.map((field) => fieldTarget(type, field, keyOf(type, field))),
   );
   spreadChoices(grid, fieldTargets);
-  grid.assign([typeTarget, ...COMMON.slice(0, 3), ...fieldTargets, ...COMMON.slice(3)]);
-  leaveOutTotals(grid, 'occurredAt');
+  prepare(
+    grid,
+    [typeTarget, ...COMMON.slice(0, 3), ...fieldTargets, ...COMMON.slice(3)],
+    'occurredAt',
+  );
   if (!grid.has('occurredAt')) throw grid.askForColumn('occurredAt');
   const essentials =
     only?.anyOf?.keys ?? only?.fields.filter((field) => field.required).map(({ key }) => key);
   if (essentials?.[0] && !essentials.some((key) => grid.has(key)))
     throw grid.askForColumn(essentials[0]);
 
-  const dateOf = dateColumn(grid, 'occurredAt', timeZone, now);
+  const dateOf = dateColumn(grid, 'occurredAt', farm);
   const named: Planned[] = [];
   const plotOf = nameColumn(grid, 'plots', farm, named);
   const readers = new Map(
@@ -194,11 +212,40 @@ function plan(grid: Grid, farm: FarmFacts) {
     ]),
   );
 
+  const newType = remembered((words: string): Type => ({
+    id: idFor('activityTypes', words),
+    handle: words,
+    names: [words],
+    fields: [],
+  }));
+
   function typeOf(line: Line): Type {
-    const text = textOf(grid.own(line, 'typeId'));
-    const type = text ? typeNamed(text) : required(only ?? null, 'typeId');
+    const name = textOf(grid.own(line, 'typeId'));
+    const type = name ? (typeNamed(name) ?? typeBegun(name)) : required(only ?? null, 'typeId');
     if (type && readers.has(type)) return type;
-    throw new RowProblem({ code: type || isHarvest(text) ? 'otherKind' : 'unknownType' }, text);
+    if (only || isHarvest(name)) throw new RowProblem({ code: 'otherKind' }, name);
+    const made = newType(wordsOf(name));
+    if (!named.some(({ id }) => id === made.id)) {
+      if (named.filter(({ table }) => table === 'activityTypes').length >= MOST_NEW_TYPES)
+        throw new RowProblem({ code: 'unknownType' }, name);
+      named.push({
+        row: 0,
+        table: 'activityTypes',
+        id: made.id,
+        values: checked('activityTypes', { name, icon: 'shapes' }),
+      });
+    }
+    return made;
+  }
+
+  /** The cells that the row's type has no field for, and its own name for the type. */
+  function keysLeftOver(line: Line, type: Type): string[] {
+    const read = type.fields.map((field) => grid.headingOf(keyOf(type, field)));
+    const others = fieldTargets
+      .map(({ key }) => key)
+      .filter((key) => !read.includes(grid.headingOf(key)));
+    const name = grid.text(line, 'typeId');
+    return !typeNamed(name) && typeBegun(name) ? ['typeId', ...others] : others;
   }
 
   const entries = planLines(grid, 'activities', (line) => {
@@ -216,13 +263,29 @@ function plan(grid: Grid, farm: FarmFacts) {
     if (type.handle === 'rainfall' && values.mm === 0) throw new RowProblem({ code: 'dryDay' });
     const [problem] = valueProblems(type, values);
     if (problem) throw new RowProblem(problem, values[problem.field ?? '']?.toString());
-    const [plot, tree, notes] = [plotOf(line), grid.text(line, 'tree'), grid.text(line, 'notes')];
+    const [plot, tree, notes] = [
+      plotOf(line),
+      grid.text(line, 'tree'),
+      notesWith(grid, line, keysLeftOver(line, type)),
+    ];
     const said = Object.keys(values).length > 0 ? Object.entries(values).sort() : notes;
-    return {
-      values: { typeId: type.id, plotId: plot.id, occurredAt: moment.instant, values, tree, notes },
-      identity: [type.id, moment.key, plot.identity, treeKey(tree), said],
-      notes: [moment.day > dayOf(now, timeZone) && 'future'],
-    };
+    return [
+      {
+        values: {
+          typeId: type.id,
+          plotId: plot.id,
+          occurredAt: moment.instant,
+          values,
+          tree,
+          notes,
+        },
+        identity: [type.id, moment.key, plot.identity, treeKey(tree), said],
+        notes: [
+          moment.day > dayOf(now, timeZone) && 'future',
+          moment.isMonth === true && 'byMonth',
+        ],
+      },
+    ];
   });
   return { entries, named, skipped: grid.skipped, layout: grid.layout };
 }

@@ -1,17 +1,17 @@
-import { dayOf, seasonLabel, seasonOf, seasonRange } from '@/domain/calendar';
+import { dayOf } from '@/domain/calendar';
 import { plotAt } from '@/domain/geometry';
-import { LIMITS } from '@/domain/limits';
 import { remembered } from '@/domain/remembered';
-import { HARVEST_FLAGS } from '@/domain/rows';
+import { GRADES, HARVEST_FLAGS } from '@/domain/rows';
 import { SPECIES, SPECIES_KEYS } from '@/domain/species';
 import { treeKey } from '@/domain/trees';
 
 import { RowProblem } from '../outcomes';
 import { textOf, wordsOf, type Cell } from '../table/cells';
-import { dateColumn, momentOn, holdsDates, seasonIn } from '../table/dates';
-import type { Grid, Line } from '../table/grid';
+import { holdsDates, seasonIn } from '../table/dates';
+import type { Grid } from '../table/grid';
 import type { Target } from '../table/headings';
-import { median, mostlyNumbers, numberColumn, type NumberColumn } from '../table/numbers';
+import type { Line } from '../table/lines';
+import { mostlyNumbers, numberColumn } from '../table/numbers';
 import {
   FLAG_NAMES,
   GRADE_FILLERS,
@@ -21,23 +21,24 @@ import {
   HOST_TREE,
   meaningOf,
   SPECIES_NAMES,
+  unitOf,
   UNITS,
 } from '../table/words';
+import { harvestDates } from './harvestDates';
 import {
   ID_TARGET,
-  leaveOutTotals,
   nameColumn,
+  notesWith,
   planLines,
+  prepare,
   required,
   wordColumn,
   type FarmFacts,
   type Planned,
   type Planner,
 } from './plan';
-
-const SEASONS_OFFERED = 12;
-/** Below this, a typical unlabelled weight is as likely a basket in kilograms as a truffle. */
-const SURELY_GRAMS = 10;
+import { areTotals, leaveOutSums, orZero, weightColumn } from './weights';
+import { unfoldColumns } from './wide';
 
 const wordsIn = (cells: Cell[]) => [...new Set(cells.map(textOf))].map(wordsOf);
 const areFlags = (cells: Cell[]) => wordsIn(cells).every((words) => meaningOf(FLAG_NAMES, words));
@@ -55,6 +56,11 @@ const TARGETS: Target[] = [
     units: UNITS.weight,
     loose: true,
     accepts: (cells) => cells.length === 0 || cells.some((cell) => mostlyNumbers([cell])),
+  },
+  {
+    key: 'unit',
+    words: HEADINGS.unit,
+    accepts: (cells) => wordsIn(cells).some((word) => unitOf(UNITS.weight, word)),
   },
   { key: 'grade', words: HEADINGS.grade },
   {
@@ -83,12 +89,12 @@ function speciesNamed(text: string): string {
   return key ? SPECIES[key] : text;
 }
 
-function askForSeason(grid: Grid, { now, timeZone, seasonStartMonth }: FarmFacts) {
-  const current = seasonOf(dayOf(now, timeZone), seasonStartMonth);
-  const answers = Array.from({ length: SEASONS_OFFERED }, (_, back) => ({
-    value: seasonLabel(current - back, seasonStartMonth),
-  }));
-  return grid.ask('seasonNeeded', { choice: 'fill', field: 'season', answers });
+function gradeNamed(text: string) {
+  const words = wordsOf(text);
+  const meaning =
+    meaningOf(GRADE_NAMES, words) ??
+    meaningOf(GRADE_NAMES, words.replace(GRADE_FILLERS, '').trim());
+  return text ? (meaning ?? 'other') : 'none';
 }
 
 /** The app's own export mixes finds with activities, and says which is which. */
@@ -102,69 +108,27 @@ function leaveOutActivities(grid: Grid): void {
   });
 }
 
-/** Grams in one of the column's unit, for the weights that name none. */
-function assumedUnit(grid: Grid, weights: NumberColumn): number {
-  const bare = weights.withoutUnit();
-  if (bare.length === 0) return 1;
-  const typical = median(bare);
-  const plainlyGrams = typical >= SURELY_GRAMS && (grid.has('occurredAt') || typical > 1000);
-  const unit = grid.choices.unit ?? (plainlyGrams ? 'g' : undefined);
-  if (!unit) {
-    const answers = [{ value: 'g' }, { value: 'kg' }];
-    throw grid.ask('unitNeeded', {
-      choice: 'unit',
-      field: 'weightG',
-      example: String(typical),
-      answers,
-    });
-  }
-  grid.layout.unit = unit;
-  return unit === 'kg' ? 1000 : 1;
-}
-
-function readableWeights(grid: Grid, gramsOf: (line: Line) => number | null): number[] {
-  return grid.lines.map((line) => {
-    try {
-      return gramsOf(line) ?? 0;
-    } catch {
-      return 0;
-    }
-  });
-}
-
-/** A last row of nothing but numbers, whose weight is that of all the others. */
-function leaveOutBareSum(grid: Grid, weights: number[]): void {
-  const last = grid.lines.at(-1);
-  const others = weights.slice(0, -1).reduce((sum, grams) => sum + grams, 0);
-  const isBare =
-    last && ['occurredAt', 'season', 'plotId'].every((key) => !textOf(grid.own(last, key)));
-  if (isBare && weights.length > 2 && Math.abs(others - (weights.at(-1) ?? 0)) < 1) {
-    grid.leaveOut((line) => line === last && 'totalsRow');
-  }
-}
-
-/** Where most rows outweigh all but the rarest truffle, they are baskets. */
-function areTotals(grid: Grid, weights: number[]): boolean {
-  const weighed = weights.filter((grams) => grams > 0);
-  const isTelling = weighed.length >= 3 || weighed.some((grams) => grams > LIMITS.weightG);
-  const mayBeBaskets = isTelling && !grid.has('lat') && !grid.has('id');
-  return mayBeBaskets && median(weighed) > LIMITS.confirmWeightG;
-}
-
 function plan(grid: Grid, farm: FarmFacts) {
-  const { timeZone, seasonStartMonth, now } = farm;
-  grid.assign(TARGETS);
-  leaveOutTotals(grid, 'occurredAt');
+  if (grid.starts?.every(({ sheet }) => seasonIn(sheet)))
+    grid.implied.season = grid.headings[0] ?? null;
+  unfoldColumns(grid);
+  prepare(grid, TARGETS, 'occurredAt');
   if (!grid.has('weightG')) throw grid.askForColumn('weightG');
-  if (!grid.has('occurredAt') && !grid.has('season')) throw askForSeason(grid, farm);
   leaveOutActivities(grid);
 
-  const dateOf = dateColumn(grid, 'occurredAt', timeZone, now);
-  const weights = numberColumn(grid, 'weightG', { units: UNITS.weight });
-  const unit = assumedUnit(grid, weights);
-  const allWeights = readableWeights(grid, (line) => weights.read(line, unit));
-  leaveOutBareSum(grid, allWeights);
-  if (!grid.has('isTotal') && areTotals(grid, allWeights)) grid.layout.fill.isTotal = true;
+  const dateOf = harvestDates(grid, farm);
+  const gramsOf = weightColumn(grid);
+  const counts = numberColumn(grid, 'count', { threeDigits: 'thousands' });
+  leaveOutSums(grid, orZero(gramsOf));
+  if (
+    !grid.has('isTotal') &&
+    areTotals(
+      grid,
+      orZero(gramsOf),
+      orZero((line) => counts.read(line)),
+    )
+  )
+    grid.layout.fill.isTotal = true;
   if (grid.lines.some((line) => !grid.text(line, 'species'))) {
     grid.layout.fill.species = farm.species ?? SPECIES.melanosporum;
   }
@@ -172,7 +136,7 @@ function plan(grid: Grid, farm: FarmFacts) {
   const named: Planned[] = [];
   const plotOf = nameColumn(grid, 'plots', farm, named);
   const dogOf = nameColumn(grid, 'dogs', farm, named);
-  const gradeOf = wordColumn(grid, 'grade', GRADE_NAMES, GRADE_FILLERS);
+  const gradeOf = remembered(gradeNamed);
   const speciesOf = remembered(speciesNamed);
   const flag = (key: string) => {
     const wordOf = wordColumn(grid, key, FLAG_NAMES);
@@ -183,14 +147,6 @@ function plan(grid: Grid, farm: FarmFacts) {
   const decimals = (key: string) =>
     numberColumn(grid, key, { threeDigits: 'decimals', units: { m: 1 } });
   const [lats, lngs, accuracies] = [decimals('lat'), decimals('lng'), decimals('accuracyM')];
-  const counts = numberColumn(grid, 'count', { threeDigits: 'thousands' });
-
-  function seasonStart(line: Line) {
-    const text = required(grid.text(line, 'season') || null, 'occurredAt');
-    const season = seasonIn(text);
-    if (!season) throw new RowProblem({ code: 'invalidDate', field: 'season' }, text);
-    return momentOn(seasonRange(season, seasonStartMonth).from, timeZone);
-  }
 
   function positionOf(line: Line) {
     const [lat, lng] = [lats.read(line), lngs.read(line)];
@@ -200,20 +156,20 @@ function plan(grid: Grid, farm: FarmFacts) {
     return { lat, lng, accuracyM: accuracies.read(line) };
   }
 
-  const today = dayOf(now, timeZone);
+  const today = dayOf(farm.now, farm.timeZone);
+  const bySeason = !grid.has('occurredAt');
   const entries = planLines(grid, 'harvests', (line) => {
-    const date = dateOf(line);
-    const moment = date ?? seasonStart(line);
-    const grams = required(weights.read(line, unit), 'weightG');
+    const moment = dateOf(line);
+    const grams = required(gramsOf(line), 'weightG');
     if (grams === 0) throw new RowProblem({ code: 'zeroWeight' });
-    const [plot, dog, word] = [plotOf(line), dogOf(line), gradeOf(line)];
-    const bySeason = !date || isSeasonTotal(line);
-    const total = bySeason || isTotal(line);
+    const [plot, dog, word] = [plotOf(line), dogOf(line), gradeOf(grid.text(line, 'grade'))];
+    const isWholeSeason = bySeason || isSeasonTotal(line);
+    const total = isWholeSeason ?? moment.isMonth ?? isTotal(line);
     const position = positionOf(line);
     const values = {
       occurredAt: moment.instant,
       weightG: Math.round(grams),
-      grade: word === 'none' ? null : word,
+      grade: GRADES.find((grade) => grade === word) ?? null,
       species: speciesOf(grid.text(line, 'species')),
       ...(!total && position),
       plotId: plot.id ?? (position && plotAt(farm.plots, position)?.id),
@@ -222,30 +178,34 @@ function plan(grid: Grid, farm: FarmFacts) {
       count: counts.read(line) || null,
       inNest: inNest(line),
       isTotal: total,
-      isSeasonTotal: bySeason,
+      isSeasonTotal: isWholeSeason,
       isShared: isShared(line),
-      notes: grid.text(line, 'notes'),
+      notes: word === 'other' ? notesWith(grid, line, ['grade']) : grid.text(line, 'notes'),
     };
     const ownSpecies = speciesOf(textOf(grid.own(line, 'species')));
-    return {
-      values,
-      identity: [
-        moment.key,
-        values.weightG,
-        values.grade,
-        ownSpecies,
-        plot.identity,
-        dog.identity,
-        treeKey(values.tree),
-      ],
-      notes: [
-        values.weightG !== grams && 'rounded',
-        values.grade === null && 'ungraded',
-        moment.day > today && 'future',
-        total === true && 'total',
-        !date && 'bySeason',
-      ],
-    };
+    return [
+      {
+        values,
+        identity: [
+          moment.key,
+          values.weightG,
+          values.grade,
+          ownSpecies,
+          plot.identity,
+          dog.identity,
+          treeKey(values.tree),
+        ],
+        notes: [
+          values.weightG !== grams && 'rounded',
+          word === 'none' && 'ungraded',
+          word === 'other' && 'otherGrade',
+          moment.day > today && 'future',
+          total === true && 'total',
+          bySeason && 'bySeason',
+          moment.isMonth === true && 'byMonth',
+        ],
+      },
+    ];
   });
   return { entries, named, skipped: grid.skipped, layout: grid.layout };
 }

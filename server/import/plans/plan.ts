@@ -14,7 +14,8 @@ import { uuid } from '@/domain/values';
 import { RowProblem, skip } from '../outcomes';
 import { nameKey, textOf, wordsOf } from '../table/cells';
 import { looksLikeDate } from '../table/dates';
-import type { Grid, Line } from '../table/grid';
+import type { Grid } from '../table/grid';
+import type { Line, Lines } from '../table/lines';
 import type { Target } from '../table/headings';
 import { HEADINGS, meaningOf, TOTAL_LABEL, TOTAL_WORD } from '../table/words';
 
@@ -47,8 +48,9 @@ export interface Photo {
 
 export interface Plan extends Pick<ImportReport, 'layout' | 'parcels' | 'skipped'> {
   entries: Planned[];
-  /** Plots and dogs to create, if an entry that names them is added. */
+  /** Plots, dogs and types to create, if an entry that names them is added. */
   named: Planned[];
+  starts?: Lines['starts'];
   photos?: Photo[];
   settings?: Omit<FarmSettings, 'name'>;
 }
@@ -101,28 +103,41 @@ export interface Reading {
   notes: (RowNote | false)[];
 }
 
-export function planLines(grid: Grid, table: Table, read: (line: Line) => Reading): Planned[] {
+export function planLines(grid: Grid, table: Table, read: (line: Line) => Reading[]): Planned[] {
   const entries: Planned[] = [];
   const seen = new Map<string, number>();
+  function add(line: Line, reading: Reading) {
+    const values = checked(table, reading.values);
+    const ownId = grid.text(line, 'id').toLowerCase();
+    const identity = ownId && isUuid(ownId) ? ownId : JSON.stringify(reading.identity);
+    // Two equal rows of one file are two entries: the first and the second of their kind.
+    const earlier = seen.get(identity) ?? 0;
+    seen.set(identity, earlier + 1);
+    const id = identity === ownId && earlier === 0 ? ownId : idFor(table, identity, earlier);
+    const notes = reading.notes.filter((note) => note !== false);
+    entries.push({ row: line.row, table, id, values, ...(notes.length > 0 && { notes }) });
+  }
   for (const line of grid.lines) {
-    attempt(grid.skipped, line.row, () => {
-      const reading = read(line);
-      const values = checked(table, reading.values);
-      const ownId = grid.text(line, 'id').toLowerCase();
-      const identity = isUuid(ownId) ? ownId : JSON.stringify(reading.identity);
-      // Two equal rows of one file are two entries: the first and the second of their kind.
-      const earlier = seen.get(identity) ?? 0;
-      seen.set(identity, earlier + 1);
-      const id = identity === ownId && earlier === 0 ? ownId : idFor(table, identity, earlier);
-      const notes = reading.notes.filter((note) => note !== false);
-      entries.push({ row: line.row, table, id, values, ...(notes.length > 0 && { notes }) });
-    });
+    attempt(grid.skipped, line.row, () => read(line).forEach((reading) => add(line, reading)));
   }
   return entries;
 }
 
+/** A row's notes, after those of its cells for which its entry has no field. */
+export const notesWith = (grid: Grid, line: Line, keys: string[]): string =>
+  [
+    ...new Set(
+      keys
+        .filter((key) => textOf(grid.own(line, key)))
+        .map((key) => `${grid.headingOf(key)}: ${grid.text(line, key)}`),
+    ),
+    grid.text(line, 'notes'),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
 /** A row labelled as a total, where a date or a plot's name would be. */
-export function leaveOutTotals(grid: Grid, dateKey: string): void {
+function leaveOutTotals(grid: Grid, dateKey: string): void {
   const words = remembered(wordsOf);
   const isDated = remembered(looksLikeDate);
   grid.leaveOut((line) => {
@@ -137,6 +152,13 @@ export function leaveOutTotals(grid: Grid, dateKey: string): void {
       (namesTotal || (!isDated(textOf(grid.own(line, dateKey))) && isLabelled())) && 'totalsRow'
     );
   });
+}
+
+/** Gives each field its column, and leaves the rows that are entries, with their ditto marks spelt out. */
+export function prepare(grid: Grid, targets: readonly Target[], dateKey: string): void {
+  grid.assign(targets);
+  leaveOutTotals(grid, dateKey);
+  grid.repeatAbove();
 }
 
 /** Finds a plot or dog by its name, id or reference, and plans one for a name that is new. */
@@ -171,13 +193,8 @@ export function wordColumn<Key extends string>(
   grid: Grid,
   key: string,
   names: Record<Key, string[]>,
-  fillers?: RegExp,
 ) {
-  const meaning = remembered(
-    (text: string) =>
-      meaningOf(names, wordsOf(text)) ??
-      (fillers && meaningOf(names, wordsOf(text).replace(fillers, '').trim())),
-  );
+  const meaning = remembered((text: string) => meaningOf(names, wordsOf(text)));
   return (line: Line): Key | null => {
     const text = grid.text(line, key);
     const word = text ? meaning(text) : null;

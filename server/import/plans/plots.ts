@@ -4,6 +4,7 @@ import type { LatLng } from '@/domain/geometry';
 import type { Parcel } from '@/domain/imports';
 import { LIMITS } from '@/domain/limits';
 import type { Values } from '@/domain/rows';
+import { groupBy } from '@/domain/totals';
 
 import type { Layer } from '../files/layers';
 import { RowProblem } from '../outcomes';
@@ -53,13 +54,14 @@ function isTicked(ranges: string | undefined, row: number): boolean {
   });
 }
 
+export const areasIn = ({ features }: Layer): number =>
+  features.filter(({ geometry }) => partsOf(geometry).some(({ type }) => type === 'Polygon'))
+    .length;
+
 /** The layer that the cadastres mean for parcels, or else the one with most areas. */
 export function likeliestLayer(layers: Layer[]): Layer | undefined {
-  const areas = ({ features }: Layer) =>
-    features.filter(({ geometry }) => partsOf(geometry).some(({ type }) => type === 'Polygon'))
-      .length;
   const isParcels = ({ name }: Layer) => Number(/parcel|plots|recinto|_ple\b/i.test(name));
-  return [...layers].sort((a, b) => isParcels(b) - isParcels(a) || areas(b) - areas(a))[0];
+  return [...layers].sort((a, b) => isParcels(b) - isParcels(a) || areasIn(b) - areasIn(a))[0];
 }
 
 export function planPlots(grid: Grid, layer: Layer, farm: FarmFacts): Plan {
@@ -72,7 +74,8 @@ export function planPlots(grid: Grid, layer: Layer, farm: FarmFacts): Plan {
     whole('flowLitresPerHour'),
   ];
   const stem = layer.name.replace(/^.*\/|\.\w+$/g, '').slice(0, NAME_LENGTH);
-  const drawn = new Map(farm.plots.map(({ id, polygon }) => [shapeKey(polygon), id]));
+  const drawn = groupBy(farm.plots, ({ polygon }) => shapeKey(polygon));
+  const firstNames = new Map<string, string>();
   const undrawn = new Map(
     farm.plots
       .filter(({ polygon }) => polygon.length === 0)
@@ -106,7 +109,12 @@ export function planPlots(grid: Grid, layer: Layer, farm: FarmFacts): Plan {
           flowLitresPerHour: flows.read(line),
         }) as Values<'plots'>;
         const key = shapeKey(land.polygon);
-        const waiting = drawn.has(key) ? undefined : undrawn.get(nameKey(name));
+        // One boundary under two names, as for two crops on one field, is two plots.
+        if (!firstNames.has(key)) firstNames.set(key, name);
+        const isFirst = firstNames.get(key) === name;
+        const there = drawn.get(key) ?? [];
+        const known = there.find((plot) => plot.name === name) ?? there[isFirst ? 0 : 1];
+        const waiting = known ? undefined : undrawn.get(nameKey(name));
         parcels.push({
           row,
           name: values.name,
@@ -116,8 +124,7 @@ export function planPlots(grid: Grid, layer: Layer, farm: FarmFacts): Plan {
         });
         if (!isTicked(grid.choices.parcels, row)) return;
 
-        const id = drawn.get(key) ?? waiting?.id ?? idFor('plots', key);
-        drawn.set(key, id);
+        const id = known?.id ?? waiting?.id ?? idFor('plots', key, ...(isFirst ? [] : [name]));
         undrawn.delete(nameKey(name));
         entries.push({ row, table: 'plots', id, values, ...(waiting && { notes: ['outlined'] }) });
       });

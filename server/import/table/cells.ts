@@ -5,7 +5,7 @@ import { storableText } from '@/domain/values';
 export type Cell = string | number | boolean | Date | null | undefined;
 
 /** What spreadsheets and scripts write where there is no value. */
-const NO_VALUE = /^(-+|[–—]|n\/[ad]|#n\/[ad]|nan|null)$/i;
+const NO_VALUE = /^([€$£\s]*(-+|[–—])[€$£\s]*|n\/[ad]|#n\/[ad]|nan|null)$/i;
 /** An export guards what a spreadsheet would run with an apostrophe. */
 const GUARD = /^'(?=[=+\-@])/;
 /** After a separator and a space, a CSV parser takes the quotes for part of the text. */
@@ -32,6 +32,10 @@ export function textOf(cell: Cell): string {
   if (cell instanceof Date) return dateText(+cell);
   return String(cell ?? '');
 }
+
+/** Stands for the cell above. */
+export const isDitto = (text: string): boolean =>
+  /^(id[e.]m?\.?|ídem|ditto|["”〃»]|'')$/i.test(text);
 
 const fold = (text: string) =>
   text

@@ -1,11 +1,21 @@
 import { LANGUAGES } from '@/domain/account';
-import { dayOf, instantAt, isDay, makeDay, timeOf, yearOf, type Day } from '@/domain/calendar';
+import {
+  dayOf,
+  instantAt,
+  isDay,
+  makeDay,
+  monthOf,
+  timeOf,
+  yearOf,
+  type Day,
+} from '@/domain/calendar';
 import { DATE_ORDERS, type DateOrder } from '@/domain/imports';
 import { remembered } from '@/domain/remembered';
 
 import { RowProblem } from '../outcomes';
 import { textOf, wordsOf, type Cell } from './cells';
-import type { Grid, Line } from './grid';
+import type { Grid } from './grid';
+import type { Line } from './lines';
 
 /** A row without a time is put in the middle of its day, which no change of clocks moves it from. */
 const NOON = '12:00';
@@ -26,6 +36,8 @@ interface Written {
   time?: string | undefined;
   /** Where the text gives its offset from UTC. */
   instant?: number;
+  /** `15/12` is read in a leap year, and `December 2024` as its 15th. */
+  lacks?: 'year' | 'day';
 }
 
 function clockTime([, hours, minutes = '00', , half]: (string | undefined)[]): string | undefined {
@@ -86,16 +98,27 @@ function parse(typed: string, thisYear: number): Written {
   return { days, instant: Date.parse(`${days.ymd}T${time}:${seconds.replace(',', '.')}${offset}`) };
 }
 
+const hasDay = ({ days }: Written) => Object.keys(days).length > 0;
+
+function parseAny(text: string, thisYear: number): Written {
+  const whole = parse(text, thisYear);
+  const [, before = '', year, after = ''] = /^(.*)\b(\d{4})\b(.*)$/.exec(text) ?? [];
+  if (hasDay(whole) || (year && seasonIn(text))) return whole;
+  return year
+    ? { days: daysIn(`${year} ${before} ${after} 15`, thisYear), lacks: 'day' }
+    : { days: daysIn(`${text} 2000`, thisYear), lacks: 'year' };
+}
+
 /** A spreadsheet's date belongs to no time zone. Its times are fractions, so a moment short. */
 const asText = (cell: Cell) =>
   cell instanceof Date
     ? textOf(new Date(Math.round(+cell / 1000) * 1000)).replace(/Z$/, '')
     : textOf(cell);
 
-export const looksLikeDate = (cell: Cell): boolean =>
-  Object.keys(parse(asText(cell), 2100).days).length > 0;
+export const looksLikeDate = (cell: Cell): boolean => hasDay(parse(asText(cell), 2100));
 
-export const holdsDates = (cells: Cell[]): boolean => cells.slice(0, 200).some(looksLikeDate);
+export const holdsDates = (cells: Cell[]): boolean =>
+  cells.slice(0, 200).some((cell) => hasDay(parseAny(asText(cell), 2100)));
 
 /** The order that reads most of the column. Where two do equally well, the user decides. */
 function orderOf(grid: Grid, key: string, column: [text: string, Written][]): DateOrder {
@@ -135,6 +158,7 @@ export interface Moment {
   instant: number;
   /** The same for the same row in any time zone that the farm may later take. */
   key: string;
+  isMonth?: true;
 }
 
 export const momentOn = (day: Day, timeZone: string, time = NOON): Moment => ({
@@ -143,10 +167,18 @@ export const momentOn = (day: Day, timeZone: string, time = NOON): Moment => ({
   key: `${day} ${time}`,
 });
 
-/** Reads a column of dates, with the times of the `time` column. Null for an empty cell. */
-export function dateColumn(grid: Grid, key: string, timeZone: string, now: number) {
+/**
+ * Reads a column of dates, with the times of the `time` column. Null for an empty cell.
+ * `yearFor` completes a date that names no year.
+ */
+export function dateColumn(
+  grid: Grid,
+  key: string,
+  { timeZone, now }: { timeZone: string; now: number },
+  yearFor?: (line: Line, month: number) => number,
+) {
   const thisYear = yearOf(dayOf(now, timeZone));
-  const written = remembered((text: string) => parse(text, thisYear));
+  const written = remembered((text: string) => parseAny(text, thisYear));
   const texts = [...new Set(grid.lines.map((line) => asText(grid.cell(line, key))))];
   const order =
     grid.choices.dates ??
@@ -156,13 +188,26 @@ export function dateColumn(grid: Grid, key: string, timeZone: string, now: numbe
       texts.map((text) => [text, written(text)]),
     );
 
+  // Among whole dates, a month heads or sums the rows beside it.
+  const hasWholeDates = texts.some((text) => hasDay(written(text)) && !written(text).lacks);
+
+  function dayIn(line: Line, { days, lacks }: Written) {
+    const day = days[order];
+    if (!day || !lacks) return day;
+    if (lacks === 'day') return hasWholeDates ? undefined : day;
+    if (hasWholeDates && !grid.has('season')) return undefined;
+    const completed = `${yearFor?.(line, monthOf(day))}${day.slice(4)}`;
+    return isDay(completed) ? completed : undefined;
+  }
+
   return (line: Line): Moment | null => {
     const text = asText(grid.cell(line, key));
     if (!text) return null;
-    const { days, time, instant } = written(text);
-    const day = days[order];
+    const { time, instant, lacks } = written(text);
+    const day = dayIn(line, written(text));
     if (!day || Number.isNaN(instant))
       throw new RowProblem({ code: 'invalidDate', field: key }, text);
+    if (lacks === 'day') return { ...momentOn(day, timeZone), isMonth: true };
     if (instant !== undefined) {
       return {
         ...momentOn(dayOf(instant, timeZone), timeZone, timeOf(instant, timeZone)),
@@ -179,9 +224,10 @@ export function dateColumn(grid: Grid, key: string, timeZone: string, now: numbe
 
 /** `2024/25`, `2024-2025` and `24/25` all start in 2024, as does a bare `2024`. */
 export function seasonIn(cell: Cell): number | undefined {
-  const [, first, second] =
-    /^\D*(\d{4}|\d\d(?=\D+\d))(?:\D+(\d{4}|\d\d))?$/.exec(textOf(cell)) ?? [];
-  if (!first) return undefined;
+  const [, words = '', first, second] =
+    /^(\D*)(\d{4}|\d\d(?=\D+\d))(?:\D+(\d{4}|\d\d))?$/.exec(textOf(cell)) ?? [];
+  const namesMonth = Object.keys(daysIn(`1 ${words} 2000`, 2000)).length > 0;
+  if (!first || namesMonth) return undefined;
   const year = Number(first) + (first.length === 2 ? 2000 : 0);
   const follows = !second || Number(second) % 100 === (year + 1) % 100;
   return follows && year >= 1900 && year < 2199 ? year : undefined;

@@ -1,86 +1,55 @@
-import type { ImportChoices, ImportLimits, Layout, Question, Skipped } from '@/domain/imports';
+import {
+  ALL_SHEETS,
+  type ImportChoices,
+  type ImportLimits,
+  type Layout,
+  type Question,
+  type Skipped,
+} from '@/domain/imports';
 import type { ProblemCode } from '@/domain/problems';
 
 import type { Sheet } from '../files/sheets';
 import { ask, pastLimit, refuseFile, skip } from '../outcomes';
-import { nameKey, textOf, wordsOf, type Cell } from './cells';
-import { headingIndex, headingScore, isUnitsRow, rankOf, type Target } from './headings';
+import { isDitto, nameKey, textOf, wordsOf, type Cell } from './cells';
+import { rankOf, type Target } from './headings';
+import { linesOf, type Line, type Lines } from './lines';
 import { HEADINGS } from './words';
-
-export interface Line {
-  row: number;
-  cells: Cell[];
-}
 
 export const namedHeadings = ({ columns = {} }: ImportChoices): string[] =>
   Object.values(columns).filter((heading) => heading !== null);
 
-/** Two columns of one name, or none, still have to be told apart when the user chooses. */
-const distinct = (headings: string[]) =>
-  headings.map((heading, index) =>
-    heading && headings.indexOf(heading) === index ? heading : `${heading} #${index + 1}`.trim(),
-  );
-
-/** A date that is spread over three columns gets one of its own. */
-function withWholeDates(headings: string[], lines: Line[]) {
-  const words = headings.map(wordsOf);
-  const places = [HEADINGS.year, HEADINGS.month, HEADINGS.dayOfMonth].map((names) =>
-    words.findIndex((heading) => names.includes(heading)),
-  );
-  const hasDate = words.some((heading, at) => HEADINGS.date.includes(heading) && at !== places[2]);
-  if (hasDate || places.includes(-1)) return { headings, lines };
-  const joined = (cells: Cell[], joiner: string) =>
-    places.map((place) => textOf(cells[place])).join(joiner);
-  return {
-    headings: [joined(headings, ' + '), ...headings],
-    lines: lines.map(({ row, cells }) => ({ row, cells: [joined(cells, '-'), ...cells] })),
-  };
-}
-
-function split({ rows, headings, separator }: Sheet, named: string[]) {
-  const numbered = rows.map((cells, index) => ({ row: index + 1, cells }));
-  if (headings) return { headings, lines: numbered, skipped: [] };
-  const top = headingIndex(rows, named);
-  const own = (rows[top] ?? []).map(textOf);
-  const below = numbered.slice(top + 1).filter(({ cells }) => cells.some(textOf));
-  const units = below[0] && isUnitsRow(below[0].cells) ? below.shift()?.cells : undefined;
-  const withUnits = own.map((heading, at) =>
-    textOf(units?.[at]) ? `${heading} (${textOf(units?.[at])})` : heading,
-  );
-  const skipped: Skipped[] = [];
-  const lines = below.filter(({ row, cells }) => {
-    const repeats = own.every((heading, at) => heading === textOf(cells[at]));
-    // An unquoted comma has moved every later cell under the wrong heading.
-    const overflows = separator !== undefined && cells.slice(own.length).some(textOf);
-    if (repeats || overflows)
-      skipped.push(skip(row, { code: repeats ? 'headingRow' : 'extraCells' }));
-    return !repeats && !overflows;
-  });
-  return { ...withWholeDates(distinct(withUnits), lines), skipped };
+export interface SheetChoice {
+  names: string[];
+  read: Sheet[];
+  /** The others that hold the same kind of rows. */
+  unread: string[];
 }
 
 /** A sheet's rows under their headings, and which column fills which field. */
 export class Grid {
-  readonly headings: string[];
   readonly skipped: Skipped[];
   readonly layout: Layout;
+  readonly starts: Lines['starts'];
+  headings: string[];
   lines: Line[];
+  /** Columns that the table's shape settles, unless the user chooses others. */
+  readonly implied: NonNullable<ImportChoices['columns']> = {};
   private readonly places = new Map<string, number>();
   /** Fields for which two columns look equally right. */
   private readonly rivals = new Map<string, string[]>();
 
   constructor(
-    readonly sheet: Sheet,
-    sheets: Sheet[],
+    private readonly sheets: SheetChoice,
     readonly choices: ImportChoices,
     limits: ImportLimits,
   ) {
-    const { headings, lines, skipped } = split(sheet, namedHeadings(choices));
+    const { headings, lines, skipped, starts } = linesOf(sheets.read, namedHeadings(choices));
     if (lines.length > limits.rows) throw pastLimit(limits.rows, 'rows');
-    [this.headings, this.lines, this.skipped] = [headings, lines, skipped];
+    [this.headings, this.lines, this.skipped, this.starts] = [headings, lines, skipped, starts];
     this.layout = {
-      sheets: sheets.map(({ name }) => name),
-      sheet: sheet.name,
+      sheets: sheets.names,
+      sheet: starts ? ALL_SHEETS : (sheets.read[0]?.name ?? ''),
+      unreadSheets: sheets.unread,
       headings,
       columns: {},
       fill: { ...choices.fill },
@@ -89,9 +58,10 @@ export class Grid {
 
   /** The app's own CSV writes decimal commas between semicolons, and never groups digits. */
   get exportsDecimalMark(): string | undefined {
+    const separator = this.sheets.read[0]?.separator;
     const namesAuthor = this.headings.some((text) => HEADINGS.author.includes(wordsOf(text)));
-    if (!this.sheet.separator || !(namesAuthor || this.places.has('id'))) return undefined;
-    return this.sheet.separator === ';' ? ',' : '.';
+    if (!separator || !(namesAuthor || this.places.has('id'))) return undefined;
+    return separator === ';' ? ',' : '.';
   }
 
   /** The columns that could fill a target, the likeliest first. */
@@ -108,7 +78,7 @@ export class Grid {
 
   /** The user's columns, then the guess for the rest. Earlier targets choose first. */
   assign(targets: readonly Target[]): void {
-    const { columns = {} } = this.choices;
+    const columns = { ...this.implied, ...this.choices.columns };
     const taken: { place: number; group: string | undefined }[] = [];
     const take = ({ key, group }: Target, place: number) => {
       this.places.set(key, place);
@@ -185,6 +155,20 @@ export class Grid {
     });
   }
 
+  /** Puts the cell above in place of each ditto mark, in the file or as the value for empty cells. */
+  repeatAbove(): void {
+    for (const [key, place] of this.places) {
+      let above: Cell;
+      for (const line of this.lines) {
+        if (isDitto(this.text(line, key))) {
+          line.cells[place] = above;
+          (line.repeats ??= []).push(key);
+        }
+        above = line.cells[place];
+      }
+    }
+  }
+
   ask(code: ProblemCode, question: Question) {
     return ask(code, question, this.layout);
   }
@@ -193,25 +177,4 @@ export class Grid {
     const answers = (this.rivals.get(field) ?? this.headings).map((value) => ({ value }));
     return this.ask('columnNeeded', { choice: 'columns', field, answers });
   }
-}
-
-/** The sheet that the user chose, or else the one whose headings name most of the targets. */
-export function chooseSheet(sheets: Sheet[], targets: readonly Target[], choices: ImportChoices) {
-  const named = namedHeadings(choices);
-  if (choices.sheet !== undefined) {
-    const wanted = sheets.find(({ name }) => nameKey(name) === nameKey(choices.sheet ?? ''));
-    if (wanted) return wanted;
-    const names = sheets.map(({ name }) => name).join('; ');
-    throw refuseFile({ code: 'unknownColumn', field: 'sheet' }, `The sheets are: ${names}.`);
-  }
-  const fit = ({ rows, headings }: Sheet) => {
-    const cells = headings ?? rows[headingIndex(rows, named)] ?? [];
-    const texts = cells.map(textOf);
-    const found = targets.filter((target) =>
-      texts.some((text) => rankOf(target, text) !== undefined),
-    );
-    return rows.length === 0 ? -1 : found.length + (headingScore(cells, named) >= 100 ? 100 : 0);
-  };
-  const fits = sheets.map(fit);
-  return sheets[fits.indexOf(Math.max(...fits))];
 }

@@ -1,5 +1,17 @@
 import { textOf, wordsOf, type Cell } from './cells';
-import { FIELD_HEADINGS, FILLERS, HEADINGS, MISLEADING, unitOf, UNITS, type Units } from './words';
+import {
+  FIELD_HEADINGS,
+  FILLERS,
+  GRADE_FILLERS,
+  GRADE_NAMES,
+  HEADINGS,
+  meaningOf,
+  MISLEADING,
+  unitOf,
+  UNITS,
+  VAGUE,
+  type Units,
+} from './words';
 
 /** How far down the headings are looked for. */
 export const TITLE_ROWS = 40;
@@ -25,10 +37,11 @@ const plain = (words: string, units: Units = {}) =>
 
 /** Past every place in a list of words, so that any exact match comes first. */
 const LOOSE_RANK = 1000;
+const VAGUE_RANK = 2000;
 
 /** Lower is better; undefined for a heading that does not name the target. */
 export function rankOf({ words, units, loose }: Target, heading: string): number | undefined {
-  const written = wordsOf(heading);
+  const written = wordsOf(heading.replace(/[€$£]/g, ' eur '));
   const name = plain(written, units);
   // In `Litres (L)` the name is a unit too.
   const [, before = '', bracketed = ''] = /^(.*)\((.*)\)$/.exec(heading) ?? [];
@@ -36,7 +49,7 @@ export function rankOf({ words, units, loose }: Target, heading: string): number
   const exact = words.findIndex(
     (word) => word === written || (name && plain(word) === name) || word === beforeUnit,
   );
-  if (exact >= 0) return exact;
+  if (exact >= 0) return loose && VAGUE.has(written) ? VAGUE_RANK : exact;
   const parts = name.split(' ');
   if (!loose || parts.some((part) => MISLEADING.has(part))) return undefined;
   const within = words.findIndex((word) => ` ${name} `.includes(` ${word} `));
@@ -60,7 +73,8 @@ const isKnown = (words: string) => KNOWN.has(words) || KNOWN.has(plain(words, AL
 /** How much a row looks like headings. `named` are those that the user has chosen. */
 export function headingScore(cells: Cell[], named: string[]): number {
   const texts = [...new Set(cells.map((cell) => wordsOf(textOf(cell))))].filter(Boolean);
-  const words = texts.filter((text) => !/^\d/.test(text));
+  // A season, such as 2024/25, may head a column.
+  const words = texts.filter((text) => !/^\d/.test(text) || /^20\d\d( (20)?\d\d)?$/.test(text));
   const known = words.filter((text) => isKnown(text) || KNOWN.has(text.split(' ')[0] ?? ''));
   const chosen = named.filter((heading) => texts.includes(wordsOf(heading)));
   const figures = texts.length - words.length;
@@ -75,9 +89,18 @@ export function headingIndex(rows: Cell[][], named: string[]): number {
   return scores.indexOf(Math.max(...scores));
 }
 
-/** Some tables give their units in a row of their own, under the headings. */
-export function isUnitsRow(cells: Cell[]): boolean {
+const WEIGHT_WORDS = new Set(HEADINGS.weight);
+
+/** The grade that a column of weights is for: `Primera` in `Peso primera (g)`. */
+export function gradeIn(heading: string): string | undefined {
+  const words = plain(wordsOf(heading).replace(GRADE_FILLERS, ''), UNITS.weight).split(' ');
+  const grade = words.filter((word) => word && !WEIGHT_WORDS.has(word)).join(' ');
+  return grade.length > 1 && meaningOf(GRADE_NAMES, grade) ? grade : undefined;
+}
+
+/** Some tables give their units, or the grades of their weights, in a row under the headings. */
+export function isSubheadingRow(cells: Cell[]): boolean {
   const texts = cells.map(textOf).filter(Boolean);
-  const isUnit = (text: string) => unitOf(ALL_UNITS, wordsOf(text)) !== undefined;
-  return texts.some(isUnit) && texts.every((text) => isUnit(text) || !/\d/.test(text));
+  const qualifies = (text: string) => unitOf(ALL_UNITS, wordsOf(text)) ?? gradeIn(text);
+  return texts.some(qualifies) && texts.every((text) => qualifies(text) ?? !/\d/.test(text));
 }

@@ -3,7 +3,8 @@ import { remembered } from '@/domain/remembered';
 
 import { RowProblem } from '../outcomes';
 import { textOf, wordsOf, type Cell } from './cells';
-import type { Grid, Line } from './grid';
+import type { Grid } from './grid';
+import type { Line } from './lines';
 import { unitIn } from './headings';
 import { unitOf, type Units } from './words';
 
@@ -14,6 +15,8 @@ const WITH_UNIT = /^(.*\d) ?(\p{L}[\p{L}\d/. ]*)$/u;
 const LONG_FRACTION = /^-?\d{1,3}[.,]\d{4,}$/;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+/** A spreadsheet keeps a duration as the moment that long after this one. */
+const DAY_ZERO = Date.UTC(1899, 11, 30);
 
 interface Written {
   digits: string;
@@ -135,7 +138,10 @@ export function numberColumn(grid: Grid, key: string, rules: NumberRules = {}): 
 
 /** `1:30` and `1h30`, in minutes. */
 function durationOf(cell: Cell): number | undefined {
-  if (cell instanceof Date) return Math.round((((+cell % DAY_MS) + DAY_MS) % DAY_MS) / MINUTE_MS);
+  if (cell instanceof Date) {
+    const elapsed = +cell - DAY_ZERO;
+    return Math.round((elapsed < 60 * DAY_MS ? elapsed : elapsed % DAY_MS) / MINUTE_MS);
+  }
   const [, hours, minutes] = /^(\d+) ?[:h] ?(\d\d)(?::00| ?min)?$/i.exec(textOf(cell)) ?? [];
   return hours ? Number(hours) * 60 + Number(minutes) : undefined;
 }

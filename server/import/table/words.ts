@@ -12,7 +12,8 @@ const lists = <Key extends string>(table: Record<Key, string>) =>
 export const HEADINGS = lists({
   id: 'id',
   date: `occurredAt, date, fecha, data, date and time, fecha y hora, date et heure, data e ora,
-    datetime, timestamp, dates, day, día, jour, giorno, aaaammjj, yyyymmdd, when`,
+    datetime, timestamp, dates, day, día, jour, giorno, aaaammjj, yyyymmdd, when, month, mes, mois,
+    mese`,
   time: 'time, hora, heure, ora, orario, hour',
   year: 'year, año, année, anno',
   month: 'month, mes, mois, mese',
@@ -22,6 +23,7 @@ export const HEADINGS = lists({
     kilograms, kilogramos, kilogrammes, chili, chilogrammi, harvest, cosecha, récolte, raccolto,
     raccolta, yield, producción, production, produzione, total, totale, quantity, cantidad, quantité,
     quantità`,
+  unit: 'unit, units, unidad, unidades, ud, unité, unità, um',
   grade: `grade, quality, calidad, categoría, qualité, catégorie, qualità, class, clase, classe,
     category, clasificación, classement, scelta, cat`,
   species: `species, especie, espèce, specie, variety, variedad, variété, varietà, truffle, trufa,
@@ -50,8 +52,10 @@ export const HEADINGS = lists({
   category: 'category, categoría, catégorie, poste, rubrique, partida, voce',
   amount: `amountCents, amount, importe, montant, importo, sum, somme, somma, euros, eur, total,
     totale, value, valor, cantidad`,
-  income: 'income, ingresos, ingreso, recettes, recette, entrate, entrata, credit, haber, avere',
-  expense: 'expenses, expense, gastos, gasto, dépenses, dépense, uscite, uscita, debit, debe, dare',
+  income: `income, ingresos, ingreso, recettes, recette, entrate, entrata, credit, haber, avere,
+    paid in, money in`,
+  expense: `expenses, expense, gastos, gasto, dépenses, dépense, uscite, uscita, debit, debe, dare,
+    paid out, money out`,
   description: `description, descripción, descrizione, concepto, libellé, causale, detalle, details,
     objet, notes, notas, note, observaciones`,
   buyer: `buyer, comprador, acheteur, acquirente, customer, client, cliente`,
@@ -113,11 +117,13 @@ export const HARVEST_NAMES = list(
 
 export const GRADE_NAMES = lists({
   extra: 'extra, ex, e',
-  first: 'first, 1, 1st, I, primera, 1ª, 1º, 1ra, première, 1re, 1ère, 1er, premier, prima',
+  first: `first, 1, 1st, I, primera, 1ª, 1º, 1ra, 1era, première, 1re, 1ère, 1er, premier,
+    prima`,
   second: 'second, 2, 2nd, II, segunda, 2ª, 2º, 2da, deuxième, seconde, 2e, 2ème, 2nde, seconda',
   broken: `broken, pieces, trozos, trozo, rota, rotas, troceada, morceaux, morceau, brisures, cassée,
     pezzi, rotto, rotti, pezzatura`,
   none: 'ungraded, not graded, no grade, sin clasificar, non classée, non classificato, none',
+  other: 'third, 3rd, III, tercera, 3ª, troisième, 3e, terza, industria, industrie',
 });
 
 /** Beside a grade: `1re cat.`, `prima scelta`. */
@@ -136,7 +142,7 @@ export const SPECIES_NAMES = lists({
 });
 
 export const HOST_TREE =
-  /\b(oak|hazel|quercus|corylus|encina|carrasca|roble|quejigo|coscoja|avellano|chene|noisetier|charme|tilleul|leccio|roverella|quercia|nocciolo|carpino)s?\b/;
+  /\b(oak|hazel|quercus|corylus|ilex|faginea|pubescens|coccifera|robur|avellana|encina|carrasca|roble|quejigo|coscoja|avellano|chene|noisetier|charme|tilleul|leccio|roverella|quercia|nocciolo|carpino)s?\b/;
 
 export const KIND_NAMES = lists({
   income: `income, ingreso, ingresos, recette, recettes, entrata, entrate, sale, venta, vente,
@@ -160,8 +166,12 @@ export const MISLEADING = new Set(
   list(`mean, average, avg, medio, media, promedio, moyen, moyenne, per, por, par, au, ha, max, min,
     plant, planta, pianta, tree, árbol, arbre, price, precio, prix, prezzo, cumulative, accumulated,
     acumulado, acumulada, cumul, cumulé, cumulata, rate, intensidad, intensité, efectiva, effective,
-    planting, plantación, plantation, impianto, birth, nacimiento, naissance, nascita, id, rank`),
+    planting, plantación, plantation, impianto, birth, nacimiento, naissance, nascita, id, rank,
+    eur, euro, euros`),
 );
+
+/** Without a unit, these may count anything. */
+export const VAGUE = new Set(list('total, totale, quantity, cantidad, quantité, quantità'));
 
 export const FILLERS = new Set(list('de, del, du, di, of, en, la, the'));
 
@@ -174,6 +184,7 @@ const units = (table: [factor: number, names: string][]): Units =>
 export const UNITS = {
   weight: units([
     [1, 'g, gr, grs, gram, grams, gramos, grammes, grammi, weightG'],
+    [100, 'hg, etti, ettogrammi'],
     [1000, 'kg, kgs, kilo, kilos, kilograms, kilogramos, kilogrammes, chili, chilogrammi'],
     [28.349523125, 'oz, ounces'],
     [453.59237, 'lb, lbs, pounds'],

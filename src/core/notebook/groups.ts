@@ -1,9 +1,16 @@
 import { seasonRange, type DayRange, type Season } from '@/domain/calendar';
 import { remembered } from '@/domain/remembered';
 import { GRADES, type Dig, type Harvest, type Plot } from '@/domain/rows';
-import { daysBySeason, daysByWeek, gramsOf, groupBy, rowsOf } from '@/domain/totals';
+import {
+  daysBySeason,
+  daysByWeek,
+  gramsOf,
+  groupBy,
+  rowsOf,
+  withoutSeasonTotals,
+} from '@/domain/totals';
 
-import { listsOf, type Entry, type NotebookDay } from './days';
+import { countOf, listsOf, type Entry, type NotebookDay } from './days';
 import { FACETS, NONE } from './facets';
 import type { Filters } from './filters';
 
@@ -104,7 +111,10 @@ export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope
     }));
   }
   if (grouping === 'week') {
-    return daysByWeek(days, startMonth).map(({ week, days: own }) => ({
+    const dated = days
+      .map((page) => ({ ...page, finds: withoutSeasonTotals(page.finds) }))
+      .filter((page) => countOf([page]) > 0);
+    return daysByWeek(dated, startMonth).map(({ week, days: own }) => ({
       key: week.from,
       filters: { range: within(week, range) },
       ...whole(own),

@@ -12,6 +12,7 @@ interface Weighed {
   count?: number | null;
   inNest?: boolean | null;
   isTotal?: boolean | null;
+  isSeasonTotal?: boolean | null;
 }
 
 /** What they read of a dig. */
@@ -24,6 +25,8 @@ export interface HarvestTotal {
   /** Finds. A basket weighed as one total is not among them. */
   count: number;
   totals?: number;
+  /** Those of the totals that stand for a whole season. */
+  seasonTotals?: number;
   grams: number;
 }
 
@@ -34,6 +37,7 @@ function tally(harvests: readonly Weighed[]) {
   const sums = {
     count: 0,
     totals: 0,
+    seasonTotals: 0,
     grams: 0,
     truffles: 0,
     uncountedGrams: 0,
@@ -46,6 +50,7 @@ function tally(harvests: readonly Weighed[]) {
     sums.grams += weightG;
     sums.truffles += truffles;
     if (truffles === 0) sums.uncountedGrams += weightG;
+    if (harvest.isSeasonTotal) sums.seasonTotals++;
     if (isTotal) return void sums.totals++;
     sums.count++;
     sums.dug += truffles;
@@ -57,11 +62,12 @@ function tally(harvests: readonly Weighed[]) {
 const tallyOf = onceForEach(tally);
 
 export function harvestTotal(days: readonly { rows: readonly Weighed[] }[]) {
-  const total = { count: 0, totals: 0, grams: 0 };
+  const total = { count: 0, totals: 0, seasonTotals: 0, grams: 0 };
   for (const { rows } of days) {
-    const { count, totals, grams } = tallyOf(rows);
+    const { count, totals, seasonTotals, grams } = tallyOf(rows);
     total.count += count;
     total.totals += totals;
+    total.seasonTotals += seasonTotals;
     total.grams += grams;
   }
   return total;

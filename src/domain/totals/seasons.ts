@@ -68,10 +68,13 @@ const datedAmong = onceForEach((rows: readonly Harvest[]) =>
   rows.filter((row) => !row.isSeasonTotal),
 );
 
+export const withoutSeasonTotals = (rows: readonly Harvest[]) =>
+  totalOf(rows).seasonTotals > 0 ? datedAmong(rows) : rows;
+
 /** A whole season's total was dug in no one week or month, so `dated` leaves it out. */
 export function apartFromSeasonTotals(days: readonly DayOf<Harvest>[]) {
   const dated = days
-    .map(({ day, rows }) => ({ day, rows: totalOf(rows).totals > 0 ? datedAmong(rows) : rows }))
+    .map(({ day, rows }) => ({ day, rows: withoutSeasonTotals(rows) }))
     .filter(({ rows }) => rows.length > 0);
   return { dated, undatedGrams: harvestTotal(days).grams - harvestTotal(dated).grams };
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { BelowTheFold } from '@/components/BelowTheFold';
@@ -7,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { seasonLabel, type Season } from '@/domain/calendar';
+import { isDay, seasonLabel, seasonOf, type Season } from '@/domain/calendar';
 import { daysBySeason, daysWithin, harvestTotal } from '@/domain/totals';
 import { SummersAndCrops } from '@/features/water';
 import { IncompleteNotice, SeasonStepper, useSeason } from '@/parts/farm';
@@ -78,7 +79,10 @@ export function ChartsScreen() {
   const t = useT();
   const loading = useFarmStatus() === 'loading';
   const allDays = useDays('harvests');
-  const season = useSeason([...allDays, ...useDays('activities')]);
+  const { seasonStartMonth } = useFarm();
+  const { day } = useLocalSearchParams<{ day?: string }>();
+  const linked = isDay(day) ? seasonOf(day, seasonStartMonth) : undefined;
+  const season = useSeason([...allDays, ...useDays('activities')], linked);
   const days = daysWithin(allDays, season.range);
 
   return (

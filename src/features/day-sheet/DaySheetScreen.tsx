@@ -11,6 +11,7 @@ import { showToast } from '@/components/Toast';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { dayOf, isDay, type Day } from '@/domain/calendar';
+import { apartFromSeasonTotals } from '@/domain/totals';
 import { DigRow, useOpenBags } from '@/features/harvest';
 import { IncompleteNotice, useDayLabel } from '@/parts/farm';
 import { shareText } from '@/services/shareText';
@@ -52,7 +53,10 @@ export function DaySheetScreen() {
   const today = useToday();
   const asked = useLocalSearchParams<{ day?: string }>().day;
   const day = isDay(asked) ? asked : today;
-  const [harvestDays, digDays] = [useDays('harvests'), useDays('digs')];
+  const [harvestDays, digDays] = [
+    apartFromSeasonTotals(useDays('harvests')).dated,
+    useDays('digs'),
+  ];
   const [dogs, plots] = [useRowsById('dogs'), useRowsById('plots')];
   const work = {
     harvests: harvestDays.find((group) => group.day === day)?.rows ?? [],

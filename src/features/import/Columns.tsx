@@ -11,7 +11,7 @@ import { Page } from '@/components/Page';
 import { Sheet } from '@/components/Sheet';
 import { useT } from '@/core/i18n';
 import { isDay } from '@/domain/calendar';
-import type { ImportChoices, Layout } from '@/domain/imports';
+import { AS_ABOVE, BY_SIGN, type ImportChoices, type Layout } from '@/domain/imports';
 import { GRADES, HARVEST_FLAGS, TRANSACTION_KINDS } from '@/domain/rows';
 import { SPECIES, SPECIES_KEYS } from '@/domain/species';
 
@@ -27,7 +27,13 @@ function useOptions(): (field: string) => Option<string>[] | undefined {
   ];
   const options = new Map([
     ['grade', GRADES.map((value) => ({ value, label: t(`common.grades.${value}`) }))],
-    ['kind', TRANSACTION_KINDS.map((value) => ({ value, label: t(`accounting.kinds.${value}`) }))],
+    [
+      'kind',
+      [
+        ...TRANSACTION_KINDS.map((value) => ({ value, label: t(`accounting.kinds.${value}`) })),
+        { value: BY_SIGN, label: t('importing.bySign') },
+      ],
+    ],
     [
       'species',
       SPECIES_KEYS.map((key) => ({ value: SPECIES[key], label: t(`harvest.commonNames.${key}`) })),
@@ -113,7 +119,10 @@ export function Columns({ layout, choices, wanted, onChange }: Props) {
   });
   function describe(field: string): string {
     const { heading, fill } = sourceOf(field);
-    const value = optionsOf(field)?.find((option) => option.value === fill)?.label ?? fill;
+    const value =
+      fill === AS_ABOVE
+        ? t('importing.asAbove')
+        : (optionsOf(field)?.find((option) => option.value === fill)?.label ?? fill);
     if (!fill) return heading ?? '';
     return heading
       ? t('importing.columnOr', { heading, value })

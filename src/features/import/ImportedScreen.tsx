@@ -6,7 +6,9 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
 import { returnToTab } from '@/core/navigation';
+import { dayOf } from '@/domain/calendar';
 import type { Destination, ImportReport } from '@/domain/imports';
+import { useFarm } from '@/stores/farm';
 
 import { DESTINATION_PAGES } from './destinations';
 import { Outcome } from './Outcome';
@@ -26,9 +28,14 @@ interface Props {
 export function ImportedScreen({ title, into, name, report, onAnother, onUndone }: Props) {
   const t = useT();
   const { undo, busy, progress, failure } = useUndoImport(onUndone);
+  const { timeZone } = useFarm();
   const { id, added } = report;
   const page = DESTINATION_PAGES[into];
-  const show = () => (page === '/' || page === '/log' ? returnToTab(page) : router.replace(page));
+  const params = report.latest ? { day: dayOf(Date.parse(report.latest), timeZone) } : {};
+  const show = () =>
+    page === '/' || page === '/log'
+      ? returnToTab(page)
+      : router.replace({ pathname: page, params });
   return (
     <Screen
       kind="modal"

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
-import { DESTINATIONS } from '@/domain/imports';
+import { DESTINATIONS, type PastImport } from '@/domain/imports';
 import { manages } from '@/domain/roles';
 import { Allowed } from '@/parts/farm';
 import { ServerNotice } from '@/parts/sync';
@@ -22,39 +22,47 @@ import { DownloadFarm } from './DownloadFarm';
 import { ProgressBar } from './ProgressBar';
 import { usePastImports, useUndoImport } from './usePastImports';
 
-function PastImports() {
+function PastImportRow({ past }: { past: PastImport }) {
   const t = useT();
   const format = useFormat();
   const { timeZone } = useFarm();
+  const { undo, progress, failure } = useUndoImport();
+  const { name, into, added, createdAt, undoneAt, settled } = past;
+  return (
+    <EntryRow
+      icon={DESTINATION_ICONS[into]}
+      title={name}
+      aside={format.day(dayOf(Date.parse(createdAt), timeZone))}
+      chips={[
+        t('importing.entries', { count: added }),
+        undoneAt ? t('importing.undone') : settled ? null : t('importing.unfinished'),
+      ]}
+    >
+      {progress && <ProgressBar {...progress} />}
+      {!progress && !undoneAt && (
+        <>
+          <Notice tone="danger" message={failure} />
+          <Button
+            kind="outline"
+            icon="undo-2"
+            label={t('importing.undo')}
+            onPress={() => undo(past)}
+          />
+        </>
+      )}
+    </EntryRow>
+  );
+}
+
+function PastImports() {
+  const t = useT();
   const past = usePastImports();
-  const { undo, busy, progress, failure } = useUndoImport();
   if (past.length === 0) return null;
   return (
     <View className="gap-2">
       <Heading>{t('importing.past')}</Heading>
-      <Notice tone="danger" message={failure} />
-      {progress && <ProgressBar {...progress} />}
       {past.map((each) => (
-        <EntryRow
-          key={each.id}
-          icon={DESTINATION_ICONS[each.into]}
-          title={each.name}
-          aside={format.day(dayOf(Date.parse(each.createdAt), timeZone))}
-          chips={[
-            t('importing.entries', { count: each.added }),
-            each.undoneAt && t('importing.undone'),
-          ]}
-        >
-          {!each.undoneAt && (
-            <Button
-              kind="outline"
-              icon="undo-2"
-              label={t('importing.undo')}
-              disabled={busy}
-              onPress={() => undo(each)}
-            />
-          )}
-        </EntryRow>
+        <PastImportRow key={each.id} past={each} />
       ))}
     </View>
   );

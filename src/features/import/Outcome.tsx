@@ -53,7 +53,7 @@ export function Outcome({ report }: { report: ImportReport }) {
     report.photos && t('importing.photos', { count: report.photos }),
   ].filter((sum) => typeof sum === 'string');
 
-  const created = (table: 'plots' | 'dogs') => {
+  const created = (table: 'plots' | 'dogs' | 'activityTypes') => {
     const names = report.creates.filter((row) => row.table === table).map(({ name }) => name);
     const listed = [...names.slice(0, NAMES_SHOWN), ...(names.length > NAMES_SHOWN ? ['…'] : [])];
     return (
@@ -87,6 +87,7 @@ export function Outcome({ report }: { report: ImportReport }) {
       )}
       <Notice message={created('plots')} />
       <Notice message={created('dogs')} />
+      <Notice message={created('activityTypes')} />
       <Notice message={report.takesSettings && t('importing.takesSettings')} />
       {notes.map(([note, rows]) => (
         <Notice

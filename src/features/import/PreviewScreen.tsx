@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
 import { useT } from '@/core/i18n';
 import {
+  AS_ABOVE,
   importLimits,
   type Destination,
   type ImportChoices,
@@ -23,6 +24,7 @@ import { FirstRows, Outcome } from './Outcome';
 import { Parcels, useTicks } from './Parcels';
 import { ProgressBar } from './ProgressBar';
 import { Answers, QuestionCard } from './Questions';
+import { Sheets } from './Sheets';
 import { SkippedRows } from './SkippedRows';
 import { useImportChange } from './usePastImports';
 import { usePreview } from './usePreview';
@@ -113,6 +115,7 @@ export function PreviewScreen({ title, into, file, onAnother, onImported }: Prop
             onPress={saving.busy ? undefined : onAnother}
           />
         </Group>
+        {layout && <Sheets layout={layout} mayJoin={into !== 'plots'} onChange={change} />}
         {error && !question && <Refused error={error} into={into} />}
         {error && question && (
           <QuestionCard
@@ -122,7 +125,15 @@ export function PreviewScreen({ title, into, file, onAnother, onImported }: Prop
           />
         )}
         {report && (report.parcels ? <Parcels {...ticks} /> : <Outcome report={report} />)}
-        {report && <SkippedRows report={report} into={into} />}
+        {report && (
+          <SkippedRows
+            report={report}
+            into={into}
+            onRepeat={(field) =>
+              change({ ...choices, fill: { ...choices.fill, [field]: AS_ABOVE } })
+            }
+          />
+        )}
         {report && layout && !report.parcels && <FirstRows report={report} />}
         <Answers
           {...{ layout, choices }}

@@ -83,14 +83,6 @@ export function Answers({ asked, layout, choices, onChange }: AnswersProps) {
   ];
   return (
     <>
-      {layout && layout.sheets.length > 1 && (
-        <SelectField
-          label={t('importing.choices.sheet')}
-          value={layout.sheet}
-          options={layout.sheets.map((name) => ({ value: name, label: name }))}
-          onChange={(sheet) => onChange({ sheet })}
-        />
-      )}
       {settled.map(([question, choice, value]) => (
         <SelectField<string>
           key={choice}

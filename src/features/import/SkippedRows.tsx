@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -19,8 +20,15 @@ function byReason(skipped: Skipped[]): [Skipped, ...Skipped[]][] {
   return [...reasons.values()];
 }
 
+interface Props {
+  report: ImportReport;
+  into: Destination;
+  /** Fills this field's empty cells from the row above. */
+  onRepeat?: (field: string) => void;
+}
+
 /** Every row that is left out, under its reason. */
-export function SkippedRows({ report, into }: { report: ImportReport; into: Destination }) {
+export function SkippedRows({ report, into, onRepeat }: Props) {
   const t = useT();
   const { fieldName } = useImportWords(report.layout?.typeId);
   const [open, setOpen] = useState<[Skipped, ...Skipped[]]>();
@@ -31,10 +39,14 @@ export function SkippedRows({ report, into }: { report: ImportReport; into: Dest
     field
       ? t('common.labelled', { label: fieldName(field), value: t(`problems.${code}`) })
       : t(`problems.${code}`);
-  const placeOf = ({ row, table }: Skipped) =>
-    table
-      ? `${t(`sync.tables.${table}`)} ${row}`
-      : t(into === 'plots' ? 'importing.shape' : 'importing.row', { row: String(row) });
+  const placeOf = ({ row, table, sheet }: Skipped) => {
+    if (table) return `${t(`sync.tables.${table}`)} ${row}`;
+    const place = t(into === 'plots' ? 'importing.shape' : 'importing.row', { row: String(row) });
+    return sheet ? `${sheet} · ${place}` : place;
+  };
+  const undated = skipped.find(
+    ({ code, field }) => code === 'required' && (field === 'occurredAt' || field === 'date'),
+  )?.field;
   const caption = t('importing.skipped', { count: skipped.length });
   const areHeavy = skipped.some(({ code, value }) => code === 'weightRange' && Number(value) > 1);
 
@@ -53,6 +65,9 @@ export function SkippedRows({ report, into }: { report: ImportReport; into: Dest
         ))}
       </Group>
       <Notice message={into === 'harvests' && !report.id && areHeavy && t('importing.heavyHint')} />
+      {undated && onRepeat && (
+        <Button kind="outline" label={t('importing.dateAbove')} onPress={() => onRepeat(undated)} />
+      )}
       {open && (
         <Sheet
           title={t('importing.skipped', { count: open.length })}
@@ -61,7 +76,6 @@ export function SkippedRows({ report, into }: { report: ImportReport; into: Dest
           <FlatList
             tabIndex={0}
             data={open}
-            keyExtractor={placeOf}
             contentContainerClassName="p-4"
             ListHeaderComponent={
               <Text variant="strong" className="pb-2">

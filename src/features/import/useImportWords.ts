@@ -3,7 +3,7 @@ import { useT } from '@/core/i18n';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import { isDay } from '@/domain/calendar';
 import type { LatLng } from '@/domain/geometry';
-import type { Answer, Question } from '@/domain/imports';
+import { BY_SIGN, type Answer, type Question } from '@/domain/imports';
 import { useActivityTypes } from '@/features/activities';
 
 /** Columns of a file that are no field of a row, or that the app calls by another name. */
@@ -59,6 +59,7 @@ export function useImportWords(typeId?: string) {
         format.numberInput(Number(reading)),
       );
     }
+    if (value === BY_SIGN && field === 'kind') return worded(t('importing.bySign'));
     return worded(
       choice === 'fill' && field === 'kind'
         ? t(`accounting.kinds.${value}`, { defaultValue: value })

@@ -40,7 +40,7 @@ function caveatOf({ view: { grouping, matching }, vocabulary: { t, format } }: P
     return hasFarmRain(listsOf(matching, 'activities')) && t('summary.farmRain');
   if (grouping !== 'week') return undefined;
   const { undatedGrams } = apartFromSeasonTotals(listsOf(matching, 'finds'));
-  return undatedGrams > 0 && t('summary.undated', { weight: format.kilograms(undatedGrams) });
+  return undatedGrams > 0 && t('charts.undated', { weight: format.kilograms(undatedGrams) });
 }
 
 function Groups({ view, vocabulary }: Props) {

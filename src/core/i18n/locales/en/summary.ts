@@ -22,6 +22,8 @@ export const summary = {
   activities_one: '{{count, number}} activity',
   activities_other: '{{count, number}} activities',
   onlyFinds: 'Only finds are grouped this way, and none is shown.',
+  seasonTotals_one: '{{count, number}} season total',
+  seasonTotals_other: '{{count, number}} season totals',
   baskets_one: '{{count, number}} basket total',
   baskets_other: '{{count, number}} basket totals',
   figures: {
@@ -46,7 +48,6 @@ export const summary = {
   leftOut_other: '{{amount}}, without {{count, number}} irrigations that have no litres',
   inSome_one: '{{amount}}, in {{count, number}} of them',
   inSome_other: '{{amount}}, in {{count, number}} of them',
-  undated: '{{weight}} was recorded for a season as a whole, and stands in its first week.',
   farmRain: 'Rain without a plot has a row of its own here. Water counts it for every plot.',
   plotBySeason: 'Kilograms by plot and season',
   sameDay: 'Each season up to {{day}}',

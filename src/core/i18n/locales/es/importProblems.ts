@@ -2,6 +2,7 @@ export const importProblems = {
   fileTooLarge: 'Este archivo supera los límites de una importación.',
   unreadableFile: 'Este archivo está dañado o tiene un formato que no se puede leer.',
   wrongFile: 'Este tipo de archivo no contiene lo que se quiere importar.',
+  wholeFarm: 'Este zip contiene una finca entera. Impórtalo como una finca entera.',
   emptyFile: 'Este archivo no contiene nada que importar.',
   brokenQuotes: 'En este archivo hay unas comillas sin cerrar.',
   newerArchive: 'Esta finca se exportó con una versión más reciente. Actualiza antes el servidor.',

@@ -25,6 +25,9 @@ export const summary: Translation['summary'] = {
   activities_many: '{{count, number}} de labores',
   activities_other: '{{count, number}} labores',
   onlyFinds: 'Solo las trufas se agrupan así, y no se muestra ninguna.',
+  seasonTotals_one: '{{count, number}} total de campaña',
+  seasonTotals_many: '{{count, number}} de totales de campaña',
+  seasonTotals_other: '{{count, number}} totales de campaña',
   baskets_one: '{{count, number}} pesada total',
   baskets_many: '{{count, number}} de pesadas totales',
   baskets_other: '{{count, number}} pesadas totales',
@@ -52,7 +55,6 @@ export const summary: Translation['summary'] = {
   inSome_one: '{{amount}}, en {{count, number}} de ellos',
   inSome_many: '{{amount}}, en {{count, number}} de ellos',
   inSome_other: '{{amount}}, en {{count, number}} de ellos',
-  undated: '{{weight}} se anotaron para toda una campaña, y figuran en su primera semana.',
   farmRain:
     'Aquí la lluvia sin parcela tiene su propia fila. En Agua cuenta para todas las parcelas.',
   plotBySeason: 'Kilos por parcela y campaña',

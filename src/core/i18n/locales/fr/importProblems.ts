@@ -2,6 +2,7 @@ export const importProblems = {
   fileTooLarge: 'Ce fichier dépasse les limites d’un import.',
   unreadableFile: 'Ce fichier est abîmé, ou dans un format qui ne peut pas être lu.',
   wrongFile: 'Ce type de fichier ne contient pas ce que vous importez.',
+  wholeFarm: 'Ce zip contient toute une truffière. Importez-le comme une truffière entière.',
   emptyFile: 'Ce fichier ne contient rien à importer.',
   brokenQuotes: 'Un guillemet de ce fichier n’est jamais refermé.',
   newerArchive:

@@ -48,7 +48,7 @@ export const importing: Translation['importing'] = {
   },
   toAdd: 'À ajouter',
   imported: 'Importé',
-  nothingNew: 'Rien de nouveau',
+  nothingNew: 'Rien à ajouter',
   entries_one: '{{count, number}} saisie',
   entries_many: '{{count, number}} de saisies',
   entries_other: '{{count, number}} saisies',
@@ -67,6 +67,9 @@ export const importing: Translation['importing'] = {
     plots_one: '{{count, number}} nouvelle parcelle, encore sans contour : {{names}}',
     plots_many: '{{count, number}} de nouvelles parcelles, encore sans contour : {{names}}',
     plots_other: '{{count, number}} nouvelles parcelles, encore sans contour : {{names}}',
+    activityTypes_one: '{{count, number}} nouveau type d’activité : {{names}}',
+    activityTypes_many: '{{count, number}} de nouveaux types d’activité : {{names}}',
+    activityTypes_other: '{{count, number}} nouveaux types d’activité : {{names}}',
     dogs_one: '{{count, number}} nouveau chien : {{names}}',
     dogs_many: '{{count, number}} de nouveaux chiens : {{names}}',
     dogs_other: '{{count, number}} nouveaux chiens : {{names}}',
@@ -79,17 +82,32 @@ export const importing: Translation['importing'] = {
     ungraded_one: '{{count, number}} ligne n’a pas de catégorie et reste non classée.',
     ungraded_many: '{{count, number}} de lignes n’ont pas de catégorie et restent non classées.',
     ungraded_other: '{{count, number}} lignes n’ont pas de catégorie et restent non classées.',
+    otherGrade_one:
+      '{{count, number}} ligne a une catégorie absente de l’application. Elle reste non classée, avec la catégorie dans ses notes.',
+    otherGrade_many:
+      '{{count, number}} de lignes ont des catégories absentes de l’application. Elles restent non classées, avec la catégorie dans leurs notes.',
+    otherGrade_other:
+      '{{count, number}} lignes ont des catégories absentes de l’application. Elles restent non classées, avec la catégorie dans leurs notes.',
     future_one: '{{count, number}} ligne est datée dans le futur.',
     future_many: '{{count, number}} de lignes sont datées dans le futur.',
     future_other: '{{count, number}} lignes sont datées dans le futur.',
     total_one: '{{count, number}} ligne est un total, pas une seule truffe.',
     total_many: '{{count, number}} de lignes sont des totaux, pas des truffes seules.',
     total_other: '{{count, number}} lignes sont des totaux, pas des truffes seules.',
-    bySeason_one: '{{count, number}} ligne n’a qu’une saison et est datée de son premier jour.',
+    bySeason_one: '{{count, number}} ligne n’a pas de date et est le total de toute une saison.',
     bySeason_many:
-      '{{count, number}} de lignes n’ont qu’une saison et sont datées de son premier jour.',
+      '{{count, number}} de lignes n’ont pas de date et sont des totaux de saisons entières.',
     bySeason_other:
-      '{{count, number}} lignes n’ont qu’une saison et sont datées de son premier jour.',
+      '{{count, number}} lignes n’ont pas de date et sont des totaux de saisons entières.',
+    byMonth_one: '{{count, number}} ligne n’a qu’un mois et est datée du 15.',
+    byMonth_many: '{{count, number}} de lignes n’ont qu’un mois et sont datées du 15.',
+    byMonth_other: '{{count, number}} lignes n’ont qu’un mois et sont datées du 15.',
+    refund_one:
+      '{{count, number}} montant est un remboursement : il passe de dépense à recette, ou l’inverse.',
+    refund_many:
+      '{{count, number}} de montants sont des remboursements : ils passent de dépense à recette, ou l’inverse.',
+    refund_other:
+      '{{count, number}} montants sont des remboursements : ils passent de dépense à recette, ou l’inverse.',
     outlined_one: '{{count, number}} parcelle du même nom reçoit sa limite.',
     outlined_many: '{{count, number}} de parcelles du même nom reçoivent leur contour.',
     outlined_other: '{{count, number}} parcelles du même nom reçoivent leur contour.',
@@ -105,6 +123,13 @@ export const importing: Translation['importing'] = {
   skipped_other: '{{count, number}} ignorées',
   heavyHint:
     'Si les lignes sont des paniers entiers, activez « Les lignes sont des totaux » sous Colonnes.',
+  dateAbove: 'Donner aux lignes sans date celle du dessus',
+  asAbove: 'la ligne du dessus',
+  allSheets: 'Toutes les feuilles de ce genre',
+  takeAllSheets: 'Les prendre aussi',
+  unreadSheets_one: '{{count, number}} partie du fichier est laissée de côté : {{names}}',
+  unreadSheets_many: '{{count, number}} de parties du fichier sont laissées de côté : {{names}}',
+  unreadSheets_other: '{{count, number}} parties du fichier sont laissées de côté : {{names}}',
   columns: 'Colonnes',
   column: 'Colonne du fichier',
   noColumn: 'Aucune colonne',
@@ -141,6 +166,7 @@ export const importing: Translation['importing'] = {
   thousands: 'Sépare les milliers',
   decimals: 'Marque les décimales',
   whichKind: 'Ces lignes sont-elles des recettes ou des dépenses ?',
+  bySign: 'Les deux : les montants négatifs sont des dépenses',
   landsHint:
     'Chacun indique où tomberaient les parcelles. Vous les verrez sur une carte avant d’importer.',
   noSystem:
@@ -182,6 +208,7 @@ export const importing: Translation['importing'] = {
     '{{count, number}} saisies sont supprimées pour tous, même celles modifiées depuis.',
   undoNamed:
     'Les parcelles et les chiens créés par cet import aussi, sauf s’ils ont été utilisés ou modifiés depuis.',
+  unfinished: 'Non terminé',
   undone: 'Import annulé',
   undoneKept_one:
     'Import annulé. {{count, number}} parcelle, chien ou type reste, car il a été utilisé ou modifié.',

@@ -25,6 +25,9 @@ export const summary: Translation['summary'] = {
   activities_many: '{{count, number}} d’activités',
   activities_other: '{{count, number}} activités',
   onlyFinds: 'Seules les truffes se regroupent ainsi, et aucune n’est affichée.',
+  seasonTotals_one: '{{count, number}} total de saison',
+  seasonTotals_many: '{{count, number}} de totaux de saison',
+  seasonTotals_other: '{{count, number}} totaux de saison',
   baskets_one: '{{count, number}} pesée globale',
   baskets_many: '{{count, number}} de pesées globales',
   baskets_other: '{{count, number}} pesées globales',
@@ -52,7 +55,6 @@ export const summary: Translation['summary'] = {
   inSome_one: '{{amount}}, sur {{count, number}} d’entre elles',
   inSome_many: '{{amount}}, sur {{count, number}} d’entre elles',
   inSome_other: '{{amount}}, sur {{count, number}} d’entre elles',
-  undated: '{{weight}} ont été notés pour toute une saison, et figurent dans sa première semaine.',
   farmRain:
     'Ici, la pluie sans parcelle a sa propre ligne. Dans Eau, elle compte pour chaque parcelle.',
   plotBySeason: 'Kilos par parcelle et par saison',

@@ -2,6 +2,7 @@ export const importProblems = {
   fileTooLarge: 'Questo file supera i limiti di un’importazione.',
   unreadableFile: 'Questo file è danneggiato, o in un formato che non si può leggere.',
   wrongFile: 'Questo tipo di file non contiene ciò che vuoi importare.',
+  wholeFarm: 'Questo zip contiene un’intera tartufaia. Importalo come tartufaia intera.',
   emptyFile: 'Questo file non contiene nulla da importare.',
   brokenQuotes: 'In questo file ci sono virgolette mai chiuse.',
   newerArchive:

@@ -48,7 +48,7 @@ export const importing: Translation['importing'] = {
   },
   toAdd: 'Da aggiungere',
   imported: 'Importato',
-  nothingNew: 'Niente di nuovo',
+  nothingNew: 'Niente da aggiungere',
   entries_one: '{{count, number}} voce',
   entries_many: '{{count, number}} di voci',
   entries_other: '{{count, number}} voci',
@@ -67,6 +67,9 @@ export const importing: Translation['importing'] = {
     plots_one: '{{count, number}} nuovo appezzamento, ancora senza confine: {{names}}',
     plots_many: '{{count, number}} di nuovi appezzamenti, ancora senza confine: {{names}}',
     plots_other: '{{count, number}} nuovi appezzamenti, ancora senza confine: {{names}}',
+    activityTypes_one: '{{count, number}} nuovo tipo di attività: {{names}}',
+    activityTypes_many: '{{count, number}} di nuovi tipi di attività: {{names}}',
+    activityTypes_other: '{{count, number}} nuovi tipi di attività: {{names}}',
     dogs_one: '{{count, number}} nuovo cane: {{names}}',
     dogs_many: '{{count, number}} di nuovi cani: {{names}}',
     dogs_other: '{{count, number}} nuovi cani: {{names}}',
@@ -79,17 +82,29 @@ export const importing: Translation['importing'] = {
     ungraded_one: '{{count, number}} riga non ha categoria e resta non classificata.',
     ungraded_many: '{{count, number}} di righe non hanno categoria e restano non classificate.',
     ungraded_other: '{{count, number}} righe non hanno categoria e restano non classificate.',
+    otherGrade_one:
+      '{{count, number}} riga ha una categoria che l’app non prevede. Resta non classificata, con la categoria nelle note.',
+    otherGrade_many:
+      '{{count, number}} di righe hanno categorie che l’app non prevede. Restano non classificate, con la categoria nelle note.',
+    otherGrade_other:
+      '{{count, number}} righe hanno categorie che l’app non prevede. Restano non classificate, con la categoria nelle note.',
     future_one: '{{count, number}} riga ha una data futura.',
     future_many: '{{count, number}} di righe hanno una data futura.',
     future_other: '{{count, number}} righe hanno una data futura.',
     total_one: '{{count, number}} riga è un totale, non un solo tartufo.',
     total_many: '{{count, number}} di righe sono totali, non singoli tartufi.',
     total_other: '{{count, number}} righe sono totali, non singoli tartufi.',
-    bySeason_one: '{{count, number}} riga ha solo la stagione ed è datata al suo primo giorno.',
-    bySeason_many:
-      '{{count, number}} di righe hanno solo la stagione e sono datate al suo primo giorno.',
-    bySeason_other:
-      '{{count, number}} righe hanno solo la stagione e sono datate al suo primo giorno.',
+    bySeason_one: '{{count, number}} riga non ha data ed è il totale di un’intera stagione.',
+    bySeason_many: '{{count, number}} di righe non hanno data e sono totali di intere stagioni.',
+    bySeason_other: '{{count, number}} righe non hanno data e sono totali di intere stagioni.',
+    byMonth_one: '{{count, number}} riga ha solo il mese ed è datata al giorno 15.',
+    byMonth_many: '{{count, number}} di righe hanno solo il mese e sono datate al giorno 15.',
+    byMonth_other: '{{count, number}} righe hanno solo il mese e sono datate al giorno 15.',
+    refund_one: '{{count, number}} importo è un rimborso: passa da uscita a entrata, o viceversa.',
+    refund_many:
+      '{{count, number}} di importi sono rimborsi: passano da uscita a entrata, o viceversa.',
+    refund_other:
+      '{{count, number}} importi sono rimborsi: passano da uscita a entrata, o viceversa.',
     outlined_one: '{{count, number}} appezzamento con lo stesso nome riceve il confine.',
     outlined_many: '{{count, number}} di appezzamenti con lo stesso nome ricevono il confine.',
     outlined_other: '{{count, number}} appezzamenti con lo stesso nome ricevono il confine.',
@@ -104,6 +119,13 @@ export const importing: Translation['importing'] = {
   skipped_many: '{{count, number}} saltate',
   skipped_other: '{{count, number}} saltate',
   heavyHint: 'Se le righe sono cesti interi, attiva «Le righe sono totali» in Colonne.',
+  dateAbove: 'Dai alle righe senza data quella sopra',
+  asAbove: 'la riga sopra',
+  allSheets: 'Tutti i fogli con righe simili',
+  takeAllSheets: 'Includi anche questi',
+  unreadSheets_one: 'Resta fuori {{count, number}} parte del file: {{names}}',
+  unreadSheets_many: 'Restano fuori {{count, number}} di parti del file: {{names}}',
+  unreadSheets_other: 'Restano fuori {{count, number}} parti del file: {{names}}',
   columns: 'Colonne',
   column: 'Colonna del file',
   noColumn: 'Nessuna colonna',
@@ -140,6 +162,7 @@ export const importing: Translation['importing'] = {
   thousands: 'Separa le migliaia',
   decimals: 'Segna i decimali',
   whichKind: 'Queste righe sono entrate o uscite?',
+  bySign: 'Entrambe: gli importi negativi sono uscite',
   landsHint:
     'Ognuno indica dove cadrebbero le particelle. Le vedrai su una mappa prima di importare.',
   noSystem: 'Nessun sistema noto è adatto. Salva il file in WGS 84, o con il suo file .prj.',
@@ -179,6 +202,7 @@ export const importing: Translation['importing'] = {
   undoWarning_other: '{{count, number}} voci vengono eliminate per tutti, anche quelle modificate.',
   undoNamed:
     'Anche gli appezzamenti e i cani che ha creato, a meno che nel frattempo siano stati usati o modificati.',
+  unfinished: 'Non terminata',
   undone: 'Importazione annullata',
   undoneKept_one:
     'Importazione annullata. Resta {{count, number}} appezzamento, cane o tipo già usato o modificato.',

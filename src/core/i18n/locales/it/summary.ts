@@ -25,6 +25,9 @@ export const summary: Translation['summary'] = {
   activities_many: '{{count, number}} di attività',
   activities_other: '{{count, number}} attività',
   onlyFinds: 'Solo i tartufi si raggruppano così, e non ne compare nessuno.',
+  seasonTotals_one: '{{count, number}} totale di stagione',
+  seasonTotals_many: '{{count, number}} di totali di stagione',
+  seasonTotals_other: '{{count, number}} totali di stagione',
   baskets_one: '{{count, number}} pesata totale',
   baskets_many: '{{count, number}} di pesate totali',
   baskets_other: '{{count, number}} pesate totali',
@@ -52,8 +55,6 @@ export const summary: Translation['summary'] = {
   inSome_one: '{{amount}}, in {{count, number}} di esse',
   inSome_many: '{{amount}}, in {{count, number}} di esse',
   inSome_other: '{{amount}}, in {{count, number}} di esse',
-  undated:
-    '{{weight}} sono stati registrati per un’intera stagione e compaiono nella sua prima settimana.',
   farmRain:
     'Qui la pioggia senza appezzamento ha una riga a sé. In Acqua conta per ogni appezzamento.',
   plotBySeason: 'Chili per appezzamento e stagione',
