@@ -90,7 +90,7 @@ test('in summer Home shows the driest plots, each with its water by week', async
   await expect(row(page, /by week/, '14 Jul')).toHaveText(['–', '15*', '15*']);
   await expect(row(page, /by week/, '30 Jun')).toHaveText(['4', '–', '4']);
   await expect(row(page, /summer before/, '2026/27')).toHaveText(['–', '4', '15*']);
-  await button(page, 'See the entries').click();
+  await button(page, 'See its irrigations').click();
   await expect(text(page, /^2\sentries/)).toBeVisible();
 });
 

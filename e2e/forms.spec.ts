@@ -193,11 +193,11 @@ test('an entry’s type and a field’s unit can be corrected', async ({ farm, o
 
   await page.goto(`${server.url}/types/${typeId}/edit`);
   await field(page, 'Unit').fill('cm');
-  await pick(page, 'Averaged');
+  await pick(page, 'Summed');
   await button(page, 'Save').click();
   await button(page, 'It is a correction').click();
   await expect(button(page, /Tilling.*14 cm 12-34/)).toBeVisible();
   await expect
     .poll(async () => (await farm.rows('activityTypes'))[0].fields)
-    .toEqual([{ ...depth, unit: 'cm', total: 'average' }]);
+    .toEqual([{ ...depth, unit: 'cm', total: 'sum' }]);
 });

@@ -120,6 +120,7 @@ test('a find whose dog was refused is one card, and its form points at the dog',
   await chooseDog(page, 'Luna');
   await logFind(page, 88);
   await button(page, 'Undo').click();
+  await expect(field(page, 'Weight')).toHaveValue('88');
   await field(page, 'Weight').fill('86');
   await button(page, 'Save').click();
   await farm.owner.api('PATCH', `${farm.path}/members/${manager.user.id}`, { role: 'worker' });

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import writeExcelFile from 'write-excel-file/node';
+
 import { createFarm } from '../__tests__/support/farm';
 import { liveRows, parcelFile, square } from '../__tests__/support/importing';
 import { button, expect, openTab, test, text } from './support/fixtures';
@@ -92,4 +94,29 @@ test('parcels are ticked on a map, and a farm is offered before it is deleted', 
   await button(second, 'Import 2 entries').click(READING);
   await expect(text(second, 'Imported')).toBeVisible(READING);
   expect((await liveRows(copy, 'plots')).map(({ name }) => name)).toEqual(['West', 'East']);
+});
+
+test('a workbook’s other seasons and its merged dates are each one tap away', async ({
+  farm,
+  openApp,
+}) => {
+  const season = (year) => ({
+    sheet: `Year ${year}`,
+    data: [
+      ['Date', 'Weight (g)'],
+      [`${year}-12-15`, 60],
+      [null, 45],
+    ],
+  });
+  const page = await openApp(farm);
+  await button(page, 'Bring in past seasons').click();
+  await chooseFile(page, 'finds.xlsx', await writeExcelFile([2021, 2022].map(season)).toBuffer());
+  await expect(text(page, '1 other part of the file is left out: Year 2022')).toBeVisible(READING);
+  await button(page, 'Take these too').click();
+  await expect(text(page, '2 skipped')).toBeVisible(READING);
+  await button(page, 'Give rows without a date the one above').click();
+  await button(page, 'Import 4 entries').click(READING);
+  await button(page, 'See them').click(READING);
+  await expect(text(page, '2 finds · 0.11 kg')).toBeVisible();
+  await expect(page).toHaveURL(/charts\?day=2022-12-15/);
 });

@@ -1,6 +1,6 @@
 import { aHarvest, PLOT_A } from '../__tests__/support/farm';
 import { at, box } from '../__tests__/support/ground';
-import { IRRIGATION } from './support/activities';
+import { IRRIGATION, RAINFALL } from './support/activities';
 import { button, expect, field, openTab, test, text } from './support/fixtures';
 import { setVisibility, stored } from './support/harvest';
 import { CENTRE, drag, drawn, standingAt, tapMap, tapOn } from './support/map';
@@ -92,8 +92,14 @@ test('a walked plot takes in its finds, which keep its name once it is deleted',
   await tapMap(page, -60, 40);
   await expect(page.getByRole('heading', { name: 'Peña' })).toBeVisible();
   await expect(text(page, '1 find · 0.12 kg')).toBeVisible();
+  await button(page, 'Assign what is filed elsewhere').click();
+  await button(page, 'Assign').click();
+  await expect(text(page, /^2 finds/)).toBeVisible();
+  await expect(button(page, 'Assign what is filed elsewhere')).toBeHidden();
   await button(page, 'Delete plot').click();
   await button(page, 'Delete').click();
+  await expect(text(page, /^Assign 2 finds to Zone/)).toBeVisible();
+  await button(page, 'Not now').click();
   await openTab(page, 'Harvest');
   await expect(button(page, /^120 g.*Peña/)).toBeVisible();
   await expect
@@ -314,4 +320,30 @@ test('a plot without a boundary is edited, then drawn over a deleted plot’s ho
   await expect.poll(() => farm.rows('activities')).toMatchObject([{ plotId: id }]);
   expect(await farm.rows('hoses')).toMatchObject([{ plotId: id }]);
   expect(await farm.rows('plots')).toMatchObject([{ polygon: { length: 3 }, treeCount: 80 }, {}]);
+});
+
+test('a new pump leaves earlier irrigations their water, and a second reading of rain is asked about', async ({
+  farm,
+  openApp,
+  server,
+}) => {
+  const [plotId] = await farm.add('plots', [
+    { name: 'Norte', polygon: PLOT_A, flowLitresPerHour: 500 },
+  ]);
+  await farm.add('activities', [
+    { typeId: IRRIGATION, plotId, occurredAt: Date.now(), values: { minutes: 240 } },
+    { typeId: RAINFALL, occurredAt: Date.now(), values: { mm: 12 } },
+  ]);
+  const page = await openApp(farm);
+  await page.goto(`${server.url}/plots/${plotId}/edit`);
+  await page.getByRole('textbox', { name: /^Flow rate/ }).fill('1000');
+  await button(page, 'Save').click();
+  await button(page, 'No, only from now on').click();
+  await expect.poll(() => farm.rows('plots')).toMatchObject([{ flowLitresPerHour: 1000 }]);
+  expect((await farm.rows('activities'))[0].values).toEqual({ minutes: 240, litres: 2000 });
+
+  await page.goto(`${server.url}/activities/new?type=${RAINFALL}`);
+  await page.getByRole('textbox').first().fill('12');
+  await button(page, 'Save').click();
+  await expect(text(page, /^12 mm of rain is already logged/)).toBeVisible();
 });

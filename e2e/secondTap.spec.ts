@@ -96,7 +96,7 @@ test('on every screen, a second tap stores and opens nothing more than one tap',
 });
 
 test('a bounce saves no copy, while the keypad takes a digit twice', async ({ farm, openApp }) => {
-  await farm.add('activities', [{ typeId: RAINFALL, occurredAt: daysAgo(1), values: { mm: 14 } }]);
+  await farm.add('activities', [{ typeId: RAINFALL, occurredAt: daysAgo(2), values: { mm: 14 } }]);
   const page = await openApp(farm);
   await button(page, /14 mm/).click();
   await doubleTap(button(page, 'Log again'));

@@ -7,6 +7,7 @@ import { createMailer } from './auth/mailer';
 import { keepBackups } from './backup/keeper';
 import { upgraded } from './database/database';
 import { connectEmbedded } from './database/embedded';
+import type { Answer } from './database/folderLock';
 import { connectPostgres } from './database/postgres';
 import { settleImports } from './import/undo';
 import { listen } from './listen';
@@ -20,8 +21,13 @@ export const explainFailure =
   (error: Error): never => {
     if (error instanceof StartupError) throw error;
     const cause: NodeJS.ErrnoException = error.cause instanceof Error ? error.cause : error;
-    throw new StartupError(`${what}: ${cause.message || cause.code}.`);
+    throw new StartupError(
+      `${what}: ${cause.message || cause.code || 'check who owns its files'}.`,
+    );
   };
+
+/** Longer than a push waits behind the largest import. */
+const QUERY_PATIENCE_MS = 180_000;
 
 /** Pushes are most of the writes, and take nobody's access away. */
 const mayRemoveAccess = ({ method, url }: Request) => method !== 'GET' && !url.includes('/changes');
@@ -30,11 +36,11 @@ export async function startServer(settings: Settings) {
   const { DATABASE_URL, DATA_DIR } = settings;
   const log = pino();
   const cannotOpen = explainFailure(`Cannot open ${DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR'}`);
-  let backUpNow = (): Promise<string> => Promise.reject(new Error('The server is still starting.'));
+  let backUpNow: Answer = () => Promise.reject(new Error('The server is still starting.'));
 
   const engine = DATABASE_URL
-    ? connectPostgres(DATABASE_URL)
-    : await connectEmbedded(DATA_DIR, () => backUpNow()).catch(cannotOpen);
+    ? connectPostgres(DATABASE_URL, QUERY_PATIENCE_MS)
+    : await connectEmbedded(DATA_DIR, (file) => backUpNow(file)).catch(cannotOpen);
   try {
     const database = await upgraded(engine).catch(cannotOpen);
     const backups = await keepBackups(engine, settings, log).catch(

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
+import { totalMethodOf } from '@/domain/fields';
 import { areaM2 } from '@/domain/geometry';
 import {
   daysBySeason,
@@ -20,6 +21,7 @@ import {
   weekOf,
   yieldOf,
 } from '@/domain/totals';
+import { fieldInputsOf, fieldOf } from '@/features/activity-types/fieldInputs';
 
 import { PLOT_A } from '../support/farm';
 import { at, byDay, dig, find, IRRIGATION, plot, RAINFALL, work } from '../support/notebook';
@@ -70,6 +72,16 @@ describe('a harvest', () => {
     });
     expect(yieldOf(finds, [plots[2]]).kgPerHectare).toBeNull();
     expect(yieldOf([...finds, find({ plotId: 'whole' })], plots).unlabelled).toBe(1);
+  });
+
+  test('a plot that was planted since changes no past yield', () => {
+    const finds = [find({ plotId: 'A' })];
+    const [a, young] = [
+      plot('A', { treeCount: 10 }),
+      plot('B', { treeCount: 900, plantingYear: 2026 }),
+    ];
+    expect(yieldOf(finds, [a, young])).toEqual(yieldOf(finds, [a]));
+    expect(yieldOf(finds, [a, { ...young, plantingYear: 2015 }]).trees).toBe(910);
   });
 
   test('deleting a plot changes no yield that it had a part in', () => {
@@ -137,6 +149,21 @@ test('a field is summed or averaged as its type says, and units never mix', () =
   ]);
 });
 
+test.each([
+  ['pH', 'average'],
+  ['°C', 'average'],
+  ['%', 'average'],
+  ['kg/ha', 'average'],
+  ['kg', 'sum'],
+])('a field in %s starts as: %s', (unit, method) => {
+  expect(totalMethodOf({ unit })).toBe(method);
+});
+
+test('a field keeps its method when its unit is changed', () => {
+  const [input] = fieldInputsOf([{ key: 'a', label: 'Acidity', kind: 'number' }]);
+  expect(totalMethodOf(fieldOf({ ...input, unit: 'points' }))).toBe('average');
+});
+
 describe('water', () => {
   test('rain adds up within a plot and is averaged across plots', () => {
     const rainOn = (...readings) =>
@@ -146,6 +173,15 @@ describe('water', () => {
     expect(rainOn([20, 'a'], [4, null])).toMatchObject({ mm: 12, isAverage: true });
     expect(rainOn([0, null])).toMatchObject({ mm: 0 });
     expect(rainOn()).toBeNull();
+  });
+
+  test('one storm, read on two plots a day apart, fell once', () => {
+    expect(rainOf(byDay([rain(30, '2026-07-10', 'a'), rain(30, '2026-07-11', 'b')])).mm).toBe(30);
+  });
+
+  test('a bucket for one tree does not water its plot', () => {
+    const bucket = { ...irrigation({ litres: 10 }, '2026-07-10', 'a'), tree: 'R1-1' };
+    expect(waterDays(byDay([bucket]), plot('a'))).toEqual([]);
   });
 
   const days = byDay([

@@ -42,6 +42,9 @@ test(
     expect(readdirSync(folder)).toEqual(kept);
 
     disk.freeMb = 50;
+    writeFileSync(path.join(folder, 'daily-2026-01-01.jsonl.gz'), '');
+    await expect(onDay(4)).rejects.toThrow('too full for a backup');
+    // The oldest has made room, but two always stay.
     await expect(onDay(4)).rejects.toThrow('too full for a backup');
     expect(readdirSync(folder)).toEqual(kept);
     const phone = await openPhone(server, farm, farm.owner);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
-import { valuesPerPlot, wholeWork } from '@/features/activities/severalPlots';
+import { valuesPerPlot, wholeWork, withoutWholeArea } from '@/features/activities/severalPlots';
 
 const [IRRIGATION, RAINFALL, , , PRUNING, TREATMENT] = BUILT_IN_TYPES;
 
@@ -86,4 +86,16 @@ test('Log again takes no other work of the same moment', () => {
     values: { product: 'Cobre' },
     shared: false,
   });
+});
+
+test('an area that was the whole plot follows the plot, and a typed one stays', () => {
+  const moved = (areaHa) =>
+    valuesPerPlot(
+      TREATMENT,
+      withoutWholeArea(TREATMENT, { areaHa }, plotOf(1)),
+      [plotOf(2)],
+      false,
+    );
+  expect([...moved(1), ...moved(0.2)]).toEqual([{ areaHa: 2 }, { areaHa: 0.2 }]);
+  expect(valuesPerPlot(TREATMENT, {}, [{ polygon: [] }], false)).toEqual([{}]);
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { axisMarks } from '@/features/charts/series';
+import { placeLabels } from '@/parts/map/labels';
 import { clustersIn, spotsUnder } from '@/parts/map/clusters';
 import { densityIn } from '@/parts/map/density';
 import { nearestTo, wayTo } from '@/parts/map/nearby';
@@ -110,4 +111,37 @@ test.each([
   [131, [0, 50, 100, 150]],
 ])('an axis up to %d has round marks', (most, marks) => {
   expect(axisMarks(most)).toEqual(marks);
+});
+
+test('seven scattered parcels are all named on a small phone, close neighbours too', () => {
+  const corners = [
+    [0, 0],
+    [360, 0],
+    [9000, 8000],
+    [4000, 3000],
+    [500, 7000],
+    [8000, 500],
+    [5000, 8500],
+  ];
+  const plots = corners.map(([east, north], index) => ({
+    id: `${index}`,
+    name: `Parcel ${index}`,
+    polygon: box(east, north, east + 150, north + 100),
+  }));
+  const size = { width: 360, height: 300 };
+  const frame = {
+    ...fitCamera(
+      plots.flatMap(({ polygon }) => polygon),
+      size,
+    ),
+    ...size,
+  };
+  expect(placeLabels(frame, plots, [], []).map(({ text }) => text)).toEqual(
+    plots.map(({ name }) => name),
+  );
+});
+
+test('a find that could be anywhere is not among the nearest', () => {
+  const [sure, vague] = [find(at(30, 0)), { ...find(at(5, 0)), accuracyM: 1800 }];
+  expect(nearestTo(at(0, 0), indexOf([sure, vague]))).toEqual([sure]);
 });

@@ -8,6 +8,7 @@ import {
   extendHose,
   extendRing,
   intoNearestSide,
+  mendHose,
   ON_A_HOSE_M,
   walkRing,
 } from '@/features/plots/drawing';
@@ -74,6 +75,15 @@ test('a hose tapped along one row and back along the next keeps its order', () =
   expect(extendHose(path, at(50, 1), ON_A_HOSE_M)[1]).toEqual(at(50, 1));
 });
 
+test.each([
+  ['before its start', at(-30, 0), 180],
+  ['past its end', at(180, 0), 180],
+  ['beside its middle', at(75, 1), 150],
+  ['back along the next row', at(0, 6), 300],
+])('a finished hose takes a point %s', (_, place, metres) => {
+  expect(lengthM(mendHose([at(0, 0), at(150, 0)], place, ON_A_HOSE_M))).toBeCloseTo(metres, 0);
+});
+
 const plot = (id, west, east) => ({ id, name: id, polygon: box(west, 0, east, 100) });
 const find = (plotId, east, accuracyM = 5) => ({ plotId, ...at(east, 50), accuracyM });
 const summary = (moves) => moves.map(({ from, to, rows }) => [from, to.id, rows.length]);
@@ -91,6 +101,23 @@ test('a new plot is offered the finds that lie in it, by where they are filed', 
     ['gone', 'new', 1],
     [null, 'new', 1],
   ]);
+});
+
+test('a plot drawn again takes all the finds of the old one, but those that lie in another', () => {
+  const finds = [
+    find('gone', 20, 900),
+    find('gone', -3),
+    { plotId: 'gone', lat: null },
+    find('gone', 80),
+  ];
+  const moves = movesFor(plot('new', 0, 50), undefined, [plot('east', 50, 100)], finds, ['gone']);
+  expect(moves).toMatchObject([{ rows: finds.slice(0, 3) }]);
+});
+
+test('a hose just over the cut goes to the half that it lies in', () => {
+  const hoses = [{ plotId: 'old', path: [at(53, 10), at(53, 90)] }];
+  const east = plot('east', 50, 100);
+  expect(hoseMovesFor(east, [plot('old', 0, 50)], hoses)).toEqual([{ to: east, rows: hoses }]);
 });
 
 test('a shrunk plot hands on the finds that it left, and leaves alone those filed by hand', () => {

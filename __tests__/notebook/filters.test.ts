@@ -53,8 +53,8 @@ const FARM = {
   ],
 };
 
-function found(query, language = 'en') {
-  const { days, vocabulary } = notebookOf(FARM, language);
+function found(query, language = 'en', farm = FARM) {
+  const { days, vocabulary } = notebookOf(farm, language);
   return createFilter(
     { ...NO_FILTERS, query },
     vocabulary,
@@ -135,4 +135,19 @@ test('filters pass through a link whole, and dates that are none are dropped', (
   const filters = { plotId: 'a', tree: 'R3-1', grade: 'none', query: 'boar', range };
   expect(filtersFromParams(filtersToParams(filters))).toMatchObject(filters);
   expect(isFiltered(filtersFromParams({ from: '2026-02-30', to: 'soon' }))).toBe(false);
+});
+
+test.each([
+  ['1.50 kg in all', ['basket']],
+  ['1,5 kg', ['basket']],
+  ['december', ['basket', 'later']],
+  ['8 Dec', ['basket']],
+  ['8', []],
+])('a basket’s kilograms and a day’s heading are found: %s', (query, ids) => {
+  const finds = [
+    find({ id: 'basket', weightG: 1500, isTotal: true, occurredAt: at('2025-12-08') }),
+    find({ id: 'later', occurredAt: at('2025-12-18') }),
+    find({ id: 'january', occurredAt: at('2026-01-08') }),
+  ];
+  expect(found(query, 'en', { finds })).toEqual(ids);
 });

@@ -117,3 +117,16 @@ test('a phone gives its own finds back to a server that has lost them', async ()
   expect((await farm.rows('harvests')).map(({ weightG }) => weightG)).toEqual([10, 20, 62]);
   expect(phone.queue.list()).toEqual([]);
 });
+
+test('filing a find under another plot does not bring it back from a deletion', async () => {
+  const farm = await createFarm(server);
+  const [plotId] = await farm.add('plots', [{ name: 'East', polygon: [] }]);
+  const [id] = await farm.add('harvests', [aHarvest()]);
+  const phone = await openPhone(server, farm, farm.owner);
+  await phone.sync();
+  await pushAs(await farm.join('manager'), farm, [['harvests', 'delete', { id }]]);
+  await phone.write('harvests').update(phone.row('harvests', id), { plotId });
+  await phone.sync();
+  expect(await farm.rows('harvests')).toMatchObject([{ plotId, deletedAt: expect.any(String) }]);
+  expect(phone.queue.list()).toEqual([]);
+});

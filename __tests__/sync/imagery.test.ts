@@ -101,3 +101,19 @@ test('tiles give way to an entry that finds the device full', async () => {
   await aheadOfTiles(storage, files).write([['queue/1', 'a find']]);
   expect(written).toEqual([['queue/1', 'a find']]);
 });
+
+test('a download that the signal cut goes on when the server is heard again', async () => {
+  const { imagery } = await open(memoryFiles());
+  server.misbehave({ offline: true });
+  await imagery.keep(KEYS);
+  server.behave();
+  imagery.resume();
+  await expect.poll(imagery.download, { timeout: 60_000 }).toEqual({ done: 20, running: false });
+});
+
+test('a map of which the service has no picture is not called kept', async () => {
+  const { imagery, store } = await open(memoryFiles());
+  await imagery.keep(['9-3-1', '9-3-2']);
+  expect(imagery.download().failure).toMatchObject({ code: 'noImagery' });
+  expect(await store.listKept('farm')).toEqual([]);
+});

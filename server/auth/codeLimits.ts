@@ -3,7 +3,7 @@ import type { Context } from 'hono';
 import { CODE_MINUTES } from '@/domain/account';
 
 import type { Services } from '../http/context';
-import { callerNetwork, counter, spendTry } from '../http/rateLimit';
+import { callerNetwork, counter, hasTriesLeft, spendTry } from '../http/rateLimit';
 import { LONG_CODE, MAX_TRIES, SHORT_CODE } from './codes';
 
 // Anyone can ask for an address's code, or guess at it, and nothing tells them from its owner. So
@@ -23,7 +23,8 @@ export async function digitsToSend(services: Services, c: Context, email: string
   if ((await counter(services, `mail ${email}`).add()) > MAILS_AN_HOUR) {
     return (await extraMails(services, email).add()) === 1 ? LONG_CODE : null;
   }
-  return (await wrongAnswers(services, email).read()) < MAX_TRIES ? SHORT_CODE : LONG_CODE;
+  const isGuessedAt = (await wrongAnswers(services, email).read()) >= MAX_TRIES;
+  return !isGuessedAt && (await hasTriesLeft(services, 'tryCode', email)) ? SHORT_CODE : LONG_CODE;
 }
 
 /** An address takes twenty guesses at a short code in an hour, wherever they come from. */

@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import type { Engine } from '../database/engine';
 import { backUp } from './backUp';
-import { EXTENSION, UNFINISHED } from './file';
+import { DiskTooFull, EXTENSION, UNFINISHED } from './file';
 
 const DAY_MS = 24 * 60 * 60_000;
+const ALWAYS_KEPT = 2;
 
 const isDaily = (name: string) => name.startsWith('daily-') && name.endsWith(EXTENSION);
 
@@ -18,17 +19,22 @@ export async function backUpDaily(engine: Engine, folder: string, keep: number, 
     const leftover = path.join(folder, name);
     if (now.getTime() - (await stat(leftover)).mtimeMs > DAY_MS) await rm(leftover);
   }
-  await backUp(engine, path.join(folder, today));
   const newestFirst = names.filter(isDaily).sort().reverse();
+  await backUp(engine, path.join(folder, today)).catch(async (error: unknown) => {
+    // Room for the next try: a recent backup is worth more than a long row of old ones.
+    const oldest = error instanceof DiskTooFull && newestFirst.slice(ALWAYS_KEPT).at(-1);
+    if (oldest) await rm(path.join(folder, oldest));
+    throw error;
+  });
   for (const name of newestFirst.slice(keep - 1))
     await rm(path.join(folder, name), { force: true });
   return path.join(folder, today);
 }
 
 /** A backup that the operator asks for. Rotation leaves it alone. */
-export async function backUpNow(engine: Engine, folder: string): Promise<string> {
+export async function backUpNow(engine: Engine, folder: string, named?: string): Promise<string> {
   const time = new Date().toISOString().replace(/[:.]/g, '-');
-  const file = path.resolve(folder, `manual-${time}${EXTENSION}`);
+  const file = named || path.resolve(folder, `manual-${time}${EXTENSION}`);
   await backUp(engine, file);
   return file;
 }

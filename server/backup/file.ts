@@ -36,6 +36,8 @@ const END = '"end"';
 /** A backup that shares the database's disk must not be what fills it. */
 const ROOM_TO_LEAVE = ROOM_TO_WRITE + 32 * MB;
 
+export class DiskTooFull extends StartupError {}
+
 export type WriteLine = (json: string) => Promise<void>;
 
 /** The file gets its name only once it is whole and on the disk. */
@@ -46,7 +48,7 @@ export async function writeBackupFile(file: string, fill: (write: WriteLine) => 
   const handle = await open(unfinished, 'wx', 0o600);
   const write: WriteLine = async (json) => {
     if ((await freeBytes(folder)) < ROOM_TO_LEAVE) {
-      throw new StartupError(`The disk of ${folder} is too full for a backup.`);
+      throw new DiskTooFull(`The disk of ${folder} is too full for a backup.`);
     }
     await handle.appendFile(await promisify(gzip)(`${json}\n`, { level: 3 }));
   };

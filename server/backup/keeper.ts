@@ -34,7 +34,7 @@ export async function keepBackups(engine: Engine, { backups }: Settings, log: Lo
 
   return {
     logRemovals,
-    backUpNow: () => inTurn(() => backUpNow(engine, folder)),
+    backUpNow: (file: string) => inTurn(() => backUpNow(engine, folder, file)),
     stop: () => timers.forEach(clearTimeout),
   };
 }

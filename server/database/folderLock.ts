@@ -15,7 +15,7 @@ import { StartupError } from '../settings';
 type Unlock = () => Promise<unknown>;
 
 /** The one thing that another process can ask of the lock's holder. */
-export type Answer = () => Promise<string>;
+export type Answer = (question: string) => Promise<string>;
 
 type Reply = { answer: string } | { failure: string };
 
@@ -28,9 +28,9 @@ async function listenOn(address: string, answer?: Answer): Promise<Unlock> {
   const server = createServer((socket) => {
     const reply = (sent: Reply) => socket.end(JSON.stringify(sent));
     socket.on('error', () => undefined);
-    socket.once('data', () => {
+    socket.once('data', (question) => {
       if (!answer) return socket.destroy();
-      answer().then(
+      answer(String(question).trim()).then(
         (given) => reply({ answer: given }),
         ({ message }: Error) => reply({ failure: message }),
       );
@@ -97,11 +97,11 @@ const socketsIn = async (folder: string) =>
   (await readdir(folder).catch(() => [])).map((name) => path.join(folder, name));
 
 /** The holder's answer, or null if no holder gives one. */
-export async function askHolder(dataDir: string): Promise<string | null> {
+export async function askHolder(dataDir: string, question = ''): Promise<string | null> {
   const { pipe, inside, outside } = placesFor(await realpath(dataDir));
   const addresses = pipe ? [pipe] : [...(await socketsIn(inside)), ...(await socketsIn(outside))];
   for (const address of addresses) {
-    const socket = connect(address, () => socket.write('?'));
+    const socket = connect(address, () => socket.write(`${question}\n`));
     const said = await text(socket).catch(() => '');
     if (!said) continue;
     const reply = JSON.parse(said) as Reply;

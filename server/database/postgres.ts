@@ -1,6 +1,7 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Pool } from 'pg';
+import { DatabaseError, Pool } from 'pg';
 
 import { MIGRATIONS_DIR } from '../paths';
 import { rowsOf, upgraded } from './database';
@@ -11,12 +12,15 @@ import { applyTableAccess } from './tableAccess';
 const MIGRATION_LOCK = 7_878_787;
 const CONNECTIONS = 10;
 
-export function connectPostgres(connectionString: string): Engine {
+/** A connection that answers no query within `patienceMs` is dropped. By default it is waited for. */
+export function connectPostgres(connectionString: string, patienceMs = 0): Engine {
   const pool = new Pool({
     connectionString,
     max: CONNECTIONS,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    query_timeout: patienceMs,
     // A server that loses power inside a transaction must not keep its farm locked for hours.
     idle_in_transaction_session_timeout: 60_000,
   });
@@ -40,9 +44,14 @@ export function connectPostgres(connectionString: string): Engine {
     const borrowed = await pool.connect().catch((cause: unknown) => {
       throw new Unavailable('databaseDown', { cause });
     });
+    let isBroken = false;
     return drizzle(borrowed)
       .transaction(work, config)
-      .finally(() => borrowed.release());
+      .catch((error: unknown) => {
+        isBroken = error instanceof DrizzleQueryError && !(error.cause instanceof DatabaseError);
+        throw error;
+      })
+      .finally(() => borrowed.release(isBroken));
   };
 
   return {

@@ -65,6 +65,12 @@ export function counter({ database }: Services, name: string, seconds = HOUR_S) 
   };
 }
 
+export const hasTriesLeft = async (
+  services: Services,
+  action: keyof typeof ALLOWED,
+  subject: string,
+) => (await counter(services, `${action} subject ${subject}`).read()) < ALLOWED[action].subject;
+
 /** Counts one try by the caller's network and, if it has one, by its `subject`. */
 export async function spendTry(
   services: Services,

@@ -9,8 +9,10 @@ import type { Settings } from '../settings';
 function tileConfig(settings: Settings): ServerConfig['tiles'] {
   const { TILE_URL, TILE_ATTRIBUTION, TILE_MAX_ZOOM, TILE_STORE } = settings;
   if (!TILE_URL) return null;
-  // Not the whole address: a new key must not cost every phone its stored map.
-  const service = digest(`${new URL(TILE_URL).origin} ${TILE_ATTRIBUTION}`).slice(0, 12);
+  // Not the whole address: a new key or year must not cost every phone its stored map.
+  const service = digest(
+    `${new URL(TILE_URL).origin} ${TILE_ATTRIBUTION.replace(/\P{L}/gu, '')}`,
+  ).slice(0, 12);
   return {
     url: '/tiles/{z}/{x}/{y}',
     attribution: TILE_ATTRIBUTION,

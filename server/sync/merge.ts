@@ -60,7 +60,9 @@ export function mergeUpdate(table: Table, row: Stamped, wanted: Fields, edit: Ed
     return { part: part.name, before, after: part.of(wanted), ...outcome };
   });
   const restores = wanted.deletedAt === null;
-  if (row.deletedAt === null || (!restores && steps.length === 0)) return steps;
+  // Entries are filed under another plot by the hundred, with no wish to keep any one of them.
+  const onlyRefiles = !restores && steps.every(({ part }) => part === 'plotId');
+  if (row.deletedAt === null || onlyRefiles) return steps;
 
   const deletion = row.stamps.deletedAt ?? row.stamps.created;
   const outcome = contest(edit, deletion, restores && edit.base.deletedAt === row.deletedAt);

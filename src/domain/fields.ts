@@ -61,9 +61,16 @@ export interface FieldDefinition extends CustomField {
   usual?: 'hostTrees' | 'doseUnits';
 }
 
-/** Unless the type says otherwise, a reading without a unit, such as pH, does not add up. */
-export const totalMethodOf = ({ total, unit, counts }: FieldDefinition) =>
-  total ?? (unit || counts ? 'sum' : 'average');
+/** A temperature, a share, a rate or a depth. */
+const UNIT_OF_A_READING = /[°º%/]|^(ph|cm|ppm|bar)$/i;
+
+/** Unless the type says otherwise, a reading does not add up. One without a unit, such as pH, is one. */
+export const totalMethodOf = ({
+  total,
+  unit,
+  counts,
+}: Pick<FieldDefinition, 'total' | 'unit' | 'counts'>) =>
+  total ?? (counts || (unit && !UNIT_OF_A_READING.test(unit)) ? 'sum' : 'average');
 
 export interface FieldSet {
   fields: readonly FieldDefinition[];

@@ -27,6 +27,7 @@ export function openImagery(api: Api, queryClient: QueryClient, userId: string) 
       farms.set(farmId, imagery);
       return imagery;
     },
+    resume: () => farms.forEach((imagery) => imagery.resume()),
     close: () => {
       stopFollowing();
       for (const imagery of farms.values()) imagery.stop();

@@ -92,6 +92,7 @@ export async function openWorkspace(
           void queryClient.invalidateQueries({ queryKey: [name] });
         }
         void schedule.now();
+        imagery.resume();
       },
     });
   }

@@ -1,6 +1,6 @@
 import { createSerial } from '@/core/serial';
 import { Observable } from '@/db/observable';
-import type { TileStore } from '@/db/tiles';
+import { sizeOf, type TileStore } from '@/db/tiles';
 import { ApiError, type Api } from '@/services/api';
 
 /** With two for the map and two for keeping it, a browser has connections left for sync. */
@@ -23,6 +23,7 @@ export interface Download {
 export class Imagery extends Observable {
   private readonly lanes = Array.from({ length: LANES }, createSerial);
   private asked = 0;
+  private wanted: readonly string[] = [];
   private state: Download = { done: 0, running: false };
   private stopping = new AbortController();
 
@@ -40,11 +41,12 @@ export class Imagery extends Observable {
   /** For the map. A tile that has left the view before its turn is not fetched. */
   async look(key: string, signal?: AbortSignal): Promise<Uint8Array> {
     const stored = await this.stored(key);
-    if (stored) return stored;
+    // The service may have got the picture since it said that it had none.
+    if (stored?.length) return stored;
     const inTurn = this.lanes[this.asked++ % LANES] ?? createSerial();
     const bytes = await inTurn(() =>
       signal?.aborted ? Promise.reject(new Error('No longer in view')) : this.fetch(key),
-    );
+    ).catch((error: Error) => stored ?? Promise.reject(error));
     if (bytes.length > 0) await this.store.remember(key, bytes).catch(() => undefined);
     return bytes;
   }
@@ -54,6 +56,7 @@ export class Imagery extends Observable {
   /** Stores those of the tiles that are not kept yet, so calling it again resumes. */
   async keep(keys: readonly string[]): Promise<void> {
     if (this.state.running) return;
+    this.wanted = keys;
     this.stopping = new AbortController();
     this.report({ done: 0, running: true });
     const failure = await this.keepMissing(keys).catch((error: unknown) => {
@@ -61,6 +64,12 @@ export class Imagery extends Observable {
       return error;
     });
     this.report({ done: this.state.done, running: false, failure });
+  }
+
+  /** Goes on with a download that a lost signal ended. */
+  resume(): void {
+    const { failure } = this.state;
+    if (failure instanceof ApiError && failure.status === 0) void this.keep(this.wanted);
   }
 
   stop(): void {
@@ -93,7 +102,10 @@ export class Imagery extends Observable {
       }
     };
     await Promise.all(Array.from({ length: LANES }, work));
-    return failure;
+    if (failure || signal.aborted || sizeOf(await this.store.listKept(this.farmId)) > 0)
+      return failure;
+    await this.store.remove(this.farmId);
+    return new ApiError(404, 'noImagery');
   }
 
   private fetch(key: string): Promise<Uint8Array> {

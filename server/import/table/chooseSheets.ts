@@ -4,7 +4,7 @@ import type { Sheet } from '../files/sheets';
 import { refuseFile } from '../outcomes';
 import { nameKey, textOf } from './cells';
 import { namedHeadings, type SheetChoice } from './grid';
-import { headingIndex, headingScore, rankOf, type Target } from './headings';
+import { headingIndex, rankOf, type Target } from './headings';
 
 /**
  * The sheet that the user chose, or else the one whose headings name most of the targets. Others
@@ -24,9 +24,10 @@ export function chooseSheets(
     const found = targets.filter((target) =>
       texts.some((text) => rankOf(target, text) !== undefined),
     );
-    const isMeant = sheet.name === into || headingScore(cells, named) >= 100;
+    const keys = texts.map(nameKey);
+    const isMeant = sheet.name === into || named.some((heading) => keys.includes(nameKey(heading)));
     const fit = sheet.rows.length > top + 1 ? found.length + (isMeant ? 100 : 0) : -1;
-    return { sheet, fit, found, keys: texts.map(nameKey) };
+    return { sheet, fit, found, keys };
   });
   const wanted = choices.sheet === ALL_SHEETS ? undefined : choices.sheet;
   const [chosen] =

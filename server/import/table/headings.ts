@@ -71,7 +71,7 @@ const KNOWN = new Set(
 const isKnown = (words: string) => KNOWN.has(words) || KNOWN.has(plain(words, ALL_UNITS));
 
 /** How much a row looks like headings. `named` are those that the user has chosen. */
-export function headingScore(cells: Cell[], named: string[]): number {
+function headingScore(cells: Cell[], named: string[]): number {
   const texts = [...new Set(cells.map((cell) => wordsOf(textOf(cell))))].filter(Boolean);
   // A season, such as 2024/25, may head a column.
   const words = texts.filter((text) => !/^\d/.test(text) || /^20\d\d( (20)?\d\d)?$/.test(text));

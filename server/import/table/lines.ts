@@ -33,7 +33,9 @@ function withWholeDates(headings: string[], lines: Line[]) {
   const places = [HEADINGS.year, HEADINGS.month, HEADINGS.dayOfMonth].map((names) =>
     words.findIndex((heading) => names.includes(heading)),
   );
-  const hasDate = words.some((heading, at) => HEADINGS.date.includes(heading) && at !== places[2]);
+  const hasDate = words.some(
+    (heading, at) => HEADINGS.date.includes(heading) && !places.includes(at),
+  );
   if (hasDate || places.slice(0, 2).includes(-1)) return { headings, lines };
   const joined = (cells: Cell[], joiner: string) =>
     places.flatMap((place) => (place < 0 ? [] : textOf(cells[place]))).join(joiner);

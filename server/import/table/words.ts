@@ -170,8 +170,10 @@ export const MISLEADING = new Set(
     eur, euro, euros`),
 );
 
-/** Without a unit, these may count anything. */
-export const VAGUE = new Set(list('total, totale, quantity, cantidad, quantité, quantità'));
+/** Taken only if no heading is plainer: without a unit, a total may count anything. */
+export const VAGUE = new Set(
+  list('total, totale, quantity, cantidad, quantité, quantità, month, mes, mois, mese'),
+);
 
 export const FILLERS = new Set(list('de, del, du, di, of, en, la, the'));
 

@@ -71,7 +71,9 @@ function fieldFact(
 ): Fact {
   const { t, format } = vocabulary;
   const { field, unit, method, value } = total;
-  const figure = [format.number(value, 2), unit].filter(Boolean).join(' ');
+  const figure = [format.number(value, Math.abs(value) < 1 ? 4 : 2), unit]
+    .filter(Boolean)
+    .join(' ');
   const amount =
     method === 'average' && total.entries > 1 ? t('summary.average', { amount: figure }) : figure;
   const text =

@@ -65,7 +65,11 @@ const within = (range: DayRange, chosen: DayRange | null): DayRange => ({
   to: chosen && chosen.to < range.to ? chosen.to : range.to,
 });
 
-function byFacet(days: readonly NotebookDay[], facet: (typeof FACET_OF)[keyof typeof FACET_OF]) {
+function byFacet(
+  days: readonly NotebookDay[],
+  facet: (typeof FACET_OF)[keyof typeof FACET_OF],
+  always: readonly string[],
+) {
   const valueOf = FACETS[facet];
   const groups: Group[] = [];
   const groupsOn = remembered((plotId: string) =>
@@ -77,6 +81,7 @@ function byFacet(days: readonly NotebookDay[], facet: (typeof FACET_OF)[keyof ty
     }),
   );
   const anywhere = groupsOn('');
+  for (const value of always) anywhere(value);
   function groupOf(entry: Entry): Group | undefined {
     const value = valueOf(entry);
     if (value === undefined) return undefined;
@@ -97,6 +102,8 @@ function byFacet(days: readonly NotebookDay[], facet: (typeof FACET_OF)[keyof ty
 interface Scope {
   range: DayRange | null;
   seasonStartMonth: number;
+  /** These have a row even without an entry. */
+  plotIds?: readonly string[];
 }
 
 /** Times run newest first and grades from the best. Anything else runs from the heaviest. */
@@ -126,7 +133,7 @@ export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope
     if (filters[facet] === NONE) return Number.MAX_SAFE_INTEGER;
     return facet === 'grade' ? grades.indexOf(filters.grade) : -gramsOf(finds);
   };
-  return byFacet(days, facet)
+  return byFacet(days, facet, (facet === 'plotId' && scope.plotIds) || [])
     .map((group) => ({ group, rank: rank(group) }))
     .sort((a, b) => a.rank - b.rank || (a.group.key < b.group.key ? -1 : 1))
     .map(({ group }) => group);
@@ -134,9 +141,9 @@ export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope
 
 /**
  * The plots whose area and trees a harvest is measured against: the one that is filtered, or else
- * the farm's. None for a single tree, which has no hectares.
+ * the farm's. None for a single tree, which has no hectares, or for a search, which may name any.
  */
 export function landOf(filters: Partial<Filters>, plots: ReadonlyMap<string, Plot>): Plot[] {
-  if (filters.tree) return [];
+  if (filters.tree || filters.query?.trim()) return [];
   return [...plots.values()].filter(({ id }) => !filters.plotId || id === filters.plotId);
 }

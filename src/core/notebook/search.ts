@@ -1,4 +1,4 @@
-import { wallClockOf } from '@/domain/calendar';
+import { dayOf, makeDay, monthOf, wallClockOf, type Day } from '@/domain/calendar';
 import type { FieldDefinition } from '@/domain/fields';
 import { remembered } from '@/domain/remembered';
 import { HARVEST_FLAGS, type Activity, type Harvest } from '@/domain/rows';
@@ -28,8 +28,16 @@ function patternOf(typed: string): string {
   return edge(words[0]) + words.join(' ') + edge(words.at(-1));
 }
 
+const monthName = (format: Vocabulary['format'], month: number) =>
+  format.day(makeDay(2000, month, 1), 'month');
+
 /** Whether one text of an entry holds all of `patterns`. A whole tree label finds that tree only. */
-function mentions(patterns: readonly string[], tree: string | null, vocabulary: Vocabulary) {
+function mentions(
+  patterns: readonly string[],
+  tree: string | null,
+  vocabulary: Vocabulary,
+  asksDay = false,
+) {
   const { t, names, types, format, timeZone } = vocabulary;
   const holds = (text: string) => {
     const words = spaced(text);
@@ -43,6 +51,14 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
   const spellings = (value: number) =>
     hasDigits ? [format.number(value), String(value), String(value).replace('.', ',')] : [''];
   const weighs = remembered((grams: number) => spellings(grams).some((one) => holds(`${one} g`)));
+  const addsUpTo = remembered(
+    (grams: number) =>
+      holds(t('finds.totalOf', { weight: format.kilograms(grams) })) ||
+      spellings(grams / 1000).some(holds),
+  );
+  const isOn = remembered((day: Day) =>
+    holds(`${day.slice(8)} ${format.day(day, 'monthAndYear')} ${monthName(format, monthOf(day))}`),
+  );
   const isAt = remembered((minute: number) => holds(format.time(minute * MINUTE_MS, 'UTC')));
   const asksTime = patterns.some((pattern) => /\d:\d|^ [ap]m $/.test(pattern));
   const flags = HARVEST_FLAGS.filter((flag) => holds(t(`fields.labels.${flag}`)));
@@ -69,7 +85,9 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
         (flags.length > 0 && flags.some((flag) => (entry as Harvest)[flag])) ||
         (entry.count && says(String(entry.count))) ||
         ('weightG' in entry
-          ? weighs(hasDigits ? entry.weightG : 0) || isNamed(entry.dugBy)
+          ? weighs(hasDigits ? entry.weightG : 0) ||
+            (entry.isTotal && addsUpTo(entry.weightG)) ||
+            isNamed(entry.dugBy)
           : isNamed(entry.condition));
 
   return (entry: Entry): boolean =>
@@ -80,6 +98,7 @@ function mentions(patterns: readonly string[], tree: string | null, vocabulary: 
       (entry.tree && (tree ? FACETS.tree(entry) === tree : says(entry.tree))) ||
       (asksTime &&
         isAt(Math.floor(wallClockOf(entry.occurredAt, timeZone) / MINUTE_MS) % DAY_MINUTES)) ||
+      (asksDay && isOn(dayOf(entry.occurredAt, timeZone))) ||
       ownFacts(entry),
     );
 }
@@ -99,6 +118,13 @@ function termsOf(query: string, names: readonly string[]): string[] {
 export function searchTests(query: string, vocabulary: Vocabulary): ((entry: Entry) => boolean)[] {
   const names = [...new Set(vocabulary.names.values())].map(spaced);
   const terms = termsOf(query, names);
+  // Only beside a month, or 12 would find every twelfth day as well as 12 g.
+  const months = Array.from({ length: 12 }, (_, index) =>
+    spaced(monthName(vocabulary.format, index + 1)),
+  );
+  const asksDay = terms.some(
+    (term) => /^\D{3}/.test(term) && months.some((month) => month.includes(patternOf(term))),
+  );
   const tests = terms.map((term) => {
     const key = treeKey(term);
     const whole = patternOf(term);
@@ -109,6 +135,7 @@ export function searchTests(query: string, vocabulary: Vocabulary): ((entry: Ent
       [pattern],
       key && /\d-/.test(key) && !/[.,:]/.test(term) ? key : null,
       vocabulary,
+      asksDay,
     );
   });
 

@@ -7,6 +7,7 @@ import { groupBy, ratio, sumOf } from './groups';
 /** What the sums read of a harvest. */
 interface Weighed {
   weightG: number;
+  occurredAt?: number;
   plotId?: string | null;
   tree?: string | null;
   count?: number | null;
@@ -120,13 +121,24 @@ export function harvestFigures(harvests: readonly Weighed[], digs: readonly Dug[
 
 export type HarvestFigures = ReturnType<typeof harvestFigures>;
 
-export type Land = Outline & Pick<Plot, 'id' | 'treeCount'> & { deletedAt?: number | null };
+export type Land = Outline &
+  Pick<Plot, 'id' | 'treeCount'> &
+  Partial<Pick<Plot, 'deletedAt' | 'plantingYear'>>;
 
-/** A deleted plot counts where it has a harvest, so that deleting it changes no past yield. */
+/**
+ * The plots that a harvest ending in `year` is measured against: those that gave some of it, and
+ * the living ones planted before then. So neither a new plot nor a deletion changes a past yield.
+ */
 export const landInUse = <One extends Land>(
   plots: readonly One[],
   gramsOn: (plot: Land) => number,
-) => plots.filter((plot) => !plot.deletedAt || gramsOn(plot) > 0);
+  year: number,
+) =>
+  plots.filter((plot) => gramsOn(plot) > 0 || (!plot.deletedAt && (plot.plantingYear ?? 0) < year));
+
+/** Of harvests that run newest first. */
+export const lastYearOf = ([newest]: readonly Weighed[]) =>
+  newest?.occurredAt === undefined ? undefined : new Date(newest.occurredAt).getUTCFullYear();
 
 export const squareMetresOf = onceForEach((plot: Outline) => areaM2(plot.polygon, plot.holes));
 
@@ -151,7 +163,7 @@ export function yieldOf(harvests: readonly Weighed[], plots: readonly Land[]) {
     else own.unlabelled++;
   });
   const gramsOn = ({ id }: Land) => byPlot.get(id)?.grams ?? 0;
-  const land = landInUse(plots, gramsOn);
+  const land = landInUse(plots, gramsOn, lastYearOf(harvests) ?? Infinity);
   const counted = land.flatMap(({ id, treeCount }) => (treeCount && byPlot.get(id)) || []);
   const trees = sumOf(land, ({ treeCount }) => treeCount ?? 0);
   const producing = sumOf(counted, ({ labels }) => new Set([...labels].map(treeKeyOf)).size);

@@ -9,7 +9,7 @@ import {
 } from '../calendar';
 import type { Activity, Harvest } from '../rows';
 import { daysWithin, sumOf, type DayOf } from './groups';
-import { gramsBy, kgPerHectare, landInUse, type Land } from './harvest';
+import { gramsBy, kgPerHectare, landInUse, lastYearOf, type Land } from './harvest';
 import { daysBySeason, seasonsSpanning } from './seasons';
 import { millimetresIn, waterOver, type WateredPlot } from './water';
 
@@ -58,12 +58,16 @@ export function seasonsBesideSummers(
     .map((season) => {
       const byPlot = gramsBy(crops.get(season) ?? [], ({ plotId }) => plotId);
       const gramsOn = ({ id }: Land) => byPlot.get(id) ?? 0;
-      const land = landInUse(plots, gramsOn);
+      const land = landInUse(
+        plots,
+        gramsOn,
+        lastYearOf(crops.get(season)?.[0]?.rows ?? []) ?? season + 1,
+      );
       const summer = daysWithin(activities, summerBefore(season, startMonth, hemisphere));
       return {
         season,
         kgPerHectare: kgPerHectare(land, gramsOn) || null,
-        water: waterOver(summer, land),
+        water: waterOver(summer, plots.length === 1 ? plots : land),
       };
     });
   const first = rows.findIndex(

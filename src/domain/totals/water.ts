@@ -8,7 +8,7 @@ import { squareMetresOf, type Land } from './harvest';
 const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES;
 const NEVER = '1900-01-01';
 
-type Logged = Pick<Activity, 'typeId' | 'plotId' | 'values'>;
+type Logged = Pick<Activity, 'typeId' | 'plotId' | 'values'> & { tree?: string | null };
 export type WateredPlot = Land & { flowLitresPerHour?: number | null };
 
 const numberAt = ({ values }: Logged, key: string) => {
@@ -36,25 +36,25 @@ const readingFor = (readings: Map<string | null, number>, plotId: string | null)
   readings.get(plotId) ?? readings.get(null);
 
 /**
- * The farm's rain, or null if none was logged. One shower falls on every plot, so a day's
- * readings are averaged across plots, and the days are added up.
+ * The farm's rain, or null if none was logged. One shower falls on every plot, and gauges are read
+ * on different days, so it is the average of the totals of the places that have a reading.
  */
 export function rainOf(days: readonly { rows: readonly Logged[] }[]) {
   const daily = days.filter(({ rows }) => rows.some(isRain)).map(({ rows }) => readingsOf(rows));
-  if (daily.length === 0) return null;
-  const places = new Set<string | null>();
-  let [mm, isAverage] = [0, false];
-  for (const readings of daily) {
-    const depths = [...readings.values()];
-    mm += sumOf(depths, (depth) => depth) / depths.length;
-    isAverage ||= depths.some((depth) => depth !== depths[0]);
-    readings.forEach((_, plotId) => places.add(plotId));
-  }
+  const places = new Set(daily.flatMap((readings) => [...readings.keys()]));
+  // Rain without a plot is in every plot's total, and is a place itself only beside a plot's gauge.
+  if (places.size > 1 && !daily.some((readings) => readings.has(null) && readings.size > 1))
+    places.delete(null);
   const byPlot = [...places].map((plotId) => ({
     plotId,
     mm: sumOf(daily, (readings) => readingFor(readings, plotId) ?? 0),
   }));
-  return { mm, isAverage, byPlot };
+  const mm = ratio(
+    sumOf(byPlot, (place) => place.mm),
+    places.size,
+  );
+  if (mm === null) return null;
+  return { mm, isAverage: byPlot.some((place) => Math.abs(place.mm - mm) > 1e-6), byPlot };
 }
 
 /** As typed, or through the plot's area or its flow rate. A millimetre is a litre a square metre. */
@@ -71,8 +71,9 @@ export function litresOf(irrigation: Logged, plot: WateredPlot | undefined): num
 
 export function millimetresOf(irrigation: Logged, plot: WateredPlot): number | null {
   const litres = litresOf(irrigation, plot);
+  // Where an entry has both, the litres hold here as they do in the Log.
   return (
-    numberAt(irrigation, 'mm') ?? (litres === null ? null : ratio(litres, squareMetresOf(plot)))
+    (litres === null ? null : ratio(litres, squareMetresOf(plot))) ?? numberAt(irrigation, 'mm')
   );
 }
 
@@ -117,7 +118,8 @@ export type WaterDay = Water & { day: Day };
 function waterOfDay({ day, rows }: DayOf<Logged>, plot: WateredPlot): WaterDay | null {
   const rainMm = readingFor(readingsOf(rows), plot.id) ?? null;
   const amounts = rows
-    .filter((one) => one.typeId === IRRIGATION.id && one.plotId === plot.id)
+    // A bucket for one tree is not the plot's water.
+    .filter((one) => one.typeId === IRRIGATION.id && one.plotId === plot.id && !one.tree)
     // Minutes are water even where they cannot be converted, unless there are none.
     .map((one) => millimetresOf(one, plot) ?? (numberAt(one, 'minutes') === 0 ? 0 : null));
   if (rainMm === null && amounts.length === 0) return null;

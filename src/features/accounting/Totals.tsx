@@ -4,8 +4,12 @@ import { Group } from '@/components/Group';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
+import { plotName } from '@/core/notebook/vocabulary';
+import { balanceOf } from '@/domain/accounts';
 import type { Transaction } from '@/domain/rows';
+import { groupBy } from '@/domain/totals';
 import { useFarm } from '@/stores/farm';
+import { useRowsById } from '@/stores/rows';
 
 import { categoriesOf, centsOf } from './categories';
 
@@ -47,7 +51,15 @@ export function Totals({ rows }: { rows: readonly Transaction[] }) {
   const { currency } = useFarm();
   const income = rows.filter(({ kind }) => kind === 'income');
   const expenses = rows.filter(({ kind }) => kind === 'expense');
-  const balance = centsOf(income) - centsOf(expenses);
+  const { balance } = balanceOf(rows);
+  const plots = useRowsById('plots');
+  const byPlot = [...groupBy(rows, ({ plotId }) => plots.get(plotId ?? ''))]
+    .map(([plot, own]) => ({
+      id: plot?.id ?? '',
+      name: plot ? plotName(t, plot) : t('common.noPlot'),
+      cents: balanceOf(own).balance,
+    }))
+    .sort((a, b) => b.cents - a.cents);
   return (
     <Group>
       <View className="px-4 py-3">
@@ -60,6 +72,14 @@ export function Totals({ rows }: { rows: readonly Transaction[] }) {
       </View>
       <Side name={t('accounting.income')} rows={income} />
       <Side name={t('accounting.expenses')} rows={expenses} />
+      {byPlot.some(({ id }) => id) && (
+        <View role="group" aria-label={t('accounting.byPlot')} className="gap-1 px-4 py-3">
+          <Text variant="strong">{t('accounting.byPlot')}</Text>
+          {byPlot.map(({ id, ...line }) => (
+            <Line key={id} variant="secondary" {...line} />
+          ))}
+        </View>
+      )}
     </Group>
   );
 }

@@ -12,11 +12,12 @@ import { canChange } from '@/domain/roles';
 import type { Activity } from '@/domain/rows';
 import { Absent, Allowed, useKeptForm } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
-import { useEditing } from '@/stores/rows';
+import { useEditing, useRow } from '@/stores/rows';
 
 import { ActivityFields } from './ActivityFields';
 import { ChangeTypeButton, useTypeOptions } from './ChangeTypeButton';
 import { ACTIVITY_DRAFT, inputsOf, type ActivityFormValues } from './formValues';
+import { withoutWholeArea } from './severalPlots';
 import { useActivityForm } from './useActivityForm';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 import { waterInputFor } from './water';
@@ -30,11 +31,12 @@ function EditActivityForm({ savedType, editing }: Props) {
   const t = useT();
   const format = useFormat();
   const { row } = editing;
+  const plot = useRow('plots', row.plotId);
   const form = useKeptForm({
     kind: ACTIVITY_DRAFT.name,
     edits: row.id,
     fresh: (): ActivityFormValues & { typeId: string } => ({
-      ...inputsOf(row.values, format),
+      ...inputsOf(withoutWholeArea(savedType, row.values, row.tree ? undefined : plot), format),
       typeId: row.typeId,
       occurredAt: row.occurredAt,
       plotIds: row.plotId ? [row.plotId] : [],

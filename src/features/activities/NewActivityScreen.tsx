@@ -20,7 +20,7 @@ import { ActivityFields } from './ActivityFields';
 import { ChangeTypeButton } from './ChangeTypeButton';
 import { ChooseTypeScreen } from './ChooseTypeScreen';
 import { ACTIVITY_DRAFT, inputsOf, stillOffered, type ActivityFormValues } from './formValues';
-import { wholeWork } from './severalPlots';
+import { wholeWork, withoutWholeArea } from './severalPlots';
 import { useActivityForm } from './useActivityForm';
 import { useActivityTypes, type TypeInfo } from './useActivityTypes';
 import { isIrrigation, waterInputFor } from './water';
@@ -45,7 +45,10 @@ function useFreshValues({ type, params: { day, plot, tree }, source }: Props) {
       ? wholeWork(type, source, sourceDay?.rows ?? [])
       : { plotIds: plot ? [plot] : [], values: {}, shared: false };
     return {
-      ...inputsOf(stillOffered(type, values), format),
+      ...inputsOf(
+        stillOffered(type, withoutWholeArea(type, values, plots.get(source?.plotId ?? ''))),
+        format,
+      ),
       occurredAt: isDay(day) ? instantAt(day, timeOf(now(), timeZone), timeZone) : now(),
       plotIds: plotIds.filter((id) => plots.get(id)?.deletedAt === null),
       shared,

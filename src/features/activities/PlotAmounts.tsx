@@ -7,6 +7,7 @@ import { describeValues } from '@/core/describeValues';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { litresOf, millimetresOf } from '@/domain/totals';
+import { useRows } from '@/stores/rows';
 
 import { isShareable } from './severalPlots';
 import type { ActivityForm } from './useActivityForm';
@@ -20,14 +21,17 @@ export function PlotAmounts({
 }) {
   const t = useT();
   const format = useFormat();
+  const hasPlots = useRows('plots').length > 0;
   const several = parts.length > 1;
   const varying = type.fields.filter((field) => isShareable(field) || field.perPlot === 'area');
   const shareable = several && varying.some((field) => isShareable(field) && field.key in values);
 
   function amountsOf({ plot, values: own }: (typeof parts)[number]): string {
     if (!isIrrigation(type)) {
-      const described = several ? describeValues({ fields: varying }, own, t, format) : [];
-      return described.map(({ chip }) => chip).join(' · ');
+      const fields = varying.filter(({ key }) => several || !(key in values));
+      return describeValues({ fields }, own, t, format)
+        .map(({ chip }) => chip)
+        .join(' · ');
     }
     const entry = { typeId: type.id, plotId: plot.id, values: own };
     const [litres, mm] = [litresOf(entry, plot), millimetresOf(entry, plot)];
@@ -38,6 +42,8 @@ export function PlotAmounts({
     .map((part) => ({ id: part.plot.id, label: part.plot.name, value: amountsOf(part) }))
     .filter(({ value }) => value);
 
+  if (parts.length === 0)
+    return <Notice message={isIrrigation(type) && hasPlots && t('activities.waterNeedsPlot')} />;
   if (!several && lines.length === 0) return null;
   return (
     <View className="gap-2">

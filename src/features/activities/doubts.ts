@@ -1,11 +1,15 @@
 import type { Format } from '@/core/format';
 import type { Translate } from '@/core/i18n';
 import { searchText } from '@/core/searchText';
+import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import type { FieldSet, FieldValues } from '@/domain/fields';
-import type { Plot } from '@/domain/rows';
+import type { Activity, Plot } from '@/domain/rows';
+import { millimetresOf, rainOf } from '@/domain/totals';
 
 import { hectaresOf } from './severalPlots';
 import { isIrrigation } from './water';
+
+const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES;
 
 /** A boundary drawn by thumb is easily a tenth out. */
 const AREA_SLACK = 1.1;
@@ -45,7 +49,26 @@ export function valueDoubts(entry: Entry, t: Translate, format: Format): string[
       doubts.push(t('activities.largerThanPlot', { amount, name: plot.name, area }));
     }
   }
+  const typed = { typeId: IRRIGATION.id, plotId: null, values };
+  const depth = isIrrigation(type) && plot && !('mm' in values) && millimetresOf(typed, plot);
+  if (depth && depth > (IRRIGATION.fields[2].likelyMax ?? Infinity))
+    doubts.push(t('activities.veryMuch', { amount: `${format.number(depth, 0)} mm` }));
   const product = numbersOwner(entry);
   if (product) doubts.push(t('activities.numberOfAnother', { product }));
   return doubts;
+}
+
+/** Two members easily read the same gauge. `sameDay` are the farm's other entries of that day. */
+export function rainDoubt(
+  typeId: string,
+  plotIds: readonly string[],
+  sameDay: readonly Activity[],
+  t: Translate,
+  format: Format,
+) {
+  const rows = sameDay.filter(({ plotId }) =>
+    plotId ? plotIds.includes(plotId) : plotIds.length === 0,
+  );
+  const mm = typeId === RAINFALL.id && rainOf([{ rows }])?.mm;
+  return mm ? t('activities.rainAlready', { amount: `${format.number(mm, 1)} mm` }) : undefined;
 }

@@ -40,7 +40,24 @@ function sharesOf(field: FieldDefinition, total: number, plots: readonly Land[])
   return divide(total * scale, weights).map((part) => part / scale);
 }
 
-/** Each plot's values, in the order of the plots. */
+/** An area that is the whole plot's is left for the form to fill in, so that it follows the plot. */
+export const withoutWholeArea = (
+  { fields }: FieldSet,
+  values: FieldValues,
+  plot: Land | undefined,
+): FieldValues =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([key, value]) =>
+        !(
+          plot &&
+          value === hectaresOf(plot) &&
+          fields.some((field) => field.key === key && field.perPlot === 'area')
+        ),
+    ),
+  );
+
+/** Each plot's values, in the order of the plots. Without a typed area, the work covers all of each. */
 export function valuesPerPlot(
   { fields }: FieldSet,
   values: FieldValues,
@@ -48,16 +65,20 @@ export function valuesPerPlot(
   shared: boolean,
 ): FieldValues[] {
   const each = plots.map(() => ({ ...values }));
-  if (plots.length < 2) return each;
   for (const field of fields) {
     const total = values[field.key];
     const parts =
       field.perPlot === 'area'
-        ? plots.map(hectaresOf)
-        : shared && isShareable(field) && typeof total === 'number'
+        ? plots.map(
+            (plot) => (plots.length === 1 ? total : undefined) ?? (hectaresOf(plot) || undefined),
+          )
+        : shared && plots.length > 1 && isShareable(field) && typeof total === 'number'
           ? sharesOf(field, total, plots)
           : [];
-    parts.forEach((part, index) => Object.assign(each[index] ?? {}, { [field.key]: part }));
+    parts.forEach(
+      (part, index) =>
+        part !== undefined && Object.assign(each[index] ?? {}, { [field.key]: part }),
+    );
   }
   return each;
 }

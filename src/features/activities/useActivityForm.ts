@@ -9,9 +9,9 @@ import { valueProblems } from '@/domain/fields';
 import type { Activity } from '@/domain/rows';
 import { useDoubts } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
-import { useRowsById } from '@/stores/rows';
+import { useDays, useRowsById } from '@/stores/rows';
 
-import { valueDoubts } from './doubts';
+import { rainDoubt, valueDoubts } from './doubts';
 import { inputName, readForm, type ActivityFormValues } from './formValues';
 import { valuesPerPlot } from './severalPlots';
 import type { TypeInfo } from './useActivityTypes';
@@ -27,13 +27,20 @@ export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activ
   const doubts = useDoubts();
   const { timeZone } = useFarm();
   const plotsById = useRowsById('plots');
+  const days = useDays('activities');
   const earlier = useEarlierValues(storedType.id);
   const type = asTyped(storedType, t);
   const { plotIds, shared, occurredAt, tree, notes, photos } = form.values;
 
   const { values, errors } = readForm(type, form.values, t, format);
   const plots = plotIds.flatMap((id) => plotsById.get(id) ?? []);
-  const perPlot = valuesPerPlot(type, values, plots, shared);
+  // Work on one tree takes nothing from its plot.
+  const perPlot = valuesPerPlot(
+    type,
+    values,
+    tree.trim() && plots.length === 1 ? [] : plots,
+    shared,
+  );
   const parts = plots.map((plot, index) => ({ plot, values: perPlot[index] ?? values }));
 
   function shareErrors() {
@@ -47,9 +54,12 @@ export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activ
     const plot = plots.length === 1 ? plots[0] : undefined;
     const unchanged = equal(values, before?.values);
     const others = earlier.filter((other) => other !== before?.values);
+    const day = dayOf(occurredAt, timeZone);
+    const sameDay = days.find((one) => !before && one.day === day)?.rows ?? [];
     return [
+      rainDoubt(type.id, plotIds, sameDay, t, format),
       ...(unchanged ? [] : valueDoubts({ type, values, plot, earlier: others }, t, format)),
-      doubts.day(dayOf(occurredAt, timeZone), before && dayOf(before.occurredAt, timeZone)),
+      doubts.day(day, before && dayOf(before.occurredAt, timeZone)),
     ];
   }
 

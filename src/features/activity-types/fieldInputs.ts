@@ -1,4 +1,4 @@
-import { changesKind, keepRetired, type CustomField } from '@/domain/fields';
+import { changesKind, keepRetired, totalMethodOf, type CustomField } from '@/domain/fields';
 
 /** A field as it is typed, with one option on each line. */
 export interface FieldInput extends Pick<CustomField, 'key' | 'label' | 'kind' | 'total'> {
@@ -13,7 +13,8 @@ export const fieldInputsOf = (fields: readonly CustomField[]): FieldInput[] =>
       key,
       label,
       kind,
-      ...(total && { total }),
+      // Spelt out, so that it stays when the unit is changed.
+      ...(kind === 'number' && { total: total ?? totalMethodOf({ unit }) }),
       unit,
       options: options.join('\n'),
     }));
@@ -28,7 +29,7 @@ export function fieldOf({ key, label, kind, total, unit, options }: FieldInput):
     label,
     kind,
     ...(kind === 'number' && unit.trim() && { unit: unit.trim() }),
-    ...(kind === 'number' && total && { total }),
+    ...(kind === 'number' && total && total !== totalMethodOf({ unit: unit.trim() }) && { total }),
     ...(kind === 'choice' && { options: [...new Set(lines)] }),
   };
 }

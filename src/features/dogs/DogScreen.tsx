@@ -21,6 +21,7 @@ import { useDays, useRepository, useRow, useRows } from '@/stores/rows';
 
 import { CARE_ICONS, dueItems, oldestFirst } from './care';
 import { DogFacts } from './DogFacts';
+import { DogHarvest } from './DogHarvest';
 import { Reminder } from './Reminder';
 
 function DeleteDogButton({ dog }: { dog: Dog }) {
@@ -97,6 +98,7 @@ export function DogScreen() {
             ))}
           </View>
         )}
+        <DogHarvest dogId={id} />
         <View className="grow gap-2">
           <Heading>{t('dogs.care')}</Heading>
           {events.length === 0 && <EmptyState icon="heart-pulse" message={t('dogs.noCare')} />}

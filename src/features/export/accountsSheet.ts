@@ -1,5 +1,5 @@
 import { fieldLabel, fieldText, type Wording } from '@/core/describe';
-import { centsPerKilogram, findsSoldBy } from '@/domain/accounts';
+import { balanceOf, centsPerKilogram, findsSoldBy, type Balance } from '@/domain/accounts';
 import type { Harvest, Transaction } from '@/domain/rows';
 import { gramsOf } from '@/domain/totals';
 
@@ -47,5 +47,14 @@ export function accountsSheet(transactions: readonly Transaction[], wording: Wor
     { title: 'Id', width: 36, onPaper: 'never', cell: ({ id }) => id },
   ];
   const rows = [...transactions].sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
-  return sheetOf(t('exporting.subjects.accounts.name'), columns, rows.length, () => rows);
+  const notes = Object.entries(balanceOf(rows)).map(([key, cents]) =>
+    t('common.labelled', {
+      label: t(`accounting.${key as keyof Balance}`),
+      value: wording.format.money(cents, farm.currency),
+    }),
+  );
+  return {
+    ...sheetOf(t('exporting.subjects.accounts.name'), columns, rows.length, () => rows),
+    notes,
+  };
 }

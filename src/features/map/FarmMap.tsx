@@ -8,11 +8,13 @@ import type { Plot } from '@/domain/rows';
 import {
   bestFirst,
   clustersIn,
+  covers,
   densityIn,
   Lands,
   Lines,
   MapCanvas,
   Pins,
+  placeLabels,
   spotsUnder,
   toScreen,
   useFarmOutline,
@@ -27,7 +29,6 @@ import { useFarmStatus, useRows } from '@/stores/rows';
 
 import { Heat, HeatLegend } from './Heat';
 import { LabelMarkers } from './LabelMarkers';
-import { covers, placeLabels } from './labels';
 import { openSpot } from './SpotRow';
 import { UnderTapSheet } from './UnderTapSheet';
 

@@ -12,10 +12,12 @@ import { useT } from '@/core/i18n';
 import { addDays } from '@/domain/calendar';
 import { distanceM, type LatLng } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
+import { hidesPositions } from '@/domain/secrets';
 import { IncompleteNotice, useSeason } from '@/parts/farm';
 import {
   clustersIn,
   Halo,
+  isSpot,
   Lands,
   Lines,
   MapCanvas,
@@ -29,7 +31,8 @@ import {
   wayTo,
   type Spot,
 } from '@/parts/map';
-import { useRows } from '@/stores/rows';
+import { useFarm } from '@/stores/farm';
+import { useRow, useRows } from '@/stores/rows';
 
 import { openSpot, SpotRow, useSpotWords } from './SpotRow';
 import { ALL_DAYS, useFindIndex } from './useFindIndex';
@@ -49,7 +52,10 @@ export function NearbyScreen() {
   const farm = useFarmOutline();
   const finds = useFindIndex({ ...ALL_DAYS, to: addDays(useSeason([]).range.from, -1) });
   const position = useMyPosition(true);
-  const [chosen, choose] = useState<Spot>();
+  const [chosenId, choose] = useState<string>();
+  const rows = [useRow('harvests', chosenId), useRow('digs', chosenId)];
+  const chosen = rows.find((row): row is Spot => row?.deletedAt === null && isSpot(row));
+  const isHidden = hidesPositions(useFarm());
   const here = position.fix;
   const [origin, setOrigin] = useState<LatLng>();
   if (here && (!origin || distanceM(origin, here) > STRIDE_M)) setOrigin(here);
@@ -120,7 +126,7 @@ export function NearbyScreen() {
           fit={origin ? [origin, ...framed] : farm}
           position={position}
           onTap={(place, frame) =>
-            choose(spotsUnder(clustersIn(frame, finds), toScreen(frame, place))[0] ?? chosen)
+            choose(spotsUnder(clustersIn(frame, finds), toScreen(frame, place))[0]?.id ?? chosenId)
           }
           draw={(frame) => (
             <>
@@ -147,9 +153,11 @@ export function NearbyScreen() {
                 <>
                   {notices}
                   <IncompleteNotice />
+                  <Notice message={isHidden && t('members.onlyYourPositions')} />
                   <Notice
                     message={
                       origin &&
+                      !(isHidden && nearest.length === 0) &&
                       t(nearest.length > 0 ? 'map.nearby.choose' : 'map.nearby.none', {
                         distance: format.metres(NEARBY_M),
                       })
@@ -158,7 +166,7 @@ export function NearbyScreen() {
                 </>
               }
               renderItem={({ item }) => (
-                <SpotRow spot={item} way={wayText(item)} onPress={() => choose(item)} />
+                <SpotRow spot={item} way={wayText(item)} onPress={() => choose(item.id)} />
               )}
             />
           )}

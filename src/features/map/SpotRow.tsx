@@ -5,6 +5,7 @@ import { EntryRow } from '@/components/EntryRow';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import { dayOf } from '@/domain/calendar';
+import { LIMITS } from '@/domain/limits';
 import { gramsAt, MarkIcon, markOf, type Spot } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
 
@@ -22,11 +23,16 @@ export function useSpotWords() {
   const { timeZone } = useFarm();
   return (spot: Spot) => {
     const condition = 'condition' in spot && spot.condition;
+    const accuracyM = spot.accuracyM ?? 0;
     return {
       title: condition
         ? t(`fields.conditions.${condition}`)
         : `${format.grams(gramsAt(spot))} · ${markLabel(t, markOf(spot))}`,
       day: format.day(dayOf(spot.occurredAt, timeZone)),
+      accuracy:
+        accuracyM > LIMITS.warnAccuracyM
+          ? t('harvest.accuracy', { metres: format.metres(accuracyM) })
+          : null,
       tree: spot.tree && t('common.labelled', { label: t('fields.labels.tree'), value: spot.tree }),
     };
   };
@@ -40,7 +46,7 @@ interface Props {
 }
 
 export function SpotRow({ spot, way, onPress }: Props) {
-  const { title, day, tree } = useSpotWords()(spot);
+  const { title, day, accuracy, tree } = useSpotWords()(spot);
   return (
     <EntryRow
       icon={
@@ -50,7 +56,7 @@ export function SpotRow({ spot, way, onPress }: Props) {
       }
       title={title}
       aside={way ?? day}
-      chips={[way && day, tree]}
+      chips={[way && day, accuracy, tree]}
       onPress={onPress}
     />
   );

@@ -71,8 +71,7 @@ export function NotebookScreen() {
   const add = mode !== 'summary' && canCreate(role, 'activities') && (
     <AddActivityButton day={view.calendarDay} />
   );
-  // Other entries get a new list, which starts at its top. FlashList throws when a row that it is
-  // still measuring lies past the end of a list that has just become shorter.
+  // Other entries get a new list, which starts at its top.
   const listKey = JSON.stringify([mode, view.applied]);
 
   return (

@@ -11,6 +11,7 @@ import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { listsOf } from '@/core/notebook/days';
 import { NONE } from '@/core/notebook/facets';
+import { isFiltered } from '@/core/notebook/filters';
 import { GROUPINGS, groupsOf, type Group } from '@/core/notebook/groups';
 import { plotsBySeason, seasonsToDate } from '@/core/notebook/seasonTables';
 import type { Vocabulary } from '@/core/notebook/vocabulary';
@@ -48,7 +49,13 @@ function Groups({ view, vocabulary }: Props) {
   const { seasonStartMonth } = useFarm();
   const [limit, setLimit] = useState(FIRST_ROWS);
   const drawn = useDeferredValue(limit, IN_SIGHT);
-  const groups = groupsOf(matching, grouping, { range: applied.range, seasonStartMonth });
+  // A plot that gave nothing is an answer too, unless a filter is why it has nothing.
+  const isWholeFarm =
+    !isFiltered({ ...applied, range: null }) && matching.some(({ finds }) => finds.length > 0);
+  const plotIds = [...vocabulary.plots.values()]
+    .filter(({ deletedAt }) => isWholeFarm && !deletedAt)
+    .map(({ id }) => id);
+  const groups = groupsOf(matching, grouping, { range: applied.range, seasonStartMonth, plotIds });
   // The finds that name no tree would dwarf every tree.
   const compared = groups.filter((group, rank) => rank === 0 || group.filters.tree !== NONE);
   const most = compared.reduce((grams, { finds }) => Math.max(grams, gramsOf(finds)), 0);

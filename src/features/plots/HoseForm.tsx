@@ -3,6 +3,7 @@ import equal from 'fast-deep-equal';
 
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
 import type { Editing } from '@/db/repository';
@@ -89,6 +90,7 @@ function HoseForm({ title, plot, editing }: Props) {
         hose && (() => deleteHose(id, { title: t('common.deleteNamed', { name: hose.label }) }))
       }
     >
+      <Notice tone="warning" message={plot.deletedAt !== null && t('plots.isDeleted')} />
       <TextField label={t('plots.hoses.label')} {...form.field('label')} />
       <NumberField
         label={t('plots.hoses.spacing')}

@@ -7,7 +7,6 @@ import { TextField } from '@/components/form/TextField';
 import { fieldLabel } from '@/core/describe';
 import { useFormat } from '@/core/format';
 import { useT } from '@/core/i18n';
-import { searchText } from '@/core/searchText';
 import type { Editing } from '@/db/repository';
 import { crossingOf } from '@/domain/crossing';
 import {
@@ -24,8 +23,10 @@ import { isCamera, Lands, Lines, useFarmOutline, type Camera } from '@/parts/map
 import { useFarm } from '@/stores/farm';
 import { useEditing, useRepository, useRows } from '@/stores/rows';
 
+import { namesake } from './moves';
 import { ShapeForm } from './ShapeForm';
 import { useAreaText } from './useAreaText';
+import { useEarlierWork } from './useEarlierWork';
 import { useMoveOffers } from './useMoveOffers';
 
 const NUMBERS = {
@@ -33,8 +34,6 @@ const NUMBERS = {
   plantingYear: 'count',
   flowLitresPerHour: 'decimal',
 } as const;
-
-const spelling = (name: string) => searchText(name).replace(/\s/g, '');
 
 interface Props {
   title: string;
@@ -48,10 +47,11 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
   const format = useFormat();
   const areaText = useAreaText();
   const plots = useRepository('plots');
-  const offerMoves = useMoveOffers();
+  const moves = useMoveOffers();
   const doubts = useDoubts();
   const farm = useFarmOutline();
   const plot = editing?.row;
+  const earlierWork = useEarlierWork(plot);
   const form = useKeptForm({
     kind: 'plot',
     edits: plot?.id,
@@ -85,7 +85,7 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
   }
 
   function doubtsAbout({ name, plantingYear, holes: kept }: Values<'plots'>) {
-    const twin = others.find((other) => spelling(other.name) === spelling(name));
+    const twin = namesake(name, others);
     const left = hoses.filter(({ path }) => isRedrawn && strayPoint(path, corners));
     const lost = holes.length - (kept?.length ?? 0);
     return [
@@ -104,9 +104,14 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
     const kept = landOf(corners).holes;
     const input = { ...form.values, holes: kept.length > 0 ? kept : null };
     const values = form.check(SCHEMAS.plots, input, NUMBERS);
-    if (!values || !(await confirmUnlikely(...doubtsAbout(values)))) return false;
+    if (
+      !values ||
+      !(await confirmUnlikely(...doubtsAbout(values), earlierWork.registerDoubt(values)))
+    )
+      return false;
+    if (!(await earlierWork.settleFlow(values))) return false;
     await (editing ? editing.save(values) : plots.create({ ...values, id }));
-    return isRedrawn ? offerMoves({ ...values, id }, plot) : true;
+    return isRedrawn ? moves.make(moves.offersFor({ ...values, id }, { before: plot })) : true;
   }
 
   return (

@@ -1,14 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button, IconButton } from '@/components/Button';
+import { confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { toastFailure } from '@/components/Toast';
 import { describeRow } from '@/core/describe';
+import { useT } from '@/core/i18n';
 import { goBack } from '@/core/navigation';
 import { manages } from '@/domain/roles';
+import type { Plot } from '@/domain/rows';
 import { Absent, useDeleteWithUndo } from '@/parts/farm';
 import { HistoryLink } from '@/parts/history';
 import { Lands, Lines, StillMap } from '@/parts/map';
@@ -16,9 +20,26 @@ import { useFarm } from '@/stores/farm';
 import { useRepository, useRow, useRows } from '@/stores/rows';
 import { useWording } from '@/stores/useWording';
 
+import { namesake } from './moves';
 import { PlotHarvest } from './PlotHarvest';
 import { PlotHoses } from './PlotHoses';
 import { useAreaText } from './useAreaText';
+import { useMoveOffers } from './useMoveOffers';
+
+/** For an offer that was put off, and for entries that have arrived since. */
+function FiledElsewhere({ plot }: { plot: Plot }) {
+  const t = useT();
+  const moves = useMoveOffers();
+  const offers = moves.offersFor(plot);
+  if (offers.length === 0) return null;
+  return (
+    <Button
+      kind="outline"
+      label={t('plots.filedElsewhere')}
+      onPress={() => moves.make(offers).catch(toastFailure)}
+    />
+  );
+}
 
 /** A deleted plot keeps its page, so that its hoses stay within reach. */
 export function PlotScreen() {
@@ -30,6 +51,8 @@ export function PlotScreen() {
   const isManager = manages(useFarm().role);
   const plots = useRepository('plots');
   const deletePlot = useDeleteWithUndo('plots');
+  const moves = useMoveOffers();
+  const others = useRows('plots').filter((other) => other.id !== id);
   const hoses = useRows('hoses').filter(({ plotId }) => plotId === id);
   if (!plot) return <Absent title={t('common.plot')} />;
 
@@ -49,7 +72,22 @@ export function PlotScreen() {
     const labels = hoses.map(({ label }) => label).join(', ');
     const withIt = labels && t('plots.hoses.goWithIt', { count: hoses.length, labels });
     const message = `${withIt} ${t('plots.deleteMessage')}`.trim();
-    if (await deletePlot(id, { title: t('common.deleteNamed', { name }), message })) goBack();
+    if (!(await deletePlot(id, { title: t('common.deleteNamed', { name }), message }))) return;
+    await moves
+      .make(others.flatMap((other) => moves.offersFor(other, { deleted: id })))
+      .catch(toastFailure);
+    goBack();
+  }
+
+  async function restore() {
+    const twin = namesake(name, others);
+    const question = { title: t('plots.restore'), action: t('plots.restore') };
+    if (
+      twin &&
+      !(await confirm({ ...question, message: t('plots.sameName', { name: twin.name }) }))
+    )
+      return;
+    await plots.restore(id).catch(toastFailure);
   }
 
   return (
@@ -60,13 +98,7 @@ export function PlotScreen() {
       }
       dock={
         isManager &&
-        isDeleted && (
-          <Button
-            icon="rotate-ccw"
-            label={t('plots.restore')}
-            onPress={() => plots.restore(id).catch(toastFailure)}
-          />
-        )
+        isDeleted && <Button icon="rotate-ccw" label={t('plots.restore')} onPress={restore} />
       }
     >
       <Page>
@@ -101,6 +133,7 @@ export function PlotScreen() {
         )}
         <PlotHarvest plot={plot} />
         <PlotHoses plotId={id} hoses={hoses} mayAdd={mayEdit} />
+        <BelowTheFold>{mayEdit && <FiledElsewhere plot={plot} />}</BelowTheFold>
         {mayEdit && (
           <Button kind="danger" icon="trash" label={t('plots.delete')} onPress={remove} />
         )}

@@ -39,6 +39,17 @@ export function extendHose(path: readonly LatLng[], place: LatLng, reachM: numbe
   return inserted(path, run && run.gapM < reachM ? run.before : path.length, place);
 }
 
+/** A finished hose also grows from its start, where a point continues its first run backwards. */
+export function mendHose(path: readonly LatLng[], place: LatLng, reachM: number): LatLng[] {
+  const [first, second] = path;
+  if (!first || !second) return [...path, place];
+  const [gapM, runM] = [distanceM(place, first), distanceM(first, second)];
+  const isBehind = distanceM(place, second) > runM + gapM / 2;
+  return isBehind && gapM < distanceM(place, path.at(-1) ?? first)
+    ? [place, ...path]
+    : extendHose(path, place, reachM);
+}
+
 /** Whether a point is no new corner, but the way back to the first. */
 export function closesRing(ring: readonly LatLng[], place: LatLng, withinM = 0): boolean {
   if (ring.length < 3 || !ring[0]) return false;

@@ -1,3 +1,4 @@
+import { searchText } from '@/core/searchText';
 import { byName, contains, plotAt, strayPoint, type Land, type LatLng } from '@/domain/geometry';
 import { sumOf } from '@/domain/totals';
 
@@ -17,28 +18,27 @@ export interface Move<Row> {
 }
 
 /**
- * The finds that a new boundary has left under the wrong plot, by where they are filed and where
- * they now lie. Those that it enclosed `before` too were filed elsewhere on purpose, and stay.
+ * The finds that a boundary has left under the wrong plot, by where they are filed and where they
+ * now lie. Those that it enclosed `before` too were filed elsewhere on purpose, and stay. Those of
+ * the plots that it has `replaced` come to it unless they lie in another.
  */
 export function movesFor<Row extends Filed>(
   saved: NamedLand,
-  before: Land | undefined,
+  before: NamedLand | undefined,
   others: readonly NamedLand[],
   rows: readonly Row[],
+  replaced: readonly string[] = [],
 ): Move<Row>[] {
   const moves = new Map<string, Move<Row>>();
-  const liesIn = (land: Land | undefined, position: LatLng & Pick<Filed, 'accuracyM'>) =>
-    land !== undefined && plotAt([{ ...land, name: '' }], position) !== undefined;
 
   function destinationOf({ plotId, lat, lng, accuracyM }: Row) {
-    if (lat === null || lng === null) return undefined;
-    const position = { lat, lng, accuracyM };
-    if (!liesIn(saved, position)) {
-      return plotId === saved.id && liesIn(before, position) ? plotAt(others, position) : undefined;
-    }
-    if (plotId === saved.id) return undefined;
-    const hasPlot = others.some(({ id }) => id === plotId);
-    return hasPlot && liesIn(before, position) ? undefined : saved;
+    const among = (...plots: NamedLand[]) =>
+      lat === null || lng === null ? undefined : plotAt(plots, { lat, lng, accuracyM });
+    const wasInside = () => before !== undefined && among(before) !== undefined;
+    if (plotId === saved.id) return wasInside() && !among(saved) ? among(...others) : undefined;
+    if (among(saved))
+      return others.some(({ id }) => id === plotId) && wasInside() ? undefined : saved;
+    return replaced.includes(plotId ?? '') && !among(...others) ? saved : undefined;
   }
 
   for (const row of rows) {
@@ -65,9 +65,13 @@ export function hoseMovesFor<Hose extends { plotId: string; path: readonly LatLn
 
   function destinationOf({ plotId, path }: Hose) {
     const holds = ({ polygon }: Land) => polygon.length > 0 && !strayPoint(path, polygon);
+    const pointsIn = (plot: Land) => path.filter((point) => contains(plot, point)).length;
     const own = plots.find(({ id }) => id === plotId);
-    const to = (own === saved ? plots : [saved]).find(holds);
-    return to && own && (own.polygon.length === 0 || holds(own)) ? undefined : to;
+    const candidates = (own === saved ? plots : [saved]).filter(holds);
+    if (own?.polygon.length === 0) return undefined;
+    if (!own || !holds(own)) return candidates[0];
+    // Its own plot's margin may reach it still, though it now lies wholly in the next.
+    return candidates.find((plot) => pointsIn(own) === 0 && pointsIn(plot) === path.length);
   }
 
   const destinations = hoses.map(destinationOf);
@@ -76,9 +80,14 @@ export function hoseMovesFor<Hose extends { plotId: string; path: readonly LatLn
     .filter(({ rows }) => rows.length > 0);
 }
 
+const spelling = (name: string) => searchText(name).replace(/\s/g, '');
+
+export const namesake = (name: string, plots: readonly NamedLand[]) =>
+  plots.find((plot) => spelling(plot.name) === spelling(name));
+
 /** Whether a plot was drawn in a deleted one's place: under its name, or over its middle. */
 export function replaces(drawn: NamedLand, { name, polygon }: NamedLand): boolean {
   const mean = (axis: keyof LatLng) => sumOf(polygon, (corner) => corner[axis]) / polygon.length;
-  if (name.toLowerCase() === drawn.name.toLowerCase()) return true;
+  if (namesake(name, [drawn])) return true;
   return polygon.length > 0 && contains(drawn, { lat: mean('lat'), lng: mean('lng') });
 }

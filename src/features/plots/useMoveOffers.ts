@@ -1,13 +1,25 @@
 import { confirm } from '@/components/Dialog';
 import { useT } from '@/core/i18n';
 import { plotName } from '@/core/notebook/vocabulary';
-import type { Land } from '@/domain/geometry';
 import { rowsOf } from '@/domain/totals';
 import { useDays, useRepository, useRows, useRowsById } from '@/stores/rows';
 
 import { hoseMovesFor, movesFor, replaces, type NamedLand } from './moves';
 
-/** After a boundary is saved, offers to file finds, hoses and work under the plots that now hold them. */
+interface Offer {
+  title: string;
+  message: string;
+  accept: () => Promise<void>;
+}
+
+interface Occasion {
+  /** The plot as it was, if its boundary has just changed. */
+  before?: NamedLand | undefined;
+  /** A plot that has just been deleted. Only what was filed under it is offered. */
+  deleted?: string;
+}
+
+/** Offers to file finds, hoses and work under the plots that now hold them. */
 export function useMoveOffers() {
   const t = useT();
   const plots = useRowsById('plots');
@@ -17,48 +29,63 @@ export function useMoveOffers() {
   const digs = useRepository('digs');
   const hoses = useRepository('hoses');
   const activities = useRepository('activities');
-  const agrees = (title: string, message: string) =>
-    confirm({ title, message, action: t('plots.assign'), cancel: t('plots.notNow') });
 
-  async function offerFinds(saved: NamedLand, before: Land | undefined, others: NamedLand[]) {
-    const all = [...rowsOf(finds), ...rowsOf(dug)];
-    for (const { from, to, rows } of movesFor(saved, before, others, all)) {
+  function offersFor(plot: NamedLand, { before, deleted }: Occasion = {}): Offer[] {
+    const rest = [...plots.values()].filter(({ id }) => id !== plot.id);
+    const others = rest.filter(({ id, deletedAt }) => !deletedAt && id !== deleted);
+    const replaced = rest.filter((old) => !others.includes(old) && replaces(plot, old));
+    const inQuestion = <Row extends { plotId: string | null }>(rows: readonly Row[]) =>
+      deleted ? rows.filter(({ plotId }) => plotId === deleted) : rows;
+
+    const holes = inQuestion([...rowsOf(finds), ...rowsOf(dug)]);
+    const ofFinds = movesFor(
+      plot,
+      before,
+      others,
+      holes,
+      replaced.map(({ id }) => id),
+    ).map(({ from, to, rows }) => {
       const weighed = rows.filter((row) => 'weightG' in row);
-      const holes = rows.filter((row) => 'condition' in row);
+      const unweighed = rows.filter((row) => 'condition' in row);
       const bagIds = new Set(weighed.map(({ digId }) => digId));
-      const count = weighed.length + holes.filter(({ id }) => !bagIds.has(id)).length;
+      const count = weighed.length + unweighed.filter(({ id }) => !bagIds.has(id)).length;
       const left = plots.get(from ?? '');
-      const name = from === saved.id ? saved.name : left && plotName(t, left);
-      const message = name ? t('plots.moveMessage', { name }) : t('plots.assignMessage');
-      if (!(await agrees(t('plots.assignTitle', { count, name: to.name }), message))) continue;
-      await digs.update(holes, { plotId: to.id });
-      await harvests.update(weighed, { plotId: to.id });
+      const name = from === plot.id ? plot.name : left && plotName(t, left);
+      return {
+        title: t('plots.assignTitle', { count, name: to.name }),
+        message: name ? t('plots.moveMessage', { name }) : t('plots.assignMessage'),
+        accept: () =>
+          digs
+            .update(unweighed, { plotId: to.id })
+            .then(() => harvests.update(weighed, { plotId: to.id })),
+      };
+    });
+    const ofHoses = hoseMovesFor(plot, others, inQuestion(allHoses)).map(({ to, rows }) => ({
+      title: t('plots.hoses.assignTitle', { count: rows.length, name: to.name }),
+      message: rows.map(({ label }) => label).join(', '),
+      accept: () => hoses.update(rows, { plotId: to.id }),
+    }));
+    // An activity has no position, so it can only follow its plot as a whole.
+    const ofWork = (before?.polygon.length ? [] : replaced)
+      .map((old) => ({
+        old,
+        rows: inQuestion(rowsOf(work)).filter(({ plotId }) => plotId === old.id),
+      }))
+      .filter(({ rows }) => rows.length > 0)
+      .map(({ old, rows }) => ({
+        title: t('plots.workTitle', { count: rows.length, name: plot.name }),
+        message: t('plots.moveMessage', { name: plotName(t, old) }),
+        accept: () => activities.update(rows, { plotId: plot.id }),
+      }));
+    return [...ofFinds, ...ofHoses, ...ofWork];
+  }
+
+  async function make(offers: readonly Offer[]) {
+    for (const { accept, ...question } of offers) {
+      if (await confirm({ ...question, action: t('plots.assign'), cancel: t('plots.notNow') }))
+        await accept();
     }
   }
 
-  async function offerHoses(saved: NamedLand, others: NamedLand[]) {
-    for (const { to, rows } of hoseMovesFor(saved, others, allHoses)) {
-      const title = t('plots.hoses.assignTitle', { count: rows.length, name: to.name });
-      const labels = rows.map(({ label }) => label).join(', ');
-      if (await agrees(title, labels)) await hoses.update(rows, { plotId: to.id });
-    }
-  }
-
-  /** An activity has no position, so it can only follow its plot as a whole. */
-  async function offerWork(saved: NamedLand) {
-    for (const old of [...plots.values()].filter((one) => one.deletedAt && replaces(saved, one))) {
-      const rows = rowsOf(work).filter(({ plotId }) => plotId === old.id);
-      if (rows.length === 0) continue;
-      const title = t('plots.workTitle', { count: rows.length, name: saved.name });
-      const message = t('plots.workMessage', { name: plotName(t, old) });
-      if (await agrees(title, message)) await activities.update(rows, { plotId: saved.id });
-    }
-  }
-
-  return async (saved: NamedLand, before: Land | undefined) => {
-    const others = [...plots.values()].filter(({ id, deletedAt }) => id !== saved.id && !deletedAt);
-    await offerFinds(saved, before, others);
-    await offerHoses(saved, others);
-    if (!before?.polygon.length) await offerWork(saved);
-  };
+  return { offersFor, make };
 }

@@ -11,6 +11,7 @@ import {
   extendHose,
   extendRing,
   intoNearestSide,
+  mendHose,
   nearestPoint,
   ON_A_HOSE_M,
   walkRing,
@@ -55,7 +56,8 @@ export function usePointEditing(kind: 'plot' | 'hose', points: LatLng[], sketch:
       const reachM = kind === 'hose' ? Math.min(thumbM, ON_A_HOSE_M) : thumbM;
       const hit = nearestPoint(points, place, reachM);
       if (hit !== undefined) choose(hit === selected ? undefined : points[hit]);
-      else if (kind === 'hose') add(extendHose(points, place, reachM));
+      else if (kind === 'hose')
+        add((sketch.isWhole ? mendHose : extendHose)(points, place, reachM));
       else if (sketch.isWhole) add(intoNearestSide(points, place));
       else if (closesRing(points, place)) close();
       else add(extendRing(points, place, reachM));
@@ -65,7 +67,8 @@ export function usePointEditing(kind: 'plot' | 'hose', points: LatLng[], sketch:
       if (kind === 'plot' && !isWhole && closesRing(walked, place, CLOSING_M)) return close();
       if (nearestPoint(points, place, SAME_STEP_M) !== undefined)
         return showToast(t('plots.notMoved'));
-      if (kind === 'hose') return add([...points, place]);
+      if (kind === 'hose')
+        return add(isWhole ? mendHose(points, place, ON_A_HOSE_M) : [...points, place]);
       if (isWhole) return add(intoNearestSide(points, place));
       const next = walkRing(points, walked, place);
       add(next.points, next.walked);

@@ -31,7 +31,7 @@ export function useSketch(
     walked: step.walked ?? points,
     isWhole: step.isWhole,
     change(next: LatLng[], walked = next) {
-      const isWhole = step.isWhole && next.length >= 3;
+      const isWhole = step.isWhole && (next.length >= 3 || next.length === points.length);
       go([...steps.slice(0, at + 1), { points: next, walked, isWhole }], at + 1);
     },
     close() {

@@ -20,6 +20,9 @@ import { DeviceCards } from './DeviceCards';
 import { entriesOf, type QueuedEntry } from './entries';
 import { InFarm } from './InFarm';
 
+/** The server answers, but cannot take the entries until its operator acts. */
+const HOLD_UPS = ['serverFull', 'farmFull', 'serverTooOld'] as const;
+
 const section = (heading: string, entries: QueuedEntry[]) =>
   entries.length > 0 ? [heading, ...entries] : [];
 
@@ -62,8 +65,8 @@ export function SyncScreen() {
     ),
   ];
   const waiting = changes.filter(({ state }) => state === 'waiting');
-  const held = waiting.some(({ lastError }) => lastError?.code === 'serverTooOld');
-  const failing = waiting.some(({ attempts }) => attempts > 0);
+  const held = HOLD_UPS.find((code) => waiting.some(({ lastError }) => lastError?.code === code));
+  const failing = !held && waiting.some(({ attempts }) => attempts > 0);
   const hasUnsent =
     entries.some(({ state }) => state !== 'conflict') || photos + damaged + unfinished.length > 0;
   const retryAll = () =>
@@ -75,7 +78,7 @@ export function SyncScreen() {
       dock={
         <>
           <Notice message={online ? failing && t('sync.failing') : t('sync.offline')} />
-          <Notice tone="warning" message={held && t('problems.serverTooOld')} />
+          <Notice tone="warning" message={held && t(`problems.${held}`)} />
           {hasUnsent && (
             <Button
               kind="quiet"

@@ -11,14 +11,14 @@ import { returnToTab } from '@/core/navigation';
 import { NONE } from '@/core/notebook/facets';
 import { drySpellText, waterCells, waterTitles } from '@/core/notebook/waterText';
 import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
-import { addDays, yearOf, type Day } from '@/domain/calendar';
+import { addDays, seasonLabel, yearOf, type Day } from '@/domain/calendar';
 import type { Plot } from '@/domain/rows';
 import {
   daysWithin,
-  hasFarmRain,
   hemisphereOf,
   lastWatered,
   latestSummer,
+  rowsOf,
   sumWater,
   waterByWeek,
   waterDays,
@@ -28,7 +28,7 @@ import { useDays } from '@/stores/rows';
 
 import { HeatMap } from './HeatMap';
 
-const [, RAINFALL] = BUILT_IN_TYPES;
+const [IRRIGATION, RAINFALL] = BUILT_IN_TYPES;
 
 const weeksUpTo = (today: Day, weeks: number) => ({
   from: addDays(today, 1 - weeks * 7),
@@ -41,11 +41,20 @@ export function PlotWater({ plot }: { plot: Plot }) {
   const today = useToday();
   const activityDays = useDays('activities');
   const [period, setPeriod] = useState<'quarter' | 'summer' | 'year'>('quarter');
-  const summer = latestSummer(today, hemisphereOf([plot]));
+  const hemisphere = hemisphereOf([plot]);
+  const summer = latestSummer(today, hemisphere);
   const range = { quarter: weeksUpTo(today, 13), summer, year: weeksUpTo(today, 52) }[period];
   const days = waterDays(daysWithin(activityDays, range), plot);
   const total = sumWater(days);
   const last = lastWatered(activityDays, plot, today);
+  const logged = rowsOf(daysWithin(activityDays, range));
+  const lists = [
+    { label: t('water.irrigations'), plot: plot.id, typeId: IRRIGATION.id },
+    { label: t('water.ownRain'), plot: plot.id, typeId: RAINFALL.id },
+    { label: t('water.farmRain'), plot: NONE, typeId: RAINFALL.id },
+  ].filter((list) =>
+    logged.some(({ plotId, typeId }) => typeId === list.typeId && (plotId ?? NONE) === list.plot),
+  );
   return (
     <>
       <View>
@@ -63,7 +72,12 @@ export function PlotWater({ plot }: { plot: Plot }) {
         label={t('water.period')}
         options={[
           { value: 'quarter', label: t('water.weeks', { count: 13 }) },
-          { value: 'summer', label: t('water.lastSummer', { year: String(yearOf(summer.from)) }) },
+          {
+            value: 'summer',
+            label: t('water.lastSummer', {
+              year: seasonLabel(yearOf(summer.from), hemisphere === 'south' ? 12 : 1),
+            }),
+          },
           { value: 'year', label: t('water.weeks', { count: 52 }) },
         ]}
         value={period}
@@ -83,20 +97,14 @@ export function PlotWater({ plot }: { plot: Plot }) {
         {total.unmeasured > 0 && <Text variant="caption">{t('water.unmeasured')}</Text>}
         <Text variant="caption">{t('water.legend')}</Text>
       </View>
-      <Button
-        kind="outline"
-        label={t('water.entries')}
-        onPress={() => returnToTab({ pathname: '/log', params: { plot: plot.id, ...range } })}
-      />
-      {hasFarmRain(daysWithin(activityDays, range)) && (
+      {lists.map(({ label, ...filters }) => (
         <Button
+          key={label}
           kind="outline"
-          label={t('water.farmRain')}
-          onPress={() =>
-            returnToTab({ pathname: '/log', params: { plot: NONE, typeId: RAINFALL.id, ...range } })
-          }
+          label={label}
+          onPress={() => returnToTab({ pathname: '/log', params: { ...filters, ...range } })}
         />
-      )}
+      ))}
     </>
   );
 }

@@ -1,6 +1,7 @@
 export { clustersIn, spotsUnder } from './clusters';
 export { densityIn, type Band } from './density';
 export { MapCanvas, Marker, Vertex } from './interactive';
+export { covers, LABEL_WIDTH, placeLabels, type Label } from './labels';
 export { Lands, Lines } from './Lines';
 export type { MapHandle } from './MapCanvas';
 export { NEARBY_M, nearestTo, wayTo } from './nearby';

@@ -11,13 +11,14 @@ const CIRCLES_M = [12, 25, 50, 100, NEARBY_M];
 
 const WINDS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-/** The closest finds, closest first. */
+/** The closest finds, closest first. One whose own position is too vague could be anywhere. */
 export function nearestTo(here: LatLng, index: Cell): Spot[] {
   let found: { spot: Spot; metres: number }[] = [];
   for (const radius of CIRCLES_M) {
     found = index
       .within(frameAround(here, radius), (metres) => metres < radius / 2)
       .flatMap((cell) => cell.spots())
+      .filter(({ accuracyM }) => (accuracyM ?? 0) <= NEARBY_M)
       .map((spot) => ({ spot, metres: distanceM(here, spot) }))
       .filter(({ metres }) => metres <= radius);
     if (found.length >= MOST_NEARBY) break;

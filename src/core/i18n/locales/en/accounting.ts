@@ -6,6 +6,7 @@ export const accounting = {
   deleteTitle: 'Delete this transaction?',
   income: 'Income',
   expenses: 'Expenses',
+  byPlot: 'Balance by plot',
   balance: 'Balance',
   kinds: { income: 'Income', expense: 'Expense' },
   category: 'Category',

@@ -69,6 +69,9 @@ export const activities = {
   shared: 'Shared out',
   tooFewToShare: 'Shared out, this leaves a plot with none.',
   wholePlot: 'Whole plot: {{area}}',
+  waterNeedsPlot: 'Without a plot, this counts for no plot’s water.',
+  rainAlready:
+    '{{amount}} of rain is already logged for this day and place. This would be added to it.',
   noFlowRate: 'it has no flow rate, so minutes are not turned into litres',
   oneVolume: 'Give litres or cubic metres, not both.',
   treeHint: 'If it was for one tree, such as 12-34.',

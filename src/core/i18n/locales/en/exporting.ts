@@ -61,6 +61,7 @@ export const exporting = {
     crop: 'Crop',
     incomplete_one: '{{count, number}} entry lacks a required field.',
     incomplete_other: '{{count, number}} entries lack a required field.',
+    fromPlot: 'The parcel reference and the crop (host species) are filled in on the plot.',
     disclaimer:
       'The columns follow Regulation (EU) 2023/564. The app does not check that this register meets the law: your country may ask for more, such as EPPO crop codes or growth stages.',
   },

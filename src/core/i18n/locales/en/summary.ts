@@ -48,7 +48,8 @@ export const summary = {
   leftOut_other: '{{amount}}, without {{count, number}} irrigations that have no litres',
   inSome_one: '{{amount}}, in {{count, number}} of them',
   inSome_other: '{{amount}}, in {{count, number}} of them',
-  farmRain: 'Rain without a plot has a row of its own here. Water counts it for every plot.',
+  farmRain:
+    'Rain without a plot has a row of its own here. The line at the top, and Water, count it for every plot.',
   plotBySeason: 'Kilograms by plot and season',
   sameDay: 'Each season up to {{day}}',
   soFar: 'So far',

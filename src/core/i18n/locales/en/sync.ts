@@ -10,8 +10,6 @@ export const sync = {
   nothingWaiting: 'Everything on this device has reached the server.',
   offline: 'No signal. Entries are safe here, and are sent when it returns.',
   failing: 'The server is not answering. Entries are safe here, and the app keeps trying.',
-  photos_one: '{{count, number}} dog photo',
-  photos_other: '{{count, number}} dog photos',
   syncNow: 'Sync now',
   flagged: 'Not sent after several tries. It is safe here.',
   correct: 'Correct',

@@ -29,6 +29,7 @@ export const water = {
   summerIs: 'The water is that of the summer before each season: {{from}} – {{to}}.',
   summerBefore: 'Water in the summer before',
   kgPerHectare: 'kg/ha',
+  irrigations: 'See its irrigations',
+  ownRain: 'See the rain logged on it',
   farmRain: 'See the rain logged without a plot',
-  entries: 'See the entries',
 } as const;

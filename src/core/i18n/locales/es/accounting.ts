@@ -8,6 +8,7 @@ export const accounting: Translation['accounting'] = {
   deleteTitle: '¿Eliminar este movimiento?',
   income: 'Ingresos',
   expenses: 'Gastos',
+  byPlot: 'Saldo por parcela',
   balance: 'Saldo',
   kinds: { income: 'Ingreso', expense: 'Gasto' },
   category: 'Categoría',

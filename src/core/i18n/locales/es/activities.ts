@@ -75,6 +75,8 @@ export const activities: Translation['activities'] = {
   shared: 'A repartir',
   tooFewToShare: 'Al repartir, alguna parcela se queda sin nada.',
   wholePlot: 'Toda la parcela: {{area}}',
+  waterNeedsPlot: 'Sin parcela, no cuenta en el agua de ninguna.',
+  rainAlready: 'Ya hay {{amount}} de lluvia anotados para este día y lugar. Esto se sumaría.',
   noFlowRate: 'no tiene caudal anotado, así que los minutos no se pasan a litros',
   oneVolume: 'Indica litros o metros cúbicos, no ambos.',
   treeHint: 'Si fue en un solo árbol, como el 12-34.',

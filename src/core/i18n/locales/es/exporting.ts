@@ -65,6 +65,7 @@ export const exporting: Translation['exporting'] = {
     incomplete_one: 'A {{count, number}} apunte le falta un dato obligatorio.',
     incomplete_many: 'A {{count, number}} de apuntes les falta un dato obligatorio.',
     incomplete_other: 'A {{count, number}} apuntes les falta un dato obligatorio.',
+    fromPlot: 'La referencia y el cultivo (especie huésped) se rellenan en la parcela.',
     disclaimer:
       'Las columnas siguen el Reglamento (UE) 2023/564. La aplicación no comprueba que este registro cumpla la ley: tu país puede pedir más, como los códigos EPPO del cultivo o el estado fenológico.',
   },

@@ -71,11 +71,22 @@ export const plots: Translation['plots'] = {
   holesLost_many: '{{count, number}} huecos ya no quedan enteros dentro de la linde y se quitarán.',
   holesLost_other:
     '{{count, number}} huecos ya no quedan enteros dentro de la linde y se quitarán.',
-  moveMessage: 'Se aplica a las trufas que están dentro de su linde y figuran en {{name}}.',
+  moveMessage: 'Parcela actual: {{name}}.',
   workTitle_one: '¿Asignar {{count, number}} labor a {{name}}?',
   workTitle_many: '¿Asignar {{count, number}} de labores a {{name}}?',
   workTitle_other: '¿Asignar {{count, number}} labores a {{name}}?',
-  workMessage: 'Se aplica a todas las que figuran en {{name}}.',
+  filedElsewhere: 'Asignar lo que figura en otro sitio',
+  flowTitle_one: '¿Vale el nuevo caudal también para {{count, number}} riego anterior?',
+  flowTitle_many: '¿Vale el nuevo caudal también para {{count, number}} de riegos anteriores?',
+  flowTitle_other: '¿Vale el nuevo caudal también para {{count, number}} riegos anteriores?',
+  flowCorrected: 'Sí, el anterior estaba mal',
+  flowFromNow: 'No, solo a partir de ahora',
+  inRegister_one:
+    'El registro mostrará este cambio también en {{count, number}} tratamiento anterior.',
+  inRegister_many:
+    'El registro mostrará este cambio también en {{count, number}} de tratamientos anteriores.',
+  inRegister_other:
+    'El registro mostrará este cambio también en {{count, number}} tratamientos anteriores.',
   isDeleted:
     'Esta parcela se eliminó. Ni ella ni sus mangueras salen en el mapa hasta que se restaure.',
   restore: 'Restaurar parcela',

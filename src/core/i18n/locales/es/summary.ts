@@ -56,7 +56,7 @@ export const summary: Translation['summary'] = {
   inSome_many: '{{amount}}, en {{count, number}} de ellos',
   inSome_other: '{{amount}}, en {{count, number}} de ellos',
   farmRain:
-    'Aquí la lluvia sin parcela tiene su propia fila. En Agua cuenta para todas las parcelas.',
+    'La lluvia sin parcela tiene aquí su propia fila. La línea de arriba y Agua la cuentan para todas las parcelas.',
   plotBySeason: 'Kilos por parcela y campaña',
   sameDay: 'Cada campaña hasta el {{day}}',
   soFar: 'Hasta esa fecha',

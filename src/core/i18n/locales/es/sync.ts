@@ -15,9 +15,6 @@ export const sync: Translation['sync'] = {
   offline: 'Sin cobertura. Los apuntes están a salvo aquí y se enviarán cuando vuelva.',
   failing:
     'El servidor no responde. Los apuntes están a salvo aquí y la aplicación sigue intentándolo.',
-  photos_one: '{{count, number}} foto de perro',
-  photos_many: '{{count, number}} de fotos de perros',
-  photos_other: '{{count, number}} fotos de perros',
   syncNow: 'Sincronizar ahora',
   flagged: 'Sin enviar tras varios intentos. Aquí está a salvo.',
   correct: 'Corregir',

@@ -34,6 +34,7 @@ export const water: Translation['water'] = {
   summerIs: 'El agua es la del verano anterior a cada campaña: {{from}} – {{to}}.',
   summerBefore: 'Agua del verano anterior',
   kgPerHectare: 'kg/ha',
+  irrigations: 'Ver sus riegos',
+  ownRain: 'Ver la lluvia anotada en ella',
   farmRain: 'Ver la lluvia anotada sin parcela',
-  entries: 'Ver los apuntes',
 };

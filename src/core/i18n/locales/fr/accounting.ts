@@ -8,6 +8,7 @@ export const accounting: Translation['accounting'] = {
   deleteTitle: 'Supprimer cette opération ?',
   income: 'Recettes',
   expenses: 'Dépenses',
+  byPlot: 'Solde par parcelle',
   balance: 'Solde',
   kinds: { income: 'Recette', expense: 'Dépense' },
   category: 'Catégorie',

@@ -75,6 +75,8 @@ export const activities: Translation['activities'] = {
   shared: 'À répartir',
   tooFewToShare: 'Une fois répartie, cette quantité ne laisse rien à une parcelle.',
   wholePlot: 'Toute la parcelle : {{area}}',
+  waterNeedsPlot: 'Sans parcelle, il ne compte dans l’eau d’aucune.',
+  rainAlready: '{{amount}} de pluie sont déjà notés pour ce jour et ce lieu. Ceci s’y ajouterait.',
   noFlowRate: 'sans débit renseigné, les minutes ne sont pas converties en litres',
   oneVolume: 'Indiquez des litres ou des mètres cubes, pas les deux.',
   treeHint: 'Pour un seul arbre, par exemple 12-34.',

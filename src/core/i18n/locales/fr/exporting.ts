@@ -67,6 +67,7 @@ export const exporting: Translation['exporting'] = {
     incomplete_one: 'Il manque une donnée obligatoire à {{count, number}} saisie.',
     incomplete_many: 'Il manque une donnée obligatoire à {{count, number}} de saisies.',
     incomplete_other: 'Il manque une donnée obligatoire à {{count, number}} saisies.',
+    fromPlot: 'La référence et la culture (essence) se renseignent sur la parcelle.',
     disclaimer:
       'Les colonnes suivent le règlement (UE) 2023/564. L’application ne vérifie pas que ce registre respecte la loi : votre pays peut demander davantage, comme les codes OEPP des cultures ou les stades de croissance.',
   },

@@ -72,11 +72,22 @@ export const plots: Translation['plots'] = {
     '{{count, number}} enclaves ne sont plus entièrement dans la limite et seront retirées.',
   holesLost_other:
     '{{count, number}} enclaves ne sont plus entièrement dans la limite et seront retirées.',
-  moveMessage: 'Cela concerne les truffes situées dans ses limites et attribuées à {{name}}.',
+  moveMessage: 'Parcelle actuelle : {{name}}.',
   workTitle_one: 'Attribuer {{count, number}} activité à {{name}} ?',
   workTitle_many: 'Attribuer {{count, number}} d’activités à {{name}} ?',
   workTitle_other: 'Attribuer {{count, number}} activités à {{name}} ?',
-  workMessage: 'Cela concerne toutes celles qui sont attribuées à {{name}}.',
+  filedElsewhere: 'Affecter ce qui est classé ailleurs',
+  flowTitle_one: 'Le nouveau débit vaut-il aussi pour {{count, number}} arrosage passé ?',
+  flowTitle_many: 'Le nouveau débit vaut-il aussi pour {{count, number}} de arrosages passés ?',
+  flowTitle_other: 'Le nouveau débit vaut-il aussi pour {{count, number}} arrosages passés ?',
+  flowCorrected: 'Oui, l’ancien était faux',
+  flowFromNow: 'Non, seulement à partir de maintenant',
+  inRegister_one:
+    'Le registre montrera aussi ce changement pour {{count, number}} traitement passé.',
+  inRegister_many:
+    'Le registre montrera aussi ce changement pour {{count, number}} de traitements passés.',
+  inRegister_other:
+    'Le registre montrera aussi ce changement pour {{count, number}} traitements passés.',
   isDeleted:
     'Cette parcelle a été supprimée. Elle et ses tuyaux reviendront sur la carte si elle est restaurée.',
   restore: 'Restaurer la parcelle',

@@ -56,7 +56,7 @@ export const summary: Translation['summary'] = {
   inSome_many: '{{amount}}, sur {{count, number}} d’entre elles',
   inSome_other: '{{amount}}, sur {{count, number}} d’entre elles',
   farmRain:
-    'Ici, la pluie sans parcelle a sa propre ligne. Dans Eau, elle compte pour chaque parcelle.',
+    'La pluie sans parcelle a ici sa propre ligne. La ligne du haut et Eau la comptent pour chaque parcelle.',
   plotBySeason: 'Kilos par parcelle et par saison',
   sameDay: 'Chaque saison jusqu’au {{day}}',
   soFar: 'À cette date',

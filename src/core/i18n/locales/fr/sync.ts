@@ -15,9 +15,6 @@ export const sync: Translation['sync'] = {
   offline: 'Pas de réseau. Les saisies sont gardées ici et partiront à son retour.',
   failing:
     'Le serveur ne répond pas. Les saisies sont gardées ici et l’application continue d’essayer.',
-  photos_one: '{{count, number}} photo de chien',
-  photos_many: '{{count, number}} de photos de chiens',
-  photos_other: '{{count, number}} photos de chiens',
   syncNow: 'Synchroniser',
   flagged: 'Envoi impossible après plusieurs essais. Rien n’est perdu.',
   correct: 'Corriger',

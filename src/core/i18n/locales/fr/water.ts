@@ -35,6 +35,7 @@ export const water: Translation['water'] = {
   summerIs: 'L’eau est celle de l’été qui précède chaque saison : {{from}} – {{to}}.',
   summerBefore: 'Eau de l’été précédent',
   kgPerHectare: 'kg/ha',
+  irrigations: 'Voir ses arrosages',
+  ownRain: 'Voir la pluie qui y est notée',
   farmRain: 'Voir la pluie notée sans parcelle',
-  entries: 'Voir les saisies',
 };

@@ -8,6 +8,7 @@ export const accounting: Translation['accounting'] = {
   deleteTitle: 'Eliminare questo movimento?',
   income: 'Entrate',
   expenses: 'Uscite',
+  byPlot: 'Saldo per appezzamento',
   balance: 'Saldo',
   kinds: { income: 'Entrata', expense: 'Uscita' },
   category: 'Categoria',

@@ -75,6 +75,9 @@ export const activities: Translation['activities'] = {
   shared: 'Da ripartire',
   tooFewToShare: 'Ripartendo, un appezzamento resta senza nulla.',
   wholePlot: 'Tutto l’appezzamento: {{area}}',
+  waterNeedsPlot: 'Senza appezzamento non conta nell’acqua di nessuno.',
+  rainAlready:
+    'Per questo giorno e luogo sono già registrati {{amount}} di pioggia. Questa si aggiungerebbe.',
   noFlowRate: 'manca la portata, quindi i minuti non vengono convertiti in litri',
   oneVolume: 'Indica litri o metri cubi, non entrambi.',
   treeHint: 'Se riguarda una sola pianta, ad esempio 12-34.',

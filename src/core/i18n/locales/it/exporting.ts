@@ -66,6 +66,7 @@ export const exporting: Translation['exporting'] = {
     incomplete_one: 'A {{count, number}} voce manca un dato obbligatorio.',
     incomplete_many: 'A {{count, number}} di voci manca un dato obbligatorio.',
     incomplete_other: 'A {{count, number}} voci manca un dato obbligatorio.',
+    fromPlot: 'Il riferimento e la coltura (specie ospite) si compilano nell’appezzamento.',
     disclaimer:
       'Le colonne seguono il regolamento (UE) 2023/564. L’app non verifica che questo registro rispetti la legge: il tuo Paese può chiedere di più, come i codici EPPO delle colture o le fasi fenologiche.',
   },

@@ -72,11 +72,22 @@ export const plots: Translation['plots'] = {
     '{{count, number}} aree escluse non stanno più tutte dentro il confine e verranno tolte.',
   holesLost_other:
     '{{count, number}} aree escluse non stanno più tutte dentro il confine e verranno tolte.',
-  moveMessage: 'Vale per i tartufi dentro il suo confine che sono assegnati a {{name}}.',
+  moveMessage: 'Appezzamento attuale: {{name}}.',
   workTitle_one: 'Assegnare {{count, number}} attività a {{name}}?',
   workTitle_many: 'Assegnare {{count, number}} di attività a {{name}}?',
   workTitle_other: 'Assegnare {{count, number}} attività a {{name}}?',
-  workMessage: 'Vale per tutte quelle assegnate a {{name}}.',
+  filedElsewhere: 'Assegna ciò che è registrato altrove',
+  flowTitle_one: 'La nuova portata vale anche per {{count, number}} irrigazione precedente?',
+  flowTitle_many: 'La nuova portata vale anche per {{count, number}} di irrigazioni precedenti?',
+  flowTitle_other: 'La nuova portata vale anche per {{count, number}} irrigazioni precedenti?',
+  flowCorrected: 'Sì, quella vecchia era sbagliata',
+  flowFromNow: 'No, solo da ora in poi',
+  inRegister_one:
+    'Il registro mostrerà questa modifica anche per {{count, number}} trattamento precedente.',
+  inRegister_many:
+    'Il registro mostrerà questa modifica anche per {{count, number}} di trattamenti precedenti.',
+  inRegister_other:
+    'Il registro mostrerà questa modifica anche per {{count, number}} trattamenti precedenti.',
   isDeleted:
     'Questo appezzamento è stato eliminato. Tornerà sulla mappa con i suoi tubi se viene ripristinato.',
   restore: 'Ripristina appezzamento',

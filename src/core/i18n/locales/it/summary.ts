@@ -56,7 +56,7 @@ export const summary: Translation['summary'] = {
   inSome_many: '{{amount}}, in {{count, number}} di esse',
   inSome_other: '{{amount}}, in {{count, number}} di esse',
   farmRain:
-    'Qui la pioggia senza appezzamento ha una riga a sé. In Acqua conta per ogni appezzamento.',
+    'La pioggia senza appezzamento ha qui una riga a parte. La riga in alto e Acqua la contano per ogni appezzamento.',
   plotBySeason: 'Chili per appezzamento e stagione',
   sameDay: 'Ogni stagione fino al giorno {{day}}',
   soFar: 'A quella data',

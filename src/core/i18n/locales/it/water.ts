@@ -34,6 +34,7 @@ export const water: Translation['water'] = {
   summerIs: 'L’acqua è quella dell’estate che precede ogni stagione: {{from}} – {{to}}.',
   summerBefore: 'Acqua dell’estate precedente',
   kgPerHectare: 'kg/ha',
+  irrigations: 'Vedi le sue irrigazioni',
+  ownRain: 'Vedi la pioggia registrata qui',
   farmRain: 'Vedi la pioggia senza appezzamento',
-  entries: 'Vedi le voci',
 };

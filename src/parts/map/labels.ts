@@ -1,11 +1,14 @@
 import { plotAt, type LatLng } from '@/domain/geometry';
 import type { Hose, Plot } from '@/domain/rows';
-import { isInside, toPlace, toScreen, type Frame, type Point } from '@/parts/map';
+
+import { isInside, toPlace, toScreen, type Frame, type Point } from './projection';
 
 export const LABEL_WIDTH = 132;
 const LABEL_HEIGHT = 20;
-/** A plot's name stands clear of its boundary, where it hides no pin. */
-export const NAME_LIFT = 14;
+/** A plot's name stands clear of its boundary, where it hides no pin: above a side, or else below. */
+const NAME_LIFTS = [14, -14, 28, -28];
+/** The zoom buttons, in the upper right corner. */
+const CONTROLS = { width: 60, height: 160 };
 const LETTER_WIDTH = 7;
 /** A shorter hose would be hidden by its own label. */
 const SHORTEST_HOSE = 150;
@@ -23,6 +26,8 @@ export interface Label extends Point {
   text: string;
   place: LatLng;
   width: number;
+  /** How far above its place it stands. */
+  lift: number;
 }
 
 const between = (from: LatLng, to: LatLng, share: number): LatLng => ({
@@ -66,6 +71,8 @@ export function placeLabels(
   const labels: Label[] = [];
   const isFree = (label: Label) =>
     isInside(frame, label) && !labels.some((one) => covers(one, label, label.width, LABEL_HEIGHT));
+  const isUnderControls = ({ x, y, width }: Label) =>
+    x + width / 2 > frame.width - CONTROLS.width && y < CONTROLS.height;
   const hidesNoPin = (label: Label) => !pins.some((pin) => covers(label, pin, PIN, PIN));
   const liesOnNoOther = ({ plotId, x, y, width }: Label) =>
     [-width / 3, 0, width / 3].every((along) => {
@@ -78,14 +85,20 @@ export function placeLabels(
     if (labels.length >= MOST_LABELS) return;
     const isPlot = name.kind === 'plot';
     const width = Math.min(LABEL_WIDTH, (name.text.length + 3) * LETTER_WIDTH);
-    const free = places
-      .map((place) => {
-        const { x, y } = toScreen(frame, place);
-        return { ...name, place, width, x, y: isPlot ? y - NAME_LIFT : y };
-      })
-      .filter(isFree);
-    const clear = free.filter(hidesNoPin);
-    const label = isPlot ? ([...clear, ...free].find(liesOnNoOther) ?? free[0]) : clear[0];
+    const free = (isPlot ? NAME_LIFTS : [0])
+      .flatMap((lift) =>
+        places.map((place) => {
+          const { x, y } = toScreen(frame, place);
+          return { ...name, place, width, lift, x, y: y - lift };
+        }),
+      )
+      .filter(isFree)
+      .sort((a, b) => Number(isUnderControls(a)) - Number(isUnderControls(b)));
+    const label = isPlot
+      ? (free.find((one) => hidesNoPin(one) && liesOnNoOther(one)) ??
+        free.find(liesOnNoOther) ??
+        free[0])
+      : free.find(hidesNoPin);
     if (label) labels.push(label);
   }
 
