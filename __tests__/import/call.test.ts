@@ -115,12 +115,13 @@ test('a Manager who is demoted during an import leaves all of it', async () => {
     manager,
     init,
   );
-  let demotion;
-  for await (const _ of body) {
-    demotion ??= farm.owner.api('PATCH', `${farm.path}/members/${manager.user.id}`, {
-      role: 'worker',
-    });
-  }
+  const progress = body.getReader();
+  await progress.read();
+  const demotion = farm.owner.api('PATCH', `${farm.path}/members/${manager.user.id}`, {
+    role: 'worker',
+  });
+  progress.releaseLock();
+  await body.pipeTo(new WritableStream());
   expect((await demotion).role).toBe('worker');
   expect(await weights(farm)).toHaveLength(3000);
 });

@@ -19,6 +19,12 @@ describe('weights', () => {
     ['Fecha;Cantidad (kg);Precio;Total|15/12/2024;1,2;600;720', ['1200']],
     ['Date;Weight;Unit|15/12/2024;85;g|15/12/2024;1.2;KG|15/12/2024;3;', ['85', '1200']],
     ['Data;Peso (hg)|15/12/2024;12', ['1200']],
+    ['Date;Poids total (g);Extra (g);Morceaux (g)|15/12/2024;900;200;50', ['900']],
+    ['Data;Peso;Pezzi;Rotti|15/12/2024;900;22;5', ['900']],
+    ['Data;Pezzi;Extra;Prima|15/12/2024;22;300;400', ['300', '400']],
+    ['Fecha;Peso (g);Extra (€/kg);Primera (€/kg)|15/12/2024;850;900;700', ['850']],
+    ['Parcela;Árboles 2020;Kg 2023;€/kg 2023;Kg 2024|Norte;400;12;600;15', ['12000', '15000']],
+    ['Fecha;Parcela;Peso (g)|15/12/2024;Norte;20|idem;idem;30|idem;Sur;50', ['20', '30', '50']],
   ])('%s', async (file, grams) => {
     expect(await told(finds(file), 'weightG')).toEqual(grams);
   });
@@ -70,6 +76,8 @@ describe('dates', () => {
     'Date;Poids (kg)|décembre 2024;0,35|janvier 2025;0,2',
     'Mes;Año;Kg|diciembre;2024;0,35|enero;2025;0,2',
     'Date;Kg|12/2024;0,35|01/2025;0,2',
+    'Mes;Kg|dic-24;0,35|ene-25;0,2',
+    'Mes;2023/24 (kg);2024/25 (kg)|Diciembre;;0,35|Enero;;0,2',
   ])('a month’s total is in its month: %s', async (file) => {
     expect(await told(finds(file), 'day', 'isTotal', 'isSeasonTotal')).toEqual([
       '2024-12-15 true -',
@@ -79,6 +87,7 @@ describe('dates', () => {
 
   test.each([
     ['Saison;Date;Poids (g)|2024/25;15/12;80|2024/25;12-janv;40', {}],
+    ['Temporada;Mes;Día;Peso (g)|2024/25;Diciembre;15;80|2024/25;Enero;12;40', {}],
     ['Année;Date;Poids (g)|2024;15/12;80|2025;12/01;40', {}],
     ['Date;Poids (g)|15/12;80|12/01;40', { fill: { season: '2024/25' } }],
   ])('a date without its year: %s', async (file, choices) => {
@@ -178,6 +187,17 @@ describe('accounts', () => {
     ]);
   });
 
+  test('a bank’s types of movement are not kinds, and a column of costs is not the amounts', async () => {
+    const bank =
+      'Fecha;Tipo;Importe|15/12/2024;Compra;-5|15/12/2024;Transferencia;50|15/12/2024;Recibo;-8';
+    expect(await amounts(bank)).toEqual(['expense 500', 'income 5000', 'expense 800']);
+    const sales = 'Fecha;Concepto;Importe;Gastos|15/12/2024;Trufa;8;1|16/12/2024;Trufa;5;';
+    expect(await amounts(sales, { fill: { kind: 'income' } })).toEqual([
+      'income 800',
+      'income 500',
+    ]);
+  });
+
   test('two columns, with a spreadsheet’s dash for zero, a refund, and both in one row', async () => {
     const file =
       'Date;Libellé;Recettes;Dépenses|15/03/2024;a; -   € ; 9,00 € |16/03/2024;b;;-2|17/03/2024;c;12;1';
@@ -201,6 +221,19 @@ describe('a diary of work', () => {
       { typeId: named[0].id, notes: 'Horas: 3' },
       { typeId: named[0].id, notes: null },
     ]);
+  });
+
+  test('is not irrigation just because it counts hours', async () => {
+    const { rows, named } = await read(
+      'activities',
+      linesOf('Fecha;Trabajo;Horas|15/03/2024;Desbroce;6'),
+    );
+    expect(rows).toMatchObject([{ typeId: named[0].id }]);
+  });
+
+  test('follows a column of units', async () => {
+    const { rows } = await read('activities', linesOf('Fecha;Agua;Unidad|15/07/2024;30;m3'));
+    expect(rows).toMatchObject([{ values: { litres: 30_000 } }]);
   });
 
   test('reads a duration of more than a day', async () => {

@@ -83,11 +83,15 @@ export class Tally {
     );
     if (this.plan.layout) this.report.skipped.sort((a, b) => a.row - b.row);
     const parcels = id === null ? this.plan.parcels : undefined;
-    const skipped = this.report.skipped.map((one) => {
+    const inItsSheet = <One extends { row: number }>(one: One) => {
       const start = this.plan.starts?.findLast(({ after }) => after < one.row);
       return start ? { ...one, sheet: start.sheet, row: one.row - start.after } : one;
-    });
+    };
+    const [skipped, first] = [
+      this.report.skipped.map(inItsSheet),
+      this.report.first.map(inItsSheet),
+    ];
     const latest = this.latest === undefined ? undefined : new Date(this.latest).toISOString();
-    return { ...this.report, id, skipped, latest, sums: Object.fromEntries(sums), parcels };
+    return { ...this.report, id, skipped, first, latest, sums: Object.fromEntries(sums), parcels };
   }
 }

@@ -11,8 +11,6 @@ import { selectColumns } from '../sync/tables';
 import type { Plan, Planned } from './plans/plan';
 import type { Step } from './steps';
 
-/** These get corrected, or are filled in by default. */
-const UNTELLING = ['notes', 'species'];
 /** Bounds the work for a file whose rows all have one date and weight. */
 const MOST_COMPARED = 50;
 
@@ -38,9 +36,15 @@ export async function twinsIn({ entries, layout }: Plan, step: Step): Promise<Se
     for (const row of unpackRows(table, page)) if (planned.has(keyOf(row))) stored.set(row.id, row);
   }
 
-  const telling = writableColumns(table).filter((key) => !UNTELLING.includes(key));
+  // Notes get corrected, unless they are all that an activity says. A species may be the default.
+  const untelling = [table !== 'activities' && 'notes', !layout.columns.species && 'species'];
+  const telling = writableColumns(table).filter((key) => !untelling.includes(key));
+  // A value given for all rows, such as the plot, is how one file is told from another.
+  const mayLack = (key: string) => !(key in layout.fill);
   const agree = (a: Fields, b: Fields) =>
-    telling.every((key) => a[key] === null || b[key] === null || equal(a[key], b[key]));
+    telling.every(
+      (key) => equal(a[key], b[key]) || (mayLack(key) && (a[key] === null || b[key] === null)),
+    );
   const unknown = groupBy(
     entries.filter(({ id }) => !stored.delete(id)),
     ({ values }) => keyOf(values),

@@ -67,4 +67,3 @@ export const pushBody = v.object({
 });
 
 export type PushBody = v.InferOutput<typeof pushBody>;
-export type SentChange = PushBody['changes'][number];

@@ -112,7 +112,7 @@ export interface ImportReport {
   /** When the newest harvest or activity took place. */
   latest?: string | undefined;
   /** The first rows, as they are stored. */
-  first: { row: number; table: Table; values: Fields }[];
+  first: { row: number; sheet?: string; table: Table; values: Fields }[];
   creates: { table: Table; id: string; name: string }[];
   /** How many rows were rounded, have no grade, or lie in the future. */
   notes: Partial<Record<RowNote, number>>;

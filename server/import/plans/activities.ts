@@ -15,12 +15,13 @@ import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid } from '../table/grid';
 import type { Line } from '../table/lines';
 import type { Target } from '../table/headings';
-import { numberColumn, unitAfter } from '../table/numbers';
+import { mostlyNumbers, numberColumn, unitAfter } from '../table/numbers';
 import {
   FIELD_HEADINGS,
   HARVEST_NAMES,
   HEADINGS,
   TYPE_NAMES,
+  unitOf,
   UNITS,
   type Units,
 } from '../table/words';
@@ -60,11 +61,23 @@ const COMMON: Target[] = [
   { key: 'notes', words: [...HEADINGS.notes, ...HEADINGS.description] },
 ];
 
+/** Of the row's amount, whichever field that is. A treatment has the same column as a field. */
+const UNIT: Target = {
+  key: 'unit',
+  words: HEADINGS.unit,
+  group: 'unit',
+  accepts: (cells) => !mostlyNumbers(cells),
+};
+
 const BUILT_IN: Type[] = BUILT_IN_TYPES.map((type) => ({
   ...type,
   handle: type.key,
   names: TYPE_NAMES[type.key] ?? [],
 }));
+
+const TYPES_WITH_KINDS = BUILT_IN.filter(({ handle }) =>
+  ['irrigation', 'pruning', 'treatment'].includes(handle),
+);
 
 /** The farm's own types come first, as their names mean what the farm says. */
 const typesOf = ({ activityTypes }: FarmFacts): Type[] => [
@@ -127,7 +140,9 @@ function fieldReader(grid: Grid, type: Type, field: FieldDefinition, key: string
       ...(field.whole && { threeDigits: 'thousands' }),
     });
     return (line: Line) =>
-      type.handle === 'rainfall' && TRACE.test(grid.text(line, key)) ? 0 : column.read(line);
+      type.handle === 'rainfall' && TRACE.test(grid.text(line, key))
+        ? 0
+        : column.read(line, unitOf(units ?? {}, wordsOf(grid.text(line, 'unit'))));
   }
   const options = [...(field.options ?? []), ...(field.retiredOptions ?? [])];
   return (line: Line) => {
@@ -163,12 +178,16 @@ function plan(grid: Grid, farm: FarmFacts) {
     ),
   );
   /** `Riego por aspersión` is irrigation. */
-  const typeBegun = remembered((text: string) => typeNamed(wordsOf(text).split(' ')[0] ?? ''));
+  const typeBegun = remembered((text: string) =>
+    TYPES_WITH_KINDS.find(({ names }) => names.includes(wordsOf(text).split(' ')[0] ?? '')),
+  );
   const isHarvest = (text: string) => HARVEST_NAMES.includes(wordsOf(text));
   const typeTarget: Target = {
     key: 'typeId',
     words: HEADINGS.type,
-    accepts: (cells) =>
+    // `Type` may be that of anything, but `Task` names the work.
+    accepts: (cells, heading) =>
+      (!HEADINGS.kind.includes(wordsOf(heading)) && !mostlyNumbers(cells)) ||
       cells.map(textOf).some((text) => typeNamed(text) ?? typeBegun(text) ?? isHarvest(text)),
   };
   const { type: wanted = grid.choices.fill?.typeId, columns = {} } = grid.choices;
@@ -189,9 +208,10 @@ function plan(grid: Grid, farm: FarmFacts) {
     type.fields.map((field) => fieldTarget(type, field, keyOf(type, field))),
   );
   spreadChoices(grid, fieldTargets);
+  const unit = fieldTargets.some(({ key }) => key === UNIT.key) ? [] : [UNIT];
   prepare(
     grid,
-    [typeTarget, ...COMMON.slice(0, 3), ...fieldTargets, ...COMMON.slice(3)],
+    [typeTarget, ...COMMON.slice(0, 3), ...fieldTargets, ...unit, ...COMMON.slice(3)],
     'occurredAt',
   );
   if (!grid.has('occurredAt')) throw grid.askForColumn('occurredAt');

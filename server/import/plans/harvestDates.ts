@@ -39,14 +39,17 @@ export function harvestDates(grid: Grid, farm: FarmFacts): (line: Line) => Momen
   }
   if (!grid.has('occurredAt')) return wholeSeason;
 
-  const isYear = (line: Line) =>
-    HEADINGS.year.includes(wordsOf(grid.headingOf('season') ?? '')) &&
-    /^\d{4}$/.test(grid.text(line, 'season'));
-  const dateOf = dateColumn(
-    grid,
-    'occurredAt',
-    farm,
-    (line, month) => seasonOfRow(line) + Number(month < startMonth && !isYear(line)),
-  );
+  const heading = wordsOf(grid.headingOf('season') ?? 'season');
+  let firstMonth: number | undefined;
+  function yearFor(line: Line, month: number) {
+    firstMonth ??= month;
+    // A sheet or a column called 2024 is that year, unless its rows begin as a season does.
+    const meansYears = HEADINGS.season.includes(heading)
+      ? HEADINGS.year.includes(heading)
+      : firstMonth < startMonth;
+    const isYear = meansYears && /^\d{4}$/.test(grid.text(line, 'season'));
+    return seasonOfRow(line) + Number(month < startMonth && !isYear);
+  }
+  const dateOf = dateColumn(grid, 'occurredAt', farm, yearFor);
   return (line) => required(dateOf(line), 'occurredAt');
 }

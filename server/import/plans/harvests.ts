@@ -45,18 +45,20 @@ const areFlags = (cells: Cell[]) => wordsIn(cells).every((words) => meaningOf(FL
 const areSeasons = (cells: Cell[]) =>
   cells.length > 0 && cells.filter(seasonIn).length * 2 >= cells.length;
 
+const WEIGHT: Target = {
+  key: 'weightG',
+  words: HEADINGS.weight,
+  units: UNITS.weight,
+  loose: true,
+  accepts: (cells) => cells.length === 0 || cells.some((cell) => mostlyNumbers([cell])),
+};
+
 const TARGETS: Target[] = [
   ID_TARGET,
   { key: 'occurredAt', words: HEADINGS.date, loose: true, accepts: holdsDates },
   { key: 'time', words: HEADINGS.time },
   { key: 'season', words: [...HEADINGS.season, ...HEADINGS.date], accepts: areSeasons },
-  {
-    key: 'weightG',
-    words: HEADINGS.weight,
-    units: UNITS.weight,
-    loose: true,
-    accepts: (cells) => cells.length === 0 || cells.some((cell) => mostlyNumbers([cell])),
-  },
+  WEIGHT,
   {
     key: 'unit',
     words: HEADINGS.unit,
@@ -111,7 +113,7 @@ function leaveOutActivities(grid: Grid): void {
 function plan(grid: Grid, farm: FarmFacts) {
   if (grid.starts?.every(({ sheet }) => seasonIn(sheet)))
     grid.implied.season = grid.headings[0] ?? null;
-  unfoldColumns(grid);
+  unfoldColumns(grid, WEIGHT);
   prepare(grid, TARGETS, 'occurredAt');
   if (!grid.has('weightG')) throw grid.askForColumn('weightG');
   leaveOutActivities(grid);

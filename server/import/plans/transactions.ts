@@ -5,7 +5,7 @@ import { TRANSACTION_KINDS } from '@/domain/rows';
 import { ratio } from '@/domain/totals';
 
 import { RowProblem } from '../outcomes';
-import { nameKey, textOf, wordsOf } from '../table/cells';
+import { nameKey, textOf, wordsOf, type Cell } from '../table/cells';
 import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid } from '../table/grid';
 import type { Line } from '../table/lines';
@@ -28,13 +28,16 @@ import { askForUnit, orZero } from './weights';
 const CENTS = 100;
 const money = { units: UNITS.money, accepts: mostlyNumbers };
 
+const isKind = (cell: Cell) => meaningOf(KIND_NAMES, wordsOf(textOf(cell))) !== undefined;
+
 const TARGETS: Target[] = [
   ID_TARGET,
   { key: 'date', words: HEADINGS.date, loose: true, accepts: holdsDates },
   {
     key: 'kind',
     words: HEADINGS.kind,
-    accepts: (cells) => cells.some((cell) => meaningOf(KIND_NAMES, wordsOf(textOf(cell)))),
+    accepts: (cells) =>
+      cells.slice(0, 200).filter(isKind).length > 0.7 * Math.min(cells.length, 200),
   },
   { key: 'category', words: [...HEADINGS.category, ...HEADINGS.kind] },
   { key: 'income', words: HEADINGS.income, ...money },
@@ -58,14 +61,18 @@ function amountReader(grid: Grid) {
   };
   const [amountOf, incomeOf, expenseOf] = [cents('amountCents'), cents('income'), cents('expense')];
   const kindOf = wordColumn(grid, 'kind', KINDS);
-  const inTwoColumns = grid.has('income') || grid.has('expense');
+  // Beside a column of amounts, a lone column of costs is not the other half of the accounts.
+  const sides = TRANSACTION_KINDS.filter((kind) => grid.has(kind)).length;
+  const inTwoColumns = sides > Number(grid.has('amountCents'));
+  for (const key of inTwoColumns ? ['amountCents'] : TRANSACTION_KINDS)
+    grid.layout.columns[key] = null;
   if (!inTwoColumns && !grid.has('amountCents')) throw grid.askForColumn('amountCents');
   function negativeShare(read: (line: Line) => number | null) {
     const amounts = grid.lines.map(orZero(read)).filter(Boolean);
     return ratio(amounts.filter((amount) => amount < 0).length, amounts.length) ?? 0;
   }
   // A few negative amounts may as well be refunds, in a list of expenses.
-  const isSigned = negativeShare(amountOf) > 0.3;
+  const isSigned = negativeShare(amountOf) >= (grid.lines.length < 10 ? 0.5 : 0.3);
   if (!inTwoColumns && !isSigned && !grid.has('kind')) {
     const kinds = [...TRANSACTION_KINDS, ...(negativeShare(amountOf) > 0 ? [BY_SIGN] : [])];
     throw grid.ask('columnNeeded', {
@@ -106,6 +113,8 @@ function amountReader(grid: Grid) {
 
 function plan(grid: Grid, farm: FarmFacts) {
   const { timeZone, now } = farm;
+  if (grid.starts?.every(({ sheet }) => isKind(sheet)))
+    grid.implied.kind = grid.headings[0] ?? null;
   prepare(grid, TARGETS, 'date');
   if (!grid.has('date')) throw grid.askForColumn('date');
   const amountsOf = amountReader(grid);

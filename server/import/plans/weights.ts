@@ -64,24 +64,25 @@ export const orZero = (read: (line: Line) => number | null) => (line: Line) => {
   }
 };
 
-/** Rows without a date whose weight is that of the day's other rows, or of all those before. */
+/** Rows that name nothing, and weigh as much as the day's rows, as those since the last sum, or as all. */
 export function leaveOutSums(grid: Grid, gramsOf: (line: Line) => number): void {
-  const dateKey = grid.headingOf('occurredAt')
-    ? 'occurredAt'
-    : grid.headingOf('season')
-      ? 'season'
-      : 'plotId';
-  const [ofDay, ofAll] = [
-    { rows: 0, grams: 0 },
-    { rows: 0, grams: 0 },
-  ];
+  const dateKey = grid.headingOf('occurredAt') ? 'occurredAt' : 'season';
+  const fresh = () => ({ rows: 0, grams: 0 });
+  const sums = { ofDay: fresh(), ofPart: fresh(), ofAll: fresh() };
   grid.leaveOut((line) => {
     const grams = gramsOf(line);
-    const isDated = textOf(grid.own(line, dateKey)) && !line.repeats?.includes(dateKey);
-    if (isDated) ofDay.rows = ofDay.grams = 0;
-    else if ([ofDay, ofAll].some((sum) => sum.rows > 1 && Math.abs(sum.grams - grams) < 1))
+    const names = (key: string) =>
+      !grid.implied[key] && textOf(grid.own(line, key)) && !line.leftEmpty?.includes(key);
+    if (names(dateKey)) sums.ofDay = fresh();
+    const running = [sums.ofDay, sums.ofPart, sums.ofAll];
+    if (
+      ![dateKey, 'plotId', 'dogId', 'grade'].some(names) &&
+      running.some((sum) => sum.rows > 1 && Math.abs(sum.grams - grams) < 1)
+    ) {
+      sums.ofPart = fresh();
       return 'totalsRow';
-    for (const sum of [ofDay, ofAll]) {
+    }
+    for (const sum of running) {
       sum.rows++;
       sum.grams += grams;
     }

@@ -2,13 +2,14 @@ import { ALL_SHEETS, type ImportChoices } from '@/domain/imports';
 
 import type { Sheet } from '../files/sheets';
 import { refuseFile } from '../outcomes';
-import { nameKey, textOf } from './cells';
+import { nameKey, textOf, wordsOf } from './cells';
 import { namedHeadings, type SheetChoice } from './grid';
 import { headingIndex, rankOf, type Target } from './headings';
+import { SUMMARY_SHEET } from './words';
 
 /**
  * The sheet that the user chose, or else the one whose headings name most of the targets. Others
- * are of its kind if they share most of its headings.
+ * are of its kind if they have its essential columns.
  */
 export function chooseSheets(
   sheets: Sheet[],
@@ -27,7 +28,8 @@ export function chooseSheets(
     const keys = texts.map(nameKey);
     const isMeant = sheet.name === into || named.some((heading) => keys.includes(nameKey(heading)));
     const fit = sheet.rows.length > top + 1 ? found.length + (isMeant ? 100 : 0) : -1;
-    return { sheet, fit, found, keys };
+    const read = texts.filter((text) => found.some((target) => rankOf(target, text) !== undefined));
+    return { sheet, fit, found, read: read.map(nameKey) };
   });
   const wanted = choices.sheet === ALL_SHEETS ? undefined : choices.sheet;
   const [chosen] =
@@ -42,15 +44,22 @@ export function chooseSheets(
   }
   if (!chosen) return { names, read: [], unread: [] };
 
-  const isAlike = ({ fit, found, keys }: typeof chosen) =>
+  const isAlike = ({ sheet, fit, found }: typeof chosen) =>
     fit >= 0 &&
+    !SUMMARY_SHEET.test(wordsOf(sheet.name)) &&
     chosen.found.every((target) => !target.loose || found.includes(target)) &&
-    chosen.keys.filter((key) => keys.includes(key)).length * 2 >= chosen.keys.length;
-  const alike = judged.filter((one) => one === chosen || isAlike(one)).map(({ sheet }) => sheet);
-  const read = choices.sheet === ALL_SHEETS ? alike : [chosen.sheet];
+    found.length > 0;
+  // Columns are joined by their headings, so `Peso (kg)` and `Peso (g)` cannot be read together.
+  const joins = ({ read }: typeof chosen) =>
+    read.every((key) => chosen.read.includes(key)) ||
+    chosen.read.every((key) => read.includes(key));
+  const alike = judged.filter((one) => one === chosen || isAlike(one));
+  const read = (choices.sheet === ALL_SHEETS ? alike.filter(joins) : [chosen]).map(
+    ({ sheet }) => sheet,
+  );
   return {
     names,
     read,
-    unread: alike.filter((sheet) => !read.includes(sheet)).map(({ name }) => name),
+    unread: alike.flatMap(({ sheet }) => (read.includes(sheet) ? [] : sheet.name)),
   };
 }

@@ -37,7 +37,8 @@ interface Written {
   /** Where the text gives its offset from UTC. */
   instant?: number;
   /** `15/12` is read in a leap year, and `December 2024` as its 15th. */
-  lacks?: 'year' | 'day';
+  lacksYear?: boolean;
+  lacksDay?: boolean;
 }
 
 function clockTime([, hours, minutes = '00', , half]: (string | undefined)[]): string | undefined {
@@ -100,13 +101,22 @@ function parse(typed: string, thisYear: number): Written {
 
 const hasDay = ({ days }: Written) => Object.keys(days).length > 0;
 
-function parseAny(text: string, thisYear: number): Written {
-  const whole = parse(text, thisYear);
+function parseAny(typed: string, thisYear: number): Written {
+  const whole = parse(typed, thisYear);
+  if (hasDay(whole)) return whole;
+  // A spreadsheet writes a month as nov-24, and a day as 24-nov.
+  const text = typed.replace(/^(\p{L}+\.?-)(\d\d)$/u, (_, month, year) => `${month}20${year}`);
   const [, before = '', year, after = ''] = /^(.*)\b(\d{4})\b(.*)$/.exec(text) ?? [];
-  if (hasDay(whole) || (year && seasonIn(text))) return whole;
-  return year
-    ? { days: daysIn(`${year} ${before} ${after} 15`, thisYear), lacks: 'day' }
-    : { days: daysIn(`${text} 2000`, thisYear), lacks: 'year' };
+  if (year)
+    return seasonIn(text)
+      ? whole
+      : { days: daysIn(`${year} ${before} ${after} 15`, thisYear), lacksDay: true };
+  const lacksDay = !/\d/.test(text);
+  return {
+    days: daysIn(`${lacksDay ? 15 : ''} ${text} 2000`, thisYear),
+    lacksYear: true,
+    lacksDay,
+  };
 }
 
 /** A spreadsheet's date belongs to no time zone. Its times are fractions, so a moment short. */
@@ -189,13 +199,13 @@ export function dateColumn(
     );
 
   // Among whole dates, a month heads or sums the rows beside it.
-  const hasWholeDates = texts.some((text) => hasDay(written(text)) && !written(text).lacks);
+  const hasDays = texts.map(written).some((one) => hasDay(one) && !one.lacksDay);
+  const hasYears = texts.map(written).some((one) => hasDay(one) && !one.lacksYear);
 
-  function dayIn(line: Line, { days, lacks }: Written) {
+  function dayIn(line: Line, { days, lacksDay, lacksYear }: Written) {
     const day = days[order];
-    if (!day || !lacks) return day;
-    if (lacks === 'day') return hasWholeDates ? undefined : day;
-    if (hasWholeDates && !grid.has('season')) return undefined;
+    if ((lacksDay && hasDays) || (lacksYear && hasYears && !grid.has('season'))) return undefined;
+    if (!day || !lacksYear) return day;
     const completed = `${yearFor?.(line, monthOf(day))}${day.slice(4)}`;
     return isDay(completed) ? completed : undefined;
   }
@@ -203,11 +213,11 @@ export function dateColumn(
   return (line: Line): Moment | null => {
     const text = asText(grid.cell(line, key));
     if (!text) return null;
-    const { time, instant, lacks } = written(text);
+    const { time, instant, lacksDay } = written(text);
     const day = dayIn(line, written(text));
     if (!day || Number.isNaN(instant))
       throw new RowProblem({ code: 'invalidDate', field: key }, text);
-    if (lacks === 'day') return { ...momentOn(day, timeZone), isMonth: true };
+    if (lacksDay) return { ...momentOn(day, timeZone), isMonth: true };
     if (instant !== undefined) {
       return {
         ...momentOn(dayOf(instant, timeZone), timeZone, timeOf(instant, timeZone)),

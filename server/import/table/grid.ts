@@ -48,7 +48,7 @@ export class Grid {
     [this.headings, this.lines, this.skipped, this.starts] = [headings, lines, skipped, starts];
     this.layout = {
       sheets: sheets.names,
-      sheet: starts ? ALL_SHEETS : (sheets.read[0]?.name ?? ''),
+      sheet: choices.sheet === ALL_SHEETS ? ALL_SHEETS : (sheets.read[0]?.name ?? ''),
       unreadSheets: sheets.unread,
       headings,
       columns: {},
@@ -70,7 +70,7 @@ export class Grid {
     return this.headings
       .flatMap((heading, place) => {
         const rank = rankOf(target, heading.replace(/ #\d+$/, ''));
-        const fits = rank !== undefined && (target.accepts?.(cellsAt(place)) ?? true);
+        const fits = rank !== undefined && (target.accepts?.(cellsAt(place), heading) ?? true);
         return fits ? [{ place, rank }] : [];
       })
       .sort((a, b) => a.rank - b.rank);
@@ -161,8 +161,8 @@ export class Grid {
       let above: Cell;
       for (const line of this.lines) {
         if (isDitto(this.text(line, key))) {
+          if (!textOf(line.cells[place])) (line.leftEmpty ??= []).push(key);
           line.cells[place] = above;
-          (line.repeats ??= []).push(key);
         }
         above = line.cells[place];
       }

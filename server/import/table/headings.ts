@@ -24,10 +24,12 @@ export interface Target {
   /** Also matched by a longer heading: `Poids produit` for `poids`. */
   loose?: boolean;
   /** Whether these cells can be what their heading suggests. */
-  accepts?: (cells: Cell[]) => boolean;
+  accepts?: (cells: Cell[], heading: string) => boolean;
   /** Targets of different groups may share a column. */
   group?: string;
 }
+
+const writtenAs = (heading: string) => wordsOf(heading.replace(/[€$£]/g, ' eur '));
 
 const plain = (words: string, units: Units = {}) =>
   words
@@ -41,7 +43,7 @@ const VAGUE_RANK = 2000;
 
 /** Lower is better; undefined for a heading that does not name the target. */
 export function rankOf({ words, units, loose }: Target, heading: string): number | undefined {
-  const written = wordsOf(heading.replace(/[€$£]/g, ' eur '));
+  const written = writtenAs(heading);
   const name = plain(written, units);
   // In `Litres (L)` the name is a unit too.
   const [, before = '', bracketed = ''] = /^(.*)\((.*)\)$/.exec(heading) ?? [];
@@ -89,12 +91,17 @@ export function headingIndex(rows: Cell[][], named: string[]): number {
   return scores.indexOf(Math.max(...scores));
 }
 
-const WEIGHT_WORDS = new Set(HEADINGS.weight);
+const WEIGHT_WORDS = new Set([...HEADINGS.weight, ...HEADINGS.season]);
 
-/** The grade that a column of weights is for: `Primera` in `Peso primera (g)`. */
+/** What a column of weights is for: `primera` in `Peso primera (g)`. Of a price, its currency stays. */
+export const subjectOf = (heading: string): string =>
+  plain(writtenAs(heading).replace(GRADE_FILLERS, ''), UNITS.weight)
+    .split(' ')
+    .filter((word) => word && !WEIGHT_WORDS.has(word))
+    .join(' ');
+
 export function gradeIn(heading: string): string | undefined {
-  const words = plain(wordsOf(heading).replace(GRADE_FILLERS, ''), UNITS.weight).split(' ');
-  const grade = words.filter((word) => word && !WEIGHT_WORDS.has(word)).join(' ');
+  const grade = subjectOf(heading);
   return grade.length > 1 && meaningOf(GRADE_NAMES, grade) ? grade : undefined;
 }
 

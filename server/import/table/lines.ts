@@ -3,14 +3,15 @@ import type { Skipped } from '@/domain/imports';
 import type { Sheet } from '../files/sheets';
 import { skip } from '../outcomes';
 import { nameKey, textOf, wordsOf, type Cell } from './cells';
+import { looksLikeDate } from './dates';
 import { headingIndex, isSubheadingRow } from './headings';
 import { HEADINGS } from './words';
 
 export interface Line {
   row: number;
   cells: Cell[];
-  /** The fields that it takes from the row above. */
-  repeats?: string[];
+  /** The fields that were empty, and have been given the value above. */
+  leftEmpty?: string[];
 }
 
 export interface Lines {
@@ -30,15 +31,20 @@ const distinct = (headings: string[]) =>
 /** A date or a month that is spread over several columns gets one of its own. */
 function withWholeDates(headings: string[], lines: Line[]) {
   const words = headings.map(wordsOf);
-  const places = [HEADINGS.year, HEADINGS.month, HEADINGS.dayOfMonth].map((names) =>
-    words.findIndex((heading) => names.includes(heading)),
-  );
+  const [year = -1, month = -1, day = -1] = [
+    HEADINGS.year,
+    HEADINGS.month,
+    HEADINGS.dayOfMonth,
+  ].map((names) => words.findIndex((heading) => names.includes(heading)));
+  const places = (year < 0 ? [day, month] : [year, month, day]).filter((place) => place >= 0);
   const hasDate = words.some(
-    (heading, at) => HEADINGS.date.includes(heading) && !places.includes(at),
+    (heading, at) =>
+      HEADINGS.date.includes(heading) &&
+      (!places.includes(at) || looksLikeDate(lines[0]?.cells[at])),
   );
-  if (hasDate || places.slice(0, 2).includes(-1)) return { headings, lines };
+  if (hasDate || month < 0 || places.length < 2) return { headings, lines };
   const joined = (cells: Cell[], joiner: string) =>
-    places.flatMap((place) => (place < 0 ? [] : textOf(cells[place]))).join(joiner);
+    places.map((place) => textOf(cells[place])).join(joiner);
   return {
     headings: [joined(headings, ' + '), ...headings],
     lines: lines.map(({ row, cells }) => ({ row, cells: [joined(cells, '-'), ...cells] })),

@@ -46,16 +46,17 @@ export const HEADINGS = lists({
   notes: `notes, notas, note, nota, comments, comment, remarks, observaciones, comentarios,
     remarques, remarque, commentaires, commentaire, observations, osservazioni, commenti`,
   type: `type, tipo, activity, actividad, activité, attività, labor, tarea, travail, lavoro, task,
-    operation, operación, operazione, intervention, typeId`,
+    operation, operación, operazione, intervention, typeId, trabajo, trabajos, labores, faena,
+    travaux, lavori, lavorazione, work, job`,
   author: 'logged by, author, anotado por, noté par, autore',
   kind: 'kind, type, tipo, sens, nature, movimiento, movimento, ingreso gasto, income expense',
   category: 'category, categoría, catégorie, poste, rubrique, partida, voce',
   amount: `amountCents, amount, importe, montant, importo, sum, somme, somma, euros, eur, total,
     totale, value, valor, cantidad`,
   income: `income, ingresos, ingreso, recettes, recette, entrate, entrata, credit, haber, avere,
-    paid in, money in`,
+    paid in, money in, credit amount, abono, accrediti, sales, ventas, ventes, vendite`,
   expense: `expenses, expense, gastos, gasto, dépenses, dépense, uscite, uscita, debit, debe, dare,
-    paid out, money out`,
+    paid out, money out, debit amount, cargo, addebiti, costs, compras, achats, spese`,
   description: `description, descripción, descrizione, concepto, libellé, causale, detalle, details,
     objet, notes, notas, note, observaciones`,
   buyer: `buyer, comprador, acheteur, acquirente, customer, client, cliente`,
@@ -159,6 +160,9 @@ export const FLAG_NAMES = lists({
 const TOTAL =
   '(grand |gran )?(sub ?|sous )?(totals?|totales|totaux|total[ei]|sum|suma|somme|somma)';
 export const TOTAL_WORD = new RegExp(`^${TOTAL}( general[e]?)?$`);
+export const SUMMARY_SHEET = new RegExp(
+  `^(${TOTAL}|summary|resumen?|recap\\w*|bilan|riepilogo)\\b`,
+);
 export const TOTAL_LABEL = new RegExp(`^${TOTAL}\\b`);
 
 /** A heading with one of these holds a figure derived from the one wanted, or another date. */

@@ -5,7 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/core/i18n';
-import { returnToTab } from '@/core/navigation';
+import { goBack, returnToTab } from '@/core/navigation';
 import { dayOf } from '@/domain/calendar';
 import type { Destination, ImportReport } from '@/domain/imports';
 import { useFarm } from '@/stores/farm';
@@ -22,12 +22,11 @@ interface Props {
   name: string;
   report: ImportReport;
   onAnother: () => unknown;
-  onUndone: () => void;
 }
 
-export function ImportedScreen({ title, into, name, report, onAnother, onUndone }: Props) {
+export function ImportedScreen({ title, into, name, report, onAnother }: Props) {
   const t = useT();
-  const { undo, busy, progress, failure } = useUndoImport(onUndone);
+  const { undo, busy, progress, failure } = useUndoImport(goBack);
   const { timeZone } = useFarm();
   const { id, added } = report;
   const page = DESTINATION_PAGES[into];

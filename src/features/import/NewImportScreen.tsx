@@ -46,12 +46,7 @@ export function NewImportScreen() {
   return (
     <Allowed when={manages(role)} title={title}>
       {file && report ? (
-        <ImportedScreen
-          {...{ title, into, report }}
-          name={file.name}
-          onAnother={choose}
-          onUndone={() => setSteps({ round })}
-        />
+        <ImportedScreen {...{ title, into, report }} name={file.name} onAnother={choose} />
       ) : file ? (
         <PreviewScreen
           key={round}

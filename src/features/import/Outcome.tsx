@@ -110,9 +110,10 @@ export function FirstRows({ report: { first, creates } }: { report: ImportReport
   if (first.length === 0) return null;
   return (
     <Group caption={t('importing.firstRows')}>
-      {first.map(({ row, table, values }) => (
-        <View key={row} className="gap-1 px-4 py-3">
+      {first.map(({ row, sheet, table, values }, index) => (
+        <View key={index} className="gap-1 px-4 py-3">
           <Text variant="label" tone="muted">
+            {sheet && `${sheet} · `}
             {t('importing.row', { row: String(row) })}
           </Text>
           <View className="flex-row flex-wrap gap-x-4">

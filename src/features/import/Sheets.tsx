@@ -34,7 +34,7 @@ export function Sheets({ layout: { sheets, sheet, unreadSheets }, mayJoin, onCha
           count > 0 && t('importing.unreadSheets', { count, names: unreadSheets.join(', ') })
         }
       />
-      {count > 0 && mayJoin && (
+      {count > 0 && mayJoin && sheet !== ALL_SHEETS && (
         <Button
           kind="outline"
           label={t('importing.takeAllSheets')}

@@ -7,16 +7,7 @@ export type { MapHandle } from './MapCanvas';
 export { NEARBY_M, nearestTo, wayTo } from './nearby';
 export { PinPicker } from './PinPicker';
 export { Halo, MarkIcon, Pins } from './Pins';
-export {
-  isCamera,
-  isInside,
-  metresPerPixel,
-  toPlace,
-  toScreen,
-  type Camera,
-  type Frame,
-  type Point,
-} from './projection';
+export { isCamera, metresPerPixel, toScreen, type Camera, type Frame } from './projection';
 export { indexOf, type Cell } from './quadtree';
 export { SpotMap } from './SpotMap';
 export { bestFirst, gramsAt, isSpot, markOf, MARKS, type Mark, type Spot } from './spots';
