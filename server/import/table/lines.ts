@@ -3,7 +3,6 @@ import type { Skipped } from '@/domain/imports';
 import type { Sheet } from '../files/sheets';
 import { skip } from '../outcomes';
 import { nameKey, textOf, wordsOf, type Cell } from './cells';
-import { looksLikeDate } from './dates';
 import { headingIndex, isSubheadingRow } from './headings';
 import { HEADINGS } from './words';
 
@@ -28,6 +27,8 @@ const distinct = (headings: string[]) =>
     heading && headings.indexOf(heading) === index ? heading : `${heading} #${index + 1}`.trim(),
   );
 
+const isDayOfMonth = (cell: Cell) => textOf(cell).replace(/\D/g, '').length <= 2;
+
 /** A date or a month that is spread over several columns gets one of its own. */
 function withWholeDates(headings: string[], lines: Line[]) {
   const words = headings.map(wordsOf);
@@ -40,7 +41,7 @@ function withWholeDates(headings: string[], lines: Line[]) {
   const hasDate = words.some(
     (heading, at) =>
       HEADINGS.date.includes(heading) &&
-      (!places.includes(at) || looksLikeDate(lines[0]?.cells[at])),
+      (!places.includes(at) || !isDayOfMonth(lines[0]?.cells[at])),
   );
   if (hasDate || month < 0 || places.length < 2) return { headings, lines };
   const joined = (cells: Cell[], joiner: string) =>
