@@ -174,6 +174,19 @@ test('a treatment takes its product’s details, and each plot’s own area', as
   await expect(text(page, 'This authorisation number was used before for Cobre.')).toBeVisible();
 });
 
+test('a note added to a treatment stores no area', async ({ farm, openApp }) => {
+  const [plotId] = await addTwoPlots(farm);
+  const values = { product: 'Cobre' };
+  await farm.add('activities', [{ typeId: TREATMENT, plotId, occurredAt: daysAgo(1), values }]);
+  const page = await openApp(farm);
+  await button(page, /Cobre/).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Notes').fill('Windy');
+  await button(page, 'Save').click();
+  await expect.poll(() => farm.rows('activities')).toMatchObject([{ notes: 'Windy' }]);
+  expect((await farm.rows('activities'))[0].values).toEqual(values);
+});
+
 test('an entry’s type and a field’s unit can be corrected', async ({ farm, openApp, server }) => {
   const depth = { key: 'depth', label: 'Depth', kind: 'number', unit: 'cms' };
   const [typeId] = await farm.add('activityTypes', [

@@ -289,11 +289,14 @@ test('a plot without a boundary is edited, then drawn over a deleted plot’s ho
 }) => {
   const [id, old] = await farm.add('plots', [
     { name: 'Norte', polygon: [] },
-    { name: 'Old', polygon: PLOT_A },
+    { name: 'Old', polygon: PLOT_A, flowLitresPerHour: 1800 },
+  ]);
+  await farm.add('transactions', [
+    { plotId: old, date: '2026-01-15', kind: 'income', category: 'Sales', amountCents: 900 },
   ]);
   await farm.add('hoses', [{ plotId: old, label: 'Row 1', path: [at(45, 50), at(55, 50)] }]);
   await farm.add('activities', [
-    { typeId: IRRIGATION, plotId: old, occurredAt: Date.now(), values: { litres: 900 } },
+    { typeId: IRRIGATION, plotId: old, occurredAt: Date.now(), values: { minutes: 30 } },
   ]);
   const changes = [{ id: crypto.randomUUID(), table: 'plots', op: 'delete', payload: { id: old } }];
   await farm.owner.api('POST', `${farm.path}/changes`, { changes });
@@ -316,8 +319,13 @@ test('a plot without a boundary is edited, then drawn over a deleted plot’s ho
   await button(page, 'Assign').click();
   await expect(text(page, /filed under Old \(deleted\)/)).toBeVisible();
   await button(page, 'Assign').click();
+  await expect(text(page, 'Assign 1 transaction to Norte?')).toBeVisible();
+  await button(page, 'Assign').click();
   await expect(button(page, /Row 1.*10 m/)).toBeVisible();
-  await expect.poll(() => farm.rows('activities')).toMatchObject([{ plotId: id }]);
+  await expect.poll(() => farm.rows('transactions')).toMatchObject([{ plotId: id }]);
+  expect(await farm.rows('activities')).toMatchObject([
+    { plotId: id, values: { minutes: 30, litres: 900 } },
+  ]);
   expect(await farm.rows('hoses')).toMatchObject([{ plotId: id }]);
   expect(await farm.rows('plots')).toMatchObject([{ polygon: { length: 3 }, treeCount: 80 }, {}]);
 });

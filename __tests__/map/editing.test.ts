@@ -12,7 +12,7 @@ import {
   ON_A_HOSE_M,
   walkRing,
 } from '@/features/plots/drawing';
-import { hoseMovesFor, movesFor } from '@/features/plots/moves';
+import { hoseMovesFor, movesFor, replaces } from '@/features/plots/moves';
 
 import { at, box } from '../support/ground';
 
@@ -84,6 +84,15 @@ test.each([
   expect(lengthM(mendHose([at(0, 0), at(150, 0)], place, ON_A_HOSE_M))).toBeCloseTo(metres, 0);
 });
 
+test('a hose that grows from its start goes on from there round a turn', () => {
+  const walk = [at(15, 50), at(5, 50), at(5, 60), at(25, 60), at(45, 60)];
+  const hose = walk.reduce(
+    (path, place, step) => mendHose(path, place, ON_A_HOSE_M, walk[step - 1]),
+    [at(30, 50), at(60, 50)],
+  );
+  expect(lengthM(hose)).toBeCloseTo(105, 0);
+});
+
 const plot = (id, west, east) => ({ id, name: id, polygon: box(west, 0, east, 100) });
 const find = (plotId, east, accuracyM = 5) => ({ plotId, ...at(east, 50), accuracyM });
 const summary = (moves) => moves.map(({ from, to, rows }) => [from, to.id, rows.length]);
@@ -118,6 +127,18 @@ test('a hose just over the cut goes to the half that it lies in', () => {
   const hoses = [{ plotId: 'old', path: [at(53, 10), at(53, 90)] }];
   const east = plot('east', 50, 100);
   expect(hoseMovesFor(east, [plot('old', 0, 50)], hoses)).toEqual([{ to: east, rows: hoses }]);
+});
+
+test('neither half of a split plot replaces it, and a hose by the border goes to its own half', () => {
+  const [old, west, east] = [plot('old', 0, 100), plot('west', 0, 55), plot('east', 55, 100)];
+  expect([west, east, plot('most', 5, 95)].map((one) => replaces(one, old))).toEqual([
+    false,
+    false,
+    true,
+  ]);
+  const hoses = [{ plotId: 'old', path: [at(50, 10), at(50, 90)] }];
+  expect(hoseMovesFor(west, [east], hoses)).toEqual([{ to: west, rows: hoses }]);
+  expect(hoseMovesFor(east, [west], hoses)).toEqual([]);
 });
 
 test('a shrunk plot hands on the finds that it left, and leaves alone those filed by hand', () => {

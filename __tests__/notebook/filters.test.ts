@@ -126,6 +126,15 @@ test.each(['R3-1', 'r3-01', 'R3 1'])('tree "%s" is not R3-10 to R3-19', (query) 
   expect(sumsText(shown, vocabulary)).toMatch(/^4\sentries · 0.27\skg \(272\sg\)$/);
 });
 
+test('a whole season’s total is in its season, and in no week or month', () => {
+  const whole = { occurredAt: at('2025-12-01', '12:00'), isTotal: true, isSeasonTotal: true };
+  const { days, vocabulary } = notebookOf({ finds: [find(whole)] });
+  const shown = (filters) => createFilter({ ...NO_FILTERS, ...filters }, vocabulary)(days).length;
+  expect(shown({ range: { from: '2025-11-01', to: '2026-10-31' } })).toBe(1);
+  expect(shown({ range: { from: '2025-12-01', to: '2025-12-31' } })).toBe(0);
+  expect(shown({ query: 'december' })).toBe(0);
+});
+
 test('spaces alone are no search', () => {
   expect(isFiltered({ ...NO_FILTERS, query: '  ' })).toBe(false);
 });

@@ -10,6 +10,7 @@ import { counter } from '../../server/http/rateLimit';
 import { readSettings } from '../../server/settings';
 import { pushAs } from '../support/everyTable';
 import { aHarvest, createFarm } from '../support/farm';
+import { openPhone } from '../support/phone';
 import { jpeg } from '../support/photos';
 import { expectRefusal, serverForFile } from '../support/server';
 
@@ -23,12 +24,13 @@ const from = (address, { app = server.app, token = undefined } = {}) =>
       app.request(url, { ...init, headers: { ...init.headers, 'x-forwarded-for': address } }),
   });
 
-/** The same user, at a server on the same database with these settings. */
-function withSettings(env, { token }) {
+function appWith(env) {
   const [settings, log] = [readSettings(env), pino({ enabled: false })];
-  const app = createApp({ database: server.database, mailer: null, settings, log });
-  return from('192.0.2.9', { app, token });
+  return createApp({ database: server.database, mailer: null, settings, log });
 }
+
+/** The same user, at a server on the same database with these settings. */
+const withSettings = (env, { token }) => from('192.0.2.9', { app: appWith(env), token });
 
 const ask = (address, email) => from(address)('POST', '/auth/code', { email });
 const answer = (address, email, code) => from(address)('POST', '/auth/verify', { email, code });
@@ -105,9 +107,15 @@ test('a farm at its quota of entries takes no more, and can still be edited', as
   const [id] = await farm.add('harvests', [aHarvest(), aHarvest()]);
   const owner = { api: withSettings({ MAX_ENTRIES: '2' }, farm.owner) };
   await expectRefusal(farm.add('harvests', [aHarvest()], owner), 507, 'farmFull');
-  const edit = ['harvests', 'update', { id, weightG: 58 }];
-  expect(await pushAs(owner, farm, [edit])).toMatchObject([{ status: 200 }]);
-  expect(await farm.rows('harvests')).toHaveLength(2);
+  const { request } = appWith({ MAX_ENTRIES: '2' });
+  const phone = await openPhone({ baseUrl: server.baseUrl, fetch: request }, farm, farm.owner);
+  await phone.sync();
+  await phone.write('harvests').create(aHarvest());
+  await phone.write('harvests').update(phone.row('harvests', id), { weightG: 58 });
+  await phone.sync();
+  const rows = await farm.rows('harvests');
+  expect([rows.length, rows.find((row) => row.id === id).weightG]).toEqual([2, 58]);
+  expect(phone.queue.list()).toMatchObject([{ op: 'insert', lastError: { code: 'farmFull' } }]);
 });
 
 test('another farm is served between the slices of a heavy push, whose results stay in order', async () => {

@@ -61,8 +61,8 @@ export interface FieldDefinition extends CustomField {
   usual?: 'hostTrees' | 'doseUnits';
 }
 
-/** A temperature, a share, a rate or a depth. */
-const UNIT_OF_A_READING = /[°º%/]|^(ph|cm|ppm|bar)$/i;
+/** A temperature, a pressure, a share, a rate or a depth. */
+const UNIT_OF_A_READING = /[°º%/]|^(ph|cm|ppm|[cm]?bar|[hkm]?pa|grad(os|i)|degr(ee|é)s)$/i;
 
 /** Unless the type says otherwise, a reading does not add up. One without a unit, such as pH, is one. */
 export const totalMethodOf = ({

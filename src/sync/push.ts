@@ -132,6 +132,13 @@ export async function pushChanges(link: Link, cursor: string): Promise<boolean> 
       if (!(error instanceof ApiError) || error.code === 'restored') throw error;
       const { status, code } = error;
       if (status === 409 || code === 'forbidden') return refuse(link, batch, code);
+      const added = code === 'farmFull' ? batch.filter(({ op }) => op === 'insert') : [];
+      if (added.length > 0) {
+        // A full farm still takes edits.
+        for (const { payload } of added) stuckRows.add(payload.id);
+        await countAttempt(link, added, error);
+        return sendOrSplit(batch);
+      }
       if (![400, 413, 422, 500].includes(status)) throw error;
       if (batch.length > 1) {
         const half = Math.ceil(batch.length / 2);

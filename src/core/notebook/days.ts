@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/calendar';
 import { onceForEach } from '@/domain/remembered';
 import type { Activity, Dig, Harvest } from '@/domain/rows';
-import { sumOf, type DayOf } from '@/domain/totals';
+import { sumOf, withoutSeasonTotals, type DayOf } from '@/domain/totals';
 
 export type Entry = Harvest | Dig | Activity;
 
@@ -46,6 +46,12 @@ export const countOf = (days: readonly NotebookDay[]): number =>
     days,
     ({ finds, spoiled, activities }) => finds.length + spoiled.length + activities.length,
   );
+
+/** For a day, a week or a month, in none of which a whole season's total was dug. */
+export const datedOnly = (days: readonly NotebookDay[]): NotebookDay[] =>
+  days
+    .map((page) => ({ ...page, finds: withoutSeasonTotals(page.finds) }))
+    .filter((page) => countOf([page]) > 0);
 
 /** One kind of entry by day, as the totals take it. */
 export const listsOf = <Kind extends 'finds' | 'spoiled' | 'activities'>(

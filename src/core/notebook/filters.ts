@@ -1,8 +1,8 @@
-import { isDay, isWithin, type DayRange } from '@/domain/calendar';
+import { daysBetween, isDay, isWithin, type DayRange } from '@/domain/calendar';
 import { onceForEach } from '@/domain/remembered';
 import { treeKey } from '@/domain/trees';
 
-import { countOf, type Entry, type NotebookDay } from './days';
+import { countOf, datedOnly, type Entry, type NotebookDay } from './days';
 import { FACET_NAMES, FACETS, NONE, type Facet } from './facets';
 import { searchTests } from './search';
 import { facetText, type Vocabulary } from './vocabulary';
@@ -17,6 +17,13 @@ export const NO_FILTERS: Filters = { range: null, query: '' };
 export const isFiltered = ({ query, ...choices }: Filters): boolean =>
   query.trim() !== '' || Object.values(choices).some(Boolean);
 
+const MONTH_DAYS = 31;
+
+function pagesWithin(days: readonly NotebookDay[], range: DayRange) {
+  const pages = days.filter(({ day }) => isWithin(day, range));
+  return daysBetween(range.from, range.to) < MONTH_DAYS ? datedOnly(pages) : pages;
+}
+
 /** Gives the days that hold a matching entry, each with only those entries. */
 export function createFilter(filters: Filters, vocabulary: Vocabulary) {
   const { range, query } = filters;
@@ -30,7 +37,7 @@ export function createFilter(filters: Filters, vocabulary: Vocabulary) {
   const narrow = <Row extends Entry>(rows: readonly Row[]) => passing(rows) as readonly Row[];
 
   return (days: readonly NotebookDay[]): readonly NotebookDay[] => {
-    const dated = range ? days.filter(({ day }) => isWithin(day, range)) : days;
+    const dated = range ? pagesWithin(days, range) : days;
     if (tests.length === 0) return dated;
     return dated
       .map(({ day, finds, spoiled, activities }) => ({

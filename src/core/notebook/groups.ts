@@ -1,16 +1,9 @@
 import { seasonRange, type DayRange, type Season } from '@/domain/calendar';
 import { remembered } from '@/domain/remembered';
 import { GRADES, type Dig, type Harvest, type Plot } from '@/domain/rows';
-import {
-  daysBySeason,
-  daysByWeek,
-  gramsOf,
-  groupBy,
-  rowsOf,
-  withoutSeasonTotals,
-} from '@/domain/totals';
+import { daysBySeason, daysByWeek, gramsOf, groupBy, rowsOf } from '@/domain/totals';
 
-import { countOf, listsOf, type Entry, type NotebookDay } from './days';
+import { datedOnly, listsOf, type Entry, type NotebookDay } from './days';
 import { FACETS, NONE } from './facets';
 import type { Filters } from './filters';
 
@@ -118,10 +111,7 @@ export function groupsOf(days: readonly NotebookDay[], grouping: Grouping, scope
     }));
   }
   if (grouping === 'week') {
-    const dated = days
-      .map((page) => ({ ...page, finds: withoutSeasonTotals(page.finds) }))
-      .filter((page) => countOf([page]) > 0);
-    return daysByWeek(dated, startMonth).map(({ week, days: own }) => ({
+    return daysByWeek(datedOnly(days), startMonth).map(({ week, days: own }) => ({
       key: week.from,
       filters: { range: within(week, range) },
       ...whole(own),

@@ -98,7 +98,7 @@ function mentions(
       (entry.tree && (tree ? FACETS.tree(entry) === tree : says(entry.tree))) ||
       (asksTime &&
         isAt(Math.floor(wallClockOf(entry.occurredAt, timeZone) / MINUTE_MS) % DAY_MINUTES)) ||
-      (asksDay && isOn(dayOf(entry.occurredAt, timeZone))) ||
+      (asksDay && !(entry as Harvest).isSeasonTotal && isOn(dayOf(entry.occurredAt, timeZone))) ||
       ownFacts(entry),
     );
 }

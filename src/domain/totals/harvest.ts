@@ -127,7 +127,7 @@ export type Land = Outline &
 
 /**
  * The plots that a harvest ending in `year` is measured against: those that gave some of it, and
- * the living ones planted before then. So neither a new plot nor a deletion changes a past yield.
+ * the living ones planted before then. So neither a planting nor a deletion changes a past yield.
  */
 export const landInUse = <One extends Land>(
   plots: readonly One[],

@@ -17,8 +17,8 @@ const AREA_SLACK = 1.1;
 interface Entry {
   type: FieldSet;
   values: FieldValues;
-  /** Its one plot. */
-  plot: Plot | undefined;
+  /** Its plots, each with its share. */
+  parts: readonly { plot: Plot; values: FieldValues }[];
   /** The values of the farm's entries of this type, latest first. */
   earlier: readonly FieldValues[];
 }
@@ -35,7 +35,8 @@ function numbersOwner({ values, earlier }: Entry): string | undefined {
 
 /** What is allowed in an entry's values, but is probably a slip. */
 export function valueDoubts(entry: Entry, t: Translate, format: Format): string[] {
-  const { type, values, plot } = entry;
+  const { type, values, parts } = entry;
+  const plot = parts.length === 1 ? parts[0]?.plot : undefined;
   const doubts: string[] = [];
   if (isIrrigation(type) && Object.values(values).every((value) => value === 0))
     doubts.push(t('activities.noWater'));
@@ -49,8 +50,10 @@ export function valueDoubts(entry: Entry, t: Translate, format: Format): string[
       doubts.push(t('activities.largerThanPlot', { amount, name: plot.name, area }));
     }
   }
-  const typed = { typeId: IRRIGATION.id, plotId: null, values };
-  const depth = isIrrigation(type) && plot && !('mm' in values) && millimetresOf(typed, plot);
+  const depths = parts.map(
+    (part) => millimetresOf({ ...part, typeId: IRRIGATION.id, plotId: null }, part.plot) ?? 0,
+  );
+  const depth = isIrrigation(type) && !('mm' in values) && Math.max(0, ...depths);
   if (depth && depth > (IRRIGATION.fields[2].likelyMax ?? Infinity))
     doubts.push(t('activities.veryMuch', { amount: `${format.number(depth, 0)} mm` }));
   const product = numbersOwner(entry);

@@ -34,13 +34,11 @@ export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activ
 
   const { values, errors } = readForm(type, form.values, t, format);
   const plots = plotIds.flatMap((id) => plotsById.get(id) ?? []);
-  // Work on one tree takes nothing from its plot.
-  const perPlot = valuesPerPlot(
-    type,
-    values,
-    tree.trim() && plots.length === 1 ? [] : plots,
-    shared,
-  );
+  const wasWithoutArea =
+    before?.typeId === type.id &&
+    type.fields.some(({ key, perPlot }) => perPlot === 'area' && !(key in before.values));
+  const takesNoArea = plots.length === 1 && (wasWithoutArea || tree.trim() !== '');
+  const perPlot = valuesPerPlot(type, values, takesNoArea ? [] : plots, shared);
   const parts = plots.map((plot, index) => ({ plot, values: perPlot[index] ?? values }));
 
   function shareErrors() {
@@ -51,14 +49,13 @@ export function useActivityForm(storedType: TypeInfo, form: Form, before?: Activ
   }
 
   function doubtsNow() {
-    const plot = plots.length === 1 ? plots[0] : undefined;
     const unchanged = equal(values, before?.values);
     const others = earlier.filter((other) => other !== before?.values);
     const day = dayOf(occurredAt, timeZone);
     const sameDay = days.find((one) => !before && one.day === day)?.rows ?? [];
     return [
       rainDoubt(type.id, plotIds, sameDay, t, format),
-      ...(unchanged ? [] : valueDoubts({ type, values, plot, earlier: others }, t, format)),
+      ...(unchanged ? [] : valueDoubts({ type, values, parts, earlier: others }, t, format)),
       doubts.day(day, before && dayOf(before.occurredAt, timeZone)),
     ];
   }

@@ -7,7 +7,7 @@ import { canCreate } from '@/domain/roles';
 import { totalOf } from '@/domain/totals';
 import { Allowed, useDayLabel } from '@/parts/farm';
 import { useFarm } from '@/stores/farm';
-import { useDays } from '@/stores/rows';
+import { useDays, useFarmStatus } from '@/stores/rows';
 
 import { DetailsLine } from './DetailsLine';
 import { isBlank, timeOf } from './find';
@@ -32,6 +32,11 @@ function Run() {
   const shownDay = dayLabel(day, 'short');
   // The unit stays on its figure's line.
   const weight = format.grams(grams).replace(' ', '\u00a0');
+  const daySoFar =
+    totals > 0
+      ? t('common.labelled', { label: shownDay, value: weight })
+      : t('harvest.daySoFar', { day: shownDay, count, weight });
+  const mayLackTheDay = useFarmStatus() === 'incomplete' && finds.length === 0;
   const { status, ofStored } = useRunStatus(digging, finds);
 
   async function saveAndLeave() {
@@ -49,9 +54,7 @@ function Run() {
       actions={(take) => (
         <>
           <Text variant="secondary" maxFontSizeMultiplier={1.3} className="max-w-[42%] text-right">
-            {totals > 0
-              ? t('common.labelled', { label: shownDay, value: weight })
-              : t('harvest.daySoFar', { day: shownDay, count, weight })}
+            {mayLackTheDay ? '' : daySoFar}
           </Text>
           <RunMenu digging={digging} take={take} />
         </>

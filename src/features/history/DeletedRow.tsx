@@ -8,6 +8,7 @@ import { useAction } from '@/components/useAction';
 import { describeRow, entryTitle, instantText } from '@/core/describe';
 import { canChange } from '@/domain/roles';
 import { declarationOf, type AnyRow, type Table } from '@/domain/rows';
+import { useRestorePlot } from '@/features/plots';
 import { openHistory } from '@/parts/history';
 import { useAuthorName, useFarm } from '@/stores/farm';
 import { useRepository, useRows } from '@/stores/rows';
@@ -24,18 +25,17 @@ export function DeletedRow({ table, row }: Deleted) {
   const farm = useFarm();
   const authorName = useAuthorName();
   const repository = useRepository(table);
-  const plots = useRepository('plots');
+  const restorePlot = useRestorePlot();
   const hoses = useRows('hoses').filter(({ plotId }) => plotId === row.id).length;
   const { run } = useAction();
 
   async function restore() {
     // A hose shows only inside its plot.
-    const plot = table === 'hoses' ? farm.view.table('plots').get(String(row.plotId)) : undefined;
-    if (plot?.deletedAt) await plots.restore(plot.id);
-    await repository.restore(row.id);
-    showToast(
-      plot?.deletedAt ? t('history.bin.withPlot', { plot: plot.name }) : t('history.restored'),
-    );
+    const plot = farm.view.table('plots').get(table === 'hoses' ? String(row.plotId) : row.id);
+    if (plot?.deletedAt && !(await restorePlot(plot))) return;
+    if (table !== 'plots') await repository.restore(row.id);
+    const withPlot = table === 'hoses' && plot?.deletedAt;
+    showToast(withPlot ? t('history.bin.withPlot', { plot: plot.name }) : t('history.restored'));
   }
 
   const details = describeRow(wording, table, row)

@@ -51,7 +51,7 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
   const doubts = useDoubts();
   const farm = useFarmOutline();
   const plot = editing?.row;
-  const earlierWork = useEarlierWork(plot);
+  const earlierWork = useEarlierWork();
   const form = useKeptForm({
     kind: 'plot',
     edits: plot?.id,
@@ -84,7 +84,8 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
     return code ? { text: t(`problems.${code}`), at: crossingOf([corners]) } : undefined;
   }
 
-  function doubtsAbout({ name, plantingYear, holes: kept }: Values<'plots'>) {
+  function doubtsAbout(values: Values<'plots'>) {
+    const { name, plantingYear, holes: kept } = values;
     const twin = namesake(name, others);
     const left = hoses.filter(({ path }) => isRedrawn && strayPoint(path, corners));
     const lost = holes.length - (kept?.length ?? 0);
@@ -97,6 +98,7 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
           labels: left.map(({ label }) => label).join(', '),
         }),
       lost > 0 && t('plots.holesLost', { count: lost }),
+      plot && earlierWork.registerDoubt(plot, values),
     ];
   }
 
@@ -104,12 +106,8 @@ function PlotForm({ title, editing, start, drawFirst = false }: Props) {
     const kept = landOf(corners).holes;
     const input = { ...form.values, holes: kept.length > 0 ? kept : null };
     const values = form.check(SCHEMAS.plots, input, NUMBERS);
-    if (
-      !values ||
-      !(await confirmUnlikely(...doubtsAbout(values), earlierWork.registerDoubt(values)))
-    )
-      return false;
-    if (!(await earlierWork.settleFlow(values))) return false;
+    if (!values || !(await confirmUnlikely(...doubtsAbout(values)))) return false;
+    if (plot && !(await earlierWork.settleFlow(plot, values))) return false;
     await (editing ? editing.save(values) : plots.create({ ...values, id }));
     return isRedrawn ? moves.make(moves.offersFor({ ...values, id }, { before: plot })) : true;
   }

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button, IconButton } from '@/components/Button';
-import { confirm } from '@/components/Dialog';
 import { Group, GroupRow } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
@@ -17,14 +16,14 @@ import { Absent, useDeleteWithUndo } from '@/parts/farm';
 import { HistoryLink } from '@/parts/history';
 import { Lands, Lines, StillMap } from '@/parts/map';
 import { useFarm } from '@/stores/farm';
-import { useRepository, useRow, useRows } from '@/stores/rows';
+import { useRow, useRows } from '@/stores/rows';
 import { useWording } from '@/stores/useWording';
 
-import { namesake } from './moves';
 import { PlotHarvest } from './PlotHarvest';
 import { PlotHoses } from './PlotHoses';
 import { useAreaText } from './useAreaText';
 import { useMoveOffers } from './useMoveOffers';
+import { useRestorePlot } from './useRestorePlot';
 
 /** For an offer that was put off, and for entries that have arrived since. */
 function FiledElsewhere({ plot }: { plot: Plot }) {
@@ -49,7 +48,7 @@ export function PlotScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const plot = useRow('plots', id);
   const isManager = manages(useFarm().role);
-  const plots = useRepository('plots');
+  const restore = useRestorePlot();
   const deletePlot = useDeleteWithUndo('plots');
   const moves = useMoveOffers();
   const others = useRows('plots').filter((other) => other.id !== id);
@@ -79,17 +78,6 @@ export function PlotScreen() {
     goBack();
   }
 
-  async function restore() {
-    const twin = namesake(name, others);
-    const question = { title: t('plots.restore'), action: t('plots.restore') };
-    if (
-      twin &&
-      !(await confirm({ ...question, message: t('plots.sameName', { name: twin.name }) }))
-    )
-      return;
-    await plots.restore(id).catch(toastFailure);
-  }
-
   return (
     <Screen
       title={name}
@@ -98,7 +86,13 @@ export function PlotScreen() {
       }
       dock={
         isManager &&
-        isDeleted && <Button icon="rotate-ccw" label={t('plots.restore')} onPress={restore} />
+        isDeleted && (
+          <Button
+            icon="rotate-ccw"
+            label={t('plots.restore')}
+            onPress={() => restore(plot).catch(toastFailure)}
+          />
+        )
       }
     >
       <Page>

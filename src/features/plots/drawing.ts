@@ -39,10 +39,19 @@ export function extendHose(path: readonly LatLng[], place: LatLng, reachM: numbe
   return inserted(path, run && run.gapM < reachM ? run.before : path.length, place);
 }
 
-/** A finished hose also grows from its start, where a point continues its first run backwards. */
-export function mendHose(path: readonly LatLng[], place: LatLng, reachM: number): LatLng[] {
+/**
+ * A finished hose also grows from its start, where a point continues its first run backwards. It
+ * goes on from the end at which the `latest` point was added.
+ */
+export function mendHose(
+  path: readonly LatLng[],
+  place: LatLng,
+  reachM: number,
+  latest?: LatLng,
+): LatLng[] {
   const [first, second] = path;
   if (!first || !second) return [...path, place];
+  if (first === latest) return mendHose([...path].reverse(), place, reachM).reverse();
   const [gapM, runM] = [distanceM(place, first), distanceM(first, second)];
   const isBehind = distanceM(place, second) > runM + gapM / 2;
   return isBehind && gapM < distanceM(place, path.at(-1) ?? first)

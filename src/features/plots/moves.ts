@@ -1,5 +1,13 @@
 import { searchText } from '@/core/searchText';
-import { byName, contains, plotAt, strayPoint, type Land, type LatLng } from '@/domain/geometry';
+import {
+  areaM2,
+  byName,
+  contains,
+  plotAt,
+  strayPoint,
+  type Land,
+  type LatLng,
+} from '@/domain/geometry';
 import { sumOf } from '@/domain/totals';
 
 export type NamedLand = Land & { id: string; name: string };
@@ -69,7 +77,9 @@ export function hoseMovesFor<Hose extends { plotId: string; path: readonly LatLn
     const own = plots.find(({ id }) => id === plotId);
     const candidates = (own === saved ? plots : [saved]).filter(holds);
     if (own?.polygon.length === 0) return undefined;
-    if (!own || !holds(own)) return candidates[0];
+    if (!own)
+      return candidates.find((one) => plots.every((plot) => pointsIn(plot) <= pointsIn(one)));
+    if (!holds(own)) return candidates[0];
     // Its own plot's margin may reach it still, though it now lies wholly in the next.
     return candidates.find((plot) => pointsIn(own) === 0 && pointsIn(plot) === path.length);
   }
@@ -85,9 +95,16 @@ const spelling = (name: string) => searchText(name).replace(/\s/g, '');
 export const namesake = (name: string, plots: readonly NamedLand[]) =>
   plots.find((plot) => spelling(plot.name) === spelling(name));
 
-/** Whether a plot was drawn in a deleted one's place: under its name, or over its middle. */
+/** A smaller part of a plot that was split is not the plot. */
+const MOST_OF_IT = 0.75;
+
+/** Whether a plot was drawn in a deleted one's place: under its name, or over most of it. */
 export function replaces(drawn: NamedLand, { name, polygon }: NamedLand): boolean {
   const mean = (axis: keyof LatLng) => sumOf(polygon, (corner) => corner[axis]) / polygon.length;
   if (namesake(name, [drawn])) return true;
-  return polygon.length > 0 && contains(drawn, { lat: mean('lat'), lng: mean('lng') });
+  return (
+    polygon.length > 0 &&
+    contains(drawn, { lat: mean('lat'), lng: mean('lng') }) &&
+    areaM2(drawn.polygon) >= areaM2(polygon) * MOST_OF_IT
+  );
 }

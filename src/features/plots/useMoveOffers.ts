@@ -1,10 +1,13 @@
 import { confirm } from '@/components/Dialog';
+import { hideToast } from '@/components/Toast';
 import { useT } from '@/core/i18n';
 import { plotName } from '@/core/notebook/vocabulary';
+import type { Values } from '@/domain/rows';
 import { rowsOf } from '@/domain/totals';
 import { useDays, useRepository, useRows, useRowsById } from '@/stores/rows';
 
 import { hoseMovesFor, movesFor, replaces, type NamedLand } from './moves';
+import { useEarlierWork } from './useEarlierWork';
 
 interface Offer {
   title: string;
@@ -19,18 +22,23 @@ interface Occasion {
   deleted?: string;
 }
 
-/** Offers to file finds, hoses and work under the plots that now hold them. */
+/** Offers to file finds, hoses, work and accounts under the plots that now hold them. */
 export function useMoveOffers() {
   const t = useT();
   const plots = useRowsById('plots');
-  const allHoses = useRows('hoses');
+  const [allHoses, accounts] = [useRows('hoses'), useRows('transactions')];
   const [finds, dug, work] = [useDays('harvests'), useDays('digs'), useDays('activities')];
   const harvests = useRepository('harvests');
   const digs = useRepository('digs');
   const hoses = useRepository('hoses');
   const activities = useRepository('activities');
+  const transactions = useRepository('transactions');
+  const earlierWork = useEarlierWork();
 
-  function offersFor(plot: NamedLand, { before, deleted }: Occasion = {}): Offer[] {
+  function offersFor(
+    plot: Values<'plots'> & { id: string },
+    { before, deleted }: Occasion = {},
+  ): Offer[] {
     const rest = [...plots.values()].filter(({ id }) => id !== plot.id);
     const others = rest.filter(({ id, deletedAt }) => !deletedAt && id !== deleted);
     const replaced = rest.filter((old) => !others.includes(old) && replaces(plot, old));
@@ -65,25 +73,38 @@ export function useMoveOffers() {
       message: rows.map(({ label }) => label).join(', '),
       accept: () => hoses.update(rows, { plotId: to.id }),
     }));
-    // An activity has no position, so it can only follow its plot as a whole.
-    const ofWork = (before?.polygon.length ? [] : replaced)
-      .map((old) => ({
-        old,
-        rows: inQuestion(rowsOf(work)).filter(({ plotId }) => plotId === old.id),
-      }))
-      .filter(({ rows }) => rows.length > 0)
-      .map(({ old, rows }) => ({
-        title: t('plots.workTitle', { count: rows.length, name: plot.name }),
-        message: t('plots.moveMessage', { name: plotName(t, old) }),
-        accept: () => activities.update(rows, { plotId: plot.id }),
-      }));
-    return [...ofFinds, ...ofHoses, ...ofWork];
+    // Work and accounts have no position, so they can only follow their plot as a whole.
+    const ofTheRest = (before?.polygon.length ? [] : replaced)
+      .filter(({ id }) => !deleted || id === deleted)
+      .flatMap((old) => {
+        const done = rowsOf(work).filter(({ plotId }) => plotId === old.id);
+        const booked = accounts.filter(({ plotId }) => plotId === old.id);
+        const message = t('plots.moveMessage', { name: plotName(t, old) });
+        const ofWork = {
+          title: t('plots.workTitle', { count: done.length, name: plot.name }),
+          message: [message, earlierWork.registerDoubt(old, plot)].filter(Boolean).join(' '),
+          accept: () =>
+            earlierWork
+              .keepWater(old, plot)
+              .then(() => activities.update(done, { plotId: plot.id })),
+        };
+        const ofAccounts = {
+          title: t('plots.accountsTitle', { count: booked.length, name: plot.name }),
+          message,
+          accept: () => transactions.update(booked, { plotId: plot.id }),
+        };
+        return [...(done.length > 0 ? [ofWork] : []), ...(booked.length > 0 ? [ofAccounts] : [])];
+      });
+    return [...ofFinds, ...ofHoses, ...ofTheRest];
   }
 
   async function make(offers: readonly Offer[]) {
     for (const { accept, ...question } of offers) {
-      if (await confirm({ ...question, action: t('plots.assign'), cancel: t('plots.notNow') }))
-        await accept();
+      if (!(await confirm({ ...question, action: t('plots.assign'), cancel: t('plots.notNow') })))
+        continue;
+      // A deletion's Undo would bring the plot back without what is moved here.
+      hideToast();
+      await accept();
     }
   }
 

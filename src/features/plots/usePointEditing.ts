@@ -25,12 +25,14 @@ export function usePointEditing(kind: 'plot' | 'hose', points: LatLng[], sketch:
   const t = useT();
   // By identity, so that a point which Undo takes away is no longer selected.
   const [chosen, choose] = useState<LatLng>();
+  const [latest, setLatest] = useState<LatLng>();
   const selected = chosen ? points.indexOf(chosen) : -1;
   const moved = (index: number, place: LatLng) =>
     points.map((old, at) => (at === index ? place : old));
 
   function add(next: LatLng[], walked?: LatLng[]) {
     choose(undefined);
+    setLatest(next.find((point) => !points.includes(point)));
     if (next.length > LIMITS.vertices) showToast(t('problems.tooManyVertices'));
     else sketch.change(next, walked);
   }
@@ -57,7 +59,11 @@ export function usePointEditing(kind: 'plot' | 'hose', points: LatLng[], sketch:
       const hit = nearestPoint(points, place, reachM);
       if (hit !== undefined) choose(hit === selected ? undefined : points[hit]);
       else if (kind === 'hose')
-        add((sketch.isWhole ? mendHose : extendHose)(points, place, reachM));
+        add(
+          sketch.isWhole
+            ? mendHose(points, place, reachM, latest)
+            : extendHose(points, place, reachM),
+        );
       else if (sketch.isWhole) add(intoNearestSide(points, place));
       else if (closesRing(points, place)) close();
       else add(extendRing(points, place, reachM));
@@ -68,7 +74,7 @@ export function usePointEditing(kind: 'plot' | 'hose', points: LatLng[], sketch:
       if (nearestPoint(points, place, SAME_STEP_M) !== undefined)
         return showToast(t('plots.notMoved'));
       if (kind === 'hose')
-        return add(isWhole ? mendHose(points, place, ON_A_HOSE_M) : [...points, place]);
+        return add(isWhole ? mendHose(points, place, ON_A_HOSE_M, latest) : [...points, place]);
       if (isWhole) return add(intoNearestSide(points, place));
       const next = walkRing(points, walked, place);
       add(next.points, next.walked);

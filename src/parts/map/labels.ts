@@ -71,14 +71,19 @@ export function placeLabels(
   const labels: Label[] = [];
   const isFree = (label: Label) =>
     isInside(frame, label) && !labels.some((one) => covers(one, label, label.width, LABEL_HEIGHT));
-  const isUnderControls = ({ x, y, width }: Label) =>
-    x + width / 2 > frame.width - CONTROLS.width && y < CONTROLS.height;
+  const isCutOff = ({ x, y, width }: Label) =>
+    x < width / 2 || x + width / 2 > frame.width - (y < CONTROLS.height ? CONTROLS.width : 0);
   const hidesNoPin = (label: Label) => !pins.some((pin) => covers(label, pin, PIN, PIN));
-  const liesOnNoOther = ({ plotId, x, y, width }: Label) =>
-    [-width / 3, 0, width / 3].every((along) => {
-      const upperEdge = toPlace(frame, { x: x + along, y: y - LABEL_HEIGHT / 2 });
-      const under = plotAt(plots, { ...upperEdge, accuracyM: null });
-      return !under || under.id === plotId;
+  // One corner tells whether a plot that is smaller than a name would vanish under it.
+  const corners = plots.flatMap(({ id, polygon: [corner] }) =>
+    corner ? { id, ...toScreen(frame, corner) } : [],
+  );
+  const liesOnNoOther = (label: Label) =>
+    !corners.some((corner) => corner.id !== label.plotId && covers(label, corner)) &&
+    [-1 / 3, 0, 1 / 3].every((along) => {
+      const upperEdge = { x: label.x + along * label.width, y: label.y - LABEL_HEIGHT / 2 };
+      const under = plotAt(plots, { ...toPlace(frame, upperEdge), accuracyM: null });
+      return !under || under.id === label.plotId;
     });
 
   function add(name: Pick<Label, 'id' | 'kind' | 'plotId' | 'text'>, places: readonly LatLng[]) {
@@ -93,7 +98,7 @@ export function placeLabels(
         }),
       )
       .filter(isFree)
-      .sort((a, b) => Number(isUnderControls(a)) - Number(isUnderControls(b)));
+      .sort((a, b) => Number(isCutOff(a)) - Number(isCutOff(b)));
     const label = isPlot
       ? (free.find((one) => hidesNoPin(one) && liesOnNoOther(one)) ??
         free.find(liesOnNoOther) ??

@@ -65,6 +65,8 @@ export const plots = {
   moveMessage: 'At present filed under {{name}}.',
   workTitle_one: 'Assign {{count, number}} activity to {{name}}?',
   workTitle_other: 'Assign {{count, number}} activities to {{name}}?',
+  accountsTitle_one: 'Assign {{count, number}} transaction to {{name}}?',
+  accountsTitle_other: 'Assign {{count, number}} transactions to {{name}}?',
   filedElsewhere: 'Assign what is filed elsewhere',
   flowTitle_one: 'Does the new rate also hold for {{count, number}} earlier irrigation?',
   flowTitle_other: 'Does the new rate also hold for {{count, number}} earlier irrigations?',
