@@ -36,7 +36,7 @@ function Run() {
     totals > 0
       ? t('common.labelled', { label: shownDay, value: weight })
       : t('harvest.daySoFar', { day: shownDay, count, weight });
-  const mayLackTheDay = useFarmStatus() === 'incomplete' && finds.length === 0;
+  const mayLackTheDay = useFarmStatus() === 'incomplete';
   const { status, ofStored } = useRunStatus(digging, finds);
 
   async function saveAndLeave() {
