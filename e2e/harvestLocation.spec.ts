@@ -119,8 +119,9 @@ test('a killed form comes back with its note, time and position', async ({ farm,
   await inDetails(page, () => field(page, 'Notes').fill('Deep'));
   await stored(page, '"notes":"Deep"');
   const killedAt = Date.now();
-  await page.reload();
+  await page.goto(new URL('/', page.url()).href);
   await page.context().setGeolocation(SHED);
+  await button(page, 'Find').click();
   await expect(text(page, /^Today, \d\d?:\d\d · 62 g · Deep/)).toBeVisible();
   await button(page, 'Resume').click();
   await button(page, 'Save').click();

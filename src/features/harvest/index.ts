@@ -3,3 +3,4 @@ export { BagsToWeigh } from './BagsToWeigh';
 export { DigRow } from './DigRow';
 export { FindRow, FindsSummaryRow } from './FindRow';
 export { useOpenBags } from './useBags';
+export { FIND_DRAFT } from './useDigging';

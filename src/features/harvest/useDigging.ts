@@ -19,7 +19,7 @@ import { useFindCheck } from './useFindCheck';
 import { useFindForm } from './useFindForm';
 import { useFindWords } from './useFindWords';
 
-const FIND = draftKind<Find>('find');
+export const FIND_DRAFT = draftKind<Find>('find');
 const USUAL = draftKind<Usual>('lastFind');
 
 /** Stores what the run gives out, and keeps on the device what has to outlive a kill. */
@@ -30,11 +30,11 @@ export function useDigging() {
   const { queue } = useWorkspace().local;
   const [harvests, digs] = [useRepository('harvests'), useRepository('digs')];
   const labels = useBagLabels();
-  const [drafts, usuals] = [useDraftShelf(FIND), useDraftShelf(USUAL)];
+  const [drafts, usuals] = [useDraftShelf(FIND_DRAFT), useDraftShelf(USUAL)];
   const form = useFindForm({ usual: () => usuals.read()[0]?.value });
   const check = useFindCheck(form);
   const { find, run, send } = form;
-  const draft = useKeptDraft(FIND, find.id, isBlank(find) ? null : find);
+  const draft = useKeptDraft(FIND_DRAFT, find.id, isBlank(find) ? null : find);
   useKeptDraft(USUAL, `last-${farm.id}`, run.usual);
   /** The hole whose bag waits for the user to type its label. */
   const [unlabelled, setUnlabelled] = useState<Snapshot>();

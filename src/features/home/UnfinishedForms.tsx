@@ -8,6 +8,7 @@ import { toastFailure } from '@/components/Toast';
 import { fieldText } from '@/core/describe';
 import { useT } from '@/core/i18n';
 import type { Draft } from '@/db/drafts';
+import { FIND_DRAFT } from '@/features/harvest';
 import { ANY_FORM, type KeptForm } from '@/parts/farm';
 import { useDrafts, useDraftShelf } from '@/stores/drafts';
 import { useWording } from '@/stores/useWording';
@@ -47,7 +48,11 @@ function UnfinishedRow({ draft: { key, kind, value } }: { draft: Unfinished }) {
 /** A phone that has closed the app opens it on Home, not on the form that was being filled in. */
 export function UnfinishedForms() {
   const t = useT();
-  const drafts = useDrafts(ANY_FORM);
+  const finds = useDrafts(FIND_DRAFT).map((draft): Unfinished => ({
+    ...draft,
+    value: { form: {}, href: '/finds/new' },
+  }));
+  const drafts = [...finds, ...useDrafts(ANY_FORM)];
   if (drafts.length === 0) return null;
   return (
     <Group caption={t('input.unfinished')}>

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -20,6 +20,7 @@ export function InviteScreen() {
   const { server } = useWorkspace();
   const code = tidyInviteCode(String(useLocalSearchParams().code ?? '')).slice(0, 20);
   const link = inviteLink(server, code);
+  if (!code) return <Redirect href="/" />;
 
   async function copy() {
     const copied = await setStringAsync(link).catch(() => false);

@@ -19,6 +19,7 @@ export const input = {
   unfinished: 'Not saved yet',
   forms: {
     activity: 'Activity',
+    find: 'Find',
     findEdit: 'Find',
     weighing: 'Weighing',
     plot: 'Plot',

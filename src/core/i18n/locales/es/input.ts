@@ -22,6 +22,7 @@ export const input: Translation['input'] = {
   unfinished: 'Sin guardar',
   forms: {
     activity: 'Labor',
+    find: 'Trufa',
     findEdit: 'Trufa',
     weighing: 'Pesaje',
     plot: 'Parcela',

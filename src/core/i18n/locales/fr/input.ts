@@ -22,6 +22,7 @@ export const input: Translation['input'] = {
   unfinished: 'Non enregistré',
   forms: {
     activity: 'Activité',
+    find: 'Truffe',
     findEdit: 'Truffe',
     weighing: 'Pesée',
     plot: 'Parcelle',

@@ -22,6 +22,7 @@ export const input: Translation['input'] = {
   unfinished: 'Da salvare',
   forms: {
     activity: 'Attività',
+    find: 'Tartufo',
     findEdit: 'Tartufo',
     weighing: 'Pesatura',
     plot: 'Appezzamento',
