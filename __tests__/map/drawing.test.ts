@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { axisMarks } from '@/features/charts/series';
-import { placeLabels } from '@/parts/map/labels';
+import { covers, placeLabels } from '@/parts/map/labels';
 import { clustersIn, spotsUnder } from '@/parts/map/clusters';
 import { densityIn } from '@/parts/map/density';
 import { nearestTo, wayTo } from '@/parts/map/nearby';
@@ -139,6 +139,19 @@ test('seven scattered parcels are all named on a small phone, close neighbours t
   expect(placeLabels(frame, plots, [], []).map(({ text }) => text)).toEqual(
     plots.map(({ name }) => name),
   );
+});
+
+test('a name hides no small neighbour, and stays whole at the map’s edge', () => {
+  const plots = [
+    { id: 'soto', name: 'El Soto', polygon: box(0, 0, 100, 100) },
+    { id: 'small', name: 'Barranco de las Encinas', polygon: box(30, 130, 70, 170) },
+    { id: 'far', name: 'La Loma', polygon: box(550, 0, 700, 130) },
+  ];
+  const size = { width: 360, height: 300 };
+  const frame = { ...fitCamera(box(0, 0, 700, 170), size), ...size };
+  const [soto, small] = placeLabels(frame, plots, [], []);
+  expect(covers(soto, toScreen(frame, at(50, 150)))).toBe(false);
+  expect(toScreen(frame, small.place).x).toBeGreaterThan(small.width / 2 - 1);
 });
 
 test('a find that could be anywhere is not among the nearest', () => {

@@ -1,7 +1,7 @@
 import { plotAt, type LatLng } from '@/domain/geometry';
 import type { Hose, Plot } from '@/domain/rows';
 
-import { isInside, toPlace, toScreen, type Frame, type Point } from './projection';
+import { clamp, isInside, toPlace, toScreen, type Frame, type Point } from './projection';
 
 export const LABEL_WIDTH = 132;
 const LABEL_HEIGHT = 20;
@@ -54,6 +54,12 @@ function placesOn(frame: Frame, path: readonly LatLng[]): LatLng[] {
   return ALONG_A_HOSE.map((share) => between(from, to, share));
 }
 
+/** Moves a point that is in view away from the map's sides. */
+const clearOfEdges = ({ width }: Frame, { x, y }: Point, gap: number): Point => ({
+  x: x < 0 || x > width ? x : clamp(x, gap, width - gap),
+  y,
+});
+
 export const covers = (label: Label, { x, y }: Point, width = 0, height = 8) =>
   Math.abs(label.x - x) < (label.width + width) / 2 &&
   Math.abs(label.y - y) < (LABEL_HEIGHT + height) / 2;
@@ -71,8 +77,8 @@ export function placeLabels(
   const labels: Label[] = [];
   const isFree = (label: Label) =>
     isInside(frame, label) && !labels.some((one) => covers(one, label, label.width, LABEL_HEIGHT));
-  const isCutOff = ({ x, y, width }: Label) =>
-    x < width / 2 || x + width / 2 > frame.width - (y < CONTROLS.height ? CONTROLS.width : 0);
+  const isUnderControls = ({ x, y, width }: Label) =>
+    x + width / 2 > frame.width - CONTROLS.width && y < CONTROLS.height;
   const hidesNoPin = (label: Label) => !pins.some((pin) => covers(label, pin, PIN, PIN));
   // One corner tells whether a plot that is smaller than a name would vanish under it.
   const corners = plots.flatMap(({ id, polygon: [corner] }) =>
@@ -93,12 +99,12 @@ export function placeLabels(
     const free = (isPlot ? NAME_LIFTS : [0])
       .flatMap((lift) =>
         places.map((place) => {
-          const { x, y } = toScreen(frame, place);
-          return { ...name, place, width, lift, x, y: y - lift };
+          const { x, y } = clearOfEdges(frame, toScreen(frame, place), isPlot ? width / 2 : 0);
+          return { ...name, place: toPlace(frame, { x, y }), width, lift, x, y: y - lift };
         }),
       )
       .filter(isFree)
-      .sort((a, b) => Number(isCutOff(a)) - Number(isCutOff(b)));
+      .sort((a, b) => Number(isUnderControls(a)) - Number(isUnderControls(b)));
     const label = isPlot
       ? (free.find((one) => hidesNoPin(one) && liesOnNoOther(one)) ??
         free.find(liesOnNoOther) ??
