@@ -27,7 +27,7 @@ export async function twinsIn({ entries, layout }: Plan, step: Step): Promise<Se
 
   const keyOf = (row: Fields) =>
     JSON.stringify(declarationOf(table).knownBy.map((key) => row[key]));
-  const planned = groupBy(entries, ({ values }) => keyOf(values));
+  const planned = new Set(entries.map(({ values }) => keyOf(values)));
   const stored = new Map<string, Fields>();
   for (let from = 0; from < head.version; from += SHORT_PAGE_VERSIONS) {
     const page = await step((access) =>

@@ -1,30 +1,25 @@
-import { BUILT_IN_TYPES } from '@/domain/builtInTypes';
 import { dayOf } from '@/domain/calendar';
-import {
-  valueProblems,
-  type FieldDefinition,
-  type FieldSet,
-  type FieldValues,
-} from '@/domain/fields';
+import { valueProblems, type FieldDefinition, type FieldValues } from '@/domain/fields';
 import { remembered } from '@/domain/remembered';
 import { treeKey } from '@/domain/trees';
 
 import { RowProblem } from '../outcomes';
-import { nameKey, textOf, wordsOf } from '../table/cells';
+import { textOf, wordsOf } from '../table/cells';
 import { dateColumn, holdsDates } from '../table/dates';
 import type { Grid } from '../table/grid';
 import type { Line } from '../table/lines';
 import type { Target } from '../table/headings';
-import { mostlyNumbers, numberColumn, unitAfter } from '../table/numbers';
+import { mostlyNumbers, unitAfter } from '../table/numbers';
+import { HARVEST_NAMES, HEADINGS } from '../table/words';
 import {
-  FIELD_HEADINGS,
-  HARVEST_NAMES,
-  HEADINGS,
-  TYPE_NAMES,
-  unitOf,
-  UNITS,
-  type Units,
-} from '../table/words';
+  askForType,
+  BUILT_IN,
+  fieldReader,
+  fieldTarget,
+  typeFromHeadings,
+  typesOf,
+  type Type,
+} from './activityFields';
 import {
   checked,
   ID_TARGET,
@@ -38,16 +33,6 @@ import {
   type Planned,
   type Planner,
 } from './plan';
-
-interface Type extends FieldSet {
-  id: string;
-  /** A built-in type's key, or a custom type's id. */
-  handle: string;
-  names: string[];
-}
-
-/** What weather services write for rain too slight to measure. */
-const TRACE = /^(ip|tr?|trace|traces)$/i;
 
 /** Past this many, the column is free text. */
 const MOST_NEW_TYPES = 20;
@@ -69,87 +54,9 @@ const UNIT: Target = {
   accepts: (cells) => !mostlyNumbers(cells),
 };
 
-const BUILT_IN: Type[] = BUILT_IN_TYPES.map((type) => ({
-  ...type,
-  handle: type.key,
-  names: TYPE_NAMES[type.key] ?? [],
-}));
-
 const TYPES_WITH_KINDS = BUILT_IN.filter(({ handle }) =>
   ['irrigation', 'pruning', 'treatment'].includes(handle),
 );
-
-/** The farm's own types come first, as their names mean what the farm says. */
-const typesOf = ({ activityTypes }: FarmFacts): Type[] => [
-  ...activityTypes.map((type) => ({ ...type, handle: type.id, names: [wordsOf(type.name)] })),
-  ...BUILT_IN,
-];
-
-function unitsOf(type: Type, { key, unit }: FieldDefinition): Units | undefined {
-  const convertible = BUILT_IN.includes(type) ? (UNITS as Record<string, Units>)[key] : undefined;
-  return convertible ?? (unit ? { [wordsOf(unit)]: 1 } : undefined);
-}
-
-function fieldTarget(type: Type, field: FieldDefinition, key = field.key): Target {
-  const isBuiltIn = BUILT_IN.includes(type);
-  const label = wordsOf(field.label);
-  const labels = isBuiltIn
-    ? (FIELD_HEADINGS[field.label] ?? [label])
-    : [label, wordsOf(`${label} ${field.unit ?? ''}`)];
-  // The app's export heads them `Planting: Trees`.
-  const prefixed = type.names.flatMap((name) => labels.map((words) => `${name} ${words}`));
-  const onlyNumber = field.kind === 'number' && field.required ? HEADINGS.quantity : [];
-  return {
-    key,
-    words: [...prefixed, ...labels, ...onlyNumber],
-    units: unitsOf(type, field),
-    loose: type.handle === 'rainfall',
-    group: type.id,
-  };
-}
-
-/** The one type whose essential field has a column, as rain has in a weather station's export. */
-function typeFromHeadings(grid: Grid, types: Type[]): Type {
-  const isGiven = (type: Type, field: FieldDefinition) =>
-    field.key in { ...grid.choices.columns } ||
-    grid.candidates(fieldTarget(type, field)).length > 0;
-  const fitting = types.filter((type) =>
-    type.fields.some((field) => {
-      // Millimetres alone are rain, though watering can be given in them too.
-      const essential =
-        field.required || (field.key !== 'mm' && type.anyOf?.keys.includes(field.key));
-      return (essential || !BUILT_IN.includes(type)) && isGiven(type, field);
-    }),
-  );
-  if (fitting[0] && fitting.length === 1) return fitting[0];
-  throw askForType(grid, types);
-}
-
-const askForType = (grid: Grid, types: Type[]) =>
-  grid.ask('typeNeeded', {
-    choice: 'type',
-    answers: types.map(({ handle }) => ({ value: handle })),
-  });
-
-function fieldReader(grid: Grid, type: Type, field: FieldDefinition, key: string) {
-  if (field.kind === 'number') {
-    const units = unitsOf(type, field);
-    const column = numberColumn(grid, key, {
-      units,
-      anyUnit: field.unitField !== undefined,
-      ...(field.whole && { threeDigits: 'thousands' }),
-    });
-    return (line: Line) =>
-      type.handle === 'rainfall' && TRACE.test(grid.text(line, key))
-        ? 0
-        : column.read(line, unitOf(units ?? {}, wordsOf(grid.text(line, 'unit'))));
-  }
-  const options = [...(field.options ?? []), ...(field.retiredOptions ?? [])];
-  return (line: Line) => {
-    const text = grid.text(line, key);
-    return options.find((option) => nameKey(option) === nameKey(text)) ?? (text || null);
-  };
-}
 
 /** A caller may name a field without its type, or as `values.mm`. */
 function spreadChoices(grid: Grid, targets: Target[]): void {
@@ -165,7 +72,7 @@ function spreadChoices(grid: Grid, targets: Target[]): void {
 }
 
 function plan(grid: Grid, farm: FarmFacts) {
-  const { timeZone, now } = farm;
+  const today = dayOf(farm.now, farm.timeZone);
   const types = typesOf(farm);
   const typeNamed = remembered((text: string) =>
     types.find(
@@ -300,10 +207,7 @@ function plan(grid: Grid, farm: FarmFacts) {
           notes,
         },
         identity: [type.id, moment.key, plot.identity, treeKey(tree), said],
-        notes: [
-          moment.day > dayOf(now, timeZone) && 'future',
-          moment.isMonth === true && 'byMonth',
-        ],
+        notes: [moment.day > today && 'future', moment.isMonth === true && 'byMonth'],
       },
     ];
   });

@@ -112,7 +112,7 @@ function amountReader(grid: Grid) {
 }
 
 function plan(grid: Grid, farm: FarmFacts) {
-  const { timeZone, now } = farm;
+  const today = dayOf(farm.now, farm.timeZone);
   if (grid.starts?.every(({ sheet }) => isKind(sheet)))
     grid.implied.kind = grid.headings[0] ?? null;
   prepare(grid, TARGETS, 'date');
@@ -152,7 +152,7 @@ function plan(grid: Grid, farm: FarmFacts) {
       identity: [day, kind, Math.round(amount), plot.identity, ...words],
       notes: [
         !(Number.isInteger(amount) && Number.isInteger(grams ?? 0)) && 'rounded',
-        day > dayOf(now, timeZone) && 'future',
+        day > today && 'future',
         isRefund && 'refund',
         isMonth === true && 'byMonth',
       ],

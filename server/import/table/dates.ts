@@ -236,7 +236,7 @@ export function dateColumn(
 export function seasonIn(cell: Cell): number | undefined {
   const [, words = '', first, second] =
     /^(\D*)(\d{4}|\d\d(?=\D+\d))(?:\D+(\d{4}|\d\d))?$/.exec(textOf(cell)) ?? [];
-  const namesMonth = Object.keys(daysIn(`1 ${words} 2000`, 2000)).length > 0;
+  const namesMonth = hasDay({ days: daysIn(`1 ${words} 2000`, 2000) });
   if (!first || namesMonth) return undefined;
   const year = Number(first) + (first.length === 2 ? 2000 : 0);
   const follows = !second || Number(second) % 100 === (year + 1) % 100;
